@@ -1,0 +1,30 @@
+import { sort, sum } from 'd3-array';
+
+import { MINUTE_MS } from './durations';
+
+/** A half-open time range: `startTime` is included and `endTime` is not. */
+export interface Interval {
+  startTime: number;
+  endTime: number;
+}
+
+/** Returns the union of `intervals` in ascending order, joining those at most `maxGapMs` apart. */
+export function mergeIntervals(intervals: readonly Interval[], maxGapMs = 0): Interval[] {
+  const merged: Interval[] = [];
+  for (const { startTime, endTime } of sort(intervals, (interval) => interval.startTime)) {
+    const previous = merged.at(-1);
+    if (previous && startTime - previous.endTime <= maxGapMs) {
+      previous.endTime = Math.max(previous.endTime, endTime);
+    } else {
+      merged.push({ startTime, endTime });
+    }
+  }
+  return merged;
+}
+
+/** Returns the length of the union of `intervals`, so overlapping time counts once. */
+export function getUnionMinutes(intervals: readonly Interval[]): number {
+  return (
+    sum(mergeIntervals(intervals), ({ startTime, endTime }) => endTime - startTime) / MINUTE_MS
+  );
+}
