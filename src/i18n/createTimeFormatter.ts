@@ -1,0 +1,91 @@
+import { HOUR_MS, MINUTE_MS } from '@/time/durations';
+import { getDayStart, getLocalDate } from '@/time/localDay';
+
+import type { AppLocale } from './resolveLocale';
+import type { Translate } from './Translate';
+
+const TIME_STYLES = {
+  /** "9 AM" */
+  hour: { hour: 'numeric' },
+  /** "9:39 AM" */
+  time: { hour: 'numeric', minute: '2-digit' },
+  /** "9:39:12 AM" */
+  timeWithSeconds: { hour: 'numeric', minute: '2-digit', second: '2-digit' },
+  /** "F" */
+  weekdayInitial: { weekday: 'narrow' },
+  /** "Fri" */
+  shortWeekday: { weekday: 'short' },
+  /** "Friday" */
+  weekday: { weekday: 'long' },
+  /** "Jan 8" */
+  shortDate: { month: 'short', day: 'numeric' },
+  /** "Friday, January 8" */
+  longDate: { weekday: 'long', month: 'long', day: 'numeric' },
+  /** "Jan 8, 2027" */
+  dateWithYear: { year: 'numeric', month: 'short', day: 'numeric' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type TimeStyle = keyof typeof TIME_STYLES;
+
+export interface TimeFormatter {
+  formatTime: (time: number, style: TimeStyle) => string;
+  /** Returns "Today", "Yesterday", a weekday within the past week, or a date. */
+  formatDay: (time: number, now: number) => string;
+  /** Returns "Today, 7:58". */
+  formatDayAndTime: (time: number, now: number) => string;
+  /** Returns "Just now", "2 min ago", "Today, 7:58", or for earlier days only the day. */
+  formatAge: (time: number, now: number) => string;
+}
+
+function getHourCycle(uses24HourClock: boolean | null): 'h12' | 'h23' | undefined {
+  if (uses24HourClock === null) return undefined;
+  return uses24HourClock ? 'h23' : 'h12';
+}
+
+export function createTimeFormatter(
+  translate: Translate,
+  locale: AppLocale,
+  timeZone: string,
+): TimeFormatter {
+  const hourCycle = getHourCycle(locale.uses24HourClock);
+  // Constructing a DateTimeFormat is slow on Hermes, and a list formats a time per row.
+  const formatsByStyle: Partial<Record<TimeStyle, Intl.DateTimeFormat>> = {};
+
+  function formatTime(time: number, style: TimeStyle): string {
+    formatsByStyle[style] ??= new Intl.DateTimeFormat(locale.languageTag, {
+      ...TIME_STYLES[style],
+      hourCycle,
+      timeZone,
+    });
+    return formatsByStyle[style].format(time);
+  }
+
+  function getYear(time: number): string {
+    return getLocalDate(time, timeZone).slice(0, 'yyyy'.length);
+  }
+
+  function formatDay(time: number, now: number): string {
+    if (time >= getDayStart(now, timeZone, 1)) return formatTime(time, 'shortDate');
+    if (time >= getDayStart(now, timeZone)) return translate('format.today');
+    if (time >= getDayStart(now, timeZone, -1)) return translate('format.yesterday');
+    if (time >= getDayStart(now, timeZone, -6)) return formatTime(time, 'weekday');
+    return formatTime(time, getYear(time) === getYear(now) ? 'shortDate' : 'dateWithYear');
+  }
+
+  function formatDayAndTime(time: number, now: number): string {
+    return translate('format.dayAndTime', {
+      day: formatDay(time, now),
+      time: formatTime(time, 'time'),
+    });
+  }
+
+  function formatAge(time: number, now: number): string {
+    const ageMs = now - time;
+    if (ageMs < MINUTE_MS) return translate('format.justNow');
+    if (ageMs < HOUR_MS)
+      return translate('format.minutesAgo', { count: Math.floor(ageMs / MINUTE_MS) });
+    return time >= getDayStart(now, timeZone) ? formatDayAndTime(time, now) : formatDay(time, now);
+  }
+
+  return { formatTime, formatDay, formatDayAndTime, formatAge };
+}

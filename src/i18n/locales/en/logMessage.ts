@@ -1,0 +1,20 @@
+/** Stored log entries refer to these keys, so renaming one needs a migration. */
+export const logMessage = {
+  sent: 'Sent to your hub',
+  saved: 'From {{bindingName}}',
+  noAccess: 'No access',
+  readFailed: 'Your health data could not be read',
+  writeFailed: 'Could not be saved to your health data',
+  outOfRange: 'Outside {{range}}',
+  outsideAcceptedRange: 'Outside your range of {{range}}',
+  invalidSample: 'Your phone does not accept this value',
+  unconvertibleUnit: 'Cannot convert from “{{unit}}”',
+  entityMissing: '{{bindingName}} is not on your hub',
+  tokenRejected: 'Token rejected',
+  banned: 'Your hub has blocked this phone',
+  hubUnreachable: 'Hub unreachable',
+  attemptsExhausted: 'Not delivered after {{attemptCount}} tries',
+  proxyNotTrusted: 'Your hub does not trust its reverse proxy',
+  notAHub: 'This address is not a Home Assistant hub',
+  rejected: 'Your hub refused it (error {{httpStatus}})',
+} as const;
