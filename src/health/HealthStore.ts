@@ -1,0 +1,81 @@
+import type { MetricDef } from '@/metrics/catalog';
+import type { Bucket, Sample } from '@/metrics/Sample';
+import type { Interval } from '@/time/intervals';
+
+export type HealthStoreAvailability = 'available' | 'missing' | 'outdated';
+
+export type AccessType = 'read' | 'write';
+
+/** `undisclosed`: the prompt was answered, but the platform hides the answer (HealthKit reads). */
+export type AccessStatus = 'notRequested' | 'granted' | 'denied' | 'undisclosed';
+
+export interface AccessRequest {
+  read?: readonly MetricDef[];
+  write?: readonly MetricDef[];
+  /** Also asks to read while in the background, where that is a separate permission. */
+  includesBackground?: boolean;
+  /** Also asks to read data older than 30 days, where that is a separate permission. */
+  includesHistory?: boolean;
+}
+
+export interface SampleFilter {
+  /** Leaves out the samples that this app wrote. Every query that feeds the hub sets it. */
+  excludesOwnSamples?: boolean;
+}
+
+export interface StatisticsQuery extends Interval, SampleFilter {
+  /**
+   * `hour`: 60-minute buckets from `startTime`. `day`: local days; `startTime` is a local midnight.
+   * `whole`: one bucket for the entire interval.
+   */
+  bucketSize: 'hour' | 'day' | 'whole';
+}
+
+/** The value of a sample to write, in the metric's catalog unit. */
+export interface Measurement extends Interval {
+  /** For blood pressure, the systolic value. */
+  value: number;
+  /** Required for `blood_pressure_systolic`, which writes both values as one correlation. */
+  diastolicValue?: number;
+}
+
+export interface SampleMetadata {
+  sourceEntity: string;
+  sourceName: string;
+  /** A write replaces the stored sample that has this identifier and a lower `syncVersion`. */
+  syncIdentifier: string;
+  /** A positive integer. */
+  syncVersion: number;
+}
+
+/** The phone's health store. Values are in catalog units. Methods reject with `HealthStoreError`. */
+export interface HealthStore {
+  getAvailability(): Promise<HealthStoreAvailability>;
+  /** Returns whether this platform can read, or write, the metric at all. */
+  supportsMetric(metric: MetricDef, accessType: AccessType): boolean;
+  getAccessStatus(metric: MetricDef, accessType: AccessType): Promise<AccessStatus>;
+  hasBackgroundAccess(): Promise<boolean>;
+  /** Opens the system prompt. Resolves when it closes, whatever the user chose. */
+  requestAccess(request: AccessRequest): Promise<void>;
+  /** Opens the system page where the user changes access, or installs or updates the store. */
+  openSettings(): Promise<void>;
+
+  /**
+   * Returns the samples that end after `since`, by ascending end time. All sleep metrics share one
+   * sample type, so each returns the samples of every stage.
+   */
+  querySamples(metric: MetricDef, since: number, filter?: SampleFilter): Promise<Sample[]>;
+  /** Returns the sample with the newest end time, however old. */
+  queryLatestSample(metric: MetricDef, filter?: SampleFilter): Promise<Sample | null>;
+  /**
+   * Returns the buckets that have data, in ascending order. Sums are de-duplicated across sources
+   * by the platform. Not defined for sleep metrics.
+   */
+  queryStatistics(metric: MetricDef, query: StatisticsQuery): Promise<Bucket[]>;
+  writeSample(metric: MetricDef, measurement: Measurement, metadata: SampleMetadata): Promise<void>;
+
+  /** Calls `callback` when the metric's samples change. Returns a function that unsubscribes. */
+  subscribeToChanges(metric: MetricDef, callback: () => void): () => void;
+  /** Sets the metrics whose changes launch the app in the background. Subscriptions stay active. */
+  setBackgroundDelivery(metrics: readonly MetricDef[]): Promise<void>;
+}
