@@ -1,0 +1,47 @@
+import express, { Router } from 'express';
+
+import { HUB_CONFIG } from '../hubConfig';
+import type { HubState } from '../HubState';
+import { requireAdministrator, requireUser } from './authorization';
+import { createCorsMiddleware } from './createCorsMiddleware';
+import { createFaultMiddleware } from './createFaultMiddleware';
+import { createHistoryHandler } from './createHistoryHandler';
+import { createRecordingMiddleware } from './createRecordingMiddleware';
+import { createGetStateHandler, createPostStateHandler } from './stateHandlers';
+import { z } from 'zod';
+
+const templateRequestSchema = z.object({ template: z.string() });
+
+/** The routes of Home Assistant's REST API that the app uses. */
+export function createApiRouter(hubState: HubState, allowedOrigins: string[]): Router {
+  const { entityStore, requestLog, faults } = hubState;
+  // On the hub a trailing slash makes a different route.
+  const router = Router({ strict: true });
+
+  router.use(
+    '/api',
+    createCorsMiddleware(allowedOrigins),
+    express.text({ type: '*/*' }),
+    createRecordingMiddleware(requestLog),
+    createFaultMiddleware(faults),
+  );
+
+  router.get('/api/', requireUser, (_request, response) => {
+    response.json({ message: 'API running.' });
+  });
+  router.get('/api/config', requireUser, (_request, response) => {
+    response.json(HUB_CONFIG);
+  });
+  router.get('/api/states', requireUser, (_request, response) => {
+    response.json(entityStore.listEntities());
+  });
+  router.get('/api/states/:entityId', requireUser, createGetStateHandler(entityStore));
+  router.post('/api/states/:entityId', requireAdministrator, createPostStateHandler(entityStore));
+  router.get('/api/history/period/:startTime', requireUser, createHistoryHandler(hubState));
+  // The app's only template has no expression, so it renders as itself.
+  router.post('/api/template', requireAdministrator, (request, response) => {
+    response.type('text').send(templateRequestSchema.parse(request.body).template);
+  });
+
+  return router;
+}
