@@ -101,7 +101,7 @@ export const MAPPING_TABLE: Record<MetricKey, RecordMapping | AggregateMapping |
       count: Math.round(value),
     }),
   }),
-  heart_rate: defineAggregateMapping({
+  heart_rate: defineAggregateMapping<'HeartRate'>({
     recordType: 'HeartRate',
     parseRecord: ({ samples }) =>
       samples.flatMap((sample) => parseInstant(sample, sample.beatsPerMinute)),
