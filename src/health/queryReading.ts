@@ -1,4 +1,3 @@
-import { createBucketIntervals } from '@/metrics/bucketSamples';
 import type { MetricDef } from '@/metrics/catalog';
 import { clampToRange } from '@/metrics/clampToRange';
 import { getTrailingDays } from '@/metrics/getTrailingDays';
@@ -10,30 +9,20 @@ import { DAY_MS } from '@/time/durations';
 import type { Interval } from '@/time/intervals';
 
 import type { HealthStore, SampleFilter } from './HealthStore';
-import { querySleepDays } from './querySleepDays';
+import { createMetricQuery, type MetricQuery } from './MetricQuery';
+import { queryRecentSleepPeriod, querySleepDays } from './querySleepDays';
 
-interface ReadingQuery {
-  healthStore: HealthStore;
-  metric: MetricDef;
-  filter: SampleFilter;
-  now: number;
-  timeZone: string;
-}
-
-/** A total without a sample in this many days is not being recorded, so it is not zero either. */
+/** A total or a sleep metric without data in this many days counts as not being recorded. */
 const LOOKBACK_DAY_COUNT = 30;
 
-/** Today and yesterday: just after midnight, the last night still has yesterday's date. */
-const RECENT_SLEEP_DAY_COUNT = 2;
-
-async function queryLatestReading(query: ReadingQuery): Promise<Reading | null> {
+async function queryLatestReading(query: MetricQuery): Promise<Reading | null> {
   const sample = await query.healthStore.queryLatestSample(query.metric, query.filter);
   if (!sample) return null;
   const { value, endTime, sourceName, isOwn } = sample;
   return { value, sampleEnd: endTime, period: null, sourceName, isOwn };
 }
 
-async function queryTotal(query: ReadingQuery, interval: Interval): Promise<number | null> {
+async function queryTotal(query: MetricQuery, interval: Interval): Promise<number | null> {
   const [bucket] = await query.healthStore.queryStatistics(query.metric, {
     ...query.filter,
     ...interval,
@@ -42,7 +31,7 @@ async function queryTotal(query: ReadingQuery, interval: Interval): Promise<numb
   return bucket?.value ?? null;
 }
 
-async function queryDailyReading(query: ReadingQuery): Promise<Reading | null> {
+async function queryDailyReading(query: MetricQuery): Promise<Reading | null> {
   const { healthStore, metric, filter, now, timeZone } = query;
   const today = getTrailingDays(now, 1, timeZone);
   const midnight = today.startTime;
@@ -66,22 +55,18 @@ async function queryDailyReading(query: ReadingQuery): Promise<Reading | null> {
 }
 
 /** Needs one query when the last night is recent, and searches further back only otherwise. */
-async function queryLastSleepPeriod(query: ReadingQuery): Promise<SleepPeriod | null> {
-  const { healthStore, metric, filter, now, timeZone } = query;
-
-  async function searchDays(time: number, dayCount: number): Promise<SleepPeriod | null> {
-    const days = createBucketIntervals(getTrailingDays(time, dayCount, timeZone), 'day', timeZone);
-    const sleepDays = await querySleepDays(healthStore, metric, days, filter);
-    return sleepDays.at(-1)?.period ?? null;
-  }
-
-  const recentPeriod = await searchDays(now, RECENT_SLEEP_DAY_COUNT);
+async function queryLastSleepPeriod(query: MetricQuery): Promise<SleepPeriod | null> {
+  const recentPeriod = await queryRecentSleepPeriod(query);
   if (recentPeriod) return recentPeriod;
-  const sample = await healthStore.queryLatestSample(metric, filter);
-  return sample ? searchDays(sample.endTime, LOOKBACK_DAY_COUNT) : null;
+
+  const sample = await query.healthStore.queryLatestSample(query.metric, query.filter);
+  if (!sample) return null;
+  const range = getTrailingDays(sample.endTime, LOOKBACK_DAY_COUNT, query.timeZone);
+  const sleepDays = await querySleepDays(query, range);
+  return sleepDays.at(-1)?.period ?? null;
 }
 
-async function querySleepReading(query: ReadingQuery): Promise<Reading | null> {
+async function querySleepReading(query: MetricQuery): Promise<Reading | null> {
   const period = await queryLastSleepPeriod(query);
   if (!period) return null;
   const value = getSleepMinutes(query.metric, period);
@@ -90,25 +75,19 @@ async function querySleepReading(query: ReadingQuery): Promise<Reading | null> {
   return { value, sampleEnd: endTime, period: { startTime, endTime }, sourceName, isOwn };
 }
 
-const QUERY_BY_AGGREGATION: Record<Aggregation, (query: ReadingQuery) => Promise<Reading | null>> =
-  {
-    latest: queryLatestReading,
-    daily_sum: queryDailyReading,
-    sleep_session: querySleepReading,
-  };
+const QUERY_BY_AGGREGATION: Record<Aggregation, (query: MetricQuery) => Promise<Reading | null>> = {
+  latest: queryLatestReading,
+  daily_sum: queryDailyReading,
+  sleep_session: querySleepReading,
+};
 
 /** Returns the metric's current value, or null without data. Rejects with `HealthStoreError`. */
 export function queryReading(
   healthStore: HealthStore,
   metric: MetricDef,
   clock: Clock,
-  filter: SampleFilter = {},
+  filter?: SampleFilter,
 ): Promise<Reading | null> {
-  return QUERY_BY_AGGREGATION[metric.aggregation]({
-    healthStore,
-    metric,
-    filter,
-    now: clock.getTime(),
-    timeZone: clock.getTimeZone(),
-  });
+  const query = createMetricQuery(healthStore, metric, clock, filter);
+  return QUERY_BY_AGGREGATION[metric.aggregation](query);
 }

@@ -1,0 +1,22 @@
+import type { MetricDef } from '@/metrics/catalog';
+import type { Clock } from '@/time/Clock';
+
+import type { HealthStore, SampleFilter } from './HealthStore';
+
+/** The inputs of one reading or series. The clock is read once, so its steps agree on the day. */
+export interface MetricQuery {
+  healthStore: HealthStore;
+  metric: MetricDef;
+  filter: SampleFilter;
+  now: number;
+  timeZone: string;
+}
+
+export function createMetricQuery(
+  healthStore: HealthStore,
+  metric: MetricDef,
+  clock: Clock,
+  filter: SampleFilter = {},
+): MetricQuery {
+  return { healthStore, metric, filter, now: clock.getTime(), timeZone: clock.getTimeZone() };
+}
