@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+import type { ColorName } from '@/theme/colors';
+import { getMaxFontScale, type TextVariant, TYPOGRAPHY } from '@/theme/typography';
+import { useTheme } from '@/theme/useTheme';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+}
+
+/** Text in one of the theme's type styles and colors. */
+export function AppText({
+  variant = 'body',
+  color = 'textPrimary',
+  align,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Text
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      style={[TYPOGRAPHY[variant], { color: colors[color], textAlign: align }, style]}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { useBottomPadding } from '@/components/layout/insets';
+import { RADII, SIZES, SPACING } from '@/theme/dimensions';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Card } from './Card';
+import { InlineMessage, type Message } from './InlineMessage';
+import { ModalOverlay } from './ModalOverlay';
+
+interface ConfirmDialogProps {
+  isVisible: boolean;
+  title: string;
+  description: string;
+  confirmLabel: string;
+  cancelLabel: string;
+  onConfirm: () => void;
+  onCancel: () => void;
+  isDestructive?: boolean;
+  /** Whether the confirmed operation is in progress. */
+  isLoading?: boolean;
+  /** Why the confirmed operation failed. */
+  error?: Message;
+}
+
+/** Asks for confirmation. To show it over a `BottomSheet` on iOS, render it inside the sheet. */
+export function ConfirmDialog({
+  isVisible,
+  title,
+  description,
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+  onCancel,
+  isDestructive = false,
+  isLoading,
+  error,
+}: ConfirmDialogProps): ReactElement {
+  const paddingBottom = useBottomPadding();
+  return (
+    <ModalOverlay label={title} isVisible={isVisible} onClose={onCancel}>
+      <View style={[styles.container, { paddingBottom }]}>
+        <Card isPadded={false} style={styles.dialog}>
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+            <AppText role="heading" variant="titleSmall">
+              {title}
+            </AppText>
+            <AppText color="textSecondary">{description}</AppText>
+            {error && <InlineMessage tone="error" {...error} />}
+            <View style={styles.actions}>
+              <Button
+                variant={isDestructive ? 'destructive' : 'primary'}
+                label={confirmLabel}
+                isLoading={isLoading}
+                onPress={onConfirm}
+              />
+              <Button variant="secondary" label={cancelLabel} onPress={onCancel} />
+            </View>
+          </ScrollView>
+        </Card>
+      </View>
+    </ModalOverlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.extraLarge,
+    pointerEvents: 'box-none',
+  },
+  dialog: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: SIZES.maxDialogWidth,
+    overflow: 'hidden',
+    borderRadius: RADII.sheet,
+  },
+  content: { gap: SPACING.small, padding: SPACING.extraLarge },
+  actions: { gap: SPACING.small, paddingTop: SPACING.medium },
+});

@@ -1,0 +1,29 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { ColorName } from '@/theme/colors';
+import { ICON_SIZES } from '@/theme/dimensions';
+import { useTheme } from '@/theme/useTheme';
+
+interface IconProps {
+  icon: LucideIcon;
+  size?: keyof typeof ICON_SIZES;
+  color?: ColorName;
+  isBold?: boolean;
+}
+
+/** A decorative Lucide icon, hidden from screen readers. */
+export function Icon({
+  icon: Glyph,
+  size = 'medium',
+  color = 'textSecondary',
+  isBold = false,
+}: IconProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden>
+      <Glyph size={ICON_SIZES[size]} color={colors[color]} strokeWidth={isBold ? 2.6 : 2} />
+    </View>
+  );
+}

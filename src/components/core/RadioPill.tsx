@@ -1,0 +1,68 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import type { ColorName } from '@/theme/colors';
+import { RADII, SPACING } from '@/theme/dimensions';
+
+import { AppText } from './AppText';
+import { playSelectionHaptic } from './haptics';
+import { Icon } from './Icon';
+import { PressableScale } from './PressableScale';
+
+const PILL_HEIGHT = 38;
+
+interface RadioPillProps {
+  label: string;
+  icon?: LucideIcon;
+  isSelected: boolean;
+  onSelect: () => void;
+  contentColor: ColorName;
+  pillStyle: StyleProp<ViewStyle>;
+  targetStyle?: StyleProp<ViewStyle>;
+}
+
+/** The base of a chip and a segment: a pill-shaped radio inside a larger touch target. */
+export function RadioPill({
+  label,
+  icon,
+  isSelected,
+  onSelect,
+  contentColor,
+  pillStyle,
+  targetStyle,
+}: RadioPillProps): ReactElement {
+  function handlePress(): void {
+    if (isSelected) return;
+    playSelectionHaptic();
+    onSelect();
+  }
+
+  return (
+    <PressableScale
+      role="radio"
+      aria-checked={isSelected}
+      onPress={handlePress}
+      style={targetStyle}
+    >
+      <View style={[styles.pill, pillStyle]}>
+        {icon && <Icon icon={icon} size="small" color={contentColor} />}
+        <AppText variant="label" color={contentColor} align="center" style={styles.label}>
+          {label}
+        </AppText>
+      </View>
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    minHeight: PILL_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.small,
+    borderRadius: RADII.card,
+  },
+  label: { flexShrink: 1 },
+});
