@@ -15,6 +15,8 @@ export const faultSettingsSchema = z.object({
   socketMessageLimit: z.int().nonnegative().nullable(),
 });
 
+export type FaultSettings = z.infer<typeof faultSettingsSchema>;
+
 interface ForcedResponse {
   status: number;
   contentType: string;
@@ -28,7 +30,7 @@ const LOGIN_PAGE: ForcedResponse = {
 };
 
 export class FaultInjector {
-  settings: z.infer<typeof faultSettingsSchema> = {
+  settings: FaultSettings = {
     forcedStatus: null,
     delayMs: 0,
     isConnectionDropped: false,
@@ -39,7 +41,7 @@ export class FaultInjector {
   };
   private releasePromise = Promise.resolve();
 
-  updateSettings(changes: Partial<FaultInjector['settings']>): void {
+  updateSettings(changes: Partial<FaultSettings>): void {
     this.settings = { ...this.settings, ...changes };
   }
 

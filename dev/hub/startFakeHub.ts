@@ -6,6 +6,7 @@ import { createHttpApp } from './createHttpApp';
 import { EntityStore } from './EntityStore';
 import type { FakeHub } from './FakeHub';
 import { FaultInjector } from './FaultInjector';
+import { createPageRouter } from './page/createPageRouter';
 import { RequestLog } from './RequestLog';
 import { createApiRouter } from './rest/createApiRouter';
 import { seedEntities } from './seedEntities';
@@ -43,7 +44,7 @@ export async function startFakeHub({
     entityStore.deleteRestCreatedEntities();
   }
 
-  const routers = [createApiRouter(hubState, allowedOrigins)];
+  const routers = [createApiRouter(hubState, allowedOrigins), createPageRouter(hubState, restartHub)];
   const server = createServer(createHttpApp(routers));
   server.on('upgrade', (request, _socket, head) => {
     void handleUpgrade(socketServer, hubState, request, head);
