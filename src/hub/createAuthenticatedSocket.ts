@@ -25,7 +25,10 @@ export function createAuthenticatedSocket(
 
     function handleMessage(event: MessageEvent<string>): void {
       const message = authMessageSchema.safeParse(parseJsonOrText(event.data)).data;
-      if (message?.type === MSG_TYPE_AUTH_REQUIRED) {
+      if (signal.aborted) {
+        // React Native on Android ignores `close` during the handshake and opens the socket anyway.
+        socket.close();
+      } else if (message?.type === MSG_TYPE_AUTH_REQUIRED) {
         socket.send(JSON.stringify({ type: 'auth', access_token: token }));
       } else if (message?.type === MSG_TYPE_AUTH_OK) {
         socket.removeEventListener('message', handleMessage);

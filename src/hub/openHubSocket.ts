@@ -1,4 +1,4 @@
-import { createConnection, type MessageBase } from 'home-assistant-js-websocket';
+import { createConnection, type HaWebSocket, type MessageBase } from 'home-assistant-js-websocket';
 import type { z } from 'zod';
 
 import { createAuthenticatedSocket } from './createAuthenticatedSocket';
@@ -21,15 +21,10 @@ export async function openHubSocket(
 ): Promise<HubSocket> {
   const { timeoutMs = DEFAULT_TIMEOUT_MS } = endpoint;
   const lifecycle = new SocketLifecycle(signal);
+  const createSocket = (): Promise<HaWebSocket> => createAuthenticatedSocket(endpoint, lifecycle.closeSignal);
 
   const connection = await lifecycle
-    .runOperation(
-      () =>
-        createConnection({
-          createSocket: () => createAuthenticatedSocket(endpoint, lifecycle.closeSignal),
-        }),
-      timeoutMs,
-    )
+    .runOperation(() => createConnection({ createSocket }), timeoutMs)
     .catch((error: unknown) => {
       lifecycle.close('unreachable');
       throw error;
