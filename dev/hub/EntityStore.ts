@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 
 import type { Interval } from '@/time/intervals';
 
@@ -40,15 +41,16 @@ export class EntityStore {
   ): Entity {
     const previous = this.entities.get(entityId);
     const timestamp = formatTimestamp(lastChangedAt ?? Date.now());
-    const isUnchanged = previous?.state === state && lastChangedAt === undefined;
+    const isSameState = previous?.state === state && lastChangedAt === undefined;
     const row: HistoryRow = {
       entity_id: entityId,
       state,
       attributes: attributes ?? previous?.attributes ?? {},
-      last_changed: isUnchanged ? previous.last_changed : timestamp,
+      last_changed: isSameState ? previous.last_changed : timestamp,
       last_updated: timestamp,
     };
-    if (!isUnchanged) this.historyRows.push(row);
+    if (isSameState && isDeepStrictEqual(row.attributes, previous.attributes)) return previous;
+    if (!isSameState) this.historyRows.push(row);
 
     const context = { id: randomUUID(), parent_id: null, user_id: null };
     const entity = { ...row, last_reported: timestamp, context };

@@ -44,7 +44,10 @@ export async function startFakeHub({
     entityStore.deleteRestCreatedEntities();
   }
 
-  const routers = [createApiRouter(hubState, allowedOrigins), createPageRouter(hubState, restartHub)];
+  const routers = [
+    createApiRouter(hubState, allowedOrigins),
+    createPageRouter(hubState, restartHub),
+  ];
   const server = createServer(createHttpApp(routers));
   server.on('upgrade', (request, _socket, head) => {
     void handleUpgrade(socketServer, hubState, request, head);

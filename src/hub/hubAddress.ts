@@ -33,7 +33,7 @@ export function createHubUrlSchema(kind: ConnectionKind): z.ZodType<string, stri
 
 function parseHubUrl(text: string, kind: ConnectionKind): URL | null {
   const address = text.replace(HTTP_SCHEME_PREFIX, '');
-  if (OTHER_SCHEME_PREFIX.test(address)) return null;
+  if (OTHER_SCHEME_PREFIX.test(address) || address.startsWith('/')) return null;
 
   const scheme = HTTP_SCHEME_PREFIX.exec(text)?.[1] ?? getDefaultScheme(address, kind);
   const bracketedAddress = ipaddr.IPv6.isValid(address) ? `[${address}]` : address;

@@ -21,7 +21,8 @@ export async function openHubSocket(
 ): Promise<HubSocket> {
   const { timeoutMs = DEFAULT_TIMEOUT_MS } = endpoint;
   const lifecycle = new SocketLifecycle(signal);
-  const createSocket = (): Promise<HaWebSocket> => createAuthenticatedSocket(endpoint, lifecycle.closeSignal);
+  const createSocket = (): Promise<HaWebSocket> =>
+    createAuthenticatedSocket(endpoint, lifecycle.closeSignal);
 
   const connection = await lifecycle
     .runOperation(() => createConnection({ createSocket }), timeoutMs)

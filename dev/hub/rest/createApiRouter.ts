@@ -1,4 +1,5 @@
 import express, { Router } from 'express';
+import { z } from 'zod';
 
 import { HUB_CONFIG } from '../hubConfig';
 import type { HubState } from '../HubState';
@@ -8,7 +9,6 @@ import { createFaultMiddleware } from './createFaultMiddleware';
 import { createHistoryHandler } from './createHistoryHandler';
 import { createRecordingMiddleware } from './createRecordingMiddleware';
 import { createGetStateHandler, createPostStateHandler } from './stateHandlers';
-import { z } from 'zod';
 
 const templateRequestSchema = z.object({ template: z.string() });
 

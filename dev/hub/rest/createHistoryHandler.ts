@@ -3,8 +3,8 @@ import { z } from 'zod';
 
 import { DAY_MS } from '@/time/durations';
 
-import type { HubState } from '../HubState';
 import { createTimestampSchema } from '../createTimestampSchema';
+import type { HubState } from '../HubState';
 
 const startTimeSchema = createTimestampSchema('Invalid datetime');
 

@@ -1,4 +1,4 @@
-/** The hub's unit converters that apply to health metrics, with their everyday units. */
+/** The hub's unit converters that apply to health metrics, with their common units. */
 export const UNITS_BY_CLASS: Record<string, (string | null)[]> = {
   blood_glucose_concentration: ['mg/dL', 'mmol/L'],
   distance: ['mm', 'cm', 'm', 'km', 'in', 'ft', 'yd', 'mi'],

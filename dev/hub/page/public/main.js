@@ -2,7 +2,7 @@ import { createEntityCard, createStatisticCard, renderCards } from './cards.js';
 import { renderFaults } from './controls.js';
 
 /** Short enough that a push seems to appear at once. */
-const POLL_INTERVAL_MS = 200;
+const POLL_INTERVAL_MS = 100;
 
 const connectionStatus = document.querySelector('#connection');
 

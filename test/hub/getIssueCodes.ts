@@ -1,0 +1,5 @@
+import type { z } from 'zod';
+
+export function getIssueCodes(schema: z.ZodType, input: string) {
+  return schema.safeParse(input).error?.issues.map((issue) => issue.message) ?? [];
+}

@@ -1,0 +1,92 @@
+import { openStatisticsSession } from '@/hub/openStatisticsSession';
+import type { StatisticMetadata, StatisticsSession } from '@/hub/StatisticsSession';
+import { HOUR_MS } from '@/time/durations';
+
+import { ADMIN_TOKEN } from '../../dev/hub/tokens';
+import recording from '../fixtures/webSocketExchanges.json';
+import { setUpFakeHub } from './setUpFakeHub';
+
+const STEPS: StatisticMetadata = {
+  statisticId: 'vitalume:health_steps',
+  name: 'Steps',
+  kind: 'total',
+  unit: 'steps',
+  unitClass: null,
+};
+const WEIGHT: StatisticMetadata = {
+  statisticId: 'vitalume:health_weight',
+  name: 'Weight',
+  kind: 'measurement',
+  unit: 'kg',
+  unitClass: 'mass',
+};
+
+const getHourStart = (hour: number) => Date.parse('2026-12-01T00:00:00Z') + hour * HOUR_MS;
+const createTotalRows = (sums: number[]) =>
+  sums.map((sum, hour) => ({ startTime: getHourStart(hour), sum }));
+
+const hub = setUpFakeHub();
+let session: StatisticsSession;
+
+beforeEach(async () => {
+  session = await openStatisticsSession({ baseUrl: hub.url, token: ADMIN_TOKEN });
+});
+
+it.each([
+  ['import_sum', STEPS],
+  ['import_with_unit_class', WEIGHT],
+])('sends the metadata that a real hub accepted in %s', async (exchangeName, metadata) => {
+  await session.importRows(metadata, []);
+
+  const exchange = recording.commands.find(({ name }) => name === exchangeName);
+  expect(hub.getStatistics(metadata.statisticId)).toEqual({
+    metadata: exchange?.sent.metadata,
+    rows: [],
+  });
+});
+
+it('imports the minimum, mean and maximum of an hour', async () => {
+  await session.importRows(WEIGHT, [{ startTime: getHourStart(2), min: 71, mean: 71.5, max: 72 }]);
+
+  expect(hub.getStatistics(WEIGHT.statisticId)?.rows).toEqual([
+    { start: Date.parse('2026-12-01T02:00:00Z'), min: 71, mean: 71.5, max: 72 },
+  ]);
+});
+
+it('imports a year of rows in one call', async () => {
+  await session.importRows(STEPS, createTotalRows(Array(8760).fill(0)));
+
+  expect(hub.getStatistics(STEPS.statisticId)?.rows).toHaveLength(8760);
+});
+
+it('is rejected for a row that does not start on a whole hour', async () => {
+  const rows = [{ startTime: getHourStart(2.5), sum: 1 }];
+
+  await expect(session.importRows(STEPS, rows)).rejects.toMatchObject({ code: 'rejected' });
+});
+
+it.each([STEPS, WEIGHT])('reads back the metadata of a $kind statistic', async (metadata) => {
+  await session.importRows(metadata, []);
+
+  expect(await session.getMetadata(metadata.statisticId)).toEqual(metadata);
+});
+
+it('lists the sums from the start of an interval to before its end', async () => {
+  await session.importRows(STEPS, createTotalRows([0, 0, 500, 900]));
+
+  const interval = { startTime: getHourStart(1), endTime: getHourStart(3) };
+  expect(await session.listTotalRows(STEPS.statisticId, interval)).toEqual([
+    { startTime: getHourStart(1), sum: 0 },
+    { startTime: getHourStart(2), sum: 500 },
+  ]);
+});
+
+it('finds neither metadata nor rows after a statistic is cleared', async () => {
+  await session.importRows(STEPS, createTotalRows([100]));
+
+  await session.clearStatistic(STEPS.statisticId);
+
+  const interval = { startTime: getHourStart(0), endTime: getHourStart(24) };
+  expect(await session.getMetadata(STEPS.statisticId)).toBeNull();
+  expect(await session.listTotalRows(STEPS.statisticId, interval)).toEqual([]);
+});
