@@ -1,11 +1,11 @@
 import type { MetricDef } from '@/metrics/catalog';
 import { clampToRange } from '@/metrics/clampToRange';
-import { getTrailingDays } from '@/metrics/getTrailingDays';
 import type { Aggregation } from '@/metrics/MetricProperties';
 import type { Reading } from '@/metrics/Reading';
 import { getSleepMinutes, type SleepPeriod } from '@/metrics/sleepPeriods';
 import type { Clock } from '@/time/Clock';
 import { DAY_MS } from '@/time/durations';
+import { getTrailingDays } from '@/time/getTrailingDays';
 import type { Interval } from '@/time/intervals';
 
 import type { HealthStore, SampleFilter } from './HealthStore';

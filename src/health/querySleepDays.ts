@@ -1,7 +1,7 @@
 import { createBucketIntervals } from '@/metrics/bucketSamples';
-import { getTrailingDays } from '@/metrics/getTrailingDays';
 import { findSleepDays, type SleepDay, type SleepPeriod } from '@/metrics/sleepPeriods';
 import { DAY_MS } from '@/time/durations';
+import { getTrailingDays } from '@/time/getTrailingDays';
 import type { Interval } from '@/time/intervals';
 
 import type { MetricQuery } from './MetricQuery';

@@ -1,9 +1,8 @@
-import { tzOffset } from '@date-fns/tz';
 import { bisector, extent, sum } from 'd3-array';
 
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/time/durations';
+import { HOUR_MS, MINUTE_MS } from '@/time/durations';
+import { getCachedDayStart } from '@/time/getCachedDayStart';
 import { type Interval, mergeIntervals } from '@/time/intervals';
-import { getDayStart } from '@/time/localDay';
 
 import type { Bucket } from './Sample';
 
@@ -15,13 +14,6 @@ export interface TimedValue extends Interval {
 }
 
 const endTimeBisector = bisector((interval: Interval) => interval.endTime);
-
-/** Uses calendar arithmetic, which is many times slower, only for a day that is not 24 hours long. */
-function getNextDayStart(dayStart: number, timeZone: string): number {
-  const time = dayStart + DAY_MS;
-  const localTime = time + tzOffset(timeZone, new Date(time)) * MINUTE_MS;
-  return localTime % DAY_MS === 0 ? time : getDayStart(dayStart, timeZone, 1);
-}
 
 /**
  * Splits `range` into consecutive intervals, the last of which ends with it. For `day`,
@@ -38,7 +30,7 @@ export function createBucketIntervals(
   let startTime = range.startTime;
   while (startTime < range.endTime) {
     const nextStartTime =
-      bucketSize === 'hour' ? startTime + HOUR_MS : getNextDayStart(startTime, timeZone);
+      bucketSize === 'hour' ? startTime + HOUR_MS : getCachedDayStart(startTime, timeZone, 1);
     intervals.push({ startTime, endTime: Math.min(nextStartTime, range.endTime) });
     startTime = nextStartTime;
   }
@@ -110,7 +102,7 @@ export function createTotalBucket({ startTime, endTime }: Interval, total: numbe
 }
 
 /** Returns the fraction of `sample` that lies inside `interval`: 0 or 1 for an instant. */
-export function getOverlapFraction(sample: Interval, interval: Interval): number {
+function getOverlapFraction(sample: Interval, interval: Interval): number {
   const { startTime, endTime } = sample;
   if (startTime === endTime) {
     return startTime >= interval.startTime && startTime < interval.endTime ? 1 : 0;

@@ -1,9 +1,9 @@
 import { DAY_MS, HOUR_MS } from '@/time/durations';
+import { getTrailingDays } from '@/time/getTrailingDays';
 import type { Interval } from '@/time/intervals';
 import { getDayStart } from '@/time/localDay';
 
 import { createBucketIntervals } from './bucketSamples';
-import { getTrailingDays } from './getTrailingDays';
 import type { BucketGrid, SeriesRange } from './Series';
 
 const DAY_COUNTS = { '7d': 7, '30d': 30 };

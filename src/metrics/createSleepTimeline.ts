@@ -1,6 +1,7 @@
-import { bisector, groups, sort } from 'd3-array';
+import { group } from 'd3-array';
 
-import { type Interval, mergeIntervals } from '@/time/intervals';
+import type { Interval } from '@/time/intervals';
+import { splitAtBoundaries } from '@/time/splitAtBoundaries';
 
 import type { Sample, SleepStage } from './Sample';
 
@@ -18,49 +19,32 @@ const STAGE_PRECEDENCE: readonly SleepStage[] = [
   'inBed',
 ];
 
-const startTimeBisector = bisector((interval: Interval) => interval.startTime);
-const endTimeBisector = bisector((interval: Interval) => interval.endTime);
-
-/** Returns the parts of the union of `intervals` that no interval in `exclusions` covers. */
-function subtractIntervals(
-  intervals: readonly Interval[],
-  exclusions: readonly Interval[],
-): Interval[] {
-  const gaps = mergeIntervals(exclusions);
-  const parts: Interval[] = [];
-  for (const interval of mergeIntervals(intervals)) {
-    const overlappingGaps = gaps.slice(
-      endTimeBisector.right(gaps, interval.startTime),
-      startTimeBisector.left(gaps, interval.endTime),
-    );
-    let startTime = interval.startTime;
-    for (const gap of overlappingGaps) {
-      parts.push({ startTime, endTime: gap.startTime });
-      startTime = gap.endTime;
-    }
-    parts.push({ startTime, endTime: interval.endTime });
-  }
-  return parts.filter((part) => part.startTime < part.endTime);
-}
-
-function filterByStage(samples: readonly Sample[], stage: SleepStage): Sample[] {
-  return samples.filter((sample) => sample.sleepStage === stage);
-}
-
-function getStageIntervals(samples: readonly Sample[], stage: SleepStage): Interval[] {
-  if (stage !== 'asleep') return filterByStage(samples, stage);
-  // A source can record a night as one sample that its own awake samples overlap.
-  return groups(samples, (sample) => sample.sourceName).flatMap(([, sourceSamples]) =>
-    subtractIntervals(filterByStage(sourceSamples, stage), filterByStage(sourceSamples, 'awake')),
+/** Returns the stage at a time that all `samples` cover, or undefined without a sample. */
+function resolveStage(samples: readonly Sample[]): SleepStage | undefined {
+  // A source can record a night as one `asleep` sample that its own `awake` samples interrupt.
+  const isInterrupted = ({ sleepStage, sourceName }: Sample): boolean =>
+    sleepStage === 'asleep' &&
+    samples.some((sample) => sample.sleepStage === 'awake' && sample.sourceName === sourceName);
+  return STAGE_PRECEDENCE.find((stage) =>
+    samples.some((sample) => sample.sleepStage === stage && !isInterrupted(sample)),
   );
 }
 
 /** Combines the sleep samples of all sources into ascending segments that do not overlap. */
 export function createSleepTimeline(samples: readonly Sample[]): SleepSegment[] {
-  let segments: SleepSegment[] = [];
-  for (const stage of STAGE_PRECEDENCE) {
-    const intervals = subtractIntervals(getStageIntervals(samples, stage), segments);
-    segments = segments.concat(intervals.map((interval) => ({ ...interval, stage })));
+  const samplesByStartTime = group(samples, (sample) => sample.startTime);
+  const segments: SleepSegment[] = [];
+  let activeSamples: Sample[] = [];
+  for (const { startTime, endTime } of splitAtBoundaries(samples)) {
+    activeSamples = [...activeSamples, ...(samplesByStartTime.get(startTime) ?? [])].filter(
+      (sample) => sample.endTime > startTime,
+    );
+    const stage = resolveStage(activeSamples);
+    if (!stage) continue;
+
+    const previous = segments.at(-1);
+    if (previous?.stage === stage && previous.endTime === startTime) previous.endTime = endTime;
+    else segments.push({ startTime, endTime, stage });
   }
-  return sort(segments, (segment) => segment.startTime);
+  return segments;
 }

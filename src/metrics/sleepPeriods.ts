@@ -1,7 +1,7 @@
-import { greatest, groups } from 'd3-array';
+import { greatest, groups, sum } from 'd3-array';
 
-import { HOUR_MS } from '@/time/durations';
-import { getUnionMinutes, type Interval, mergeIntervals } from '@/time/intervals';
+import { HOUR_MS, MINUTE_MS } from '@/time/durations';
+import { type Interval, mergeIntervals } from '@/time/intervals';
 
 import { groupByEndTime } from './bucketSamples';
 import type { MetricDef, MetricKey } from './catalog';
@@ -65,7 +65,8 @@ function findPeriods(samples: readonly Sample[], stages: readonly SleepStage[]):
 }
 
 export function getStageMinutes(period: SleepPeriod, stages: readonly SleepStage[]): number {
-  return getUnionMinutes(period.segments.filter((segment) => stages.includes(segment.stage)));
+  const segments = period.segments.filter((segment) => stages.includes(segment.stage));
+  return sum(segments, ({ startTime, endTime }) => endTime - startTime) / MINUTE_MS;
 }
 
 /**
