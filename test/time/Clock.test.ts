@@ -1,0 +1,29 @@
+import { systemClock } from '@/time/Clock';
+
+describe('systemClock', () => {
+  beforeEach(() => jest.useFakeTimers({ now: 5000 }));
+  afterEach(() => jest.useRealTimers());
+
+  it('returns the system time', () => {
+    expect(systemClock.getTime()).toBe(5000);
+  });
+
+  it('calls a timer callback once after its delay', () => {
+    const callTimes: number[] = [];
+    systemClock.startTimer(() => callTimes.push(Date.now()), 100);
+
+    jest.advanceTimersByTime(1000);
+
+    expect(callTimes).toEqual([5100]);
+  });
+
+  it('does not call the callback of a cancelled timer', () => {
+    const callback = jest.fn();
+    const cancelTimer = systemClock.startTimer(callback, 100);
+
+    cancelTimer();
+    jest.advanceTimersByTime(1000);
+
+    expect(callback).not.toHaveBeenCalled();
+  });
+});
