@@ -24,7 +24,10 @@ export function createCompanionBridge(): CompanionBridge {
   };
 }
 
-function registerCommandHandler(nativeModule: CompanionBridgeModule, handler: CommandHandler): void {
+function registerCommandHandler(
+  nativeModule: CompanionBridgeModule,
+  handler: CommandHandler,
+): void {
   function runCommand({ id, commandJson, invokedAt }: CommandInvocation): Promise<void> {
     return handler(
       JSON.parse(commandJson),

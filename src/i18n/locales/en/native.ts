@@ -9,7 +9,6 @@ export const native = {
     'Vitalume reads the metrics you choose to show their trends and send them to your own Home Assistant.',
   healthWriteUsage:
     'Vitalume saves readings from the Home Assistant sensors you choose, such as a scale or a blood pressure cuff.',
-  noReply: 'Vitalume didn’t answer in time. Open the app and try again.',
   runSync: {
     title: 'Sync now',
     description: 'Sends new readings to Home Assistant and pulls your bindings.',
@@ -59,13 +58,16 @@ export const native = {
     unit: 'Unit',
     sampleEnd: 'Time measured',
   },
-  shortcut: {
+  command: {
+    noReply: 'Vitalume didn’t answer in time. Open the app and try again.',
     running: 'Working on it…',
     syncing: 'Syncing…',
-    disabled: 'This shortcut’s binding was deleted.',
+    bindingDeleted: 'This shortcut’s binding was deleted.',
   },
   watch: {
     firstRun: 'Open Vitalume on your phone to see your readings here.',
+    connecting: 'Connecting to your phone…',
+    tryAgain: 'Try again',
     phoneUnreachable: 'Can’t reach your phone. Keep it nearby and try again.',
     complicationName: 'Latest reading',
     complicationDescription: 'Shows the first metric you chose for your watch.',

@@ -1,0 +1,24 @@
+import { METRIC_CATEGORIES } from '../src/metrics/MetricProperties';
+import { BRAND_GRADIENT } from '../src/theme/brandGradient';
+import { type ColorName, COLORS } from '../src/theme/colors';
+
+const COLOR_NAMES: ColorName[] = [
+  ...METRIC_CATEGORIES,
+  'surface',
+  'textSecondary',
+  'textTertiary',
+  'textOnAccent',
+  'success',
+  'warning',
+  'info',
+];
+
+const [brandStart, brandMiddle, brandEnd] = BRAND_GRADIENT.colors;
+
+/** The colors that Swift and Kotlin refer to by name. Watches have only a dark appearance. */
+export const NATIVE_COLORS: Record<string, string> = {
+  ...Object.fromEntries(COLOR_NAMES.map((name) => [name, COLORS.dark[name]])),
+  brandStart,
+  brandMiddle,
+  brandEnd,
+};
