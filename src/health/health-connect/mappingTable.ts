@@ -69,6 +69,7 @@ export const MAPPING_TABLE: Record<MetricKey, RecordMapping | AggregateMapping |
       energy: { value, unit: 'kilocalories' },
     }),
   }),
+  // A record holds a rate in kcal per day, so only the aggregate is a total.
   resting_energy: defineAggregateMapping({
     recordType: 'BasalMetabolicRate',
     parseRecord: (record) => parseInstant(record, record.basalMetabolicRate.inKilocaloriesPerDay),
@@ -144,6 +145,7 @@ export const MAPPING_TABLE: Record<MetricKey, RecordMapping | AggregateMapping |
       measurementLocation: UNKNOWN,
     }),
   }),
+  // Written together with the systolic value.
   blood_pressure_diastolic: defineMapping({
     recordType: 'BloodPressure',
     parseRecord: (record) => parseInstant(record, record.diastolic.inMillimetersOfMercury),
