@@ -2,13 +2,16 @@
 const ESM_PACKAGES = 'd3-|internmap|p-map';
 const REACT_NATIVE_PACKAGES = '@?react-native|@?expo|@shopify|standard-navigation';
 
+function createTransform(caller) {
+  const presets = [require.resolve('expo/internal/babel-preset')];
+  return { '\\.m?[jt]sx?$': ['babel-jest', { presets, caller }] };
+}
+
 const nodeProject = {
   displayName: 'node',
   testEnvironment: 'node',
   testMatch: ['<rootDir>/test/**/*.test.ts'],
-  transform: {
-    '\\.[jt]s$': ['babel-jest', { presets: [require.resolve('expo/internal/babel-preset')] }],
-  },
+  transform: createTransform(),
   transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES}|expo/virtual))`],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
 };
@@ -18,6 +21,7 @@ function createComponentProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/**/*.test.tsx'],
+    transform: createTransform({ name: 'metro', bundler: 'metro', platform }),
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: [
       'react-native-gesture-handler/jestSetup',
