@@ -12,7 +12,7 @@ import type { HealthStore, SampleFilter } from './HealthStore';
 import { createMetricQuery, type MetricQuery } from './MetricQuery';
 import { queryRecentSleepPeriod, querySleepDays } from './querySleepDays';
 
-/** A total or a sleep metric without data in this many days counts as not being recorded. */
+/** How far back to look for a total that makes today's a zero, or for an older sleep period. */
 const LOOKBACK_DAY_COUNT = 30;
 
 async function queryLatestReading(query: MetricQuery): Promise<Reading | null> {
