@@ -5,6 +5,8 @@ const darkColors = {
   surface: '#151927',
   surfaceRaised: '#1E2335',
   inputBackground: '#0E111C',
+  // Gray, because a warm color blended with the navy surface loses its hue.
+  tintBase: '#131317',
   border: '#FFFFFF14',
   borderStrong: '#FFFFFF29',
   track: '#343A50',
@@ -44,6 +46,7 @@ const lightColors: Colors = {
   surface: '#FFFFFF',
   surfaceRaised: '#F0ECE9',
   inputBackground: '#F7F4F2',
+  tintBase: '#FFFFFF',
   border: '#1E141412',
   borderStrong: '#1E141429',
   track: '#D5D1CE',
@@ -98,5 +101,5 @@ export function blendColors(baseColor: string, topColor: string, opacity: number
 
 /** Returns a background for text. It is opaque, so contrast does not depend on what is behind it. */
 export function getTint(colors: Colors, colorName: ColorName): string {
-  return blendColors(colors.surface, colors[colorName], OPACITIES.tint);
+  return blendColors(colors.tintBase, colors[colorName], OPACITIES.tint);
 }

@@ -15,8 +15,10 @@ export const TYPOGRAPHY = {
   title: { ...bold, fontSize: 28, lineHeight: 35, letterSpacing: -0.8 },
   titleSmall: { ...bold, fontSize: 22, lineHeight: 28, letterSpacing: -0.5 },
   heading: { ...semiBold, fontSize: 17, lineHeight: 23, letterSpacing: -0.2 },
-  detailValue: { ...bold, fontSize: 40, lineHeight: 48, letterSpacing: -1.4 },
-  cardValue: { ...bold, fontSize: 27, lineHeight: 34, letterSpacing: -0.9 },
+  // Values have no lineHeight: a nested smaller unit would inherit it and displace the line.
+  detailValue: { ...bold, fontSize: 40, letterSpacing: -1.4 },
+  cardValue: { ...bold, fontSize: 27, letterSpacing: -0.9 },
+  rowValue: { ...bold, fontSize: 17, letterSpacing: -0.2 },
   button: { ...bold, fontSize: 16, lineHeight: 21 },
   row: { ...semiBold, fontSize: 15, lineHeight: 20 },
   bodyLarge: { ...regular, fontSize: 15, lineHeight: 22 },

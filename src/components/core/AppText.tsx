@@ -22,6 +22,7 @@ export function AppText({
   const { colors } = useTheme();
   return (
     <Text
+      android_hyphenationFrequency="normal"
       maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[TYPOGRAPHY[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}

@@ -50,13 +50,13 @@ export function ConfirmDialog({
             <AppText color="textSecondary">{description}</AppText>
             {error && <InlineMessage tone="error" {...error} />}
             <View style={styles.actions}>
+              <Button variant="secondary" label={cancelLabel} onPress={onCancel} />
               <Button
                 variant={isDestructive ? 'destructive' : 'primary'}
                 label={confirmLabel}
                 isLoading={isLoading}
                 onPress={onConfirm}
               />
-              <Button variant="secondary" label={cancelLabel} onPress={onCancel} />
             </View>
           </ScrollView>
         </Card>
@@ -81,5 +81,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.sheet,
   },
   content: { gap: SPACING.small, padding: SPACING.extraLarge },
-  actions: { gap: SPACING.small, paddingTop: SPACING.medium },
+  // Reversed, so that the cancel button is drawn last and receives focus first.
+  actions: { flexDirection: 'column-reverse', gap: SPACING.small, paddingTop: SPACING.medium },
 });

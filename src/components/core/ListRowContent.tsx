@@ -3,18 +3,21 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 
 import type { ColorName } from '@/theme/colors';
+import { useIsLargeText } from '@/theme/useIsLargeText';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { WrappingRow } from './WrappingRow';
 
-const MIN_TEXT_WIDTH = 104;
+const MIN_TEXT_WIDTH = 96;
+/** Larger, because a URL or an entity ID has no spaces at which to wrap. */
+const MIN_MONO_TEXT_WIDTH = 160;
 
 export interface ListRowContentProps {
   title: string;
   titleColor?: ColorName;
-  /** A string is drawn as a caption; an element, such as an `IconCaption`, is drawn unchanged. */
+  /** A caption, or a non-interactive element such as an `IconCaption`. */
   subtitle?: string | ReactElement;
   isSubtitleMono?: boolean;
   icon?: LucideIcon;
@@ -27,7 +30,7 @@ export interface ListRowContentProps {
   hasChevron?: boolean;
 }
 
-/** The non-interactive parts of a `ListRow`. */
+/** The non-interactive parts of a `ListRow`. At large text sizes the text takes the icon's width. */
 export function ListRowContent({
   title,
   titleColor,
@@ -40,6 +43,9 @@ export function ListRowContent({
   accessory,
   hasChevron = false,
 }: ListRowContentProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const leadingElement = icon ? <IconTile icon={icon} color={iconColor} /> : leading;
+  const minTextWidth = isSubtitleMono ? MIN_MONO_TEXT_WIDTH : MIN_TEXT_WIDTH;
   const trailing = (
     <>
       {value !== undefined && <AppText color="textSecondary">{value}</AppText>}
@@ -48,8 +54,8 @@ export function ListRowContent({
   );
   return (
     <>
-      {icon ? <IconTile icon={icon} color={iconColor} /> : leading}
-      <WrappingRow minContentWidth={MIN_TEXT_WIDTH} trailing={trailing}>
+      {!isLargeText && leadingElement}
+      <WrappingRow minContentWidth={minTextWidth} trailing={trailing}>
         <AppText variant="row" color={titleColor}>
           {title}
         </AppText>

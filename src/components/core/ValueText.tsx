@@ -1,13 +1,15 @@
 import { Fragment, type ReactElement } from 'react';
+import { Text } from 'react-native';
 
 import type { ValuePart } from '@/i18n/createValueFormatter';
 import type { ColorName } from '@/theme/colors';
-import { getMaxFontScale, type TextVariant, TYPOGRAPHY } from '@/theme/typography';
+import { type TextVariant, TYPOGRAPHY } from '@/theme/typography';
+import { useTheme } from '@/theme/useTheme';
 
 import { AppText } from './AppText';
 
 const VARIANTS_BY_SIZE = {
-  row: { numberVariant: 'heading', unitVariant: 'captionStrong' },
+  row: { numberVariant: 'rowValue', unitVariant: 'captionStrong' },
   card: { numberVariant: 'cardValue', unitVariant: 'captionStrong' },
   detail: { numberVariant: 'detailValue', unitVariant: 'row' },
 } satisfies Record<string, Record<string, TextVariant>>;
@@ -20,23 +22,19 @@ interface ValueTextProps {
 
 /** Large numbers with small units, as one text: "7 h 24 min". */
 export function ValueText({ parts, size = 'card', color }: ValueTextProps): ReactElement {
+  const { colors } = useTheme();
   const { numberVariant, unitVariant } = VARIANTS_BY_SIZE[size];
-  // A nested text's line height applies to the whole line, where a smaller one clips the numbers.
-  const unitStyle = { lineHeight: TYPOGRAPHY[numberVariant].lineHeight, letterSpacing: 0 };
+  const { fontFamily, fontSize } = TYPOGRAPHY[unitVariant];
+  const unitStyle = { fontFamily, fontSize, letterSpacing: 0, color: colors.textTertiary };
   return (
     <AppText variant={numberVariant} color={color}>
       {parts.map(({ number, unit }, index) => (
         <Fragment key={index}>
           {number}
-          <AppText
-            variant={unitVariant}
-            color="textTertiary"
-            maxFontSizeMultiplier={getMaxFontScale(numberVariant)}
-            style={unitStyle}
-          >
+          <Text style={unitStyle}>
             {unit !== '' && ` ${unit}`}
             {index < parts.length - 1 && ' '}
-          </AppText>
+          </Text>
         </Fragment>
       ))}
     </AppText>

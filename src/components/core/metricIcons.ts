@@ -15,12 +15,12 @@ import Coffee from 'lucide-react-native/icons/coffee';
 import Droplet from 'lucide-react-native/icons/droplet';
 import Eye from 'lucide-react-native/icons/eye';
 import Flame from 'lucide-react-native/icons/flame';
-import Flower2 from 'lucide-react-native/icons/flower-2';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Gauge from 'lucide-react-native/icons/gauge';
 import GlassWater from 'lucide-react-native/icons/glass-water';
 import Heart from 'lucide-react-native/icons/heart';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Leaf from 'lucide-react-native/icons/leaf';
 import Moon from 'lucide-react-native/icons/moon';
 import MoonStar from 'lucide-react-native/icons/moon-star';
 import Mountain from 'lucide-react-native/icons/mountain';
@@ -77,6 +77,6 @@ export const METRIC_ICONS: Record<MetricKey, LucideIcon> = {
   protein: Beef,
   carbohydrates: Wheat,
   dietary_fat: Nut,
-  mindful_minutes: Flower2,
+  mindful_minutes: Leaf,
   time_in_daylight: Sun,
 };
