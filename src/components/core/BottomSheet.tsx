@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
-import { useKeyboardOverlap } from '@/components/layout/insets';
 import { SPACING } from '@/theme/dimensions';
 
 import { ModalOverlay } from './ModalOverlay';
@@ -29,42 +27,30 @@ export function BottomSheet({
 }: BottomSheetProps): ReactElement {
   const { title, isVisible, onClose } = panelProps;
   const fixedBodyHeight = useWindowDimensions().height * FIXED_BODY_HEIGHT_RATIO;
-  const keyboardOverlap = useKeyboardOverlap();
   return (
-    <ModalOverlay label={title} isVisible={isVisible} onClose={onClose}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-keyboardOverlap}
-        style={styles.container}
-      >
-        <SheetPanel {...panelProps}>
-          {bodyLayout === 'scroll' ? (
-            <ScrollView
-              alwaysBounceVertical={false}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.section}
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            <View style={[styles.section, styles.fixedBody, { height: fixedBodyHeight }]}>
-              {children}
-            </View>
-          )}
-          {footer && <View style={[styles.section, styles.footer]}>{footer}</View>}
-        </SheetPanel>
-      </KeyboardAvoidingView>
+    <ModalOverlay label={title} isVisible={isVisible} onClose={onClose} style={styles.overlay}>
+      <SheetPanel {...panelProps}>
+        {bodyLayout === 'scroll' ? (
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.section}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.section, styles.fixedBody, { height: fixedBodyHeight }]}>
+            {children}
+          </View>
+        )}
+        {footer && <View style={[styles.section, styles.footer]}>{footer}</View>}
+      </SheetPanel>
     </ModalOverlay>
   );
 }
 
 const styles = StyleSheet.create({
-  container: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    pointerEvents: 'box-none',
-  },
+  overlay: { justifyContent: 'flex-end' },
   section: {
     gap: SPACING.medium,
     paddingHorizontal: SPACING.screenMargin,

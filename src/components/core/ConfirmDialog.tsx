@@ -38,41 +38,33 @@ export function ConfirmDialog({
   isLoading,
   error,
 }: ConfirmDialogProps): ReactElement {
-  const paddingBottom = useBottomPadding();
+  const marginBottom = useBottomPadding();
   return (
-    <ModalOverlay label={title} isVisible={isVisible} onClose={onCancel}>
-      <View style={[styles.container, { paddingBottom }]}>
-        <Card isPadded={false} style={styles.dialog}>
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-            <AppText role="heading" variant="titleSmall">
-              {title}
-            </AppText>
-            <AppText color="textSecondary">{description}</AppText>
-            {error && <InlineMessage tone="error" {...error} />}
-            <View style={styles.actions}>
-              <Button variant="secondary" label={cancelLabel} onPress={onCancel} />
-              <Button
-                variant={isDestructive ? 'destructive' : 'primary'}
-                label={confirmLabel}
-                isLoading={isLoading}
-                onPress={onConfirm}
-              />
-            </View>
-          </ScrollView>
-        </Card>
-      </View>
+    <ModalOverlay label={title} isVisible={isVisible} onClose={onCancel} style={styles.overlay}>
+      <Card isPadded={false} style={[styles.dialog, { marginBottom }]}>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <AppText role="heading" variant="titleSmall">
+            {title}
+          </AppText>
+          <AppText color="textSecondary">{description}</AppText>
+          {error && <InlineMessage tone="error" {...error} />}
+          <View style={styles.actions}>
+            <Button variant="secondary" label={cancelLabel} onPress={onCancel} />
+            <Button
+              variant={isDestructive ? 'destructive' : 'primary'}
+              label={confirmLabel}
+              isLoading={isLoading}
+              onPress={onConfirm}
+            />
+          </View>
+        </ScrollView>
+      </Card>
     </ModalOverlay>
   );
 }
 
 const styles = StyleSheet.create({
-  container: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: SPACING.extraLarge,
-    pointerEvents: 'box-none',
-  },
+  overlay: { justifyContent: 'center', paddingHorizontal: SPACING.extraLarge },
   dialog: {
     flexShrink: 1,
     width: '100%',

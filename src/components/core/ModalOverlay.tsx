@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useKeyboardOverlap } from '@/components/layout/insets';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { SPACING } from '@/theme/dimensions';
 
@@ -12,6 +14,8 @@ interface ModalOverlayProps {
   isVisible: boolean;
   /** Called for a backdrop press, Android's back button and VoiceOver's escape gesture. */
   onClose: () => void;
+  /** Positions `children` between the status bar and the keyboard. */
+  style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
@@ -20,10 +24,12 @@ export function ModalOverlay({
   label,
   isVisible,
   onClose,
+  style,
   children,
 }: ModalOverlayProps): ReactElement {
   const styles = useStyles();
   const paddingTop = useSafeAreaInsets().top + SPACING.medium;
+  const keyboardOverlap = useKeyboardOverlap();
   return (
     <Modal
       transparent
@@ -36,7 +42,12 @@ export function ModalOverlay({
     >
       {/* On Android a modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView>
-        <View onAccessibilityEscape={onClose} style={[styles.overlay, { paddingTop }]}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-keyboardOverlap}
+          onAccessibilityEscape={onClose}
+          style={[styles.overlay, { paddingTop }, style]}
+        >
           {/* Not a Pressable, which would be the modal's first focusable element. */}
           <View
             onStartShouldSetResponder={() => true}
@@ -44,12 +55,12 @@ export function ModalOverlay({
             style={StyleSheet.absoluteFill}
           />
           {children}
-        </View>
+        </KeyboardAvoidingView>
       </GestureHandlerRootView>
     </Modal>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  overlay: { flex: 1, backgroundColor: colors.backdrop },
+  overlay: { flex: 1, alignItems: 'center', backgroundColor: colors.backdrop },
 }));
