@@ -1,0 +1,69 @@
+import { native } from '@/i18n/locales/en/native';
+
+import { findCaptures, readSources } from './projectFiles';
+
+describe('module definitions', () => {
+  it.each([
+    ['store-billing', 'swift', null],
+    ['store-billing', 'kt', null],
+    ['companion-bridge', 'swift', 'pinShortcut'],
+    ['companion-bridge', 'kt', 'finishCommand'],
+  ])(
+    '%s defines in .%s the functions that TypeScript declares for that platform',
+    (moduleName, extension, otherPlatformName) => {
+      const declaredNames = findCaptures(
+        readSources(`modules/${moduleName}/*.ts`),
+        /^ {2}(?!on)(\w+)\(/gm,
+      );
+      const nativeSource = readSources(`modules/${moduleName}/*.${extension}`);
+
+      expect(findCaptures(nativeSource, /Function\("(\w+)"\)/g).sort()).toEqual(
+        declaredNames.filter((name) => name !== otherPlatformName).sort(),
+      );
+    },
+  );
+});
+
+it.each([
+  ['onCommand', '*/CompanionBridgeModule.swift', 'src/*/createCompanionBridge.ts'],
+  ['CompanionCommand', '*/CommandRunner.kt', 'src/*/createCompanionBridge.ts'],
+  ['onOwnershipChange', '*/StoreBillingModule.swift', 'src/*/createStoreBilling.ts'],
+  ['onOwnershipChange', '*/StoreBillingModule.kt', 'src/*/createStoreBilling.ts'],
+  ['snapshotJson', '*/WatchConnection.swift', '*/PhoneConnection.swift'],
+  ['/vitalume/snapshot', '*/WatchConnection.kt', '*/PhoneConnection.kt'],
+  ['/vitalume/command', '*/PhoneConnection.kt', 'modules/*/AndroidManifest.xml'],
+  ['vitalume_phone', 'modules/*/wear.xml', '*/PhoneConnection.kt'],
+  ['vitalume_watch', 'native/*/wear.xml', '*/WatchConnection.kt'],
+])('"%s" is spelled the same in %s and %s', (identifier, senderPathspec, receiverPathspec) => {
+  const literalPattern = new RegExp(`["'>]${identifier}["'<]`);
+
+  expect(readSources(senderPathspec)).toMatch(literalPattern);
+  expect(readSources(receiverPathspec)).toMatch(literalPattern);
+});
+
+describe('App Intents literals', () => {
+  const { runSync, getLatestReading, pushMetric, pullBinding } = native;
+
+  /** Returns the Swift source with its interpolations written as message placeholders. */
+  function readIntentSource() {
+    return readSources('native/ios')
+      .replaceAll('\\(.applicationName)', '{{appName}}')
+      .replace(/\\\(\\\.\$(\w+)\)/g, '{{$1}}');
+  }
+
+  it('has the English Siri phrases in their order', () => {
+    const intents = [runSync, getLatestReading, pushMetric, pullBinding];
+
+    expect(findCaptures(readIntentSource(), /"(.*\{\{appName\}\}.*)"/g)).toEqual(
+      intents.flatMap(({ phrases }) => Object.values(phrases)),
+    );
+  });
+
+  it('has the English parameter summaries', () => {
+    expect(findCaptures(readIntentSource(), /Summary\("(.*)"\)/g)).toEqual([
+      getLatestReading.summary,
+      pushMetric.summary,
+      pullBinding.summary,
+    ]);
+  });
+});
