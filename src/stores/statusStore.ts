@@ -1,0 +1,77 @@
+import { z } from 'zod';
+
+import { createListSchema } from './createListSchema';
+import { createPersistedStore, type PersistedStore } from './createPersistedStore';
+import type { KeyValueStorage } from './KeyValueStorage';
+
+const triggerSchema = z.enum([
+  'healthChange',
+  'foreground',
+  'manual',
+  'networkRegained',
+  'retryDue',
+  'midnight',
+  'backgroundTask',
+  'settingsChange',
+  'command',
+]);
+
+const interruptionSchema = z.enum([
+  'offline',
+  'awayFromHome',
+  'unreachable',
+  'unauthorized',
+  'banned',
+  'cancelled',
+  'storageFailed',
+]);
+
+const runSummarySchema = z.object({
+  id: z.string(),
+  finishedAt: z.number(),
+  trigger: triggerSchema,
+  sentCount: z.number(),
+  /** The number of bindings that wrote a sample. */
+  savedCount: z.number(),
+  failedCount: z.number(),
+  pendingCount: z.number(),
+  /** Why health data was not read, when the platform deferred the read. */
+  readDeferral: z.enum(['deviceLocked', 'deferred']).nullable(),
+  interruption: interruptionSchema.nullable(),
+});
+
+const hubStatusSchema = z.enum([
+  'unverified',
+  'ok',
+  'unauthorized',
+  'banned',
+  'unreachable',
+  'awayFromHome',
+]);
+
+const schema = z.object({
+  /** The result of the most recent hub request. */
+  hubStatus: hubStatusSchema.catch('unverified'),
+  /** When a sync run last ended with nothing left to send. */
+  lastSyncAt: z.number().nullable().catch(null),
+  /** Newest first. */
+  recentRuns: createListSchema(runSummarySchema),
+  /** A pushed entity whose state on the hub is not the one that this phone delivered. */
+  overwrittenEntityId: z.string().nullable().catch(null),
+});
+
+export type SyncTrigger = z.infer<typeof triggerSchema>;
+/** The reason for which a sync run ended early. */
+export type SyncInterruption = z.infer<typeof interruptionSchema>;
+export type SyncRunSummary = z.infer<typeof runSummarySchema>;
+export type HubStatus = z.infer<typeof hubStatusSchema>;
+export type StatusStore = PersistedStore<z.infer<typeof schema>>;
+
+export function createStatusStore(storage: KeyValueStorage): StatusStore {
+  return createPersistedStore({ storage, key: 'vitalume.status', version: 1, schema });
+}
+
+/** While sync is paused no request is sent, because each 401 counts toward the hub's IP ban. */
+export function isSyncPaused(hubStatus: HubStatus): hubStatus is 'unauthorized' | 'banned' {
+  return hubStatus === 'unauthorized' || hubStatus === 'banned';
+}
