@@ -1,14 +1,56 @@
+import { bindings } from './en/bindings';
 import { common } from './en/common';
+import { connect } from './en/connect';
+import { dashboard } from './en/dashboard';
 import { format } from './en/format';
+import { history } from './en/history';
+import { household } from './en/household';
+import { hubEntity } from './en/hubEntity';
+import { hubError } from './en/hubError';
+import { hubSettings } from './en/hubSettings';
+import { legal } from './en/legal';
+import { log } from './en/log';
 import { logMessage } from './en/logMessage';
 import { metric } from './en/metric';
+import { metricDetail } from './en/metricDetail';
+import { metrics } from './en/metrics';
 import { native } from './en/native';
+import { navigation } from './en/navigation';
+import { paywall } from './en/paywall';
+import { permissions } from './en/permissions';
+import { replies } from './en/replies';
+import { settings } from './en/settings';
+import { shortcuts } from './en/shortcuts';
+import { syncStatus } from './en/syncStatus';
+import { watch } from './en/watch';
+import { welcome } from './en/welcome';
 
 /** The source text. Its keys and placeholders are the types that `translate` checks. */
 export const en = {
+  bindings,
   common,
+  connect,
+  dashboard,
   format,
+  history,
+  household,
+  hubEntity,
+  hubError,
+  hubSettings,
+  legal,
+  log,
   logMessage,
   metric,
+  metricDetail,
+  metrics,
   native,
+  navigation,
+  paywall,
+  permissions,
+  replies,
+  settings,
+  shortcuts,
+  syncStatus,
+  watch,
+  welcome,
 } as const;

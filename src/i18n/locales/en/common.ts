@@ -18,4 +18,5 @@ export const common = {
   noData: 'No data yet',
   demoData: 'Demo data',
   pro: 'Pro',
+  actionFailed: 'That didn’t work, and nothing was changed. Try again.',
 } as const;

@@ -1,0 +1,3 @@
+export const hubEntity = {
+  personalName: '{{metric}} ({{personName}})',
+} as const;
