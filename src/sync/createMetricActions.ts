@@ -1,0 +1,68 @@
+import { createMetricRecord, getMetric, type MetricKey } from '@/metrics/catalog';
+import { changeSetting, EMPTY_PUSH_STATE } from '@/stores/metricStore';
+
+import type { SyncEngine } from './createSyncEngine';
+import { findPushConflict, type PushConflict } from './entityRules';
+import type { SyncDependencies } from './SyncDependencies';
+
+/** An action that returns a conflict has changed nothing. */
+export interface MetricActions {
+  /** Requests read access, enables the metric, and pushes it at once. */
+  enablePush: (metricKey: MetricKey) => Promise<PushConflict | null>;
+  disablePush: (metricKey: MetricKey) => Promise<void>;
+  /** Enables `metricKeys` without a prompt or a sync run, for a context that is not started yet. */
+  enableInitialPushes: (metricKeys: readonly MetricKey[]) => Promise<void>;
+  /** `entityId` must be an output of `entityIdSchema`. */
+  setEntityId: (metricKey: MetricKey, entityId: string) => Promise<PushConflict | null>;
+  /** Returns whether the hub has the entity although this installation never pushed to it. */
+  isForeignEntity: (entityId: string) => Promise<boolean>;
+}
+
+export function createMetricActions(
+  dependencies: SyncDependencies,
+  { runSync }: SyncEngine,
+): MetricActions {
+  const { metricStore, healthStore, hubClient } = dependencies;
+
+  function getEntityId(metricKey: MetricKey): string {
+    return metricStore.getState().settings[metricKey].entityId;
+  }
+
+  return {
+    async enablePush(metricKey) {
+      const conflict = findPushConflict(dependencies, metricKey, getEntityId(metricKey));
+      if (conflict) return conflict;
+      await healthStore.requestAccess({ read: [getMetric(metricKey)] });
+      await metricStore.commitChange(changeSetting(metricKey, { pushEnabled: true }));
+      void runSync('settingsChange', { metricKeys: [metricKey] });
+      return null;
+    },
+
+    disablePush: (metricKey) =>
+      metricStore.commitChange(
+        changeSetting(metricKey, { pushEnabled: false, ...EMPTY_PUSH_STATE }),
+      ),
+
+    enableInitialPushes: (metricKeys) =>
+      metricStore.commitChange(({ settings }) => ({
+        settings: createMetricRecord((key) => ({
+          ...settings[key],
+          pushEnabled: metricKeys.includes(key),
+        })),
+      })),
+
+    async setEntityId(metricKey, entityId) {
+      if (entityId === getEntityId(metricKey)) return null;
+      const conflict = findPushConflict(dependencies, metricKey, entityId);
+      if (conflict) return conflict;
+      await metricStore.commitChange(changeSetting(metricKey, { entityId, ...EMPTY_PUSH_STATE }));
+      void runSync('settingsChange', { metricKeys: [metricKey] });
+      return null;
+    },
+
+    async isForeignEntity(entityId) {
+      if (metricStore.getState().pushedEntityIds.includes(entityId)) return false;
+      return (await hubClient.getState(entityId)) !== null;
+    },
+  };
+}

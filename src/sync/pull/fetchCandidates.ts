@@ -1,0 +1,55 @@
+import type { EntityState } from '@/hub/HubClient';
+import type { Binding, NumericState, PullCandidate } from '@/stores/bindingStore';
+
+import type { SyncRun } from '../SyncRun';
+import { pairBloodPressure } from './pairBloodPressure';
+import { parseNumericState } from './parseNumericState';
+
+/** Bounds the health store writes of one pull from a sensor that changes every few seconds. */
+const MAX_HISTORY_ROW_COUNT = 500;
+
+/** Returns the binding's unprocessed values, oldest first, or null when the hub lacks an entity. */
+export async function fetchCandidates(
+  run: SyncRun,
+  binding: Binding,
+): Promise<PullCandidate[] | null> {
+  const { entityId, diastolicEntityId, cursor } = binding;
+  const primaryStates = await fetchNewStates(run, entityId, cursor?.primary.changedAt);
+  if (!primaryStates) return null;
+  if (diastolicEntityId === null)
+    return primaryStates.map((primary) => ({ primary, diastolic: null }));
+
+  const diastolicStates = await fetchNewStates(
+    run,
+    diastolicEntityId,
+    cursor?.diastolic?.changedAt,
+  );
+  return diastolicStates && pairBloodPressure(primaryStates, diastolicStates, cursor);
+}
+
+async function fetchNewStates(
+  run: SyncRun,
+  entityId: string,
+  cursorTime: number | undefined,
+): Promise<NumericState[] | null> {
+  const entity = await run.hubClient.getState(entityId, run.signal);
+  run.hasHubAnswered = true;
+  if (!entity) return null;
+  if (entity.lastChangedAt === cursorTime) return [];
+
+  const history = cursorTime === undefined ? [] : await fetchHistory(run, entity, cursorTime);
+  return [...history, entity].map(parseNumericState).filter((state) => state !== null);
+}
+
+/** Returns the rows strictly between `startTime` and the entity's current state. */
+async function fetchHistory(
+  run: SyncRun,
+  { entityId, lastChangedAt: endTime }: EntityState,
+  startTime: number,
+): Promise<EntityState[]> {
+  if (endTime < startTime) return [];
+  const rows = await run.hubClient.getHistory(entityId, { startTime, endTime }, run.signal);
+  return rows
+    .filter(({ lastChangedAt }) => lastChangedAt > startTime && lastChangedAt < endTime)
+    .slice(-MAX_HISTORY_ROW_COUNT);
+}

@@ -1,0 +1,47 @@
+import { getMetric } from '@/metrics/catalog';
+import { type Binding, getSourceKey, type PullCandidate } from '@/stores/bindingStore';
+
+import { logEvent, type PullOutcome, type SyncRun } from '../SyncRun';
+import { updateUneditedBinding } from './bindingEdits';
+import { convertCandidate, type SkippedValue } from './convertCandidate';
+import { writePulledValue } from './writePulledValue';
+
+type ResultMessage = SkippedValue['skipReason'] | { key: 'saved' | 'invalidSample' };
+
+/** Writes or skips `candidate`, logs the result, and moves the binding's cursor to it. */
+export async function processCandidate(
+  run: SyncRun,
+  binding: Binding,
+  candidate: PullCandidate,
+  timeZone: string,
+): Promise<PullOutcome> {
+  const metric = getMetric(binding.metricKey);
+  const changedAt = Math.max(candidate.primary.changedAt, candidate.diastolic?.changedAt ?? 0);
+  const converted = convertCandidate(binding, candidate);
+
+  function recordResult(message: ResultMessage): PullOutcome {
+    logEvent(run, {
+      direction: 'pull',
+      metricKey: metric.key,
+      value: converted.value,
+      result: message.key === 'saved' ? 'ok' : 'skipped',
+      message: { ...message, bindingName: binding.name },
+    });
+    const lastResult = { outcome: message.key, at: Math.min(changedAt, run.clock.getTime()) };
+    updateUneditedBinding(run, binding, { cursor: candidate, lastResult });
+    return message.key;
+  }
+
+  if (converted.skipReason) return recordResult(converted.skipReason);
+
+  const outcome = await writePulledValue(run, binding, {
+    ...converted,
+    metric,
+    sourceKey: getSourceKey(binding),
+    changedAt,
+    timeZone,
+  });
+  if (outcome !== 'unchanged') return recordResult({ key: outcome });
+  updateUneditedBinding(run, binding, { cursor: candidate });
+  return outcome;
+}

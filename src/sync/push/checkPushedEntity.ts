@@ -1,0 +1,51 @@
+import { least } from 'd3-array';
+
+import type { EntityState } from '@/hub/HubClient';
+import { HubError } from '@/hub/HubError';
+import type { MetricKey } from '@/metrics/catalog';
+import { getPushStatus, type MetricSetting } from '@/stores/metricStore';
+
+import { getInterruption } from '../hubFailures';
+import type { SyncRun } from '../SyncRun';
+import { getPushedMetrics } from '../syncSelectors';
+import { queueAfterHubRestart } from './pushQueue';
+
+/** Reads one pushed entity, to detect a hub restart or another phone that overwrites it. */
+export async function checkPushedEntity(run: SyncRun): Promise<void> {
+  const hasEveryPushFailed = run.sendOutcomes.size > 0 && !run.hasHubAnswered;
+  const metricKey = selectMetricToCheck(run);
+  if (run.interruption || hasEveryPushFailed || !metricKey) return;
+
+  const setting = run.metricStore.getState().settings[metricKey];
+  try {
+    const entity = await run.hubClient.getState(setting.entityId, run.signal);
+    run.hasHubAnswered = true;
+    if (!entity && setting.isOnHub) queueAfterHubRestart(run);
+    if (entity && isOverwritten(entity, setting))
+      run.statusStore.setState({ overwrittenEntityId: entity.entityId });
+  } catch (error) {
+    if (!(error instanceof HubError)) throw error;
+    run.interruption = getInterruption(error);
+  }
+}
+
+/**
+ * Selects the entity delivered longest ago, because a later push can have recreated any other since
+ * the restart. An exhausted push counts too: it waits for any request to succeed.
+ */
+function selectMetricToCheck(run: SyncRun): MetricKey | undefined {
+  const { settings } = run.metricStore.getState();
+  const unsentKeys = getPushedMetrics(run)
+    .map((metric) => metric.key)
+    .filter((key) => !run.sendOutcomes.has(key));
+  const deliveredKeys = unsentKeys.filter((key) => settings[key].isOnHub);
+  return (
+    least(deliveredKeys, (key) => settings[key].lastDelivery?.deliveredAt) ??
+    unsentKeys.find((key) => settings[key].lastFailure?.reason === 'attemptsExhausted')
+  );
+}
+
+function isOverwritten(entity: EntityState, setting: MetricSetting): boolean {
+  // A pending or failed push may have reached the hub although its response did not arrive.
+  return getPushStatus(setting) === 'ok' && entity.state !== setting.lastDelivery?.reading.state;
+}

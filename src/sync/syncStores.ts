@@ -1,0 +1,22 @@
+import { type BindingStore, createBindingStore } from '@/stores/bindingStore';
+import type { KeyValueStorage } from '@/stores/KeyValueStorage';
+import { createLogStore, type LogStore } from '@/stores/logStore';
+import { createMetricStore, type MetricStore } from '@/stores/metricStore';
+import { createStatusStore, type StatusStore } from '@/stores/statusStore';
+
+/** The data that belongs to one connection. Disconnect deletes all of it. */
+export type SyncStores = {
+  metricStore: MetricStore;
+  bindingStore: BindingStore;
+  logStore: LogStore;
+  statusStore: StatusStore;
+};
+
+export function createSyncStores(storage: KeyValueStorage): SyncStores {
+  return {
+    metricStore: createMetricStore(storage),
+    bindingStore: createBindingStore(storage),
+    logStore: createLogStore(storage),
+    statusStore: createStatusStore(storage),
+  };
+}
