@@ -1,0 +1,126 @@
+import { union } from 'd3-array';
+
+import { getWifiSubnet } from '@/hub/selectRoutes';
+import { testConnection } from '@/hub/testConnection';
+import type { MetricKey } from '@/metrics/catalog';
+import type { Connection } from '@/stores/connectionStore';
+
+import type { ContextManager } from './createContextManager';
+import type { RuntimeDependencies } from './runtimeStores';
+
+/** Outputs of `createHubUrlSchema` and `accessTokenSchema`. */
+export type HubCredentials = Pick<Connection, 'kind' | 'baseUrl' | 'token'>;
+
+export interface ConnectionActions {
+  /** Tests and saves `credentials` and leaves demo mode. A failed test rejects with `HubError`. */
+  connectHub: (credentials: HubCredentials, signal?: AbortSignal) => Promise<void>;
+  /** Enables `metricKeys` and starts syncing, after a first connection. */
+  completeSetup: (metricKeys: readonly MetricKey[]) => Promise<void>;
+  /** Tests and saves the hub's second address; null removes it. */
+  setRemoteUrl: (remoteUrl: string | null) => Promise<void>;
+  /** Allows plain http on the current Wi-Fi network. Returns false when it has no known subnet. */
+  addHomeNetwork: () => Promise<boolean>;
+  removeHomeNetwork: (subnet: string) => Promise<void>;
+  setDemoMode: (demoMode: boolean) => Promise<void>;
+  /** Deletes everything but the purchase. */
+  disconnectHub: () => Promise<void>;
+}
+
+function mergeCredentials(
+  previous: Connection | null,
+  credentials: HubCredentials,
+  subnet: string | null,
+): Connection {
+  const isLocal = credentials.kind === 'local';
+  const hasSameAddress = previous?.baseUrl === credentials.baseUrl;
+  const isSameHub = hasSameAddress || previous?.token === credentials.token;
+  return {
+    ...credentials,
+    remoteUrl: isLocal && isSameHub ? previous.remoteUrl : null,
+    homeSubnets: [
+      ...union(hasSameAddress ? previous.homeSubnets : [], isLocal && subnet ? [subnet] : []),
+    ],
+    isSetupComplete: previous?.isSetupComplete ?? false,
+  };
+}
+
+export function createConnectionActions(
+  { connectionStore, preferenceStore, networkMonitor }: RuntimeDependencies,
+  { replaceContext, waitForContext }: ContextManager,
+): ConnectionActions {
+  function updateConnection(
+    getChange: (connection: Connection) => Partial<Connection>,
+  ): Promise<void> {
+    return connectionStore.commitChange(({ connection }) => ({
+      connection: connection && { ...connection, ...getChange(connection) },
+    }));
+  }
+
+  async function getCurrentSubnet(): Promise<string | null> {
+    return getWifiSubnet(await networkMonitor.getNetworkState());
+  }
+
+  async function retryPendingPushes(): Promise<void> {
+    const context = await waitForContext();
+    void context.runSync('settingsChange', { ignoresBackoff: true });
+  }
+
+  return {
+    async connectHub(credentials, signal) {
+      await testConnection(credentials, signal);
+      const subnet = await getCurrentSubnet();
+      await replaceContext(async () => {
+        await connectionStore.commitChange(({ connection }) => ({
+          connection: mergeCredentials(connection, credentials, subnet),
+        }));
+        await preferenceStore.commitChange(() => ({ demoMode: false }));
+      });
+
+      const context = await waitForContext();
+      await context.statusStore.commitChange(() => ({ hubStatus: 'ok' }));
+      if (context.mode === 'connected') void context.runSync('manual');
+    },
+
+    completeSetup: (metricKeys) =>
+      replaceContext(async (context) => {
+        await context.enableInitialPushes(metricKeys);
+        await updateConnection(() => ({ isSetupComplete: true }));
+      }),
+
+    async setRemoteUrl(remoteUrl) {
+      const { connection } = connectionStore.getState();
+      if (connection && remoteUrl !== null)
+        await testConnection({ baseUrl: remoteUrl, token: connection.token });
+      await updateConnection(() => ({ remoteUrl }));
+      await retryPendingPushes();
+    },
+
+    async addHomeNetwork() {
+      const subnet = await getCurrentSubnet();
+      if (subnet === null) return false;
+      await updateConnection(({ homeSubnets }) => ({
+        homeSubnets: [...union(homeSubnets, [subnet])],
+      }));
+      await retryPendingPushes();
+      return true;
+    },
+
+    removeHomeNetwork: (subnet) =>
+      updateConnection(({ homeSubnets }) => ({
+        homeSubnets: homeSubnets.filter((other) => other !== subnet),
+      })),
+
+    setDemoMode: (demoMode) =>
+      replaceContext(() => preferenceStore.commitChange(() => ({ demoMode }))),
+
+    disconnectHub: () =>
+      replaceContext(async (context) => {
+        // The keychain goes last: after an interruption the app must not look disconnected while
+        // it still holds health data.
+        await context.deleteData();
+        for (const store of [preferenceStore, connectionStore]) {
+          await store.deleteState().finally(() => store.loadState());
+        }
+      }),
+  };
+}

@@ -1,0 +1,78 @@
+import type { QueryClient } from '@tanstack/query-core';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { ConnectionKind } from '@/hub/hubAddress';
+import type { NetworkState } from '@/hub/NetworkMonitor';
+import type { Localizer } from '@/i18n/createLocalizer';
+import { DEFAULT_UNITS } from '@/metrics/units';
+import { type ConnectionStore, createConnectionStore } from '@/stores/connectionStore';
+import { createEntitlementStore, type EntitlementStore } from '@/stores/entitlementStore';
+import { createPreferenceStore, type PreferenceStore } from '@/stores/preferenceStore';
+
+import { createLocalizerStore } from './createLocalizerStore';
+import { createQueryClient } from './createQueryClient';
+import type { Services } from './Services';
+
+const INSTALL_MARKER_KEY = 'vitalume.installed';
+
+interface NetworkStatus extends NetworkState {
+  /** The kind of the hub address that last answered. */
+  activeRoute: ConnectionKind | null;
+}
+
+/** The stores that outlive a sync context. */
+export interface RuntimeStores {
+  preferenceStore: PreferenceStore;
+  connectionStore: ConnectionStore;
+  entitlementStore: EntitlementStore;
+  localizerStore: StoreApi<Localizer>;
+  networkStore: StoreApi<NetworkStatus>;
+  /** One client serves every context, because a mounted `useQuery` keeps its first client. */
+  queryClient: QueryClient;
+}
+
+export type RuntimeDependencies = Services & RuntimeStores;
+
+export function createRuntimeStores(services: Services): RuntimeStores {
+  const measurementSystem = services.getLocales()[0]?.measurementSystem ?? 'metric';
+  const preferenceStore = createPreferenceStore(
+    services.keyValueStorage,
+    DEFAULT_UNITS[measurementSystem],
+  );
+  return {
+    queryClient: createQueryClient(),
+    preferenceStore,
+    connectionStore: createConnectionStore(services.secureStorage),
+    entitlementStore: createEntitlementStore(services.keyValueStorage),
+    localizerStore: createLocalizerStore(services, preferenceStore),
+    networkStore: createStore<NetworkStatus>(() => ({
+      type: 'other',
+      wifiAddress: null,
+      activeRoute: null,
+    })),
+  };
+}
+
+export async function refreshNetworkState({
+  networkMonitor,
+  networkStore,
+}: RuntimeDependencies): Promise<void> {
+  networkStore.setState(await networkMonitor.getNetworkState());
+}
+
+export async function loadRuntimeStores(dependencies: RuntimeDependencies): Promise<void> {
+  const { keyValueStorage, preferenceStore, connectionStore, entitlementStore } = dependencies;
+  if ((await keyValueStorage.getItem(INSTALL_MARKER_KEY)) === null) {
+    // iOS keeps keychain items when the app is deleted.
+    await connectionStore.deleteState();
+    await keyValueStorage.setItem(INSTALL_MARKER_KEY, 'true');
+  }
+  await Promise.all([
+    preferenceStore.loadState(),
+    connectionStore.loadState(),
+    entitlementStore.loadState(),
+    refreshNetworkState(dependencies),
+  ]);
+  // Stores the default units, so that a later change of region does not change the hub's units.
+  await preferenceStore.saveState();
+}

@@ -1,0 +1,55 @@
+import type { MetricKey } from '@/metrics/catalog';
+import type { SyncContext } from '@/sync/createSyncContext';
+import { getHealthQueryKey } from '@/sync/queryKeys';
+import { getSyncedMetrics } from '@/sync/syncSelectors';
+
+import type { RuntimeDependencies } from '../runtimeStores';
+import { combineStopFunctions, type StopFunction } from './StopFunction';
+import { watchMetrics } from './watchMetrics';
+
+/** A watch delivers several sample types at once; one run sends them all. */
+const COALESCING_WINDOW_MS = 50;
+
+export function startHealthChangeTrigger(
+  context: SyncContext,
+  dependencies: RuntimeDependencies,
+): StopFunction {
+  const changedKeys = new Set<MetricKey>();
+  let cancelTimer: StopFunction | undefined;
+  let removeSubscriptions: StopFunction | undefined;
+
+  function syncChangedMetrics(): void {
+    const metricKeys = [...changedKeys];
+    changedKeys.clear();
+    void context.runSync('healthChange', { metricKeys });
+    for (const key of metricKeys) context.invalidateQueries(getHealthQueryKey(key));
+  }
+
+  function handleChange(metricKey: MetricKey): void {
+    if (changedKeys.size === 0)
+      cancelTimer = context.clock.startTimer(syncChangedMetrics, COALESCING_WINDOW_MS);
+    changedKeys.add(metricKey);
+  }
+
+  const stopWatching = watchMetrics(
+    context,
+    dependencies,
+    () => getSyncedMetrics(context),
+    (metrics) => {
+      // Subscribing first keeps the platform's observers of unchanged metrics running.
+      const removeOldSubscriptions = removeSubscriptions;
+      removeSubscriptions = combineStopFunctions(
+        metrics.map((metric) =>
+          context.healthStore.subscribeToChanges(metric, () => handleChange(metric.key)),
+        ),
+      );
+      removeOldSubscriptions?.();
+    },
+  );
+
+  return () => {
+    stopWatching();
+    removeSubscriptions?.();
+    cancelTimer?.();
+  };
+}

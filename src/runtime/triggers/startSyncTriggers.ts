@@ -1,0 +1,35 @@
+import type { SyncContext } from '@/sync/createSyncContext';
+
+import type { RuntimeDependencies } from '../runtimeStores';
+import { startHealthChangeTrigger } from './startHealthChangeTrigger';
+import { startMidnightTrigger } from './startMidnightTrigger';
+import { startRetryTrigger } from './startRetryTrigger';
+import { combineStopFunctions, type StopFunction } from './StopFunction';
+
+/** Syncs `context` now, and on every trigger that occurs while the process is running. */
+export function startSyncTriggers(
+  context: SyncContext,
+  dependencies: RuntimeDependencies,
+): StopFunction {
+  const { appState, networkStore, preferenceStore, entitlementStore } = dependencies;
+  const stopTriggers = combineStopFunctions([
+    startHealthChangeTrigger(context, dependencies),
+    startRetryTrigger(context),
+    startMidnightTrigger(context),
+    appState.subscribeToChanges(() => {
+      if (appState.isInForeground()) void context.runSync('foreground');
+    }),
+    networkStore.subscribe(({ type, wifiAddress }, previous) => {
+      const hasChanged = type !== previous.type || wifiAddress !== previous.wifiAddress;
+      if (hasChanged && type !== 'none') void context.runSync('networkRegained');
+    }),
+    preferenceStore.subscribe(({ units }, previous) => {
+      if (units !== previous.units) void context.runSync('settingsChange');
+    }),
+    entitlementStore.subscribe(({ pro }, previous) => {
+      if (pro !== previous.pro) void context.runSync('settingsChange');
+    }),
+  ]);
+  void context.runSync(appState.isInForeground() ? 'foreground' : 'backgroundTask');
+  return stopTriggers;
+}
