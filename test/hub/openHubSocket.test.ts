@@ -4,8 +4,8 @@ import { z } from 'zod';
 import { openHubSocket } from '@/hub/openHubSocket';
 
 import { ADMIN_TOKEN, NON_ADMIN_TOKEN } from '../../dev/hub/tokens';
+import { waitUntil } from '../support/waitUntil';
 import { setUpFakeHub } from './setUpFakeHub';
-import { waitUntil } from './waitUntil';
 
 const hub = setUpFakeHub();
 let controller: AbortController;

@@ -38,6 +38,10 @@ export class FakeClock implements Clock {
     };
   }
 
+  cancelTimers() {
+    this.timers.clear();
+  }
+
   /** Moves forward by `durationMs` and fires the timers that become due, in order. */
   advanceTime(durationMs: number) {
     const endTime = this.time + durationMs;

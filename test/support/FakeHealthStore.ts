@@ -136,6 +136,10 @@ export class FakeHealthStore extends InMemoryHealthStore {
     this.repository.notifySubscribers(METRIC_KEYS);
   }
 
+  removeSubscriptions(): void {
+    this.repository.removeSubscriptions();
+  }
+
   getSubscriptionCount(): number {
     return this.repository.getSubscriptionCount();
   }

@@ -2,7 +2,7 @@ import { createHttpHubClient } from '@/hub/createHttpHubClient';
 
 import { ADMIN_TOKEN } from '../../../dev/hub/tokens';
 import { setUpFakeHub } from '../../hub/setUpFakeHub';
-import { waitUntil } from '../../hub/waitUntil';
+import { waitUntil } from '../../support/waitUntil';
 
 const APP_ORIGIN = 'http://localhost:8081';
 const STEPS_ID = 'sensor.health_steps';

@@ -1,0 +1,118 @@
+import { isFeatureAllowed } from '@/billing/isFeatureAllowed';
+import { METRIC_KEYS } from '@/metrics/catalog';
+
+import { app } from '../support/testAppFixture';
+import { waitUntil } from '../support/waitUntil';
+
+function getEntitlement() {
+  return app.runtime.entitlementStore.getState();
+}
+
+it('allows five metrics and no other feature without Pro', () => {
+  const features = [...METRIC_KEYS, 'bindings', 'shortcuts', 'statistics'] as const;
+
+  expect(features.filter((feature) => isFeatureAllowed(feature, false))).toEqual([
+    'steps',
+    'active_energy',
+    'heart_rate',
+    'weight',
+    'sleep_duration',
+  ]);
+});
+
+it('does not contact the store before a purchase or a restore', async () => {
+  await app.relaunchApp();
+
+  expect(app.billing.callCount).toBe(0);
+});
+
+it.each([
+  ['purchased', { pro: true, isPurchasePending: false }],
+  ['pending', { pro: false, isPurchasePending: true }],
+  ['cancelled', { pro: false, isPurchasePending: false }],
+] as const)('after the outcome %s has the entitlement %j', async (outcome, expectedEntitlement) => {
+  app.billing.purchaseOutcome = outcome;
+
+  await app.runtime.buyPro();
+
+  expect(getEntitlement()).toMatchObject(expectedEntitlement);
+});
+
+it.each([
+  ['the store reports the transaction', () => app.billing.emitChange()],
+  ['the app returns to the foreground', () => app.appState.setForeground(true)],
+  ['the app is relaunched', () => app.relaunchApp()],
+])('completes an approved pending purchase when %s', async (_condition, triggerRead) => {
+  app.billing.purchaseOutcome = 'pending';
+  await app.runtime.buyPro();
+
+  app.billing.ownership = 'owned';
+  await triggerRead();
+  await waitUntil(() => !getEntitlement().isPurchasePending);
+
+  expect(getEntitlement().pro).toBe(true);
+});
+
+it('restores a purchase from another installation', async () => {
+  app.billing.ownership = 'owned';
+
+  await app.runtime.restorePurchases();
+
+  expect(getEntitlement().pro).toBe(true);
+});
+
+describe('with Pro', () => {
+  beforeEach(() => app.buyPro());
+
+  it('keeps it when the store fails', async () => {
+    app.billing.isStoreAvailable = false;
+
+    await expect(app.runtime.refreshEntitlement()).rejects.toThrow('Store request failed');
+
+    expect(getEntitlement().pro).toBe(true);
+  });
+
+  it.each([
+    ['notOwned', 'offline', true],
+    ['notOwned', 'homeWifi', false],
+    ['revoked', 'offline', false],
+  ] as const)(
+    'when the store reports %s on the network %s, has pro=%s',
+    async (ownership, networkName, expectedPro) => {
+      app.billing.ownership = ownership;
+      app.networkMonitor.setNetwork(networkName);
+
+      await app.runtime.refreshEntitlement();
+
+      expect(getEntitlement().pro).toBe(expectedPro);
+    },
+  );
+});
+
+describe('after losing Pro', () => {
+  beforeEach(async () => {
+    await app.buyPro();
+    await app.connectHub(['blood_oxygen']);
+    await app.saveBinding();
+    await app.revokePro();
+    app.addSample('blood_oxygen', 97);
+    app.hub.clearRequests();
+    await app.runSync();
+  });
+
+  it('neither pushes Pro metrics nor pulls bindings', () => {
+    expect(app.hub.requests).toEqual([]);
+  });
+
+  it('keeps the bindings', () => {
+    expect(app.context.bindingStore.getState().bindings).toMatchObject([
+      { id: 'scale', enabled: true },
+    ]);
+  });
+
+  it('pushes with the kept settings when Pro returns', async () => {
+    await app.buyPro();
+
+    expect(app.getHubState('blood_oxygen')).toBe('97');
+  });
+});

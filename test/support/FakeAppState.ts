@@ -1,0 +1,16 @@
+import type { AppStateMonitor } from '@/time/AppStateMonitor';
+
+import { ChangeEmitter } from '../../dev/fakes/ChangeEmitter';
+
+export class FakeAppState extends ChangeEmitter implements AppStateMonitor {
+  private isForeground = true;
+
+  isInForeground() {
+    return this.isForeground;
+  }
+
+  setForeground(isForeground: boolean) {
+    this.isForeground = isForeground;
+    this.emitChange();
+  }
+}

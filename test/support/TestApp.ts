@@ -1,0 +1,212 @@
+import type { SystemLocale } from '@/i18n/resolveLocale';
+import { type MetricKey, METRICS } from '@/metrics/catalog';
+import { createRuntime, type Runtime } from '@/runtime/createRuntime';
+import type { BindingSettings } from '@/stores/bindingStore';
+import { getQueuedPushes } from '@/sync/syncSelectors';
+import { HOUR_MS, MINUTE_MS } from '@/time/durations';
+
+import { FakeBackgroundScheduler } from '../../dev/fakes/FakeBackgroundScheduler';
+import { FakeBilling } from '../../dev/fakes/FakeBilling';
+import { FakeCompanionBridge } from '../../dev/fakes/FakeCompanionBridge';
+import { FakeNetworkMonitor } from '../../dev/fakes/FakeNetworkMonitor';
+import type { FakeHub } from '../../dev/hub/FakeHub';
+import { ADMIN_TOKEN } from '../../dev/hub/tokens';
+import { FakeAppState } from './FakeAppState';
+import { FakeClock } from './FakeClock';
+import { FakeHealthStore } from './FakeHealthStore';
+import { FakeStorage } from './FakeStorage';
+
+export const METRIC_LOCALE: SystemLocale = {
+  languageTag: 'en-US',
+  languageCode: 'en',
+  regionCode: 'US',
+  measurementSystem: 'metric',
+  uses24HourClock: true,
+};
+
+export const SCALE_BINDING: BindingSettings = {
+  id: 'scale',
+  name: 'Bathroom scale',
+  entityId: 'sensor.scale_weight',
+  diastolicEntityId: null,
+  metricKey: 'weight',
+  sourceUnit: 'kg',
+  factor: 1,
+  offset: 0,
+  acceptedRange: null,
+  enabled: true,
+};
+
+/** A real runtime over fake services, which talks to `hub` over HTTP. */
+export class TestApp {
+  readonly hub: FakeHub;
+  readonly clock = new FakeClock();
+  readonly healthStore = new FakeHealthStore(this.clock);
+  readonly billing = new FakeBilling();
+  readonly networkMonitor = new FakeNetworkMonitor();
+  readonly appState = new FakeAppState();
+  readonly backgroundScheduler = new FakeBackgroundScheduler();
+  readonly companionBridge = new FakeCompanionBridge(this.clock);
+  secureStorage = new FakeStorage();
+  keyValueStorage = new FakeStorage();
+  locales = [METRIC_LOCALE];
+  runtime: Runtime;
+  private uuidCount = 0;
+
+  constructor(hub: FakeHub) {
+    this.hub = hub;
+    this.runtime = this.createRuntime();
+  }
+
+  get context() {
+    const { context } = this.runtime.contextStore.getState();
+    if (!context) throw new Error('The runtime has no active context');
+    return context;
+  }
+
+  /** Ends the process without a chance to save, and creates a runtime that has not loaded yet. */
+  async restartProcess() {
+    const deadStorages = [this.secureStorage, this.keyValueStorage];
+    this.secureStorage = new FakeStorage(this.secureStorage.items);
+    this.keyValueStorage = new FakeStorage(this.keyValueStorage.items);
+    for (const storage of deadStorages) storage.canWrite = false;
+    await this.runtime.contextStore.getState().context?.stopContext();
+
+    this.clock.cancelTimers();
+    for (const service of [this.healthStore, this.billing, this.networkMonitor, this.appState])
+      service.removeSubscriptions();
+    this.runtime = this.createRuntime();
+  }
+
+  /** Restarts the process and waits for its first sync run. */
+  async relaunchApp() {
+    await this.restartProcess();
+    await this.waitUntilIdle();
+  }
+
+  async waitUntilIdle() {
+    const context = await this.runtime.waitForContext();
+    // The demo hub's latency is a timer on the fake clock.
+    const timerId =
+      context.mode === 'demo' ? setInterval(() => this.clock.advanceTime(50), 1) : undefined;
+    await context.waitUntilIdle();
+    clearInterval(timerId);
+  }
+
+  async startDemoMode() {
+    await this.runtime.setDemoMode(true);
+    await this.waitUntilIdle();
+  }
+
+  /** Connects, enables `metricKeys`, waits for the first sync run, and clears the request log. */
+  async connectHub(metricKeys: readonly MetricKey[] = [], baseUrl = this.hub.url) {
+    await this.runtime.connectHub({ kind: 'local', baseUrl, token: ADMIN_TOKEN });
+    await this.runtime.completeSetup(metricKeys);
+    await this.waitUntilIdle();
+    this.hub.clearRequests();
+  }
+
+  async buyPro() {
+    await this.runtime.buyPro();
+    await this.waitUntilIdle();
+  }
+
+  async revokePro() {
+    this.billing.ownership = 'revoked';
+    await this.runtime.refreshEntitlement();
+    await this.waitUntilIdle();
+  }
+
+  /** Saves the scale's binding with `overrides`, and waits for its first pull. */
+  async saveBinding(overrides: Partial<BindingSettings> = {}) {
+    const conflict = await this.context.saveBinding({ ...SCALE_BINDING, ...overrides });
+    await this.waitUntilIdle();
+    return conflict;
+  }
+
+  /** Adds a sample that ends now. Returns a function that deletes it. */
+  addSample(metricKey: MetricKey, value: number) {
+    const now = this.clock.getTime();
+    return this.healthStore.addSample({ metricKey, value, startTime: now, endTime: now });
+  }
+
+  /** Gives each of the 38 metrics a plausible reading that ends now. */
+  addReadingForEveryMetric() {
+    const endTime = this.clock.getTime();
+    for (const { key, category, plausibleRange } of METRICS) {
+      if (category !== 'sleep')
+        this.healthStore.addSample({
+          metricKey: key,
+          value: plausibleRange.min + 1,
+          startTime: endTime - MINUTE_MS,
+          endTime,
+        });
+    }
+    this.healthStore.addSample({
+      metricKey: 'sleep_duration',
+      value: 60,
+      startTime: endTime - HOUR_MS,
+      endTime,
+      sleepStage: 'deep',
+    });
+  }
+
+  /** Advances the clock and waits for the sync runs that its timers start. */
+  async advanceTime(durationMs: number) {
+    this.clock.advanceTime(durationMs);
+    await this.waitUntilIdle();
+  }
+
+  runSync() {
+    return this.context.runSync('manual');
+  }
+
+  getHubState(metricKey: MetricKey) {
+    return this.hub.getEntity(`sensor.health_${metricKey}`)?.state;
+  }
+
+  getSetting(metricKey: MetricKey) {
+    return this.context.metricStore.getState().settings[metricKey];
+  }
+
+  getPendingMetricKeys() {
+    return getQueuedPushes(this.context).map((push) => push.metricKey);
+  }
+
+  getLogEntries() {
+    return this.context.logStore.getState().entries;
+  }
+
+  getPushRequests() {
+    return this.hub.requests.filter(
+      ({ method, path }) => method === 'POST' && path.startsWith('/api/states/'),
+    );
+  }
+
+  private createRuntime() {
+    const {
+      healthStore,
+      billing,
+      secureStorage,
+      keyValueStorage,
+      networkMonitor,
+      appState,
+      backgroundScheduler,
+      companionBridge,
+      clock,
+    } = this;
+    return createRuntime({
+      healthStore,
+      billing,
+      secureStorage,
+      keyValueStorage,
+      networkMonitor,
+      appState,
+      backgroundScheduler,
+      companionBridge,
+      clock,
+      getLocales: () => this.locales,
+      createUuid: () => `uuid-${++this.uuidCount}`,
+    });
+  }
+}

@@ -1,0 +1,15 @@
+import { ExpoRoot } from 'expo-router';
+import { getMockContext, render } from 'expo-router/testing-library';
+
+import { AppProviders } from '@/screens/navigation/AppProviders';
+
+import { app } from './testAppFixture';
+
+/** Renders the app's routes at `path`. Unlike `renderRouter`, it keeps the timers that HTTP needs. */
+export function renderApp(path: string) {
+  render(
+    <AppProviders runtime={app.runtime}>
+      <ExpoRoot context={getMockContext('./app')} location={path} />
+    </AppProviders>,
+  );
+}

@@ -1,0 +1,50 @@
+import { METRIC_KEYS } from '@/metrics/catalog';
+import { HOUR_MS } from '@/time/durations';
+
+import { ADMIN_TOKEN } from '../../dev/hub/tokens';
+import { app, hub } from '../support/testAppFixture';
+
+describe.each([
+  { status: 401, hubStatus: 'unauthorized' },
+  { status: 403, hubStatus: 'banned' },
+])('after status $status with 38 metrics due', ({ status, hubStatus }) => {
+  beforeEach(async () => {
+    await app.buyPro();
+    await app.connectHub(METRIC_KEYS);
+    app.addReadingForEveryMetric();
+    hub.setForcedStatus(status);
+    await app.runSync();
+    hub.setForcedStatus(null);
+  });
+
+  it(`has the status ${hubStatus}`, () => {
+    expect(app.context.statusStore.getState().hubStatus).toBe(hubStatus);
+  });
+
+  it('has sent one request, also after time passes and the app is relaunched', async () => {
+    await app.advanceTime(HOUR_MS);
+    await app.relaunchApp();
+    await app.runSync();
+
+    expect(hub.requests).toHaveLength(1);
+  });
+
+  it('refuses a request from a screen', async () => {
+    await expect(app.context.hubClient.listStates()).rejects.toMatchObject({ code: hubStatus });
+  });
+
+  it('counts no attempt', () => {
+    expect(app.getSetting('steps').pendingPush?.attemptCount).toBe(0);
+  });
+
+  it('sends the queue when the user tries again', async () => {
+    expect(await app.context.resumeSync()).toMatchObject({ sentCount: 38, pendingCount: 0 });
+  });
+
+  it('sends the queue when the user saves the connection again', async () => {
+    await app.runtime.connectHub({ kind: 'local', baseUrl: hub.url, token: ADMIN_TOKEN });
+    await app.waitUntilIdle();
+
+    expect(app.getPendingMetricKeys()).toEqual([]);
+  });
+});

@@ -1,0 +1,100 @@
+import { app } from '../../support/testAppFixture';
+import { changeScale, getBinding, getWrittenValues } from './pullFixture';
+
+beforeEach(() => changeScale('71.4', '07:00'));
+
+it('writes no duplicate when a binding is deleted and added again', async () => {
+  await app.saveBinding();
+  changeScale('71.6', '07:00:05');
+  await app.runSync();
+
+  await app.context.deleteBinding('scale');
+  await app.saveBinding({ id: 'added-again' });
+
+  expect(getWrittenValues()).toEqual([71.6]);
+});
+
+it('writes no duplicate when the process ends just after a write', async () => {
+  const writeSample = app.healthStore.writeSample.bind(app.healthStore);
+  jest.spyOn(app.healthStore, 'writeSample').mockImplementationOnce(async (...parameters) => {
+    await writeSample(...parameters);
+    app.keyValueStorage.canWrite = false;
+  });
+  await app.saveBinding();
+
+  changeScale('unavailable', '08:00');
+  changeScale('71.4', '09:00');
+  await app.relaunchApp();
+
+  expect(getWrittenValues()).toEqual([71.4]);
+});
+
+it('corrects the sample when the factor is edited', async () => {
+  await app.saveBinding({ factor: 2 });
+
+  await app.saveBinding({ factor: 1 });
+
+  expect(getWrittenValues()).toEqual([71.4]);
+});
+
+it('writes nothing when only the name is edited', async () => {
+  await app.saveBinding();
+
+  await app.saveBinding({ name: 'Upstairs scale' });
+
+  expect(app.getLogEntries()).toHaveLength(1);
+});
+
+it('keeps the cursor when a deletion is undone', async () => {
+  await app.saveBinding();
+  const binding = getBinding()!;
+  await app.context.deleteBinding('scale');
+  changeScale('71.9', '12:00');
+  changeScale('72.3', '19:00');
+
+  await app.context.restoreBinding(binding, 0);
+  await app.runSync();
+
+  expect(getWrittenValues()).toEqual([71.4, 71.9, 72.3]);
+});
+
+it.each(['accessDenied', 'deferred', 'unknown'] as const)(
+  'writes the value later after a write fails with %s',
+  async (errorCode) => {
+    app.healthStore.setWriteError(errorCode);
+    await app.saveBinding();
+
+    app.healthStore.setWriteError(null);
+    await app.runSync();
+
+    expect(getWrittenValues()).toEqual([71.4]);
+  },
+);
+
+it('does not retry a sample that the platform finds invalid', async () => {
+  app.healthStore.setWriteError('invalidSample');
+  await app.saveBinding();
+
+  app.healthStore.setWriteError(null);
+  await app.runSync();
+
+  expect(app.getLogEntries()).toMatchObject([
+    { result: 'skipped', message: { key: 'invalidSample' } },
+  ]);
+});
+
+it('pulls while the phone is locked', async () => {
+  app.healthStore.setDeviceLocked(true);
+
+  await app.saveBinding();
+
+  expect(getWrittenValues()).toEqual([71.4]);
+});
+
+it('does not pull a disabled binding', async () => {
+  await app.saveBinding({ enabled: false });
+
+  await app.runSync();
+
+  expect(getWrittenValues()).toEqual([]);
+});
