@@ -1,0 +1,1 @@
+export { SettingsNavigator as default } from '@/screens/navigation/SettingsNavigator';

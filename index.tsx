@@ -1,0 +1,9 @@
+import { registerRootComponent } from 'expo';
+
+import { createNativeServices } from '@/platform/createNativeServices';
+import { Root } from '@/Root';
+import { createRuntime } from '@/runtime/createRuntime';
+
+const runtime = createRuntime(createNativeServices());
+
+registerRootComponent(() => <Root runtime={runtime} />);

@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import type { Runtime } from '@/runtime/createRuntime';
+
+import { RuntimeProvider } from '../shared/runtimeHooks';
+import { AppearanceProvider } from './AppearanceProvider';
+import { LaunchGate } from './LaunchGate';
+
+interface AppProvidersProps {
+  runtime: Runtime;
+  children: ReactNode;
+}
+
+/** Everything that screens need around the router. */
+export function AppProviders({ runtime, children }: AppProvidersProps): ReactElement {
+  return (
+    <RuntimeProvider value={runtime}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <AppearanceProvider>
+              <LaunchGate>{children}</LaunchGate>
+            </AppearanceProvider>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </RuntimeProvider>
+  );
+}

@@ -1,0 +1,40 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useTheme } from '@/theme/useTheme';
+
+import { ProGateProvider } from '../shared/ProGateProvider';
+import { useSyncContext } from '../shared/runtimeHooks';
+import { ToastProvider } from '../shared/ToastProvider';
+
+/** When the mode changes, the router leaves guarded screens for the first one that is allowed. */
+export function RootNavigator(): ReactElement {
+  const { mode } = useSyncContext();
+  const { colorScheme, colors } = useTheme();
+  const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
+
+  return (
+    <ThemeProvider
+      value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
+    >
+      <ToastProvider>
+        <ProGateProvider>
+          <Stack screenOptions={{ headerShown: false }}>
+            <Stack.Protected guard={mode === 'connected' || mode === 'demo'}>
+              <Stack.Screen name="(tabs)" />
+              <Stack.Screen name="metric/[key]" />
+              <Stack.Screen name="settings" />
+              <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
+            </Stack.Protected>
+            <Stack.Protected guard={mode === 'disconnected'}>
+              <Stack.Screen name="welcome" />
+            </Stack.Protected>
+            <Stack.Protected guard={mode === 'setup'}>
+              <Stack.Screen name="permissions" />
+            </Stack.Protected>
+          </Stack>
+        </ProGateProvider>
+      </ToastProvider>
+    </ThemeProvider>
+  );
+}

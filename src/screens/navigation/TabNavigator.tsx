@@ -1,0 +1,65 @@
+import { Tabs } from 'expo-router';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Link2 from 'lucide-react-native/icons/link-2';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { TabBar } from '@/components/layout/TabBar';
+
+import { useProGate } from '../shared/ProGateProvider';
+import { useLocalizer, useSyncContext } from '../shared/runtimeHooks';
+import { useManualSync } from '../shared/useManualSync';
+
+const TABS = [
+  { routeName: 'index', labelKey: 'navigation.tabs.dashboard', icon: LayoutGrid },
+  { routeName: 'metrics', labelKey: 'navigation.tabs.metrics', icon: HeartPulse },
+  { routeName: 'bindings', labelKey: 'navigation.tabs.bindings', icon: Link2 },
+  { routeName: 'log', labelKey: 'navigation.tabs.log', icon: ScrollText },
+] as const;
+
+interface AppTabBarProps {
+  selectedRouteName: string;
+  onNavigate: (routeName: string) => void;
+}
+
+function AppTabBar({ selectedRouteName, onNavigate }: AppTabBarProps): ReactElement {
+  const { translate } = useLocalizer();
+  const isSyncing = useStore(useSyncContext().activityStore, (activity) => activity.isSyncing);
+  const runManualSync = useManualSync();
+  const { runWithFeature } = useProGate();
+
+  function handleSelect(routeName: string): void {
+    if (routeName === 'bindings') runWithFeature('bindings', () => onNavigate(routeName));
+    else onNavigate(routeName);
+  }
+
+  return (
+    <TabBar<string>
+      tabs={TABS.map(({ routeName, labelKey, icon }) => ({
+        value: routeName,
+        label: translate(labelKey),
+        icon,
+      }))}
+      selectedValue={selectedRouteName}
+      onSelect={handleSelect}
+      syncAction={{ label: translate('common.syncNow'), onPress: () => void runManualSync() }}
+      isSyncing={isSyncing}
+    />
+  );
+}
+
+export function TabNavigator(): ReactElement {
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      tabBar={({ state, navigation }) => (
+        <AppTabBar
+          selectedRouteName={state.routeNames[state.index] ?? 'index'}
+          onNavigate={(routeName) => navigation.navigate(routeName)}
+        />
+      )}
+    />
+  );
+}

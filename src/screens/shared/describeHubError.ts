@@ -1,0 +1,19 @@
+import type { Message } from '@/components/core/InlineMessage';
+import { HubError } from '@/hub/HubError';
+import { MAX_RESPONSE_MEGABYTES } from '@/hub/sendHubRequest';
+import type { hubError } from '@/i18n/locales/en/hubError';
+import type { Translate } from '@/i18n/Translate';
+
+function getMessageName(error: unknown): keyof typeof hubError {
+  if (!(error instanceof HubError) || error.code === 'cancelled') return 'unexpected';
+  return error.code === 'notConfirmed' ? 'notAHub' : error.code;
+}
+
+/** Returns what happened and what to do, for an action that made a hub request and rejected. */
+export function describeHubError(error: unknown, translate: Translate): Required<Message> {
+  const name = getMessageName(error);
+  return {
+    title: translate(`hubError.${name}.title`),
+    hint: translate(`hubError.${name}.hint`, { limit: MAX_RESPONSE_MEGABYTES }),
+  };
+}

@@ -1,0 +1,11 @@
+import type { Translate } from '@/i18n/Translate';
+import { getMetric } from '@/metrics/catalog';
+import type { PushConflict } from '@/sync/entityRules';
+
+export function describePushConflict(conflict: PushConflict, translate: Translate): string {
+  if (conflict.code === 'entityBound')
+    return translate('syncStatus.entityBound', { bindingName: conflict.bindingName });
+  return translate('syncStatus.entityShared', {
+    metric: translate(getMetric(conflict.metricKey).labelKey),
+  });
+}
