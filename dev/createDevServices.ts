@@ -1,0 +1,50 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+
+import { appStateMonitor } from '@/platform/appStateMonitor';
+import { getSystemLocales } from '@/platform/getSystemLocales';
+import type { Services } from '@/runtime/Services';
+import { createEntitlementStore } from '@/stores/entitlementStore';
+import { systemClock } from '@/time/Clock';
+
+import { FakeBackgroundScheduler } from './fakes/FakeBackgroundScheduler';
+import { FakeBilling } from './fakes/FakeBilling';
+import { FakeCompanionBridge } from './fakes/FakeCompanionBridge';
+import { fakeKeychain } from './fakes/fakeKeychain';
+import { FakeNetworkMonitor } from './fakes/FakeNetworkMonitor';
+import { PersistentHealthStore } from './fakes/PersistentHealthStore';
+
+export interface DevServices extends Services {
+  healthStore: PersistentHealthStore;
+  billing: FakeBilling;
+  networkMonitor: FakeNetworkMonitor;
+  backgroundScheduler: FakeBackgroundScheduler;
+  companionBridge: FakeCompanionBridge;
+}
+
+/** The fake store account starts with the saved entitlement, so a purchase survives a reload. */
+async function createBilling(): Promise<FakeBilling> {
+  const entitlementStore = createEntitlementStore(AsyncStorage);
+  await entitlementStore.loadState();
+  const billing = new FakeBilling();
+  if (entitlementStore.getState().pro) billing.ownership = 'owned';
+  return billing;
+}
+
+export async function createDevServices(): Promise<DevServices> {
+  const healthStore = new PersistentHealthStore(systemClock);
+  await healthStore.loadSamples();
+  return {
+    healthStore,
+    billing: await createBilling(),
+    secureStorage: fakeKeychain,
+    keyValueStorage: AsyncStorage,
+    networkMonitor: new FakeNetworkMonitor(),
+    appState: appStateMonitor,
+    backgroundScheduler: new FakeBackgroundScheduler(),
+    companionBridge: new FakeCompanionBridge(systemClock),
+    clock: systemClock,
+    getLocales: getSystemLocales,
+    createUuid: randomUUID,
+  };
+}

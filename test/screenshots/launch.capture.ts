@@ -1,0 +1,15 @@
+import { captureState } from './captureState';
+
+captureState('launch-unknown-route', async ({ page, app, translate }) => {
+  await app.launchApp('/no-such-page');
+  await page.getByText(translate('navigation.notFound.title')).waitFor();
+});
+
+captureState('launch-load-failed', async ({ page, app, translate }) => {
+  await app.launchApp();
+  await app.waitUntilIdle();
+  await page.evaluate(() =>
+    devControls.runtime.contextStore.setState({ context: null, hasLoadFailed: true }),
+  );
+  await page.getByText(translate('navigation.loadFailed.title')).waitFor();
+});
