@@ -29,8 +29,8 @@ export function captureState(
   stateName: string,
   reachState: (fixtures: CaptureFixtures) => Promise<unknown>,
 ) {
-  test(stateName, async ({ page, app, hub, locale = 'en' }, { project }) => {
-    const translate = createTranslate(new Intl.Locale(locale).language as Language, (value) =>
+  test(stateName, async ({ page, app, hub, locale }, { project }) => {
+    const translate = createTranslate(new Intl.Locale(String(locale)).language as Language, (value) =>
       value.toLocaleString(locale),
     );
     await reachState({ page, app, hub, translate });

@@ -9,8 +9,8 @@ const NETWORK_ERROR_PATTERN = /^(Failed to load resource|WebSocket connection to
 
 /** Gives each test its own fake hub, and fails it when the page logs an error. */
 export const test = baseTest.extend<{ hub: FakeHub; app: AppDriver }>({
-  async hub({ baseURL = '' }, provideFixture) {
-    const hub = await startFakeHub({ allowedOrigins: [baseURL] });
+  async hub({ baseURL }, provideFixture) {
+    const hub = await startFakeHub({ allowedOrigins: [String(baseURL)] });
     await provideFixture(hub);
     await hub.close();
   },
