@@ -20,6 +20,7 @@ export interface Preferences {
   watchMetrics: MetricKey[];
   units: UnitPreferences;
   appearance: (typeof APPEARANCES)[number];
+  isHubDashboardCardDismissed: boolean;
 }
 
 export type PreferenceStore = PersistedStore<Preferences>;
@@ -39,6 +40,7 @@ export function createPreferenceStore(
       .catch(['heart_rate', 'steps', 'sleep_duration']),
     units: unitPreferencesSchema.catch(defaultUnits),
     appearance: z.enum(APPEARANCES).catch('system'),
+    isHubDashboardCardDismissed: z.boolean().catch(false),
   });
   return createPersistedStore({ storage, key: 'vitalume.preferences', version: 1, schema });
 }

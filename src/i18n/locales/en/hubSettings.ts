@@ -1,1 +1,96 @@
-export const hubSettings = {} as const;
+export const hubSettings = {
+  title: 'Hub',
+  defaultName: 'Home Assistant',
+  notConnected: 'No hub connected',
+  notConnectedHint: 'Connect one to sync your own data',
+  status: {
+    unverified: 'Checking…',
+    ok: 'Connected',
+    unauthorized: 'Token rejected',
+    banned: 'Blocked',
+    unreachable: 'Unreachable',
+    awayFromHome: 'Away from home',
+    offline: 'Offline',
+    paused: 'Paused',
+  },
+  advice: {
+    unauthorized: 'Syncing is paused. Create a new token in Home Assistant and enter it here.',
+    offline: 'Readings wait on this phone until it has a network.',
+    paused: 'Nothing is sent to your hub while demo mode is on.',
+  },
+  updateToken: 'Update token',
+  addresses: {
+    title: 'Addresses',
+    local: 'Local address',
+    remote: 'Remote address',
+    inUse: 'In use',
+    addRemote: 'Add a remote address',
+    addRemoteHint: 'Keep syncing away from home',
+    note: 'Addresses and the token are stored only in this phone’s keychain.',
+  },
+  remote: {
+    description: 'Used away from home, on mobile data, and when the local address does not answer.',
+    field: 'Remote URL',
+    helper: 'Your Home Assistant Cloud address, or your own https address. It receives your token.',
+    submit: 'Test and save',
+    remove: 'Remove remote address',
+    unauthorizedHint:
+      'Check that this is the same hub, and that its user is not limited to the local network.',
+    issues: {
+      urlEmpty: 'Enter the remote address',
+      urlInvalid: 'This is not a valid address',
+      urlNeedsHttps: 'A remote address must start with https://',
+    },
+    discard: {
+      title: 'Discard this address?',
+      description: 'It has not been saved.',
+      confirm: 'Discard',
+      cancel: 'Keep editing',
+    },
+  },
+  networks: {
+    title: 'Home networks',
+    current: 'This Wi-Fi network',
+    other: 'Saved Wi-Fi network',
+    empty: 'No home network',
+    emptyHint: 'Join your home Wi-Fi, then add it here.',
+    add: 'This is my home network',
+    remove: 'Remove {{subnet}}',
+    note: 'Your local address is not encrypted, so Vitalume uses it on no other Wi-Fi. Two networks with the same address range look alike; an https address avoids that risk.',
+  },
+  household: {
+    title: 'Household',
+    name: 'Your name on the hub',
+    noName: 'None',
+    note: 'A name keeps your sensors apart from those of other phones on this hub.',
+  },
+  dashboard: {
+    title: 'Dashboard',
+    sensorCount: {
+      one: '{{count}} sensor is on your hub',
+      other: '{{count}} sensors are on your hub',
+    },
+    description: 'Get a ready-made Home Assistant dashboard of the metrics you push.',
+    noMetrics: 'Turn on a metric first, and a ready-made dashboard is here to copy.',
+    copy: 'Copy dashboard',
+    open: 'Open Home Assistant',
+    dismiss: 'Dismiss',
+    copied: 'Dashboard copied',
+    steps: {
+      create: {
+        title: 'Create a dashboard',
+        hint: 'In Home Assistant, open Settings, then Dashboards, and add a new dashboard from scratch.',
+      },
+      edit: {
+        title: 'Open its editor',
+        hint: 'Open the new dashboard, tap the pencil, and choose “Raw configuration editor” from the menu.',
+      },
+      paste: {
+        title: 'Paste and save',
+        hint: 'Replace all the text in the editor with what you just copied.',
+      },
+    },
+    viewTitle: 'Health',
+    personalViewTitle: 'Health ({{personName}})',
+  },
+} as const;

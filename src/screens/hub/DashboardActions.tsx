@@ -1,0 +1,64 @@
+import { setStringAsync } from 'expo-clipboard';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import Copy from 'lucide-react-native/icons/copy';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { playSuccessHaptic } from '@/components/core/haptics';
+import { TextLink } from '@/components/core/TextLink';
+import { createDashboardYaml } from '@/hub/createDashboardYaml';
+import { getPushedMetrics } from '@/sync/syncSelectors';
+import { SPACING } from '@/theme/dimensions';
+
+import { useLocalizer, useSyncContext } from '../shared/runtimeHooks';
+import { useReportFailure } from '../shared/useReportFailure';
+import { DashboardCopiedSheet } from './DashboardCopiedSheet';
+import { useOpenHub } from './useOpenHub';
+
+/** "Copy dashboard" and "Open Home Assistant", as a row of a `ListGroup`. */
+export function DashboardActions(): ReactElement {
+  const { translate } = useLocalizer();
+  const context = useSyncContext();
+  const openHub = useOpenHub();
+  const reportFailure = useReportFailure();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  async function copyDashboard(): Promise<void> {
+    const { settings, personName } = context.metricStore.getState();
+    const entities = getPushedMetrics(context).map((metric) => ({
+      metric,
+      entityId: settings[metric.key].entityId,
+    }));
+    await setStringAsync(createDashboardYaml(entities, personName, translate));
+    playSuccessHaptic();
+    setIsSheetVisible(true);
+  }
+
+  return (
+    <View style={styles.row}>
+      <TextLink
+        label={translate('hubSettings.dashboard.copy')}
+        trailingIcon={Copy}
+        onPress={() => reportFailure(copyDashboard())}
+      />
+      <TextLink
+        role="link"
+        label={translate('hubSettings.dashboard.open')}
+        trailingIcon={ArrowUpRight}
+        onPress={openHub}
+      />
+      <DashboardCopiedSheet isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.large,
+    paddingHorizontal: SPACING.cardPadding,
+    paddingVertical: SPACING.micro,
+  },
+});

@@ -1,0 +1,47 @@
+import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { IconButton } from '@/components/core/IconButton';
+import { ListGroup } from '@/components/core/ListGroup';
+import { ListRow } from '@/components/core/ListRow';
+import { getPushedMetrics } from '@/sync/syncSelectors';
+
+import { useLocalizer, usePreference, useSyncContext } from '../shared/runtimeHooks';
+import { useSavePreferences } from '../shared/useSavePreferences';
+import { DashboardActions } from './DashboardActions';
+
+/** Offers the hub dashboard from the first delivered push until the user dismisses it. */
+export function HubDashboardCard(): ReactElement | null {
+  const { translate } = useLocalizer();
+  const context = useSyncContext();
+  const isDismissed = usePreference('isHubDashboardCardDismissed');
+  const savePreferences = useSavePreferences();
+  const sensorCount = useStore(
+    context.metricStore,
+    ({ settings }) =>
+      getPushedMetrics(context).filter(({ key }) => settings[key].lastDelivery).length,
+  );
+  if (context.mode !== 'connected' || isDismissed || sensorCount === 0) return null;
+
+  return (
+    <ListGroup>
+      <ListRow
+        icon={LayoutDashboard}
+        iconColor="hub"
+        title={translate('hubSettings.dashboard.sensorCount', { count: sensorCount })}
+        subtitle={translate('hubSettings.dashboard.description')}
+        control={
+          <IconButton
+            variant="plain"
+            icon={X}
+            label={translate('hubSettings.dashboard.dismiss')}
+            onPress={() => savePreferences({ isHubDashboardCardDismissed: true })}
+          />
+        }
+      />
+      <DashboardActions />
+    </ListGroup>
+  );
+}
