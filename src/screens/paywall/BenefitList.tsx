@@ -1,0 +1,48 @@
+import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Mic from 'lucide-react-native/icons/mic';
+import Zap from 'lucide-react-native/icons/zap';
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+
+import { ListGroup } from '@/components/core/ListGroup';
+import { ListRow } from '@/components/core/ListRow';
+
+import { useLocalizer } from '../shared/runtimeHooks';
+import { useSupportedMetrics } from './useSupportedMetrics';
+
+/** What Pro unlocks on this phone. Android has fewer metrics and no voice commands. */
+export function BenefitList(): ReactElement {
+  const { translate } = useLocalizer();
+  const metricCount = useSupportedMetrics().length;
+  const platform = Platform.OS === 'android' ? 'android' : 'ios';
+  return (
+    <ListGroup>
+      <ListRow
+        icon={HeartPulse}
+        iconColor="heart"
+        title={translate('paywall.benefits.metrics.title', { count: metricCount })}
+        subtitle={translate('paywall.benefits.metrics.description')}
+      />
+      <ListRow
+        icon={ArrowDownUp}
+        iconColor="body"
+        title={translate(`paywall.benefits.bindings.title.${platform}`)}
+        subtitle={translate('paywall.benefits.bindings.description')}
+      />
+      <ListRow
+        icon={ChartLine}
+        iconColor="hub"
+        title={translate('paywall.benefits.history.title')}
+        subtitle={translate('paywall.benefits.history.description')}
+      />
+      <ListRow
+        icon={platform === 'android' ? Zap : Mic}
+        iconColor="vitals"
+        title={translate(`paywall.benefits.shortcuts.title.${platform}`)}
+        subtitle={translate(`paywall.benefits.shortcuts.description.${platform}`)}
+      />
+    </ListGroup>
+  );
+}

@@ -1,0 +1,45 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/core/Button';
+
+import { useLocalizer } from '../shared/runtimeHooks';
+import { useProduct } from './useProduct';
+
+interface BuyButtonProps {
+  onPress: () => void;
+  isBuying: boolean;
+  isDisabled: boolean;
+}
+
+/** Offers the purchase once the price is known, and a retry when the price failed to load. */
+export function BuyButton({ onPress, isBuying, isDisabled }: BuyButtonProps): ReactElement {
+  const { translate } = useLocalizer();
+  const { data: product, isError, refetch } = useProduct();
+
+  function getLabel(): string {
+    if (!product) return translate('paywall.loadingPrice');
+    if (isBuying) return translate('paywall.buying');
+    return translate('paywall.buy', { price: product.displayPrice });
+  }
+
+  if (isError) {
+    return (
+      <Button
+        variant="secondary"
+        icon={RefreshCw}
+        label={translate('common.tryAgain')}
+        onPress={() => void refetch()}
+      />
+    );
+  }
+  return (
+    <Button
+      variant="brand"
+      label={getLabel()}
+      isLoading={!product || isBuying}
+      isDisabled={isDisabled}
+      onPress={onPress}
+    />
+  );
+}

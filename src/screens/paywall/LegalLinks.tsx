@@ -1,0 +1,45 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/core/AppText';
+import { PressableScale } from '@/components/core/PressableScale';
+import { SPACING } from '@/theme/dimensions';
+
+import { useLocalizer } from '../shared/runtimeHooks';
+
+function LegalLink({ page }: { page: 'terms' | 'privacy' }): ReactElement {
+  const { translate } = useLocalizer();
+  const router = useRouter();
+  return (
+    <PressableScale role="link" onPress={() => router.navigate(`/${page}`)}>
+      <AppText variant="caption" color="textTertiary" align="center">
+        {translate(`paywall.${page}`)}
+      </AppText>
+    </PressableScale>
+  );
+}
+
+export function LegalLinks(): ReactElement {
+  return (
+    <View style={styles.row}>
+      <LegalLink page="terms" />
+      <AppText aria-hidden variant="caption" color="textTertiary">
+        ·
+      </AppText>
+      <LegalLink page="privacy" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: SPACING.small,
+    // The touch targets extend into the footer's padding instead of adding to its height.
+    marginBottom: -SPACING.medium,
+  },
+});

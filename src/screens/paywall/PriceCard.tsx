@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/core/AppText';
+import { Card } from '@/components/core/Card';
+import { ListRow } from '@/components/core/ListRow';
+import { Skeleton } from '@/components/core/Skeleton';
+import { TYPOGRAPHY } from '@/theme/typography';
+
+import { useLocalizer } from '../shared/runtimeHooks';
+import { useProduct } from './useProduct';
+
+const SKELETON_WIDTH = 68;
+
+function Price(): ReactElement {
+  const { data: product, isPending } = useProduct();
+  if (isPending)
+    return <Skeleton width={SKELETON_WIDTH} height={TYPOGRAPHY.titleSmall.lineHeight} />;
+  return <AppText variant="titleSmall">{product?.displayPrice}</AppText>;
+}
+
+export function PriceCard(): ReactElement {
+  const { translate } = useLocalizer();
+  return (
+    <Card variant="gradient" isPadded={false}>
+      <ListRow
+        title={translate('paywall.oneTimePurchase')}
+        subtitle={translate('paywall.noSubscription')}
+        accessory={<Price />}
+      />
+    </Card>
+  );
+}

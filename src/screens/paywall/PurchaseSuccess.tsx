@@ -1,0 +1,43 @@
+import { useIsFocused } from 'expo-router';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
+
+import { EmptyState } from '@/components/core/EmptyState';
+import { playSuccessHaptic } from '@/components/core/haptics';
+import { useAnnouncement } from '@/components/core/useAnnouncement';
+
+import { useProGate } from '../shared/ProGateProvider';
+import { useLocalizer, useRuntime } from '../shared/runtimeHooks';
+import { useGoBack } from '../shared/useGoBack';
+
+/** Long enough to read the confirmation after the store's purchase sheet has closed. */
+const CLOSE_DELAY_MS = 1800;
+
+/** Confirms that Pro is unlocked, closes the Paywall, and completes the action that opened it. */
+export function PurchaseSuccess(): ReactElement {
+  const { translate } = useLocalizer();
+  const { clock } = useRuntime().services;
+  const { completePendingAction } = useProGate();
+  const isFocused = useIsFocused();
+  const closePaywall = useEffectEvent(useGoBack());
+  const title = translate('paywall.success.title');
+
+  useAnnouncement(title);
+  useEffect(() => playSuccessHaptic(), []);
+  useEffect(() => {
+    // A pending purchase can complete while Terms or Privacy covers the Paywall.
+    if (!isFocused) return undefined;
+    return clock.startTimer(() => closePaywall(), CLOSE_DELAY_MS);
+  }, [clock, isFocused]);
+  // The action can navigate, so it runs on unmount. That also covers leaving before the timer.
+  useEffect(() => () => completePendingAction(), [completePendingAction]);
+
+  return (
+    <EmptyState
+      icon={BadgeCheck}
+      iconColor="success"
+      title={title}
+      description={translate('paywall.success.description')}
+    />
+  );
+}
