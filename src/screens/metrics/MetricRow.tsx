@@ -1,0 +1,50 @@
+import { useRouter } from 'expo-router';
+import Ban from 'lucide-react-native/icons/ban';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+
+import { Badge } from '@/components/core/Badge';
+import { Icon } from '@/components/core/Icon';
+import { ListRow } from '@/components/core/ListRow';
+import { MetricIcon } from '@/components/core/MetricIcon';
+import type { MetricDef } from '@/metrics/catalog';
+
+import { PushToggle } from '../shared/PushToggle';
+import { useLocalizer } from '../shared/runtimeHooks';
+import { describeMetricRow } from './describeMetricRow';
+import { HealthSettingsLink } from './HealthSettingsLink';
+import { useMetricRowState } from './useMetricRowState';
+
+export function MetricRow({ metric }: { metric: MetricDef }): ReactElement {
+  const router = useRouter();
+  const localizer = useLocalizer();
+  const state = useMetricRowState(metric);
+  const name = localizer.translate(metric.labelKey);
+  const caption = describeMetricRow(metric, state, localizer);
+  const isLocked = state.name === 'locked';
+  const isDenied = state.name === 'noAccess';
+  // HealthKit reports a denied read as an empty one.
+  const mayBeDenied = state.name === 'noData' && Platform.OS !== 'android';
+  const labelKey = isLocked ? 'metrics.lockedRowLabel' : 'metrics.rowLabel';
+
+  return (
+    <>
+      <ListRow
+        aria-label={localizer.translate(labelKey, { metric: name, caption })}
+        title={name}
+        subtitle={
+          isDenied ? <Badge variant="plain" tone="warning" icon={Ban} label={caption} /> : caption
+        }
+        leading={
+          <MetricIcon metricKey={metric.key} isMuted={isDenied || state.name === 'unsupported'} />
+        }
+        accessory={isLocked && <Icon icon={Lock} size="small" color="textTertiary" />}
+        // Without the key, a recycled row would animate from the previous metric's toggle state.
+        control={<PushToggle key={metric.key} metric={metric} />}
+        onPress={() => router.navigate(`/metric/${metric.key}`)}
+      />
+      {(isDenied || mayBeDenied) && <HealthSettingsLink />}
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { isFeatureAllowed } from '@/billing/isFeatureAllowed';
+import { TabHeader } from '@/components/layout/TabHeader';
+import { METRIC_KEYS } from '@/metrics/catalog';
+import { SPACING } from '@/theme/dimensions';
+
+import { useLocalizer, useRuntime, useSyncContext } from '../shared/runtimeHooks';
+import { SettingsButton } from '../shared/SettingsButton';
+import { MetricSearchField } from './MetricSearchField';
+import { ProBanner } from './ProBanner';
+
+interface MetricsHeaderProps {
+  searchText: string;
+  onChangeSearchText: (searchText: string) => void;
+}
+
+export function MetricsHeader({
+  searchText,
+  onChangeSearchText,
+}: MetricsHeaderProps): ReactElement {
+  const { translate } = useLocalizer();
+  const isPro = useStore(useRuntime().entitlementStore, ({ pro }) => pro);
+  const pushedCount = useStore(
+    useSyncContext().metricStore,
+    ({ settings }) =>
+      METRIC_KEYS.filter((key) => settings[key].pushEnabled && isFeatureAllowed(key, isPro)).length,
+  );
+  return (
+    <>
+      <TabHeader
+        eyebrow={translate('metrics.pushedCount', { pushedCount, totalCount: METRIC_KEYS.length })}
+        title={translate('navigation.tabs.metrics')}
+        actions={<SettingsButton />}
+      />
+      <View style={styles.controls}>
+        <MetricSearchField value={searchText} onChangeText={onChangeSearchText} />
+        {!isPro && searchText === '' && <ProBanner />}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: SPACING.medium },
+});

@@ -1,0 +1,23 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactElement } from 'react';
+
+import { Banner } from '@/components/core/Banner';
+
+import { useSupportedMetrics } from '../paywall/useSupportedMetrics';
+import { useProGate } from '../shared/ProGateProvider';
+import { useLocalizer } from '../shared/runtimeHooks';
+
+export function ProBanner(): ReactElement {
+  const { translate } = useLocalizer();
+  const { openPaywall } = useProGate();
+  const proMetrics = useSupportedMetrics().filter((metric) => metric.proOnly);
+  return (
+    <Banner
+      tone="accent"
+      icon={Sparkles}
+      title={translate('metrics.proBanner.title', { count: proMetrics.length })}
+      description={translate('metrics.proBanner.description')}
+      action={{ label: translate('metrics.proBanner.action'), onPress: () => openPaywall() }}
+    />
+  );
+}
