@@ -1,0 +1,54 @@
+import { useRouter } from 'expo-router';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Check from 'lucide-react-native/icons/check';
+import Minus from 'lucide-react-native/icons/minus';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/core/AppText';
+import { Badge } from '@/components/core/Badge';
+import { IconCaption } from '@/components/core/IconCaption';
+import { ListRow } from '@/components/core/ListRow';
+import { MetricIcon } from '@/components/core/MetricIcon';
+import type { SyncLogEntry } from '@/stores/logStore';
+import { SPACING } from '@/theme/dimensions';
+
+import { useLocalizer } from '../shared/runtimeHooks';
+import { describeLogEntry } from './describeLogEntry';
+
+const DIRECTION_ICONS = { push: ArrowUp, pull: ArrowDown };
+
+const RESULT_BADGES = {
+  ok: { tone: 'success', icon: Check },
+  failed: { tone: 'error', icon: X },
+  skipped: { tone: 'warning', icon: Minus },
+} as const;
+
+/** One log entry. It opens the entry's metric. */
+export function LogRow({ entry }: { entry: SyncLogEntry }): ReactElement {
+  const router = useRouter();
+  const { title, message, result, time, summary } = describeLogEntry(entry, useLocalizer());
+  return (
+    <ListRow
+      aria-label={summary}
+      title={title}
+      subtitle={<IconCaption icon={DIRECTION_ICONS[entry.direction]} text={message} />}
+      leading={<MetricIcon metricKey={entry.metricKey} />}
+      accessory={
+        <View style={styles.outcome}>
+          <Badge label={result} {...RESULT_BADGES[entry.result]} />
+          <AppText variant="mono" color="textTertiary">
+            {time}
+          </AppText>
+        </View>
+      }
+      onPress={() => router.navigate(`/metric/${entry.metricKey}`)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  outcome: { alignItems: 'flex-end', gap: SPACING.tiny },
+});
