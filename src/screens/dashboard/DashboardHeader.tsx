@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Entrance } from '@/components/core/Entrance';
+import { TabHeader } from '@/components/layout/TabHeader';
+import { useLocalizer } from '@/screens/shared/runtimeHooks';
+import { SettingsButton } from '@/screens/shared/SettingsButton';
+import { useNow } from '@/screens/shared/useNow';
+import { SPACING } from '@/theme/dimensions';
+
+import { BlockerBanner } from './banners/BlockerBanner';
+import { DemoBanner } from './banners/DemoBanner';
+import { OverwriteBanner } from './banners/OverwriteBanner';
+import { CategoryChips } from './CategoryChips';
+import { StatusCard } from './status/StatusCard';
+import type { MetricGrid } from './useMetricGrid';
+
+/** Everything above the metric cards. */
+export function DashboardHeader({ grid }: { grid: MetricGrid }): ReactElement {
+  const { translate, formatTime } = useLocalizer();
+  const now = useNow();
+
+  return (
+    <>
+      <TabHeader
+        eyebrow={formatTime(now, 'longDate')}
+        title={translate('navigation.tabs.dashboard')}
+        actions={<SettingsButton />}
+      />
+      <Entrance style={styles.sections}>
+        <DemoBanner />
+        <BlockerBanner />
+        <OverwriteBanner />
+        {grid.metricCount > 0 && <StatusCard metricCount={grid.metricCount} />}
+        {grid.categories.length > 0 && <CategoryChips grid={grid} />}
+      </Entrance>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  sections: { gap: SPACING.medium },
+});

@@ -1,0 +1,38 @@
+import { useRouter } from 'expo-router';
+
+import type { Action } from '@/components/core/Action';
+import { useLocalizer, useRuntime, useSyncContext } from '@/screens/shared/runtimeHooks';
+import { useShowToast } from '@/screens/shared/ToastProvider';
+import { useManualSync } from '@/screens/shared/useManualSync';
+import { useReportFailure } from '@/screens/shared/useReportFailure';
+
+export type RecoveryActionName = 'retrySync' | 'resumeSync' | 'updateToken' | 'addHomeNetwork';
+
+/** Returns the actions with which the user can clear a `SyncBlocker`. */
+export function useRecoveryActions(): Record<RecoveryActionName, Action> {
+  const { translate } = useLocalizer();
+  const { addHomeNetwork } = useRuntime();
+  const { resumeSync } = useSyncContext();
+  const router = useRouter();
+  const runManualSync = useManualSync();
+  const reportFailure = useReportFailure();
+  const showToast = useShowToast();
+
+  async function addHomeNetworkOrShowReason(): Promise<void> {
+    const wasAdded = await addHomeNetwork();
+    if (!wasAdded) showToast({ message: translate('dashboard.banners.awayFromHome.noWifi') });
+  }
+
+  return {
+    retrySync: { label: translate('dashboard.banners.retry'), onPress: () => void runManualSync() },
+    resumeSync: { label: translate('common.tryAgain'), onPress: () => void resumeSync() },
+    updateToken: {
+      label: translate('dashboard.banners.unauthorized.action'),
+      onPress: () => router.navigate('/connect?focus=token'),
+    },
+    addHomeNetwork: {
+      label: translate('dashboard.banners.awayFromHome.action'),
+      onPress: () => reportFailure(addHomeNetworkOrShowReason()),
+    },
+  };
+}

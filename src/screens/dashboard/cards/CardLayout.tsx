@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/core/Card';
+import { SPACING } from '@/theme/dimensions';
+
+import { CardTitle } from './CardTitle';
+import type { MetricCardProps } from './MetricCardProps';
+
+interface CardLayoutProps extends MetricCardProps {
+  value: ReactElement;
+  chart: ReactElement;
+  footer: ReactElement;
+}
+
+export function getChartHeight(isWide: boolean): number {
+  return isWide ? 72 : 36;
+}
+
+export function CardLayout({
+  metric,
+  isWide,
+  value,
+  chart,
+  footer,
+}: CardLayoutProps): ReactElement {
+  return (
+    <Card style={styles.card}>
+      <View style={styles.column}>
+        <CardTitle metric={metric} />
+        {value}
+        {!isWide && chart}
+        <View style={[styles.footer, !isWide && styles.spreadFooter]}>{footer}</View>
+      </View>
+      {isWide && <View style={styles.column}>{chart}</View>}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, flexDirection: 'row', gap: SPACING.small },
+  column: { flex: 1, justifyContent: 'flex-end', gap: SPACING.tiny },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.small,
+    paddingTop: SPACING.tiny,
+  },
+  spreadFooter: { justifyContent: 'space-between', columnGap: SPACING.micro },
+});

@@ -1,0 +1,41 @@
+import { useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+
+import type { MetricCategory } from '@/metrics/MetricProperties';
+import { useRuntime } from '@/screens/shared/runtimeHooks';
+import { getSyncedMetrics } from '@/sync/syncSelectors';
+import { useIsLargeText } from '@/theme/useIsLargeText';
+
+import {
+  type CategoryFilter,
+  createGridRows,
+  getFilterCategories,
+  type GridRow,
+} from './createGridRows';
+import { useSyncSelector } from './useSyncSelector';
+
+export interface MetricGrid {
+  rows: GridRow[];
+  /** Counts every pushed or bound metric, whatever `filter` is. */
+  metricCount: number;
+  categories: MetricCategory[];
+  filter: CategoryFilter;
+  setFilter: (filter: CategoryFilter) => void;
+}
+
+export function useMetricGrid(): MetricGrid {
+  const metrics = useSyncSelector(getSyncedMetrics);
+  const isPro = useStore(useRuntime().entitlementStore, ({ pro }) => pro);
+  const columnCount = useIsLargeText() ? 1 : 2;
+  const [selectedFilter, setFilter] = useState<CategoryFilter>('all');
+
+  const categories = getFilterCategories(metrics);
+  // The selected category can lose its chip when metrics are disabled.
+  const filter = categories.find((category) => category === selectedFilter) ?? 'all';
+  const rows = useMemo(
+    () => createGridRows(metrics, { filter, columnCount, isPro }),
+    [metrics, filter, columnCount, isPro],
+  );
+
+  return { rows, metricCount: metrics.length, categories, filter, setFilter };
+}

@@ -1,0 +1,11 @@
+import { useStore } from 'zustand';
+
+import { useRuntime } from '@/screens/shared/runtimeHooks';
+
+import { getSyncOverview, type SyncOverview } from './getSyncOverview';
+import { useSyncSelector } from './useSyncSelector';
+
+export function useSyncOverview(): SyncOverview {
+  const hasNetwork = useStore(useRuntime().networkStore, ({ type }) => type !== 'none');
+  return useSyncSelector((context) => getSyncOverview(context, hasNetwork));
+}
