@@ -26,11 +26,11 @@ export function RootNavigator(): ReactElement {
               <Stack.Screen name="settings" />
               <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
             </Stack.Protected>
-            <Stack.Protected guard={mode === 'disconnected'}>
-              <Stack.Screen name="welcome" />
-            </Stack.Protected>
             <Stack.Protected guard={mode === 'setup'}>
               <Stack.Screen name="permissions" />
+            </Stack.Protected>
+            <Stack.Protected guard={mode === 'disconnected' || mode === 'setup'}>
+              <Stack.Screen name="welcome" />
             </Stack.Protected>
           </Stack>
         </ProGateProvider>

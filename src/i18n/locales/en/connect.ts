@@ -1,1 +1,55 @@
-export const connect = {} as const;
+export const connect = {
+  title: 'Connect your hub',
+  description: 'Vitalume talks straight to your Home Assistant.',
+  editTitle: 'Edit connection',
+  editDescription: 'Your saved connection stays until a test passes.',
+  step: 'Step {{currentStep}} of {{stepCount}}',
+  kind: { label: 'Connection type', local: 'Local', remote: 'Remote cloud' },
+  urlLabel: 'Hub URL',
+  tokenLabel: 'Long-lived access token',
+  showToken: 'Show token',
+  hideToken: 'Hide token',
+  paste: 'Paste',
+  clipboardEmpty: 'There is nothing to paste. Copy the token first.',
+  test: 'Test',
+  testing: 'Testing…',
+  testSaves: 'A successful test also saves the connection.',
+  keychainNote: 'Stored only in this phone’s keychain',
+  errors: {
+    urlEmpty: {
+      title: 'Enter your hub’s URL',
+      hint: 'Use the address where you open Home Assistant.',
+    },
+    urlInvalid: {
+      title: 'This is not a valid URL',
+      hint: 'Use an http or https address, such as http://homeassistant.local:8123.',
+    },
+    urlNeedsHttps: {
+      title: 'Remote cloud needs https',
+      hint: 'Use an https address, or choose Local for a hub on your own network.',
+    },
+    tokenEmpty: { title: 'Enter a token', hint: 'The steps below show where to create one.' },
+    tokenInvalidCharacters: {
+      title: 'This token has invalid characters',
+      hint: 'Copy it again and paste all of it.',
+    },
+  },
+  localNetwork: {
+    title: 'Is Local Network allowed?',
+    description: 'Vitalume needs this permission in Settings to reach a hub on your Wi-Fi.',
+  },
+  tokenHelp: {
+    title: 'Where do I find a token?',
+    openProfile: 'Open your profile in Home Assistant',
+    chooseSecurity: 'Choose the Security tab',
+    createToken: 'Create a long-lived access token',
+    administratorNote: 'The token must come from an administrator.',
+    link: 'Open the Security tab',
+  },
+  discard: {
+    title: 'Discard what you entered?',
+    description: 'The connection is saved only after a successful test.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+} as const;

@@ -1,0 +1,50 @@
+import Cloud from 'lucide-react-native/icons/cloud';
+import Wifi from 'lucide-react-native/icons/wifi';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+
+import { SegmentedControl } from '@/components/core/SegmentedControl';
+import { TextField } from '@/components/core/TextField';
+import type { ConnectionKind } from '@/hub/hubAddress';
+
+import { useLocalizer } from '../shared/runtimeHooks';
+import type { ConnectFieldProps } from './ConnectFieldProps';
+
+const EXAMPLE_URLS: Record<ConnectionKind, string> = {
+  local: 'http://homeassistant.local:8123',
+  remote: 'https://example.ui.nabu.casa',
+};
+
+/** The connection type and the hub URL. */
+export function AddressFields({ control, ...fieldProps }: ConnectFieldProps): ReactElement {
+  const { translate } = useLocalizer();
+  const { value: kind, onChange: setKind } = useController({ control, name: 'kind' }).field;
+  const { ref, value, onChange } = useController({ control, name: 'baseUrl' }).field;
+
+  return (
+    <>
+      <SegmentedControl
+        label={translate('connect.kind.label')}
+        options={[
+          { value: 'local', label: translate('connect.kind.local'), icon: Wifi },
+          { value: 'remote', label: translate('connect.kind.remote'), icon: Cloud },
+        ]}
+        value={kind}
+        onChange={setKind}
+      />
+      <TextField
+        {...fieldProps}
+        isMono
+        ref={ref}
+        label={translate('connect.urlLabel')}
+        placeholder={EXAMPLE_URLS[kind]}
+        value={value}
+        inputMode="url"
+        autoComplete="off"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onChangeText={onChange}
+      />
+    </>
+  );
+}

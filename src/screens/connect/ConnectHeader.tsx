@@ -1,0 +1,18 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { BackHeader } from '../shared/BackHeader';
+import { useSyncContext } from '../shared/runtimeHooks';
+import { useGoBack } from '../shared/useGoBack';
+import { SetupHeader } from './SetupHeader';
+
+export function ConnectHeader({ isEditing }: { isEditing: boolean }): ReactElement {
+  const { mode } = useSyncContext();
+  const router = useRouter();
+  const goBack = useGoBack();
+  if (isEditing) return <BackHeader />;
+
+  // During setup, Welcome is not on the stack after a relaunch or after demo mode.
+  const handleBack = mode === 'setup' ? () => router.dismissTo('/welcome') : goBack;
+  return <SetupHeader currentStep={1} onBack={handleBack} />;
+}

@@ -1,0 +1,66 @@
+import { getStringAsync } from 'expo-clipboard';
+import Clipboard from 'lucide-react-native/icons/clipboard';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { type ReactElement, useState } from 'react';
+import { useController } from 'react-hook-form';
+
+import { Badge } from '@/components/core/Badge';
+import { IconButton } from '@/components/core/IconButton';
+import { PressableScale } from '@/components/core/PressableScale';
+import { TextField } from '@/components/core/TextField';
+
+import { useLocalizer } from '../shared/runtimeHooks';
+import { useShowToast } from '../shared/ToastProvider';
+import { useReportFailure } from '../shared/useReportFailure';
+import type { ConnectFieldProps } from './ConnectFieldProps';
+
+interface TokenFieldProps extends ConnectFieldProps {
+  autoFocus: boolean;
+}
+
+export function TokenField({ control, ...fieldProps }: TokenFieldProps): ReactElement {
+  const { translate } = useLocalizer();
+  const showToast = useShowToast();
+  const reportFailure = useReportFailure();
+  const { ref, value, onChange } = useController({ control, name: 'token' }).field;
+  const [isRevealed, setIsRevealed] = useState(false);
+
+  async function pasteToken(): Promise<void> {
+    const text = (await getStringAsync()).trim();
+    if (text === '') showToast({ message: translate('connect.clipboardEmpty') });
+    else onChange(text);
+  }
+
+  return (
+    <TextField
+      {...fieldProps}
+      isMono
+      ref={ref}
+      label={translate('connect.tokenLabel')}
+      helperText={translate('connect.testSaves')}
+      value={value}
+      secureTextEntry={!isRevealed}
+      autoComplete="off"
+      importantForAutofill="no"
+      enterKeyHint="done"
+      onChangeText={onChange}
+      trailing={
+        <>
+          <IconButton
+            variant="plain"
+            icon={isRevealed ? EyeOff : Eye}
+            label={translate(isRevealed ? 'connect.hideToken' : 'connect.showToken')}
+            onPress={() => setIsRevealed(!isRevealed)}
+          />
+          <PressableScale
+            disabled={fieldProps.readOnly}
+            onPress={() => reportFailure(pasteToken())}
+          >
+            <Badge tone="accent" icon={Clipboard} label={translate('connect.paste')} />
+          </PressableScale>
+        </>
+      }
+    />
+  );
+}

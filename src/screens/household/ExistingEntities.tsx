@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/core/AppText';
+import { Card } from '@/components/core/Card';
+import { SPACING } from '@/theme/dimensions';
+
+import { useLocalizer } from '../shared/runtimeHooks';
+
+const MAX_LISTED_COUNT = 5;
+
+export function ExistingEntities({ entityIds }: { entityIds: string[] }): ReactElement {
+  const { translate } = useLocalizer();
+  const omittedCount = entityIds.length - MAX_LISTED_COUNT;
+  return (
+    <>
+      <AppText color="textSecondary">{translate('household.question.description')}</AppText>
+      <Card accessible style={styles.card}>
+        {entityIds.slice(0, MAX_LISTED_COUNT).map((entityId) => (
+          <AppText key={entityId} variant="mono">
+            {entityId}
+          </AppText>
+        ))}
+        {omittedCount > 0 && (
+          <AppText variant="caption" color="textTertiary">
+            {translate('household.question.moreSensors', { count: omittedCount })}
+          </AppText>
+        )}
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.small },
+});

@@ -1,0 +1,60 @@
+import { useMutation } from '@tanstack/react-query';
+import { useNavigation } from 'expo-router';
+import { CommonActions, useRoute } from 'expo-router/react-navigation';
+import { useState } from 'react';
+
+import { playErrorHaptic } from '@/components/core/haptics';
+import type { MetricKey } from '@/metrics/catalog';
+
+import { useRuntime, useSyncContext } from '../shared/runtimeHooks';
+
+export interface SetupCompletion {
+  isPending: boolean;
+  error: Error | null;
+  foreignEntityIds: string[];
+  isAskingOwnership: boolean;
+  /** Completes the setup, unless the hub has entities that may be someone else's. */
+  continueSetup: () => void;
+  /** Completes the setup without checking the hub. */
+  finishSetup: () => void;
+  dismissQuestion: () => void;
+}
+
+export function useSetupCompletion(metricKeys: MetricKey[]): SetupCompletion {
+  const { completeSetup } = useRuntime();
+  const { findForeignEntityIds, metricStore } = useSyncContext();
+  const navigation = useNavigation();
+  const route = useRoute();
+  const [isAskingOwnership, setIsAskingOwnership] = useState(false);
+  const completion = useMutation({
+    mutationFn: () => completeSetup(metricKeys),
+    onError: playErrorHaptic,
+  });
+  const hubCheck = useMutation({
+    mutationFn: () => findForeignEntityIds(metricStore.getState().personName),
+    onError: playErrorHaptic,
+  });
+
+  function finishSetup(): void {
+    setIsAskingOwnership(false);
+    // With no screen below this one, the change of mode shows the dashboard instead of Connect.
+    navigation.dispatch(CommonActions.reset({ index: 0, routes: [route] }));
+    completion.mutate();
+  }
+
+  function handleCheckResult(foreignEntityIds: string[]): void {
+    if (foreignEntityIds.length > 0) setIsAskingOwnership(true);
+    else finishSetup();
+  }
+
+  return {
+    isPending: hubCheck.isPending || completion.isPending,
+    error: hubCheck.error ?? completion.error,
+    foreignEntityIds: hubCheck.data ?? [],
+    isAskingOwnership,
+    // A callback passed to `mutate` does not run once the user has left the screen.
+    continueSetup: () => hubCheck.mutate(undefined, { onSuccess: handleCheckResult }),
+    finishSetup,
+    dismissQuestion: () => setIsAskingOwnership(false),
+  };
+}

@@ -1,0 +1,57 @@
+import { useRouter } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '@/components/core/Button';
+import { Checkbox } from '@/components/core/Checkbox';
+import { playErrorHaptic } from '@/components/core/haptics';
+import { InlineMessage } from '@/components/core/InlineMessage';
+
+import { useLocalizer, usePreference, useRuntime } from '../shared/runtimeHooks';
+import { useReportFailure } from '../shared/useReportFailure';
+
+/** The disclaimer, and the two buttons that require it. */
+export function WelcomeActions(): ReactElement {
+  const { translate } = useLocalizer();
+  const { preferenceStore, setDemoMode, services } = useRuntime();
+  const router = useRouter();
+  const reportFailure = useReportFailure();
+  const isAccepted = usePreference('disclaimerAcceptedAt') !== null;
+  const [isReminderShown, setIsReminderShown] = useState(false);
+
+  function saveAcceptance(isChecked: boolean): void {
+    const disclaimerAcceptedAt = isChecked ? services.clock.getTime() : null;
+    setIsReminderShown(false);
+    // Applied before it is written, so that a button press during the write is not refused.
+    preferenceStore.setState({ disclaimerAcceptedAt });
+    reportFailure(preferenceStore.saveState());
+  }
+
+  function showReminder(): void {
+    playErrorHaptic();
+    setIsReminderShown(true);
+  }
+
+  return (
+    <>
+      {isReminderShown && (
+        <InlineMessage tone="error" title={translate('welcome.disclaimerRequired')} />
+      )}
+      <Checkbox
+        label={translate('welcome.disclaimer')}
+        isChecked={isAccepted}
+        isInvalid={isReminderShown}
+        onChange={saveAcceptance}
+      />
+      <Button
+        variant="brand"
+        label={translate('common.connectHub')}
+        onPress={isAccepted ? () => router.navigate('/connect') : showReminder}
+      />
+      <Button
+        variant="secondary"
+        label={translate('welcome.tryDemo')}
+        onPress={isAccepted ? () => reportFailure(setDemoMode(true)) : showReminder}
+      />
+    </>
+  );
+}
