@@ -5,13 +5,21 @@ import { MINUTE_MS } from '@/time/durations';
 import { createHttpHubClient } from './createHttpHubClient';
 import type { ConnectionKind } from './hubAddress';
 import type { HubClient } from './HubClient';
-import { HubError } from './HubError';
+import { HubError, type HubErrorCode } from './HubError';
 import type { NetworkMonitor } from './NetworkMonitor';
 import { type HubRoute, selectRoutes } from './selectRoutes';
 import { wrapHubClient } from './wrapHubClient';
 
-/** An unreachable address is tried last for this long, so each request does not wait for it. */
+/** A failed address is tried last for this long, so each request does not wait for its timeout. */
 const ROUTE_DEMOTION_MS = 5 * MINUTE_MS;
+
+/** The hub did not answer at this address: nothing did, or a proxy or another device did. */
+const ROUTE_FAILURE_CODES: HubErrorCode[] = [
+  'unreachable',
+  'serverError',
+  'notAHub',
+  'notConfirmed',
+];
 
 interface RoutedHubClientOptions {
   getConnection: () => Connection | null;
@@ -34,28 +42,33 @@ export function createRoutedHubClient({
     return clock.getTime() < (demotionEndByUrl.get(baseUrl) ?? 0);
   }
 
-  return wrapHubClient(async (request) => {
+  /** Reads the network before each attempt, because leaving it is a common cause of a failure. */
+  async function sendRequest<Result>(
+    request: (client: HubClient) => Promise<Result>,
+    failedUrls: string[] = [],
+    lastError?: HubError,
+  ): Promise<Result> {
     const network = await networkMonitor.getNetworkState();
     const connection = getConnection();
     if (!connection) throw new HubError('cancelled');
-    const routes = selectRoutes(connection, network);
-    if (routes.length === 0) throw new HubError('awayFromHome');
+    const routes = selectRoutes(connection, network).filter(
+      ({ baseUrl }) => !failedUrls.includes(baseUrl),
+    );
+    const route = routes.find((candidate) => !isDemoted(candidate)) ?? routes[0];
+    if (!route) throw lastError ?? new HubError('awayFromHome');
 
-    const orderedRoutes = [
-      ...routes.filter((route) => !isDemoted(route)),
-      ...routes.filter(isDemoted),
-    ];
-    for (const { kind, baseUrl } of orderedRoutes) {
-      try {
-        const result = await request(createHttpHubClient({ baseUrl, token: connection.token }));
-        demotionEndByUrl.delete(baseUrl);
-        onRouteUsed(kind);
-        return result;
-      } catch (error) {
-        if (!(error instanceof HubError) || error.code !== 'unreachable') throw error;
-        demotionEndByUrl.set(baseUrl, clock.getTime() + ROUTE_DEMOTION_MS);
-      }
+    const { kind, baseUrl } = route;
+    try {
+      const result = await request(createHttpHubClient({ baseUrl, token: connection.token }));
+      demotionEndByUrl.delete(baseUrl);
+      onRouteUsed(kind);
+      return result;
+    } catch (error) {
+      if (!(error instanceof HubError) || !ROUTE_FAILURE_CODES.includes(error.code)) throw error;
+      demotionEndByUrl.set(baseUrl, clock.getTime() + ROUTE_DEMOTION_MS);
+      return sendRequest(request, [...failedUrls, baseUrl], error);
     }
-    throw new HubError('unreachable');
-  });
+  }
+
+  return wrapHubClient(sendRequest);
 }
