@@ -1,9 +1,11 @@
 import { union } from 'd3-array';
 
+import { HubError } from '@/hub/HubError';
 import { getWifiSubnet } from '@/hub/selectRoutes';
 import { testConnection } from '@/hub/testConnection';
 import type { MetricKey } from '@/metrics/catalog';
 import type { Connection } from '@/stores/connectionStore';
+import { createSyncStores } from '@/sync/syncStores';
 
 import type { ContextManager } from './createContextManager';
 import type { RuntimeDependencies } from './runtimeStores';
@@ -16,7 +18,7 @@ export interface ConnectionActions {
   connectHub: (credentials: HubCredentials, signal?: AbortSignal) => Promise<void>;
   /** Enables `metricKeys` and starts syncing, after a first connection. */
   completeSetup: (metricKeys: readonly MetricKey[]) => Promise<void>;
-  /** Tests and saves the hub's second address; null removes it. */
+  /** Tests and saves the hub's second address; null removes it. A failed test saves nothing. */
   setRemoteUrl: (remoteUrl: string | null) => Promise<void>;
   /** Allows plain http on the current Wi-Fi network. Returns false when it has no known subnet. */
   addHomeNetwork: () => Promise<boolean>;
@@ -44,16 +46,23 @@ function mergeCredentials(
   };
 }
 
+/** Throws after a disconnect, so that an action in progress writes nothing back to the keychain. */
+function requireConnection({ connection }: { connection: Connection | null }): Connection {
+  if (!connection) throw new HubError('cancelled');
+  return connection;
+}
+
 export function createConnectionActions(
-  { connectionStore, preferenceStore, networkMonitor }: RuntimeDependencies,
+  { connectionStore, preferenceStore, keyValueStorage, networkMonitor }: RuntimeDependencies,
   { replaceContext, waitForContext }: ContextManager,
 ): ConnectionActions {
   function updateConnection(
     getChange: (connection: Connection) => Partial<Connection>,
   ): Promise<void> {
-    return connectionStore.commitChange(({ connection }) => ({
-      connection: connection && { ...connection, ...getChange(connection) },
-    }));
+    return connectionStore.commitChange((state) => {
+      const connection = requireConnection(state);
+      return { connection: { ...connection, ...getChange(connection) } };
+    });
   }
 
   async function getCurrentSubnet(): Promise<string | null> {
@@ -88,9 +97,8 @@ export function createConnectionActions(
       }),
 
     async setRemoteUrl(remoteUrl) {
-      const { connection } = connectionStore.getState();
-      if (connection && remoteUrl !== null)
-        await testConnection({ baseUrl: remoteUrl, token: connection.token });
+      const { token } = requireConnection(connectionStore.getState());
+      if (remoteUrl !== null) await testConnection({ baseUrl: remoteUrl, token });
       await updateConnection(() => ({ remoteUrl }));
       await retryPendingPushes();
     },
@@ -118,6 +126,11 @@ export function createConnectionActions(
         // The keychain goes last: after an interruption the app must not look disconnected while
         // it still holds health data.
         await context.deleteData();
+        if (context.mode === 'demo') {
+          // The demo context holds only its own data, in memory.
+          const stores = Object.values(createSyncStores(keyValueStorage));
+          await Promise.all(stores.map((store) => store.deleteState()));
+        }
         for (const store of [preferenceStore, connectionStore]) {
           await store.deleteState().finally(() => store.loadState());
         }
