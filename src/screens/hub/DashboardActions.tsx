@@ -11,6 +11,7 @@ import { getPushedMetrics } from '@/sync/syncSelectors';
 import { SPACING } from '@/theme/dimensions';
 
 import { useLocalizer, useSyncContext } from '../shared/runtimeHooks';
+import { useShowToast } from '../shared/ToastProvider';
 import { useReportFailure } from '../shared/useReportFailure';
 import { DashboardCopiedSheet } from './DashboardCopiedSheet';
 import { useOpenHub } from './useOpenHub';
@@ -20,6 +21,7 @@ export function DashboardActions(): ReactElement {
   const { translate } = useLocalizer();
   const context = useSyncContext();
   const openHub = useOpenHub();
+  const showToast = useShowToast();
   const reportFailure = useReportFailure();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
@@ -29,6 +31,10 @@ export function DashboardActions(): ReactElement {
       metric,
       entityId: settings[metric.key].entityId,
     }));
+    if (entities.length === 0) {
+      showToast({ message: translate('hubSettings.dashboard.noMetrics') });
+      return;
+    }
     await setStringAsync(createDashboardYaml(entities, personName, translate));
     playSuccessHaptic();
     setIsSheetVisible(true);

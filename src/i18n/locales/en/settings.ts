@@ -1,1 +1,52 @@
-export const settings = {} as const;
+export const settings = {
+  sections: { sync: 'Sync', app: 'App' },
+  system: 'System',
+  backgroundSync: {
+    title: 'Background sync',
+    noteIos:
+      'iOS decides when Vitalume runs in the background: steps arrive hourly at most, and nothing can be read while your iPhone is locked. Vitalume adds no delay of its own.',
+    noteAndroid:
+      'Android decides when Vitalume runs in the background: about every 15 minutes, and only with internet access. Vitalume adds no delay of its own.',
+    noAccess: 'Background access is off',
+    noAccessHint:
+      'Allow it in Health Connect, or new readings are sent only while Vitalume is open.',
+  },
+  history: 'Send history',
+  watch: 'Watch',
+  watchMetricCount: { one: '{{count}} metric', other: '{{count}} metrics' },
+  shortcutsIos: 'Shortcuts and voice',
+  shortcutsAndroid: 'Shortcuts',
+  language: {
+    title: 'Language',
+    note: 'Sensor names on your hub follow this language from their next push. Entity IDs, values and units stay the same.',
+  },
+  units: {
+    title: 'Units',
+    description: 'Your hub receives the units you choose',
+    note: 'After a change, check any automation that compares one of these sensors with a number.',
+    groups: {
+      weight: 'Weight',
+      distance: 'Distance',
+      height: 'Height',
+      temperature: 'Temperature',
+      glucose: 'Glucose',
+      water: 'Water',
+    },
+  },
+  appearance: {
+    title: 'Appearance',
+    options: { system: 'System', dark: 'Dark', light: 'Light' },
+    note: 'System switches between dark and light with your phone.',
+  },
+  demoMode: 'Demo mode',
+  pro: { title: 'Vitalume Pro', owned: 'Unlocked', pending: 'Pending', upgrade: 'Upgrade' },
+  restorePurchases: 'Restore purchases',
+  disconnect: {
+    action: 'Disconnect',
+    title: 'Disconnect from your hub?',
+    description:
+      'This deletes the address, token, settings, bindings, pending pushes and sync log from this phone. Your health data, the sensors on your hub and any Pro purchase stay.',
+    failed: 'Disconnect did not finish',
+    failedHint: 'Some data could not be deleted. Try again.',
+  },
+} as const;

@@ -1,0 +1,34 @@
+import UserRound from 'lucide-react-native/icons/user-round';
+import { type ReactElement, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { Card } from '@/components/core/Card';
+import { ListRow } from '@/components/core/ListRow';
+import { Footnote } from '@/components/layout/Footnote';
+import { Section } from '@/components/layout/Section';
+
+import { PersonNameSheet } from '../household/PersonNameSheet';
+import { useLocalizer, useSyncContext } from '../shared/runtimeHooks';
+
+export function HouseholdSection(): ReactElement {
+  const { translate } = useLocalizer();
+  const personName = useStore(useSyncContext().metricStore, (state) => state.personName);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  return (
+    <Section title={translate('hubSettings.household.title')}>
+      <Card isPadded={false}>
+        <ListRow
+          icon={UserRound}
+          iconColor="body"
+          title={translate('hubSettings.household.name')}
+          value={personName ?? translate('hubSettings.household.noName')}
+          hasChevron
+          onPress={() => setIsSheetVisible(true)}
+        />
+      </Card>
+      <Footnote text={translate('hubSettings.household.note')} />
+      <PersonNameSheet isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
+    </Section>
+  );
+}

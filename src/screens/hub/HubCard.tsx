@@ -1,0 +1,43 @@
+import House from 'lucide-react-native/icons/house';
+import type { ReactElement } from 'react';
+
+import { Card } from '@/components/core/Card';
+import { IconTile } from '@/components/core/IconTile';
+
+import { NavigationRow } from '../shared/NavigationRow';
+import { useConnection, useLocalizer } from '../shared/runtimeHooks';
+import { ConnectionBadge } from './ConnectionBadge';
+import { useActiveRoute } from './useActiveRoute';
+import { useHubName } from './useHubName';
+
+/** Summarizes the connection and opens the Hub page. Without a connection it opens Connect. */
+export function HubCard(): ReactElement {
+  const { translate } = useLocalizer();
+  const connection = useConnection();
+  const activeRoute = useActiveRoute();
+  const hubName = useHubName();
+  const icon = <IconTile icon={House} color="hub" size="large" />;
+
+  return (
+    <Card isPadded={false}>
+      {connection ? (
+        <NavigationRow
+          href="/settings/hub"
+          leading={icon}
+          title={hubName}
+          subtitle={new URL((activeRoute ?? connection).baseUrl).host}
+          isSubtitleMono
+          accessory={<ConnectionBadge />}
+          hasChevron={false}
+        />
+      ) : (
+        <NavigationRow
+          href="/connect"
+          leading={icon}
+          title={translate('common.connectHub')}
+          subtitle={translate('hubSettings.notConnected')}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import { ScrollScreen } from '@/components/layout/ScrollScreen';
+
+import { BackHeader } from '../shared/BackHeader';
+import { useConnection, useLocalizer, useSyncContext } from '../shared/runtimeHooks';
+import { AddressSection } from './AddressSection';
+import { DashboardSection } from './DashboardSection';
+import { HomeNetworkSection } from './HomeNetworkSection';
+import { HouseholdSection } from './HouseholdSection';
+import { HubCard } from './HubCard';
+import { HubStatusCard } from './HubStatusCard';
+
+export function HubScreen(): ReactElement {
+  const { translate } = useLocalizer();
+  const { mode } = useSyncContext();
+  const connection = useConnection();
+
+  return (
+    <ScrollScreen header={<BackHeader title={translate('hubSettings.title')} />}>
+      {connection ? (
+        <>
+          <HubStatusCard />
+          <AddressSection connection={connection} />
+          <HomeNetworkSection connection={connection} />
+        </>
+      ) : (
+        <HubCard />
+      )}
+      {/* In demo mode these sections would act on the demo's entities. */}
+      {mode === 'connected' && (
+        <>
+          <DashboardSection />
+          <HouseholdSection />
+        </>
+      )}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,16 @@
+import { useStore } from 'zustand';
+
+import { type HubStatus, isSyncPaused } from '@/stores/statusStore';
+
+import { useRuntime, useSyncContext } from '../shared/runtimeHooks';
+
+/** `paused`: demo mode is on, so the saved hub is not contacted. */
+export type ConnectionStatus = HubStatus | 'offline' | 'paused';
+
+export function useConnectionStatus(): ConnectionStatus {
+  const { mode, statusStore } = useSyncContext();
+  const hubStatus = useStore(statusStore, (state) => state.hubStatus);
+  const isOffline = useStore(useRuntime().networkStore, ({ type }) => type === 'none');
+  if (mode === 'demo') return 'paused';
+  return isOffline && !isSyncPaused(hubStatus) ? 'offline' : hubStatus;
+}

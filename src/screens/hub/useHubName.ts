@@ -1,0 +1,15 @@
+import { useLocalizer, useSyncContext } from '../shared/runtimeHooks';
+import { useContextQuery } from '../shared/useContextQuery';
+import { useConnectionStatus } from './useConnectionStatus';
+
+/** Returns the name that the hub gives its home, or a generic name until the hub has answered. */
+export function useHubName(): string {
+  const { translate } = useLocalizer();
+  const { hubClient } = useSyncContext();
+  const { data: config } = useContextQuery({
+    queryKey: ['hubConfig'],
+    queryFn: ({ signal }) => hubClient.getConfig(signal),
+    enabled: useConnectionStatus() === 'ok',
+  });
+  return config?.locationName || translate('hubSettings.defaultName');
+}

@@ -1,0 +1,54 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/core/AppText';
+import { Card } from '@/components/core/Card';
+import { IconTile } from '@/components/core/IconTile';
+import { PageTitle } from '@/components/layout/PageTitle';
+import { ScrollScreen } from '@/components/layout/ScrollScreen';
+import type { ColorName } from '@/theme/colors';
+import { SPACING } from '@/theme/dimensions';
+
+import { BackHeader } from '../shared/BackHeader';
+
+interface LegalDocumentProps {
+  title: string;
+  summary: string;
+  sections: { icon: LucideIcon; color: ColorName; title: string; body: string }[];
+  /** Shown after the last section. */
+  relatedLink: ReactElement;
+}
+
+export function LegalDocument({
+  title,
+  summary,
+  sections,
+  relatedLink,
+}: LegalDocumentProps): ReactElement {
+  return (
+    <ScrollScreen header={<BackHeader />}>
+      <PageTitle title={title} description={summary} />
+      {sections.map((section) => (
+        <Card key={section.title} style={styles.section}>
+          <View style={styles.heading}>
+            <IconTile icon={section.icon} color={section.color} size="small" />
+            <AppText role="heading" variant="row" style={styles.title}>
+              {section.title}
+            </AppText>
+          </View>
+          <AppText selectable color="textSecondary">
+            {section.body}
+          </AppText>
+        </Card>
+      ))}
+      <Card isPadded={false}>{relatedLink}</Card>
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: SPACING.medium },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.medium },
+  title: { flex: 1 },
+});

@@ -1,0 +1,38 @@
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import House from 'lucide-react-native/icons/house';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Trash from 'lucide-react-native/icons/trash';
+import Watch from 'lucide-react-native/icons/watch';
+import Wifi from 'lucide-react-native/icons/wifi';
+import type { ReactElement } from 'react';
+
+import { useLocalizer } from '../shared/runtimeHooks';
+import { LegalDocument } from './LegalDocument';
+import { LegalLinkRow } from './LegalLinkRow';
+
+const SECTIONS = [
+  { name: 'healthData', icon: HeartPulse, color: 'heart' },
+  { name: 'hub', icon: House, color: 'hub' },
+  { name: 'network', icon: Wifi, color: 'info' },
+  { name: 'storage', icon: Smartphone, color: 'body' },
+  { name: 'companions', icon: Watch, color: 'vitals' },
+  { name: 'purchases', icon: ShoppingBag, color: 'accent' },
+  { name: 'control', icon: Trash, color: 'neutral' },
+] as const;
+
+export function PrivacyScreen(): ReactElement {
+  const { translate } = useLocalizer();
+  return (
+    <LegalDocument
+      title={translate('legal.privacy.title')}
+      summary={translate('legal.privacy.summary')}
+      sections={SECTIONS.map(({ name, ...tile }) => ({
+        ...tile,
+        title: translate(`legal.privacy.sections.${name}.title`),
+        body: translate(`legal.privacy.sections.${name}.body`),
+      }))}
+      relatedLink={<LegalLinkRow documentName="terms" />}
+    />
+  );
+}

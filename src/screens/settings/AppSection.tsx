@@ -1,0 +1,58 @@
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import Languages from 'lucide-react-native/icons/languages';
+import Ruler from 'lucide-react-native/icons/ruler';
+import SunMoon from 'lucide-react-native/icons/sun-moon';
+import type { ReactElement } from 'react';
+
+import { ListGroup } from '@/components/core/ListGroup';
+import { Section } from '@/components/layout/Section';
+import { LANGUAGES } from '@/i18n/languages';
+
+import { NavigationRow } from '../shared/NavigationRow';
+import { useLocalizer, usePreference, useRuntime } from '../shared/runtimeHooks';
+import { useReportFailure } from '../shared/useReportFailure';
+import { ToggleRow } from './ToggleRow';
+
+export function AppSection(): ReactElement {
+  const { translate, units } = useLocalizer();
+  const { setDemoMode } = useRuntime();
+  const language = usePreference('language');
+  const appearance = usePreference('appearance');
+  const demoMode = usePreference('demoMode');
+  const reportFailure = useReportFailure();
+
+  return (
+    <Section title={translate('settings.sections.app')}>
+      <ListGroup>
+        <NavigationRow
+          href="/settings/language"
+          icon={Languages}
+          iconColor="sleep"
+          title={translate('settings.language.title')}
+          value={language === null ? translate('settings.system') : LANGUAGES[language].nativeName}
+        />
+        <NavigationRow
+          href="/settings/units"
+          icon={Ruler}
+          iconColor="body"
+          title={translate('settings.units.title')}
+          value={[units.weight, units.distance, units.temperature].join(', ')}
+        />
+        <NavigationRow
+          href="/settings/appearance"
+          icon={SunMoon}
+          iconColor="wellbeing"
+          title={translate('settings.appearance.title')}
+          value={translate(`settings.appearance.options.${appearance}`)}
+        />
+        <ToggleRow
+          icon={FlaskConical}
+          iconColor="info"
+          title={translate('settings.demoMode')}
+          isOn={demoMode}
+          onChange={(isOn) => reportFailure(setDemoMode(isOn))}
+        />
+      </ListGroup>
+    </Section>
+  );
+}

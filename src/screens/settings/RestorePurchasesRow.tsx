@@ -1,0 +1,37 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { InlineMessage } from '@/components/core/InlineMessage';
+import { ListRow } from '@/components/core/ListRow';
+import { SPACING } from '@/theme/dimensions';
+import { useTheme } from '@/theme/useTheme';
+
+import { useRestorePurchases } from '../paywall/useRestorePurchases';
+import { useLocalizer } from '../shared/runtimeHooks';
+
+export function RestorePurchasesRow(): ReactElement {
+  const { translate } = useLocalizer();
+  const { colors } = useTheme();
+  const { restorePurchases, isRestoring, notice } = useRestorePurchases();
+
+  return (
+    <>
+      <ListRow
+        icon={RotateCcw}
+        iconColor="nutrition"
+        title={translate('settings.restorePurchases')}
+        accessory={isRestoring && <ActivityIndicator aria-hidden color={colors.textPrimary} />}
+        isDisabled={isRestoring}
+        onPress={restorePurchases}
+      />
+      {notice && (
+        <View style={styles.notice}>
+          <InlineMessage {...notice} />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ notice: { padding: SPACING.cardPadding, paddingTop: 0 } });

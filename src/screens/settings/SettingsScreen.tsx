@@ -1,0 +1,33 @@
+import Info from 'lucide-react-native/icons/info';
+import type { ReactElement } from 'react';
+
+import { ListGroup } from '@/components/core/ListGroup';
+import { ScrollScreen } from '@/components/layout/ScrollScreen';
+
+import { HubCard } from '../hub/HubCard';
+import { BackHeader } from '../shared/BackHeader';
+import { NavigationRow } from '../shared/NavigationRow';
+import { useConnection, useLocalizer } from '../shared/runtimeHooks';
+import { AppSection } from './AppSection';
+import { DisconnectCard } from './DisconnectCard';
+import { ProRow } from './ProRow';
+import { RestorePurchasesRow } from './RestorePurchasesRow';
+import { SyncSection } from './SyncSection';
+
+export function SettingsScreen(): ReactElement {
+  const { translate } = useLocalizer();
+  const connection = useConnection();
+  return (
+    <ScrollScreen header={<BackHeader title={translate('common.settings')} />}>
+      <HubCard />
+      <SyncSection />
+      <AppSection />
+      <ListGroup>
+        <ProRow />
+        <RestorePurchasesRow />
+        <NavigationRow href="/settings/about" icon={Info} title={translate('legal.about.title')} />
+      </ListGroup>
+      {connection && <DisconnectCard />}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+
+import { ListRow } from '@/components/core/ListRow';
+import type { ListRowContentProps } from '@/components/core/ListRowContent';
+import { Toggle } from '@/components/core/Toggle';
+
+interface ToggleRowProps extends ListRowContentProps {
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+}
+
+/** A list row with a switch that is named by the row's title. */
+export function ToggleRow({ isOn, onChange, ...contentProps }: ToggleRowProps): ReactElement {
+  return (
+    <ListRow
+      {...contentProps}
+      control={<Toggle label={contentProps.title} isOn={isOn} onChange={onChange} />}
+    />
+  );
+}
