@@ -30,7 +30,7 @@ const SPECIFIC_STAGES: readonly SleepStage[] = ['deep', 'rem', 'light'];
 const ASLEEP_STAGES: readonly SleepStage[] = [...SPECIFIC_STAGES, 'asleep'];
 const IN_BED_STAGES: readonly SleepStage[] = [...ASLEEP_STAGES, 'awake', 'inBed'];
 
-const STAGE_BY_METRIC: Partial<Record<MetricKey, SleepStage>> = {
+export const STAGE_BY_METRIC: Partial<Record<MetricKey, SleepStage>> = {
   sleep_deep: 'deep',
   sleep_rem: 'rem',
   sleep_light: 'light',

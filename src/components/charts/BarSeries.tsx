@@ -10,7 +10,7 @@ const CORNER_RADIUS_RATIO = 0.28;
 interface BarSeriesProps {
   bars: readonly Bar[];
   /** The bucket whose bar is opaque. */
-  highlightedIndex: number;
+  highlightedIndex: number | undefined;
   /** A "#RRGGBB" value, because the theme's context does not reach into a Skia canvas. */
   hexColor: string;
 }

@@ -1,5 +1,5 @@
 import { max, min, range } from 'd3-array';
-import { scaleBand, scaleLinear } from 'd3-scale';
+import { type ScaleBand, scaleBand, scaleLinear } from 'd3-scale';
 import { area, curveMonotoneX, line } from 'd3-shape';
 
 import type { ValueRange } from '@/metrics/MetricProperties';
@@ -20,6 +20,16 @@ export interface Rectangle extends Point {
 export interface Bar extends Rectangle {
   bucketIndex: number;
 }
+
+/** The vertical extent of a bucket's samples. */
+export interface BandPoint {
+  x: number;
+  topY: number;
+  bottomY: number;
+}
+
+/** Maps a value, a time or an index to a coordinate. */
+export type Scale = (value: number) => number;
 
 const BAR_GAP_RATIO = 0.3;
 /** Distinguishes a measured zero from a bucket without data, which has no bar. */
@@ -47,17 +57,34 @@ export function createPoints(
   );
 }
 
+function createBucketBands(bucketCount: number, plotArea: Rectangle): ScaleBand<number> {
+  return scaleBand(range(bucketCount), [0, plotArea.width]).paddingInner(BAR_GAP_RATIO);
+}
+
+/** Returns a function from a bucket's index to the horizontal center of its bar. */
+export function createBucketScale(bucketCount: number, plotArea: Rectangle): Scale {
+  const bands = createBucketBands(bucketCount, plotArea);
+  return (bucketIndex) => plotArea.x + bucketIndex * bands.step() + bands.bandwidth() / 2;
+}
+
+/** Returns a function from a value to its y coordinate. `axisRange` spans the area's height. */
+export function createValueScale(axisRange: ValueRange, plotArea: Rectangle): Scale {
+  const bottomY = plotArea.y + plotArea.height;
+  // d3 maps a zero-length domain to the middle of the range, which would give zeros half height.
+  if (axisRange.min === axisRange.max) return () => bottomY;
+  return scaleLinear([axisRange.min, axisRange.max], [bottomY, plotArea.y]).clamp(true);
+}
+
 /** Returns one bar inside `plotArea` per non-null value, on an axis from zero to `axisMax`. */
 export function createBars(values: ChartValues, axisMax: number, plotArea: Rectangle): Bar[] {
-  const bands = scaleBand(range(values.length), [0, plotArea.width]).paddingInner(BAR_GAP_RATIO);
-  // d3 maps a zero-length domain to the middle of the range, which would give zeros half height.
-  const heightScale = scaleLinear([0, axisMax || 1], [0, plotArea.height]).clamp(true);
+  const bands = createBucketBands(values.length, plotArea);
+  const yScale = createValueScale({ min: 0, max: axisMax }, plotArea);
+  const baselineY = yScale(0);
   return values.flatMap((value, bucketIndex) => {
     if (value === null) return [];
-    const height = Math.max(heightScale(value), MIN_BAR_HEIGHT);
+    const height = Math.max(baselineY - yScale(value), MIN_BAR_HEIGHT);
     const x = plotArea.x + bucketIndex * bands.step();
-    const y = plotArea.y + plotArea.height - height;
-    return { bucketIndex, x, y, width: bands.bandwidth(), height };
+    return { bucketIndex, x, y: baselineY - height, width: bands.bandwidth(), height };
   });
 }
 
@@ -70,12 +97,24 @@ export function createLinePath(points: readonly Point[]): string {
   return generatePath(points) ?? '';
 }
 
-/** Returns a closed SVG path between the line through `points` and `baselineY`. */
-export function createAreaPath(points: readonly Point[], baselineY: number): string {
-  const generatePath = area<Point>()
+/** Returns a closed SVG path between two monotone curves. */
+export function createBandPath(points: readonly BandPoint[]): string {
+  const generatePath = area<BandPoint>()
     .x(({ x }) => x)
-    .y0(baselineY)
-    .y1(({ y }) => y)
+    .y0(({ bottomY }) => bottomY)
+    .y1(({ topY }) => topY)
     .curve(curveMonotoneX);
   return generatePath(points) ?? '';
+}
+
+/** Returns a closed SVG path between the line through `points` and `baselineY`. */
+export function createAreaPath(points: readonly Point[], baselineY: number): string {
+  return createBandPath(points.map(({ x, y }) => ({ x, topY: y, bottomY: baselineY })));
+}
+
+export function createHorizontalLine(y: number, plotArea: Rectangle): [start: Point, end: Point] {
+  return [
+    { x: plotArea.x, y },
+    { x: plotArea.x + plotArea.width, y },
+  ];
 }

@@ -1,0 +1,55 @@
+import type { Localizer } from '@/i18n/createLocalizer';
+import type { MetricDef } from '@/metrics/catalog';
+import type { SleepStage } from '@/metrics/Sample';
+import type { Series } from '@/metrics/Series';
+
+import type { BandPoint, Bar, Point, Rectangle } from '../chartGeometry';
+
+export type ChartSeries = Exclude<Series, { kind: 'empty' }>;
+export type TimelineSeries = Extract<Series, { kind: 'timeline' }>;
+export type StackedSeries = Extract<Series, { kind: 'stackedBars' }>;
+export type GridSeries = Exclude<ChartSeries, TimelineSeries>;
+
+export interface LayoutOptions {
+  metric: MetricDef;
+  localizer: Localizer;
+  timeZone: string;
+  plotArea: Rectangle;
+}
+
+export interface AxisLabel {
+  /** The x coordinate on the time axis, or the y coordinate on the value axis. */
+  position: number;
+  text: string;
+  isEmphasized?: boolean;
+}
+
+/** A bucket or a sleep segment that scrubbing can select. */
+export interface ScrubTarget extends Point {
+  /** The width, centered on `x`, inside which a touch has no distance from the target. */
+  width: number;
+  title: string;
+  detail?: string;
+}
+
+export interface StageBlock extends Rectangle {
+  stage: SleepStage;
+  /** The index of the `ScrubTarget` to which the block belongs. */
+  targetIndex: number;
+}
+
+export type ChartMarks =
+  | { kind: 'line'; points: Point[]; band: BandPoint[] }
+  | { kind: 'bars'; bars: Bar[] }
+  | { kind: 'stages'; blocks: StageBlock[] };
+
+/** Everything that a trend chart draws, in canvas coordinates. */
+export interface ChartLayout {
+  marks: ChartMarks;
+  /** Grid lines, and the transitions between the stages of a timeline. */
+  guideLines: [start: Point, end: Point][];
+  averageY: number | null;
+  valueLabels: AxisLabel[];
+  timeLabels: AxisLabel[];
+  targets: ScrubTarget[];
+}

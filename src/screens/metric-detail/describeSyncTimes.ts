@@ -1,0 +1,61 @@
+import type { Reading } from '@/metrics/Reading';
+import type { MetricSetting } from '@/stores/metricStore';
+import { getLocalDate } from '@/time/localDay';
+
+import type { TextContext } from './readingText';
+
+type PushState = Pick<MetricSetting, 'pendingPush' | 'lastFailure' | 'lastDelivery'>;
+
+/** Returns the time, after its date unless it is today's. */
+function formatTimestamp(timestamp: number, { localizer, now, timeZone }: TextContext): string {
+  const { translate, formatTime } = localizer;
+  const time = formatTime(timestamp, 'time');
+  if (getLocalDate(timestamp, timeZone) === getLocalDate(now, timeZone)) return time;
+  return translate('format.dayAndTime', { day: formatTime(timestamp, 'shortDate'), time });
+}
+
+function describeMeasurement(reading: Reading, context: TextContext): string | null {
+  const { translate } = context.localizer;
+  const { value, sampleEnd, period, sourceName, isOwn } = reading;
+  const isTotalWithoutSamples = value === 0 && sampleEnd === period?.startTime;
+  if (isTotalWithoutSamples) return null;
+
+  const time = formatTimestamp(sampleEnd, context);
+  if (sourceName === null) return translate('metricDetail.syncTimes.measured', { time });
+  const name = isOwn ? 'measuredByBinding' : 'measuredBySource';
+  return translate(`metricDetail.syncTimes.${name}`, { time, source: sourceName });
+}
+
+function describePush(
+  { pendingPush, lastFailure, lastDelivery }: PushState,
+  context: TextContext,
+): string | null {
+  const { translate } = context.localizer;
+  if (pendingPush && pendingPush.nextAttemptAt > context.now) {
+    const time = formatTimestamp(pendingPush.nextAttemptAt, context);
+    return translate('metricDetail.syncTimes.nextRetry', { time });
+  }
+  if (pendingPush) return translate('metricDetail.syncTimes.waiting');
+  if (lastFailure) return translate('metricDetail.syncTimes.notDelivered');
+  if (!lastDelivery) return null;
+  return translate('metricDetail.syncTimes.sent', {
+    time: formatTimestamp(lastDelivery.deliveredAt, context),
+  });
+}
+
+/** Returns "Measured 6:40 by Apple Watch · Checked 9:41 · Sent 6:41", without the parts that do not apply. */
+export function describeSyncTimes(
+  reading: Reading,
+  checkedAt: number,
+  pushState: PushState,
+  context: TextContext,
+): string {
+  const statements = [
+    describeMeasurement(reading, context),
+    context.localizer.translate('metricDetail.syncTimes.checked', {
+      time: formatTimestamp(checkedAt, context),
+    }),
+    describePush(pushState, context),
+  ];
+  return statements.filter((statement) => statement !== null).join(' · ');
+}

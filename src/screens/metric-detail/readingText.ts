@@ -1,0 +1,51 @@
+import type { Localizer } from '@/i18n/createLocalizer';
+import type { MetricDef } from '@/metrics/catalog';
+import type { Reading } from '@/metrics/Reading';
+import type { Series } from '@/metrics/Series';
+import { HOUR_MS, MINUTE_MS } from '@/time/durations';
+import { getDayStart } from '@/time/localDay';
+
+export interface TextContext {
+  localizer: Localizer;
+  now: number;
+  timeZone: string;
+}
+
+/** Returns "Today so far", "Last night", "Measured 2 min ago", or the time of an older reading. */
+export function describeReadingAge(
+  { aggregation }: MetricDef,
+  { sampleEnd }: Reading,
+  { localizer, now, timeZone }: TextContext,
+): string {
+  const { translate, formatAge, formatDay } = localizer;
+  if (aggregation === 'daily_sum') return translate('metricDetail.age.todaySoFar');
+  if (aggregation === 'sleep_session') {
+    const hasEndedToday = sampleEnd >= getDayStart(now, timeZone);
+    return hasEndedToday
+      ? translate('metric.aggregations.sleep_session')
+      : formatDay(sampleEnd, now);
+  }
+
+  const ageMs = now - sampleEnd;
+  if (ageMs < MINUTE_MS) return translate('metricDetail.age.justNow');
+  if (ageMs >= HOUR_MS) return formatAge(sampleEnd, now);
+  return translate('metricDetail.age.minutesAgo', { count: Math.floor(ageMs / MINUTE_MS) });
+}
+
+/** Compares `value` with the average of `weekSeries`. Returns null with fewer than two days of data. */
+export function describeWeekComparison(
+  metric: MetricDef,
+  value: number,
+  weekSeries: Series,
+  { translate, formatValueWithUnit }: Localizer,
+): string | null {
+  if (!('buckets' in weekSeries) || weekSeries.buckets.length < 2) return null;
+
+  const average = formatValueWithUnit(metric, weekSeries.summary.average);
+  if (formatValueWithUnit(metric, value) === average)
+    return translate('metricDetail.comparison.equal', { average });
+  if (value > weekSeries.summary.average)
+    return translate('metricDetail.comparison.above', { average });
+  const name = metric.aggregation === 'daily_sum' ? 'belowSoFar' : 'below';
+  return translate(`metricDetail.comparison.${name}`, { average });
+}
