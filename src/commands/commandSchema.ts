@@ -21,7 +21,7 @@ export const replySchema = z.object({
   value: z.number().optional(),
   unit: z.string().optional(),
   sampleEnd: z.string().optional(),
-  /** Present in the replies to `runSync` and `getWatchSnapshot`. */
+  /** Present when `runSync` or `getWatchSnapshot` ends before the reply timeout. */
   watchSnapshot: watchSnapshotSchema.optional(),
 });
 
@@ -50,6 +50,8 @@ export const commandCatalogSchema = z.object({
 });
 
 export type Command = z.infer<typeof commandSchema>;
+/** The commands that the user can choose in Shortcuts or on the launcher. */
+export type ActionCommand = Exclude<Command, { name: 'getWatchSnapshot' }>;
 export type Reply = z.infer<typeof replySchema>;
 export type CommandCatalog = z.infer<typeof commandCatalogSchema>;
 export type LauncherShortcut = z.infer<typeof launcherShortcutSchema>;

@@ -24,12 +24,12 @@ export interface ValueFormatter {
   formatRange: (metric: MetricDef, range: ValueRange) => string;
 }
 
-const MINUTES_PER_HOUR = 60;
+export const MINUTES_PER_HOUR = 60;
 
 /** An amount that selects the general plural form in every supported language. */
 const PLURAL_COUNT = 100;
 
-function isCountUnit(unit: Unit): unit is 'steps' | 'floors' | 'pushes' {
+export function isCountUnit(unit: Unit): unit is 'steps' | 'floors' | 'pushes' {
   return unit === 'steps' || unit === 'floors' || unit === 'pushes';
 }
 

@@ -1,5 +1,6 @@
 import { createPurchaseActions, type PurchaseActions } from '@/billing/createPurchaseActions';
 
+import { type Companion, startCompanion } from './companion/startCompanion';
 import { type ConnectionActions, createConnectionActions } from './createConnectionActions';
 import { type ContextManager, createContextManager } from './createContextManager';
 import { createRuntimeStores, refreshNetworkState, type RuntimeStores } from './runtimeStores';
@@ -11,7 +12,8 @@ export interface Runtime
     RuntimeStores,
     Omit<ContextManager, 'replaceContext'>,
     ConnectionActions,
-    PurchaseActions {
+    PurchaseActions,
+    Companion {
   services: Services;
 }
 
@@ -30,6 +32,7 @@ export function createRuntime(services: Services): Runtime {
     ...contextManager,
     ...createConnectionActions(dependencies, contextManager),
     ...createPurchaseActions(dependencies),
+    ...startCompanion(dependencies, contextManager),
   };
 
   /** A failure needs no handling here: the screens show a failed load, and the store is read again. */
@@ -47,7 +50,10 @@ export function createRuntime(services: Services): Runtime {
   backgroundScheduler.defineTask(async () => {
     const context = await runtime.waitForContext();
     const isEnabled = stores.preferenceStore.getState().backgroundEnabled;
-    if (context.mode === 'connected' && isEnabled) await context.runSync('backgroundTask');
+    if (context.mode !== 'connected' || !isEnabled) return;
+    const { interruption } = await context.runSync('backgroundTask');
+    // A cancelled run has used up the time that the OS allows.
+    if (interruption !== 'cancelled') await runtime.waitForWatchSnapshot();
   });
   networkMonitor.subscribeToChanges(() => void refreshNetworkState(dependencies));
   billing.subscribeToChanges(() => runAfterLoad(runtime.readOwnership));

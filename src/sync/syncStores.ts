@@ -3,6 +3,7 @@ import type { KeyValueStorage } from '@/stores/KeyValueStorage';
 import { createLogStore, type LogStore } from '@/stores/logStore';
 import { createMetricStore, type MetricStore } from '@/stores/metricStore';
 import { createStatusStore, type StatusStore } from '@/stores/statusStore';
+import { createWatchReadingStore, type WatchReadingStore } from '@/stores/watchReadingStore';
 
 /** The data that belongs to one connection. Disconnect deletes all of it. */
 export type SyncStores = {
@@ -10,6 +11,7 @@ export type SyncStores = {
   bindingStore: BindingStore;
   logStore: LogStore;
   statusStore: StatusStore;
+  watchReadingStore: WatchReadingStore;
 };
 
 export function createSyncStores(storage: KeyValueStorage): SyncStores {
@@ -18,5 +20,6 @@ export function createSyncStores(storage: KeyValueStorage): SyncStores {
     bindingStore: createBindingStore(storage),
     logStore: createLogStore(storage),
     statusStore: createStatusStore(storage),
+    watchReadingStore: createWatchReadingStore(storage),
   };
 }

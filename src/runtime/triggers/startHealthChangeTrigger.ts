@@ -4,8 +4,8 @@ import { getHealthQueryKey } from '@/sync/queryKeys';
 import { getSyncedMetrics } from '@/sync/syncSelectors';
 
 import type { RuntimeDependencies } from '../runtimeStores';
-import { combineStopFunctions, type StopFunction } from './StopFunction';
-import { watchMetrics } from './watchMetrics';
+import type { StopFunction } from './StopFunction';
+import { subscribeToMetricChanges } from './subscribeToMetricChanges';
 
 /** A watch delivers several sample types at once; one run sends them all. */
 const COALESCING_WINDOW_MS = 50;
@@ -16,7 +16,6 @@ export function startHealthChangeTrigger(
 ): StopFunction {
   const changedKeys = new Set<MetricKey>();
   let cancelTimer: StopFunction | undefined;
-  let removeSubscriptions: StopFunction | undefined;
 
   function syncChangedMetrics(): void {
     const metricKeys = [...changedKeys];
@@ -31,25 +30,15 @@ export function startHealthChangeTrigger(
     changedKeys.add(metricKey);
   }
 
-  const stopWatching = watchMetrics(
+  const unsubscribe = subscribeToMetricChanges(
     context,
     dependencies,
     () => getSyncedMetrics(context),
-    (metrics) => {
-      // Subscribing first keeps the platform's observers of unchanged metrics running.
-      const removeOldSubscriptions = removeSubscriptions;
-      removeSubscriptions = combineStopFunctions(
-        metrics.map((metric) =>
-          context.healthStore.subscribeToChanges(metric, () => handleChange(metric.key)),
-        ),
-      );
-      removeOldSubscriptions?.();
-    },
+    handleChange,
   );
 
   return () => {
-    stopWatching();
-    removeSubscriptions?.();
+    unsubscribe();
     cancelTimer?.();
   };
 }

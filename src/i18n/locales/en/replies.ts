@@ -1,1 +1,137 @@
-export const replies = {} as const;
+/**
+ * Sentences that Siri speaks, so they have no abbreviations. {{metric}} is an entry of
+ * `shortcuts.metricNames`, and the words around it must suit every gender and number.
+ */
+export const replies = {
+  demo: 'This is demo data. {{message}}',
+  stillRunning: 'This is taking a while. Vitalume will keep going in the background.',
+  synced: 'Synced. Your hub is up to date.',
+  syncedWithoutAccess: {
+    one: 'Synced, except for {{count}} metric that Vitalume has no access to.',
+    other: 'Synced, except for {{count}} metrics that Vitalume has no access to.',
+  },
+  nothingToSync: 'There’s nothing to sync yet. Turn on a metric in Vitalume.',
+  pushed: 'Sent your {{metric}} to your hub.',
+  pushSuperseded: 'Your hub already has a newer day’s total for {{metric}}.',
+  pulled: 'Saved the latest reading from {{binding}}.',
+  pullUnchanged: '{{binding}} has no new reading.',
+  watchUpdated: 'Your watch is up to date.',
+  reading: {
+    dated: 'Your {{metric}} was {{value}}, {{age}}.',
+    lastNight: 'Your {{metric}} last night was {{value}}.',
+    dailyTotal: 'Your total for {{metric}} today is {{value}}.',
+    /** For a value whose unit names the metric: "8,432 steps". */
+    dailyCount: 'You’re at {{value}} today.',
+  },
+  age: {
+    now: 'just now',
+    minutes: { one: '{{count}} minute ago', other: '{{count}} minutes ago' },
+    hours: { one: '{{count}} hour ago', other: '{{count}} hours ago' },
+    days: { one: '{{count}} day ago', other: '{{count}} days ago' },
+  },
+  errors: {
+    invalidCommand: 'Vitalume doesn’t know this action. Set up the shortcut again.',
+    unexpected: 'That didn’t work. Open Vitalume and try again.',
+    timedOut: 'Your health data is taking too long to read. Try again in a moment.',
+    storageUnreadable: 'Vitalume can’t read its settings. Unlock your phone and try again.',
+    storageFailed: 'Vitalume can’t save its progress. Free up storage on your phone.',
+    notConnected: 'Vitalume isn’t connected to a hub. Open it on your phone to set it up.',
+    proRequired: 'This action needs Vitalume Pro. You can unlock it in the app.',
+    unknownMetric: 'Vitalume doesn’t know that metric. Choose another one.',
+    unknownBinding: 'That binding no longer exists. Choose another one.',
+    unauthorized: 'Your hub rejected the token. Update it in Vitalume on your phone.',
+    banned: 'Your hub has blocked your phone. Open Vitalume on it to see how to fix that.',
+    offline: 'Your phone is offline. Try again when it’s connected.',
+    awayFromHome: 'You’re away from home. Join your home Wi-Fi or add a remote address.',
+    unreachable: 'Vitalume can’t reach your hub. Check that it’s running.',
+    cancelled: 'The sync was interrupted. Try again.',
+    deviceLocked: 'Unlock your phone so Vitalume can read your health data.',
+    deferred: 'Your health data isn’t available right now. Open Vitalume on your phone.',
+    syncFailed: 'Some readings didn’t sync. The sync log in Vitalume says why.',
+  },
+  /** These replace the entries of `errors` when readings are waiting in the queue. */
+  queued: {
+    offline: {
+      one: 'Your phone is offline. {{count}} reading is queued until it reconnects.',
+      other: 'Your phone is offline. {{count}} readings are queued until it reconnects.',
+    },
+    awayFromHome: {
+      one: 'You’re away from home. {{count}} reading is queued until you’re back.',
+      other: 'You’re away from home. {{count}} readings are queued until you’re back.',
+    },
+    unreachable: {
+      one: 'Vitalume can’t reach your hub. {{count}} reading is queued for another try.',
+      other: 'Vitalume can’t reach your hub. {{count}} readings are queued for another try.',
+    },
+  },
+  metricErrors: {
+    unsupportedMetric: 'This phone doesn’t record {{metric}}.',
+    noAccess: 'Vitalume has no access to your {{metric}}. Open the app to allow it.',
+    noData:
+      'There’s no data for {{metric}} yet. If there should be, check Vitalume’s health access.',
+    readFailed: 'Vitalume couldn’t read your {{metric}}. Try again.',
+    outOfRange: 'The latest reading for {{metric}} is outside the plausible range and wasn’t sent.',
+    entityBound: 'A binding reads the entity for {{metric}}, so pushing to it would create a loop.',
+    pushRejected: 'Your hub refused your {{metric}}. The sync log in Vitalume says why.',
+  },
+  bindingErrors: {
+    bindingDisabled: '{{binding}} is turned off. Turn it on under Bindings in Vitalume.',
+    entityMissing: 'The sensor for {{binding}} is no longer on your hub.',
+    hubFailed: 'Your hub didn’t return a reading for {{binding}}. Try again in a minute.',
+    noAccess: 'Vitalume isn’t allowed to save readings from {{binding}}. Check its health access.',
+    writeFailed: 'The reading from {{binding}} couldn’t be saved. Try again.',
+    invalidSample: 'Your phone doesn’t accept the reading from {{binding}}.',
+    outOfRange: 'The reading from {{binding}} is outside the plausible range and wasn’t saved.',
+    outsideAcceptedRange: 'The reading from {{binding}} is outside your range and wasn’t saved.',
+    unconvertibleUnit: 'Vitalume can’t convert the unit of {{binding}}. Edit the binding.',
+  },
+  hoursAndMinutes: '{{hours}} {{minutes}}',
+  units: {
+    steps: { one: '{{count}} step', other: '{{count}} steps' },
+    floors: { one: '{{count}} floor', other: '{{count}} floors' },
+    pushes: { one: '{{count}} push', other: '{{count}} pushes' },
+    kilometers: { one: '{{count}} kilometer', other: '{{count}} kilometers' },
+    miles: { one: '{{count}} mile', other: '{{count}} miles' },
+    centimeters: { one: '{{count}} centimeter', other: '{{count}} centimeters' },
+    inches: { one: '{{count}} inch', other: '{{count}} inches' },
+    kilocalories: { one: '{{count}} kilocalorie', other: '{{count}} kilocalories' },
+    hours: { one: '{{count}} hour', other: '{{count}} hours' },
+    minutes: { one: '{{count}} minute', other: '{{count}} minutes' },
+    milliseconds: { one: '{{count}} millisecond', other: '{{count}} milliseconds' },
+    beatsPerMinute: { one: '{{count}} beat per minute', other: '{{count}} beats per minute' },
+    breathsPerMinute: { one: '{{count}} breath per minute', other: '{{count}} breaths per minute' },
+    millimetersOfMercury: {
+      one: '{{count}} millimeter of mercury',
+      other: '{{count}} millimeters of mercury',
+    },
+    millilitersPerKilogramPerMinute: {
+      one: '{{count}} milliliter per kilogram per minute',
+      other: '{{count}} milliliters per kilogram per minute',
+    },
+    percent: { one: '{{count}} percent', other: '{{count}} percent' },
+    milligramsPerDeciliter: {
+      one: '{{count}} milligram per deciliter',
+      other: '{{count}} milligrams per deciliter',
+    },
+    millimolesPerLiter: {
+      one: '{{count}} millimole per liter',
+      other: '{{count}} millimoles per liter',
+    },
+    degreesCelsius: { one: '{{count}} degree Celsius', other: '{{count}} degrees Celsius' },
+    degreesFahrenheit: {
+      one: '{{count}} degree Fahrenheit',
+      other: '{{count}} degrees Fahrenheit',
+    },
+    kilograms: { one: '{{count}} kilogram', other: '{{count}} kilograms' },
+    pounds: { one: '{{count}} pound', other: '{{count}} pounds' },
+    stone: { one: '{{count}} stone', other: '{{count}} stone' },
+    kilogramsPerSquareMeter: {
+      one: '{{count}} kilogram per square meter',
+      other: '{{count}} kilograms per square meter',
+    },
+    grams: { one: '{{count}} gram', other: '{{count}} grams' },
+    milligrams: { one: '{{count}} milligram', other: '{{count}} milligrams' },
+    milliliters: { one: '{{count}} milliliter', other: '{{count}} milliliters' },
+    fluidOunces: { one: '{{count}} fluid ounce', other: '{{count}} fluid ounces' },
+  },
+} as const;

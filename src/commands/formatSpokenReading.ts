@@ -1,0 +1,76 @@
+import type { Localizer } from '@/i18n/createLocalizer';
+import { isCountUnit, MINUTES_PER_HOUR } from '@/i18n/createValueFormatter';
+import type { replies } from '@/i18n/locales/en/replies';
+import type { MetricDef } from '@/metrics/catalog';
+import type { Quantity, Unit } from '@/metrics/units';
+import { getAge } from '@/time/getAge';
+import { getDayStart } from '@/time/localDay';
+
+import type { CommandContext } from './CommandContext';
+
+const UNIT_MESSAGE_NAMES: Record<Unit, keyof typeof replies.units> = {
+  steps: 'steps',
+  floors: 'floors',
+  pushes: 'pushes',
+  km: 'kilometers',
+  mi: 'miles',
+  cm: 'centimeters',
+  in: 'inches',
+  kcal: 'kilocalories',
+  min: 'minutes',
+  ms: 'milliseconds',
+  bpm: 'beatsPerMinute',
+  'br/min': 'breathsPerMinute',
+  mmHg: 'millimetersOfMercury',
+  'mL/kg/min': 'millilitersPerKilogramPerMinute',
+  '%': 'percent',
+  'mg/dL': 'milligramsPerDeciliter',
+  'mmol/L': 'millimolesPerLiter',
+  '°C': 'degreesCelsius',
+  '°F': 'degreesFahrenheit',
+  kg: 'kilograms',
+  lb: 'pounds',
+  st: 'stone',
+  'kg/m²': 'kilogramsPerSquareMeter',
+  g: 'grams',
+  mg: 'milligrams',
+  mL: 'milliliters',
+  'fl. oz.': 'fluidOunces',
+};
+
+function formatSpokenQuantity({ value, unit }: Quantity, { translate }: Localizer): string {
+  if (unit !== 'min' || value < MINUTES_PER_HOUR)
+    return translate(`replies.units.${UNIT_MESSAGE_NAMES[unit]}`, { count: value });
+
+  const hours = translate('replies.units.hours', { count: Math.floor(value / MINUTES_PER_HOUR) });
+  const minuteCount = value % MINUTES_PER_HOUR;
+  if (minuteCount === 0) return hours;
+  const minutes = translate('replies.units.minutes', { count: minuteCount });
+  return translate('replies.hoursAndMinutes', { hours, minutes });
+}
+
+/** Returns a sentence such as "Your heart rate was 68 beats per minute, 2 minutes ago." */
+export function formatSpokenReading(
+  { localizer, clock }: CommandContext,
+  metric: MetricDef,
+  quantity: Quantity,
+  sampleEnd: number,
+): string {
+  const { translate } = localizer;
+  const now = clock.getTime();
+  const parameters = {
+    metric: translate(`shortcuts.metricNames.${metric.key}`),
+    value: formatSpokenQuantity(quantity, localizer),
+  };
+
+  if (metric.aggregation === 'daily_sum') {
+    const messageName = isCountUnit(metric.unit) ? 'dailyCount' : 'dailyTotal';
+    return translate(`replies.reading.${messageName}`, parameters);
+  }
+  if (metric.aggregation === 'sleep_session' && sampleEnd >= getDayStart(now, clock.getTimeZone()))
+    return translate('replies.reading.lastNight', parameters);
+
+  const { unit, count } = getAge(sampleEnd, now);
+  const age = translate(`replies.age.${unit}`, { count });
+  return translate('replies.reading.dated', { ...parameters, age });
+}

@@ -1,0 +1,54 @@
+import type { Translate } from '@/i18n/Translate';
+import type { MetricKey } from '@/metrics/catalog';
+import type { Binding } from '@/stores/bindingStore';
+
+import type { ActionCommand, LauncherShortcut } from './commandSchema';
+
+const APP_NAME = 'Vitalume';
+
+export type MetricCommandName = 'getLatestReading' | 'pushMetric';
+
+/** A command with its parameter chosen, as the Shortcuts screen and Android's launcher offer it. */
+export interface ShortcutAction {
+  /** Android keeps it in pinned shortcuts. "staticRunSync" is reserved for the static shortcut. */
+  id: string;
+  command: ActionCommand;
+  title: string;
+  siriPhrase: string;
+}
+
+export function createSyncAction(translate: Translate): ShortcutAction {
+  return {
+    id: 'runSync',
+    command: { name: 'runSync' },
+    title: translate('native.runSync.title'),
+    siriPhrase: translate('native.runSync.phrases.first', { appName: APP_NAME }),
+  };
+}
+
+export function createMetricAction(
+  name: MetricCommandName,
+  metricKey: MetricKey,
+  translate: Translate,
+): ShortcutAction {
+  const metric = translate(`shortcuts.metricNames.${metricKey}`);
+  return {
+    id: `${name}:${metricKey}`,
+    command: { name, metricKey },
+    title: translate(`shortcuts.actions.${name}`, { metric }),
+    siriPhrase: translate(`native.${name}.phrases.first`, { metric, appName: APP_NAME }),
+  };
+}
+
+export function createPullAction({ id, name }: Binding, translate: Translate): ShortcutAction {
+  return {
+    id: `pullBinding:${id}`,
+    command: { name: 'pullBinding', bindingId: id },
+    title: translate('shortcuts.actions.pullBinding', { binding: name }),
+    siriPhrase: translate('native.pullBinding.phrases.first', { binding: name, appName: APP_NAME }),
+  };
+}
+
+export function createLauncherShortcut({ id, title, command }: ShortcutAction): LauncherShortcut {
+  return { id, label: title, commandName: command.name, commandJson: JSON.stringify(command) };
+}

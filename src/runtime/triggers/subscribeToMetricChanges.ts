@@ -1,0 +1,32 @@
+import type { MetricDef, MetricKey } from '@/metrics/catalog';
+import type { SyncContext } from '@/sync/createSyncContext';
+
+import type { RuntimeDependencies } from '../runtimeStores';
+import { combineStopFunctions, type StopFunction } from './StopFunction';
+import { watchMetrics } from './watchMetrics';
+
+/** Calls `callback` when the samples of a metric in the current result of `selectMetrics` change. */
+export function subscribeToMetricChanges(
+  context: SyncContext,
+  dependencies: RuntimeDependencies,
+  selectMetrics: () => MetricDef[],
+  callback: (metricKey: MetricKey) => void,
+): StopFunction {
+  let removeSubscriptions: StopFunction | undefined;
+
+  const stopWatching = watchMetrics(context, dependencies, selectMetrics, (metrics) => {
+    // Subscribing first keeps the platform's observers of unchanged metrics running.
+    const removeOldSubscriptions = removeSubscriptions;
+    removeSubscriptions = combineStopFunctions(
+      metrics.map((metric) =>
+        context.healthStore.subscribeToChanges(metric, () => callback(metric.key)),
+      ),
+    );
+    removeOldSubscriptions?.();
+  });
+
+  return () => {
+    stopWatching();
+    removeSubscriptions?.();
+  };
+}

@@ -1,0 +1,23 @@
+import { z } from 'zod';
+
+import { metricKeySchema } from '@/metrics/catalog';
+
+import { createListSchema } from './createListSchema';
+import { createPersistedStore, type PersistedStore } from './createPersistedStore';
+import type { KeyValueStorage } from './KeyValueStorage';
+
+const readingSchema = z.object({
+  metricKey: metricKeySchema,
+  /** In the metric's catalog unit. */
+  value: z.number(),
+  sampleEnd: z.number(),
+});
+
+const schema = z.object({ readings: createListSchema(readingSchema) });
+
+export type WatchReadingStore = PersistedStore<z.infer<typeof schema>>;
+
+/** Holds the readings on the watch, which often launches the app while the phone is locked. */
+export function createWatchReadingStore(storage: KeyValueStorage): WatchReadingStore {
+  return createPersistedStore({ storage, key: 'vitalume.watchReadings', version: 1, schema });
+}
