@@ -10,6 +10,7 @@ import { HealthSection } from './HealthSection';
 import { HubSection } from './HubSection';
 import { PhoneSection } from './PhoneSection';
 import { StoreSection } from './StoreSection';
+import { WatchSection } from './WatchSection';
 
 /** The controls of the stand-ins, opened from a handle in the screen's right margin. */
 export function DevPanel(): ReactElement {
@@ -43,6 +44,7 @@ export function DevPanel(): ReactElement {
               <HealthSection />
               <PhoneSection />
               <StoreSection />
+              <WatchSection />
             </ScrollView>
           </Screen>
         </View>

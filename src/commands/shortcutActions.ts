@@ -1,5 +1,5 @@
 import type { Translate } from '@/i18n/Translate';
-import type { MetricKey } from '@/metrics/catalog';
+import { getMetric, type MetricDef, type MetricKey } from '@/metrics/catalog';
 import type { Binding } from '@/stores/bindingStore';
 
 import type { ActionCommand, LauncherShortcut } from './commandSchema';
@@ -13,6 +13,8 @@ export interface ShortcutAction {
   /** Android keeps it in pinned shortcuts. "staticRunSync" is reserved for the static shortcut. */
   id: string;
   command: ActionCommand;
+  /** The metric that `command` reads. */
+  metric?: MetricDef;
   title: string;
   siriPhrase: string;
 }
@@ -35,6 +37,7 @@ export function createMetricAction(
   return {
     id: `${name}:${metricKey}`,
     command: { name, metricKey },
+    metric: getMetric(metricKey),
     title: translate(`shortcuts.actions.${name}`, { metric }),
     siriPhrase: translate(`native.${name}.phrases.first`, { metric, appName: APP_NAME }),
   };

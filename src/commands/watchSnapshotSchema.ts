@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+import { metricKeySchema } from '@/metrics/catalog';
+import { METRIC_CATEGORIES } from '@/metrics/MetricProperties';
+
 // Swift and Kotlin decode these schemas; a test compares their fields. Times are epoch
 // milliseconds, and all text is translated.
 
@@ -7,9 +10,9 @@ import { z } from 'zod';
 export const valuePartSchema = z.object({ number: z.string(), unit: z.string() });
 
 export const watchRowSchema = z.object({
-  metricKey: z.string(),
+  metricKey: metricKeySchema,
   /** Selects the row's color and icon. */
-  category: z.string(),
+  category: z.enum(METRIC_CATEGORIES),
   title: z.string(),
   /** Empty when there is no reading. */
   valueParts: z.array(valuePartSchema),

@@ -29,6 +29,7 @@ const SCHEMAS = {
 
 const PRIMITIVE_TYPES: Record<string, string> = {
   string: 'String',
+  enum: 'String',
   number: 'Double',
   boolean: 'Bool',
   literal: 'Int',

@@ -29,10 +29,10 @@ export const shortcuts = {
   proSection: 'Included with Pro',
   run: 'Run: {{action}}',
   unlock: 'Unlock with Pro: {{action}}',
-  changeParameter: 'Change: {{action}}',
   chooseMetric: 'Choose a metric',
   chooseBinding: 'Choose a binding',
   noBindings: 'Add a binding to use this action',
+  addBinding: 'Add a binding',
   actions: {
     getLatestReading: 'Get latest {{metric}}',
     pushMetric: 'Push {{metric}}',

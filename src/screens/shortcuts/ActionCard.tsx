@@ -1,0 +1,71 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
+import Pin from 'lucide-react-native/icons/pin';
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+
+import type { ShortcutAction } from '@/commands/shortcutActions';
+import { Card } from '@/components/core/Card';
+import { Icon } from '@/components/core/Icon';
+import { IconButton } from '@/components/core/IconButton';
+import { ListRow } from '@/components/core/ListRow';
+import type { ColorName } from '@/theme/colors';
+
+import { useLocalizer } from '../shared/runtimeHooks';
+import { ReplyPanel } from './ReplyPanel';
+import { RunButton } from './RunButton';
+import { useShortcutAction } from './useShortcutAction';
+
+interface ActionCardProps {
+  action: ShortcutAction;
+  icon: LucideIcon;
+  iconColor: ColorName;
+  onChangeParameter?: () => void;
+}
+
+/** An action with its Siri phrase or pin button, its run button and its most recent reply. */
+export function ActionCard({
+  action,
+  icon,
+  iconColor,
+  onChangeParameter,
+}: ActionCardProps): ReactElement {
+  const { translate } = useLocalizer();
+  const { isLocked, isRunning, reply, runAction, pinAction } = useShortcutAction(action);
+  const isAndroid = Platform.OS === 'android';
+  const { title, siriPhrase, metric } = action;
+
+  return (
+    <Card isPadded={false}>
+      <ListRow
+        title={title}
+        subtitle={isAndroid ? undefined : translate('shortcuts.ios.phrase', { phrase: siriPhrase })}
+        icon={icon}
+        iconColor={iconColor}
+        accessory={
+          onChangeParameter && <Icon icon={ChevronsUpDown} size="small" color="textTertiary" />
+        }
+        onPress={onChangeParameter}
+        control={
+          <>
+            {isAndroid && (
+              <IconButton
+                icon={Pin}
+                variant="plain"
+                label={translate('shortcuts.android.pin', { action: title })}
+                onPress={pinAction}
+              />
+            )}
+            <RunButton
+              actionTitle={title}
+              isLocked={isLocked}
+              isRunning={isRunning}
+              onPress={runAction}
+            />
+          </>
+        }
+      />
+      {reply && <ReplyPanel reply={reply} metric={metric} />}
+    </Card>
+  );
+}

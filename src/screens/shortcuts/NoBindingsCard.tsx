@@ -1,0 +1,56 @@
+import { useRouter } from 'expo-router';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import Lock from 'lucide-react-native/icons/lock';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/core/Card';
+import { IconButton } from '@/components/core/IconButton';
+import { ListRow } from '@/components/core/ListRow';
+import { SPACING } from '@/theme/dimensions';
+
+import { useProGate } from '../shared/ProGateProvider';
+import { useIsAllowed, useLocalizer } from '../shared/runtimeHooks';
+
+/** Replaces the "Pull binding" action until there is a binding to pull. */
+export function NoBindingsCard(): ReactElement {
+  const { translate } = useLocalizer();
+  const router = useRouter();
+  const { openPaywall } = useProGate();
+  const isAllowed = useIsAllowed('bindings');
+  const title = translate('native.pullBinding.title');
+
+  const control = isAllowed ? (
+    <IconButton
+      variant="raised"
+      icon={Plus}
+      color="accent"
+      label={translate('shortcuts.addBinding')}
+      onPress={() => router.dismissTo('/bindings')}
+    />
+  ) : (
+    <IconButton
+      variant="raised"
+      icon={Lock}
+      color="textTertiary"
+      label={translate('shortcuts.unlock', { action: title })}
+      onPress={() => openPaywall()}
+    />
+  );
+  return (
+    <Card isPadded={false} style={styles.card}>
+      <ListRow
+        title={title}
+        subtitle={translate('shortcuts.noBindings')}
+        icon={ArrowDown}
+        iconColor="body"
+        control={control}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: SPACING.tiny },
+});

@@ -1,0 +1,53 @@
+import type { Reply } from '@/commands/commandSchema';
+import { createLauncherShortcut, type ShortcutAction } from '@/commands/shortcutActions';
+
+import { useProGate } from '../shared/ProGateProvider';
+import { useIsAllowed, useLocalizer, useRuntime, useSyncContext } from '../shared/runtimeHooks';
+import { useShowToast } from '../shared/ToastProvider';
+import { useCommand } from '../shared/useCommand';
+import { useReportFailure } from '../shared/useReportFailure';
+
+interface ShortcutActionControls {
+  isLocked: boolean;
+  isRunning: boolean;
+  reply: Reply | undefined;
+  runAction: () => void;
+  pinAction: () => void;
+}
+
+export function useShortcutAction(action: ShortcutAction): ShortcutActionControls {
+  const { translate } = useLocalizer();
+  const { companionBridge } = useRuntime().services;
+  const { healthStore } = useSyncContext();
+  const { openPaywall } = useProGate();
+  const showToast = useShowToast();
+  const reportFailure = useReportFailure();
+  const { mutateAsync: runCommand, data: reply, isPending } = useCommand(action.command);
+  const isLocked = !useIsAllowed('shortcuts') && action.command.name !== 'runSync';
+
+  /** A command that runs outside the app cannot show the system's prompt. */
+  async function requestMissingAccess(): Promise<void> {
+    const { metric } = action;
+    if (metric && (await healthStore.getAccessStatus(metric, 'read')) !== 'granted')
+      await healthStore.requestAccess({ read: [metric] });
+  }
+
+  async function pinShortcut(): Promise<void> {
+    const isSupported = await companionBridge.pinShortcut(createLauncherShortcut(action));
+    if (!isSupported) showToast({ message: translate('shortcuts.android.pinUnsupported') });
+  }
+
+  function runWhenPermitted(task: () => Promise<unknown>): void {
+    const startTask = (): void => reportFailure(requestMissingAccess().then(task));
+    if (isLocked) openPaywall(startTask);
+    else startTask();
+  }
+
+  return {
+    isLocked,
+    isRunning: isPending,
+    reply,
+    runAction: () => runWhenPermitted(runCommand),
+    pinAction: () => runWhenPermitted(pinShortcut),
+  };
+}

@@ -1,0 +1,44 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { TextLink } from '@/components/core/TextLink';
+import { getHealthStoreErrorCode } from '@/health/HealthStoreError';
+import type { MetricDef } from '@/metrics/catalog';
+import { SPACING } from '@/theme/dimensions';
+
+import { useLocalizer, useSyncContext } from '../shared/runtimeHooks';
+import { useReading } from '../shared/useReading';
+import { useReportFailure } from '../shared/useReportFailure';
+
+/** Offers to grant read access while the health store refuses to read `metric`. */
+export function MissingAccessLink({ metric }: { metric: MetricDef }): ReactElement | null {
+  const { translate } = useLocalizer();
+  const { healthStore, runSync } = useSyncContext();
+  const { error } = useReading(metric);
+  const reportFailure = useReportFailure();
+
+  /** The system shows its prompt once. A preselected metric may not have been in one yet. */
+  async function requestAccess(): Promise<void> {
+    const status = await healthStore.getAccessStatus(metric, 'read');
+    if (status !== 'notRequested') return healthStore.openSettings();
+    await healthStore.requestAccess({ read: [metric] });
+    await runSync('settingsChange', { metricKeys: [metric.key] });
+  }
+
+  if (getHealthStoreErrorCode(error) !== 'accessDenied') return null;
+  return (
+    <View style={styles.link}>
+      <TextLink
+        label={translate('watch.allowAccess')}
+        aria-label={translate('watch.allowMetricAccess', { metric: translate(metric.labelKey) })}
+        trailingIcon={ChevronRight}
+        onPress={() => reportFailure(requestAccess())}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { marginTop: -SPACING.small, paddingHorizontal: SPACING.cardPadding },
+});

@@ -1,0 +1,47 @@
+import { union } from 'd3-array';
+
+import { playErrorHaptic, playSelectionHaptic } from '@/components/core/haptics';
+import type { MetricDef } from '@/metrics/catalog';
+import { MAX_WATCH_METRIC_COUNT } from '@/stores/preferenceStore';
+
+import { useProGate } from '../shared/ProGateProvider';
+import { useLocalizer, useRuntime, useSyncContext } from '../shared/runtimeHooks';
+import { useShowToast } from '../shared/ToastProvider';
+import { useReportFailure } from '../shared/useReportFailure';
+
+/** Returns a function that removes a metric from the watch, or adds it after the others. */
+export function useToggleWatchMetric(): (metric: MetricDef) => void {
+  const { translate } = useLocalizer();
+  const { preferenceStore } = useRuntime();
+  const { healthStore } = useSyncContext();
+  const { runWithFeature } = useProGate();
+  const showToast = useShowToast();
+  const reportFailure = useReportFailure();
+
+  async function addMetric(metric: MetricDef): Promise<void> {
+    playSelectionHaptic();
+    await healthStore.requestAccess({ read: [metric] });
+    await preferenceStore.commitChange(({ watchMetrics }) => ({
+      watchMetrics: [...union(watchMetrics, [metric.key])].slice(0, MAX_WATCH_METRIC_COUNT),
+    }));
+  }
+
+  function removeMetric(metric: MetricDef): Promise<void> {
+    playSelectionHaptic();
+    return preferenceStore.commitChange(({ watchMetrics }) => ({
+      watchMetrics: watchMetrics.filter((key) => key !== metric.key),
+    }));
+  }
+
+  return (metric) => {
+    const { watchMetrics } = preferenceStore.getState();
+    if (watchMetrics.includes(metric.key)) {
+      reportFailure(removeMetric(metric));
+    } else if (watchMetrics.length < MAX_WATCH_METRIC_COUNT) {
+      runWithFeature(metric.key, () => reportFailure(addMetric(metric)));
+    } else {
+      playErrorHaptic();
+      showToast({ message: translate('watch.selectionFull') });
+    }
+  };
+}
