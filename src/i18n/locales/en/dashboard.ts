@@ -121,8 +121,8 @@ export const dashboard = {
     },
     accessOff: {
       title: 'Background access is off',
-      description: 'Vitalume can only read your health data while it is open.',
-      action: 'Allow access',
+      description: 'Allow it in Health Connect to sync while Vitalume is closed.',
+      action: 'Open settings',
     },
   },
 } as const;

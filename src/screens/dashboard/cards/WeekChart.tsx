@@ -40,10 +40,12 @@ export const WeekChart = memo(function WeekChart({
   isWide,
 }: MetricCardProps): ReactElement {
   const { healthStore, clock } = useSyncContext();
-  const { data: dailyValues = [] } = useContextQuery({
+  const { data: dailyValues } = useContextQuery({
     queryKey: getHealthQueryKey(metric.key, 'dailyValues'),
     queryFn: () => queryDailyValues(healthStore, metric, clock),
   });
+  const height = getChartHeight(isWide);
+  if (!dailyValues) return <View style={{ height }} />;
 
   return (
     <>
@@ -51,7 +53,7 @@ export const WeekChart = memo(function WeekChart({
         values={dailyValues}
         variant={metric.aggregation === 'latest' ? 'line' : 'bars'}
         color={metric.category}
-        height={getChartHeight(isWide)}
+        height={height}
       />
       {isWide && <WeekdayLabels />}
     </>

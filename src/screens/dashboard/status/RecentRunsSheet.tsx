@@ -39,7 +39,7 @@ export function RecentRunsSheet({ isVisible, onClose }: RecentRunsSheetProps): R
         />
       }
     >
-      {mode === 'connected' && <BackgroundSyncNotice />}
+      {mode === 'connected' && <BackgroundSyncNotice onFixStart={onClose} />}
       <RunList />
     </BottomSheet>
   );
