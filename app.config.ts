@@ -87,6 +87,7 @@ const plugins: ExpoConfig['plugins'] = [
   './plugins/withStaticShortcuts.ts',
   './plugins/withStringCatalogs.ts',
   './plugins/withWearApp.ts',
+  './plugins/withoutHttpCache.ts',
 ];
 
 const config: ExpoConfig = {

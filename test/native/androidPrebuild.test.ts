@@ -149,3 +149,9 @@ describe('resources', () => {
     expect(strings).toContain('name="run_sync_title"');
   });
 });
+
+it('removes the HTTP disk cache before React Native loads', () => {
+  expect(readText('app/src/main/java/app/vitalume/MainApplication.kt')).toMatch(
+    /setOkHttpClientFactory.*loadReactNative\(this\)/s,
+  );
+});

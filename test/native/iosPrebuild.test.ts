@@ -84,15 +84,16 @@ describe('iPhone app', () => {
     expect(manifest).toMatch(/NSPrivacyCollectedDataTypes<\/key>\s*<array\/>/);
   });
 
-  it.each(['rootViewFactory.initializeReactHost(', 'VitalumeShortcuts.observeCatalog()'])(
-    'calls %s once at launch, after the React Native factory exists',
-    (call) => {
-      const appDelegate = readText('ios/Vitalume/AppDelegate.swift');
-      const [launchCode = ''] = findCaptures(appDelegate, /Factory = factory(.*?)return super/gs);
+  it.each([
+    'rootViewFactory.initializeReactHost(',
+    'VitalumeShortcuts.observeCatalog()',
+    'URLCache(memoryCapacity: 0, diskCapacity: 0)',
+  ])('calls %s once at launch, after the React Native factory exists', (call) => {
+    const appDelegate = readText('ios/Vitalume/AppDelegate.swift');
+    const [launchCode = ''] = findCaptures(appDelegate, /Factory = factory(.*?)return super/gs);
 
-      expect(launchCode.split(call)).toHaveLength(2);
-    },
-  );
+    expect(launchCode.split(call)).toHaveLength(2);
+  });
 });
 
 describe('targets', () => {
