@@ -1,5 +1,7 @@
 import { type SampleTypeIdentifier, subscribeToChanges } from '@kingstinct/react-native-healthkit';
 
+import { createSerialQueue } from '@/time/createSerialQueue';
+
 import { storeBackgroundTypes, updateDelivery } from './backgroundDelivery';
 
 interface Subscriber {
@@ -17,7 +19,7 @@ export class ChangeObserver {
   /** `null` until it is set in this launch; the types of the previous launch apply meanwhile. */
   private backgroundTypes: SampleTypeIdentifier[] | null = null;
   private isRestarting = false;
-  private lastTask: Promise<unknown> = Promise.resolve();
+  private readonly enqueueTask = createSerialQueue();
 
   addSubscriber(identifier: SampleTypeIdentifier, callback: () => void): () => void {
     const subscriber = { identifier, callback };
@@ -40,12 +42,6 @@ export class ChangeObserver {
   /** A query that started before its type was authorized has failed and reports no change. */
   restartQueries(): Promise<void> {
     return this.enqueueTask(() => this.replaceQueries());
-  }
-
-  private enqueueTask(task: () => Promise<void>): Promise<void> {
-    const result = this.lastTask.then(task, task);
-    this.lastTask = result;
-    return result;
   }
 
   /** The library queues the events of background types until they have a callback again. */
