@@ -68,7 +68,7 @@ const iteratorHelperRestriction = {
 };
 
 module.exports = defineConfig([
-  globalIgnores(['**/dist', '**/.expo', 'ios', 'android', '.ci/tools', 'playwright-report']),
+  globalIgnores(['**/dist', '**/.expo', 'ios', 'android', 'playwright-report']),
   expoConfig,
   {
     plugins: { 'simple-import-sort': importSortPlugin },
@@ -136,5 +136,6 @@ module.exports = defineConfig([
     files: ['test/**'],
     ignores: ['test/e2e/**'],
     extends: [jestPlugin.configs['flat/recommended']],
+    rules: { 'jest/expect-expect': ['error', { assertFunctionNames: ['expect', 'fc.assert'] }] },
   },
 ]);
