@@ -6,7 +6,7 @@ import { createListSchema } from './createListSchema';
 import { createPersistedStore, type PersistedStore } from './createPersistedStore';
 import type { KeyValueStorage } from './KeyValueStorage';
 
-const bindingSettingsSchema = z.object({
+export const bindingSettingsSchema = z.object({
   id: z.string(),
   name: z.string(),
   entityId: z.string(),
@@ -33,6 +33,8 @@ const cursorSchema = z.object({
 const bindingSchema = bindingSettingsSchema.extend({
   /** The last numeric state that was processed. */
   cursor: cursorSchema.nullable().catch(null),
+  /** Where history is read from while there is no cursor, as for a scale that was unavailable. */
+  historyStartTime: z.number().nullable().catch(null),
   /** What happened to the last new value, and that value's time. */
   lastResult: z
     .object({

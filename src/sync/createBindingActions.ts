@@ -1,6 +1,7 @@
 import { getMetric } from '@/metrics/catalog';
 import {
   type Binding,
+  bindingSettingsSchema,
   type BindingSettings,
   type BindingState,
   changeBinding,
@@ -22,19 +23,19 @@ export interface BindingActions {
   restoreBinding: (binding: Binding, index: number) => Promise<BindingConflict | null>;
 }
 
+const RESET_CURSOR = { cursor: null, historyStartTime: null, lastResult: null };
+
 function applySettings(state: BindingState, settings: BindingSettings): Partial<BindingState> {
   const existing = state.bindings.find(({ id }) => id === settings.id);
   if (existing && hasSameSource(existing, settings)) {
     // A value that the previous accepted range skipped is evaluated again.
-    const cursor =
+    const resetsCursor =
       existing.lastResult?.outcome === 'outsideAcceptedRange' &&
-      !hasSameAcceptedRange(existing, settings)
-        ? null
-        : existing.cursor;
-    return changeBinding(settings.id, { ...settings, cursor })(state);
+      !hasSameAcceptedRange(existing, settings);
+    return changeBinding(settings.id, { ...settings, ...(resetsCursor && RESET_CURSOR) })(state);
   }
 
-  const binding: Binding = { ...settings, cursor: null, lastResult: null, error: null };
+  const binding: Binding = { ...settings, ...RESET_CURSOR, error: null };
   return {
     bindings: existing
       ? state.bindings.map((other) => (other === existing ? binding : other))
@@ -58,7 +59,9 @@ export function createBindingActions(
 ): BindingActions {
   const { bindingStore, healthStore } = dependencies;
   return {
-    async saveBinding(settings) {
+    async saveBinding(input) {
+      // A caller can pass a whole binding, whose cursor would overwrite a newer one.
+      const settings = bindingSettingsSchema.parse(input);
       const conflict = findBindingConflict(dependencies, settings);
       if (conflict) return conflict;
 

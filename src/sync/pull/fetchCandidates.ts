@@ -1,7 +1,9 @@
 import type { EntityState } from '@/hub/HubClient';
+import { HubError } from '@/hub/HubError';
 import type { Binding, NumericState, PullCandidate } from '@/stores/bindingStore';
 
 import type { SyncRun } from '../SyncRun';
+import { updateUneditedBinding } from './bindingEdits';
 import { pairBloodPressure } from './pairBloodPressure';
 import { parseNumericState } from './parseNumericState';
 
@@ -14,13 +16,14 @@ export async function fetchCandidates(
   binding: Binding,
 ): Promise<PullCandidate[] | null> {
   const { entityId, diastolicEntityId, cursor } = binding;
-  const primaryStates = await fetchNewStates(run, entityId, cursor?.primary.changedAt);
+  const primaryStates = await fetchNewStates(run, binding, entityId, cursor?.primary.changedAt);
   if (!primaryStates) return null;
   if (diastolicEntityId === null)
     return primaryStates.map((primary) => ({ primary, diastolic: null }));
 
   const diastolicStates = await fetchNewStates(
     run,
+    binding,
     diastolicEntityId,
     cursor?.diastolic?.changedAt,
   );
@@ -29,6 +32,7 @@ export async function fetchCandidates(
 
 async function fetchNewStates(
   run: SyncRun,
+  binding: Binding,
   entityId: string,
   cursorTime: number | undefined,
 ): Promise<NumericState[] | null> {
@@ -37,7 +41,12 @@ async function fetchNewStates(
   if (!entity) return null;
   if (entity.lastChangedAt === cursorTime) return [];
 
-  const history = cursorTime === undefined ? [] : await fetchHistory(run, entity, cursorTime);
+  const startTime = cursorTime ?? binding.historyStartTime;
+  // The start is exclusive, and the current state has not been processed yet.
+  if (startTime === null)
+    updateUneditedBinding(run, binding, { historyStartTime: entity.lastChangedAt - 1 });
+
+  const history = startTime === null ? [] : await fetchHistory(run, entity, startTime);
   return [...history, entity].map(parseNumericState).filter((state) => state !== null);
 }
 
@@ -47,9 +56,25 @@ async function fetchHistory(
   { entityId, lastChangedAt: endTime }: EntityState,
   startTime: number,
 ): Promise<EntityState[]> {
-  if (endTime < startTime) return [];
-  const rows = await run.hubClient.getHistory(entityId, { startTime, endTime }, run.signal);
+  if (endTime <= startTime + 1) return [];
+  const rows = await run.hubClient
+    .getHistory(entityId, { startTime, endTime }, run.signal)
+    .catch((error: unknown) => {
+      if (isPermanentFailure(error)) return [];
+      throw error;
+    });
   return rows
     .filter(({ lastChangedAt }) => lastChangedAt > startTime && lastChangedAt < endTime)
     .slice(-MAX_HISTORY_ROW_COUNT);
+}
+
+/**
+ * A history request that would fail again must not block the current state. Status 500 is a
+ * recorder database error; a restarting hub answers 502 to 504.
+ */
+function isPermanentFailure(error: unknown): boolean {
+  return (
+    error instanceof HubError &&
+    (error.code === 'responseTooLarge' || error.code === 'rejected' || error.httpStatus === 500)
+  );
 }

@@ -18,6 +18,11 @@ export interface PulledValue {
   timeZone: string;
 }
 
+/** Zero from a total's or a sleep sensor marks the start of a new period, and is not written. */
+export function isSensorReset({ metric, value }: Pick<PulledValue, 'metric' | 'value'>): boolean {
+  return value === 0 && metric.aggregation !== 'latest';
+}
+
 /** Equal at the metric's precision, so that 72.5 kg shown as 159.84 lb is not a new value. */
 export function isSameValue(pulled: PulledValue, previous: LastSample): boolean {
   const tolerance = 10 ** -pulled.metric.decimals / 2;

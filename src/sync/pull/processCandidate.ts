@@ -4,9 +4,16 @@ import { type Binding, getSourceKey, type PullCandidate } from '@/stores/binding
 import { logEvent, type PullOutcome, type SyncRun } from '../SyncRun';
 import { updateUneditedBinding } from './bindingEdits';
 import { convertCandidate, type SkippedValue } from './convertCandidate';
-import { writePulledValue } from './writePulledValue';
+import { findLastSample, writePulledValue } from './writePulledValue';
 
 type ResultMessage = SkippedValue['skipReason'] | { key: 'saved' | 'invalidSample' };
+
+/** The result for a value that needs no write. It replaces the skip of an earlier value. */
+function getLastWriteResult(run: SyncRun, binding: Binding): Binding['lastResult'] {
+  const sample = findLastSample(run, getSourceKey(binding));
+  if (!sample?.isWritten) return null;
+  return { outcome: 'saved', at: Math.min(sample.endTime, run.clock.getTime()) };
+}
 
 /** Writes or skips `candidate`, logs the result, and moves the binding's cursor to it. */
 export async function processCandidate(
@@ -42,6 +49,9 @@ export async function processCandidate(
     timeZone,
   });
   if (outcome !== 'unchanged') return recordResult({ key: outcome });
-  updateUneditedBinding(run, binding, { cursor: candidate });
+  updateUneditedBinding(run, binding, {
+    cursor: candidate,
+    lastResult: getLastWriteResult(run, binding),
+  });
   return outcome;
 }

@@ -2,7 +2,20 @@ import { getHealthStoreErrorCode } from '@/health/HealthStoreError';
 import type { BindingSettings, LastSample } from '@/stores/bindingStore';
 
 import type { SyncRun } from '../SyncRun';
-import { createMeasurement, isSameValue, planSample, type PulledValue } from './planSample';
+import {
+  createMeasurement,
+  isSameValue,
+  isSensorReset,
+  planSample,
+  type PulledValue,
+} from './planSample';
+
+export function findLastSample(
+  { bindingStore }: SyncRun,
+  sourceKey: string,
+): LastSample | undefined {
+  return bindingStore.getState().lastSamples.find((sample) => sample.sourceKey === sourceKey);
+}
 
 function setLastSample({ bindingStore }: SyncRun, sample: LastSample): void {
   bindingStore.setState(({ lastSamples }) => ({
@@ -16,12 +29,10 @@ export async function writePulledValue(
   binding: BindingSettings,
   pulled: PulledValue,
 ): Promise<'saved' | 'unchanged' | 'invalidSample'> {
-  const previous = run.bindingStore
-    .getState()
-    .lastSamples.find(({ sourceKey }) => sourceKey === pulled.sourceKey);
+  const previous = findLastSample(run, pulled.sourceKey);
 
-  if (pulled.value === 0 && pulled.metric.aggregation !== 'latest') {
-    // The sensor has reset, so its next value is new even when it equals the last one written.
+  if (isSensorReset(pulled)) {
+    // The sensor's next value is new even when it equals the last one written.
     if (previous) setLastSample(run, { ...previous, value: 0 });
     return 'unchanged';
   }

@@ -1,0 +1,117 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/core/AppText';
+import { Card } from '@/components/core/Card';
+import { Icon } from '@/components/core/Icon';
+import { MetricIcon } from '@/components/core/MetricIcon';
+import { PressableScale } from '@/components/core/PressableScale';
+import { Toggle } from '@/components/core/Toggle';
+import { getMetric } from '@/metrics/catalog';
+import { useLocalizer } from '@/screens/shared/runtimeHooks';
+import { type Binding, getBoundEntityIds } from '@/stores/bindingStore';
+import { SIZES, SPACING } from '@/theme/dimensions';
+
+import { BindingStatusRow } from './BindingStatusRow';
+import { EntityIdText } from './EntityIdText';
+import { formatBoundMetric, formatConvertedValue, formatHubValue } from './formatBindingValues';
+
+export interface BindingCardProps {
+  binding: Binding;
+  onEdit: () => void;
+  onToggle: (isEnabled: boolean) => void;
+  onDelete: () => void;
+}
+
+interface LabeledValueProps {
+  label: string;
+  value: string;
+  align: 'left' | 'right';
+  isMuted: boolean;
+}
+
+function LabeledValue({ label, value, align, isMuted }: LabeledValueProps): ReactElement {
+  return (
+    <View style={styles.column}>
+      <AppText variant="caption" color="textTertiary" align={align}>
+        {label}
+      </AppText>
+      <AppText variant="rowValue" color={isMuted ? 'textTertiary' : 'textPrimary'} align={align}>
+        {value}
+      </AppText>
+    </View>
+  );
+}
+
+/** A binding with the last value pulled from the hub, that value converted, and its result. */
+export function BindingCard({
+  binding,
+  onEdit,
+  onToggle,
+  onDelete,
+}: BindingCardProps): ReactElement {
+  const localizer = useLocalizer();
+  const { translate } = localizer;
+  const { name, metricKey, cursor } = binding;
+  const isMuted = !binding.enabled;
+  const metric = formatBoundMetric(metricKey, translate);
+  const hubValue = formatHubValue(cursor, localizer).text;
+  const value = formatConvertedValue(binding, cursor, localizer).text;
+  const label = cursor
+    ? translate('bindings.card.label', { name, hubValue, value, metric })
+    : translate('bindings.card.labelWithoutValue', { name, metric });
+
+  return (
+    <Card style={styles.stack}>
+      <PressableScale
+        aria-label={label}
+        accessibilityHint={translate('bindings.card.editHint')}
+        accessibilityActions={[{ name: 'delete', label: translate('bindings.card.delete') }]}
+        onAccessibilityAction={({ nativeEvent }) => {
+          if (nativeEvent.actionName === 'delete') onDelete();
+        }}
+        onPress={onEdit}
+        style={styles.stack}
+      >
+        <View style={[styles.row, styles.header]}>
+          <MetricIcon metricKey={metricKey} size="large" isMuted={isMuted} />
+          <View style={styles.column}>
+            <AppText variant="row">{name}</AppText>
+            {getBoundEntityIds(binding).map((entityId) => (
+              <EntityIdText key={entityId} entityId={entityId} />
+            ))}
+          </View>
+        </View>
+        <Card variant="inset" style={[styles.row, styles.values]}>
+          <LabeledValue
+            label={translate('bindings.card.hubValue')}
+            value={hubValue}
+            align="left"
+            isMuted={isMuted}
+          />
+          <Icon icon={ArrowRight} color={isMuted ? 'neutral' : getMetric(metricKey).category} />
+          <LabeledValue label={metric} value={value} align="right" isMuted={isMuted} />
+        </Card>
+      </PressableScale>
+      <BindingStatusRow binding={binding} />
+      {/* A sibling of the pressable, because a screen reader cannot reach a nested control. */}
+      <View style={styles.toggle}>
+        <Toggle
+          label={translate('bindings.card.toggle', { name })}
+          isOn={binding.enabled}
+          onChange={onToggle}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: SPACING.medium },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  column: { flex: 1, gap: SPACING.micro },
+  header: { gap: SPACING.medium, paddingRight: SIZES.touchTarget + SPACING.medium },
+  values: { gap: SPACING.tiny, paddingVertical: SPACING.rowPadding },
+  toggle: { position: 'absolute', top: SPACING.cardPadding, right: SPACING.cardPadding },
+});

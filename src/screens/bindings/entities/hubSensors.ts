@@ -1,0 +1,71 @@
+import { ascending, group } from 'd3-array';
+
+import type { EntityState } from '@/hub/HubClient';
+import type { MetricKey } from '@/metrics/catalog';
+import { normalizeSearchText } from '@/screens/shared/normalizeSearchText';
+import type { NumericState } from '@/stores/bindingStore';
+import { parseNumericState } from '@/sync/pull/parseNumericState';
+import { getSourceUnit } from '@/sync/pull/sourceUnits';
+
+import { suggestMetricKey } from './suggestMetricKey';
+
+/** An entity that a binding can read. */
+export interface HubSensor {
+  entityId: string;
+  name: string;
+  /** The canonical unit, or "" when the entity has none. */
+  unit: string;
+  /** Null while the entity is unavailable. */
+  state: NumericState | null;
+  suggestedMetricKey: MetricKey | null;
+  searchText: string;
+}
+
+/** Treats the separators of an entity ID as spaces, so that "scale weight" finds `scale_weight`. */
+function createSearchText(text: string): string {
+  return normalizeSearchText(text).replace(/[._]/g, ' ');
+}
+
+function createHubSensor(entity: EntityState): HubSensor | null {
+  const state = parseNumericState(entity);
+  // An entity with a unit is numeric, also while it is unavailable.
+  if (entity.isPushed || (!state && entity.unit === null)) return null;
+
+  const { entityId } = entity;
+  const name = entity.friendlyName ?? entityId;
+  const unit = getSourceUnit(entity);
+  const searchText = createSearchText(`${name} ${entityId}`);
+  const suggestedMetricKey = suggestMetricKey({ unit, value: state?.value ?? null, searchText });
+  return { entityId, name, unit, state, suggestedMetricKey, searchText };
+}
+
+function compareSensors(first: HubSensor, second: HubSensor): number {
+  return (
+    ascending(first.suggestedMetricKey === null, second.suggestedMetricKey === null) ||
+    ascending(first.searchText, second.searchText)
+  );
+}
+
+/** Returns the numeric entities that the app did not push: likely health sensors first, by name. */
+export function rankSensors(entities: EntityState[]): HubSensor[] {
+  return entities
+    .map(createHubSensor)
+    .filter((sensor) => sensor !== null)
+    .sort(compareSensors);
+}
+
+/** Returns the sensors whose name or entity ID contains every word of `query`, by list section. */
+export function searchSensors(
+  sensors: HubSensor[],
+  query: string,
+): Map<'likely' | 'remaining', HubSensor[]> {
+  const words = createSearchText(query).split(/\s+/);
+  const matches = sensors.filter(({ searchText }) =>
+    words.every((word) => searchText.includes(word)),
+  );
+  return group(matches, (sensor) => (sensor.suggestedMetricKey ? 'likely' : 'remaining'));
+}
+
+export function findSensor(sensors: HubSensor[], entityId: string | null): HubSensor | undefined {
+  return sensors.find((sensor) => sensor.entityId === entityId);
+}

@@ -1,0 +1,20 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { useSyncContext } from '@/screens/shared/runtimeHooks';
+import { useContextQuery } from '@/screens/shared/useContextQuery';
+
+import { type HubSensor, rankSensors } from './hubSensors';
+
+export type SensorQuery = UseQueryResult<HubSensor[]>;
+
+/** Fetches the hub's sensors each time the calling component mounts. */
+export function useHubSensors(): SensorQuery {
+  const { hubClient } = useSyncContext();
+  return useContextQuery({
+    queryKey: ['hubSensors'],
+    queryFn: async ({ signal }) => rankSensors(await hubClient.listStates(signal)),
+    staleTime: 0,
+    // Comparing thousands of sensors with the previous response costs more than it saves.
+    structuralSharing: false,
+  });
+}

@@ -1,0 +1,120 @@
+import type { Localizer } from '@/i18n/createLocalizer';
+import { getMetric, type MetricKey } from '@/metrics/catalog';
+import { IDENTITY_CONVERSION } from '@/metrics/unitConversion';
+import { createQuantity, roundToDecimals } from '@/metrics/units';
+import { detectConversion } from '@/sync/pull/sourceUnits';
+
+import { findSensor, type HubSensor } from '../entities/hubSensors';
+import { findPressurePair, removeRoleWord } from '../entities/pressurePairs';
+import type { BindingFormValues } from './createBindingFormSchema';
+import { DEFAULT_CONVERSION_VALUES, DEFAULT_RANGE_VALUES } from './createFormValues';
+import { formatDecimalText } from './decimalText';
+
+const PREFILLED_CONVERSION_DECIMALS = 8;
+/** Wide enough for months of weight change, and narrow enough to tell most adults apart. */
+const WEIGHT_RANGE_FRACTION = 0.08;
+/** Below this, as in stones, whole numbers are too coarse for the bounds. */
+const MIN_WHOLE_BOUND_VALUE = 30;
+
+function applySuggestedName(values: BindingFormValues, suggestedName: string): BindingFormValues {
+  const isEdited = values.name !== '' && values.name !== values.suggestedName;
+  return { ...values, suggestedName, name: isEdited ? values.name : suggestedName };
+}
+
+/** Assigns `sensor` to its entity field; for blood pressure, its partner to the other field. */
+function assignSensor(
+  values: BindingFormValues,
+  sensor: HubSensor,
+  sensors: HubSensor[],
+): BindingFormValues {
+  if (values.metricKey !== 'blood_pressure_systolic') {
+    return {
+      ...applySuggestedName(values, sensor.name),
+      entityId: sensor.entityId,
+      diastolicEntityId: null,
+    };
+  }
+  const { systolic, diastolic } = findPressurePair(sensor, sensors);
+  return {
+    ...applySuggestedName(values, removeRoleWord(sensor.name)),
+    entityId: systolic?.entityId ?? null,
+    diastolicEntityId: diastolic?.entityId ?? values.diastolicEntityId,
+  };
+}
+
+/** A conversion and a range are specific to a metric, so another metric resets them. */
+function assignMetric(values: BindingFormValues, metricKey: MetricKey | null): BindingFormValues {
+  if (metricKey === values.metricKey) return values;
+  return { ...values, ...DEFAULT_CONVERSION_VALUES, ...DEFAULT_RANGE_VALUES, metricKey };
+}
+
+/** Returns the values after the user chose `sensor`, with its suggested metric and name. */
+export function selectSensor(
+  values: BindingFormValues,
+  sensor: HubSensor,
+  sensors: HubSensor[],
+): BindingFormValues {
+  const isSameSensor = sensor.entityId === values.entityId;
+  if (isSameSensor && sensor.unit === values.sourceUnit) return values;
+
+  const metricKey = isSameSensor
+    ? values.metricKey
+    : (sensor.suggestedMetricKey ?? values.metricKey);
+  return {
+    ...assignSensor(assignMetric(values, metricKey), sensor, sensors),
+    ...DEFAULT_CONVERSION_VALUES,
+    sourceUnit: sensor.unit,
+  };
+}
+
+export function selectMetric(
+  values: BindingFormValues,
+  metricKey: MetricKey,
+  sensors: HubSensor[],
+): BindingFormValues {
+  if (metricKey === values.metricKey) return values;
+  const nextValues = { ...assignMetric(values, metricKey), diastolicEntityId: null };
+  const sensor = findSensor(sensors, values.entityId);
+  return sensor ? assignSensor(nextValues, sensor, sensors) : nextValues;
+}
+
+/** Switches to a custom conversion, which starts from the one that was in effect. */
+export function selectCustomConversion(
+  values: BindingFormValues,
+  localizer: Localizer,
+): BindingFormValues {
+  const { metricKey, assumedUnit, sourceUnit } = values;
+  if (values.factor !== '' || !metricKey) return { ...values, isCustomConversion: true };
+
+  const { factor, offset } =
+    detectConversion(assumedUnit ?? sourceUnit, getMetric(metricKey)) ?? IDENTITY_CONVERSION;
+  const formatValue = (value: number): string =>
+    formatDecimalText(roundToDecimals(value, PREFILLED_CONVERSION_DECIMALS), localizer);
+  return {
+    ...values,
+    isCustomConversion: true,
+    factor: formatValue(factor),
+    offset: formatValue(offset),
+  };
+}
+
+/** Turns the accepted range on. For weight, empty bounds are suggested around `catalogValue`. */
+export function enableAcceptedRange(
+  values: BindingFormValues,
+  catalogValue: number | null,
+  localizer: Localizer,
+): BindingFormValues {
+  const hasBounds = values.rangeMin !== '' || values.rangeMax !== '';
+  if (values.metricKey !== 'weight' || catalogValue === null || hasBounds)
+    return { ...values, hasAcceptedRange: true };
+
+  const { value } = createQuantity(getMetric('weight'), catalogValue, localizer.units);
+  const formatBound = (bound: number): string =>
+    formatDecimalText(roundToDecimals(bound, value < MIN_WHOLE_BOUND_VALUE ? 1 : 0), localizer);
+  return {
+    ...values,
+    hasAcceptedRange: true,
+    rangeMin: formatBound(value * (1 - WEIGHT_RANGE_FRACTION)),
+    rangeMax: formatBound(value * (1 + WEIGHT_RANGE_FRACTION)),
+  };
+}

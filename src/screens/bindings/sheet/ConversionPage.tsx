@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+
+import { ListGroup } from '@/components/core/ListGroup';
+import { ListRow } from '@/components/core/ListRow';
+import { SelectionMark } from '@/components/core/SelectionMark';
+import { getMetric } from '@/metrics/catalog';
+import { useLocalizer } from '@/screens/shared/runtimeHooks';
+import { detectConversion } from '@/sync/pull/sourceUnits';
+
+import { describeConversion, listAssumableUnits } from '../form/conversionChoices';
+import { selectCustomConversion } from '../form/formChanges';
+import { InsetText } from './InsetText';
+import { NumberFieldRow } from './NumberFieldRow';
+import { PreviewCard } from './PreviewCard';
+import type { EditorProps } from './useBindingEditor';
+
+interface ChoiceRowProps {
+  title: string;
+  subtitle?: string;
+  isChecked: boolean;
+  onPress: () => void;
+}
+
+function ChoiceRow(props: ChoiceRowProps): ReactElement {
+  return (
+    <ListRow role="radio" accessory={<SelectionMark isSelected={props.isChecked} />} {...props} />
+  );
+}
+
+/** Offers the detected conversion, or units when none is detected, and a custom conversion. */
+export function ConversionPage({ editor }: EditorProps): ReactElement | null {
+  const localizer = useLocalizer();
+  const { translate, formatUnit } = localizer;
+  const { values, setValues } = editor;
+  const { metricKey, isCustomConversion } = values;
+  if (!metricKey) return null;
+
+  const metric = getMetric(metricKey);
+  const isDetected = detectConversion(values.sourceUnit, metric) !== null;
+  const standardValues = { ...values, isCustomConversion: false };
+  const customValues = selectCustomConversion(values, localizer);
+
+  return (
+    <>
+      {!isDetected && <InsetText>{translate('bindings.conversion.unitQuestion')}</InsetText>}
+      <ListGroup role="radiogroup" aria-label={translate('bindings.conversion.title')}>
+        {isDetected ? (
+          <ChoiceRow
+            {...describeConversion(standardValues, metric, localizer)}
+            isChecked={!isCustomConversion}
+            onPress={() => setValues(standardValues)}
+          />
+        ) : (
+          listAssumableUnits(metric).map((unit) => (
+            <ChoiceRow
+              key={unit}
+              title={unit === metric.unit ? formatUnit(unit) : unit}
+              isChecked={!isCustomConversion && unit === values.assumedUnit}
+              onPress={() => setValues({ ...standardValues, assumedUnit: unit })}
+            />
+          ))
+        )}
+        <ChoiceRow
+          {...describeConversion(customValues, metric, localizer)}
+          isChecked={isCustomConversion}
+          onPress={() => setValues(customValues)}
+        />
+      </ListGroup>
+      {isCustomConversion && (
+        <>
+          <NumberFieldRow
+            isSigned
+            control={editor.control}
+            fields={[
+              { name: 'factor', label: translate('bindings.conversion.factor') },
+              { name: 'offset', label: translate('bindings.conversion.offset') },
+            ]}
+          />
+          <InsetText variant="caption">
+            {translate('bindings.conversion.formula', { unit: formatUnit(metric.unit) })}
+          </InsetText>
+        </>
+      )}
+      <PreviewCard editor={editor} />
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/core/Button';
+import { useLocalizer } from '@/screens/shared/runtimeHooks';
+
+import { InsetText } from './InsetText';
+
+interface DiscardPageProps {
+  onDiscard: () => void;
+  onCancel: () => void;
+}
+
+export function DiscardPage({ onDiscard, onCancel }: DiscardPageProps): ReactElement {
+  const { translate } = useLocalizer();
+  return (
+    <>
+      <InsetText>{translate('bindings.discard.description')}</InsetText>
+      <Button
+        variant="destructive"
+        label={translate('bindings.discard.confirm')}
+        onPress={onDiscard}
+      />
+      <Button variant="secondary" label={translate('bindings.discard.cancel')} onPress={onCancel} />
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import { playErrorHaptic, playImpactHaptic } from '@/components/core/haptics';
+import { useLocalizer, useSyncContext } from '@/screens/shared/runtimeHooks';
+import { useShowToast } from '@/screens/shared/ToastProvider';
+import { useReportFailure } from '@/screens/shared/useReportFailure';
+import type { Binding } from '@/stores/bindingStore';
+import type { BindingConflict } from '@/sync/entityRules';
+
+import { describeBindingConflict } from './describeBindingConflict';
+
+/** Each action reports a conflict or a failure in a toast. */
+interface BindingListActions {
+  setEnabled: (binding: Binding, isEnabled: boolean) => void;
+  deleteWithUndo: (bindingId: string) => void;
+}
+
+export function useBindingListActions(): BindingListActions {
+  const { translate } = useLocalizer();
+  const { bindingStore, saveBinding, deleteBinding, restoreBinding } = useSyncContext();
+  const showToast = useShowToast();
+  const reportFailure = useReportFailure();
+
+  function showConflict(conflict: BindingConflict | null): void {
+    if (!conflict) return;
+    playErrorHaptic();
+    showToast({ message: describeBindingConflict(conflict, translate) });
+  }
+
+  async function deleteAndOfferUndo(bindingId: string): Promise<void> {
+    const { bindings } = bindingStore.getState();
+    const index = bindings.findIndex(({ id }) => id === bindingId);
+    const binding = bindings[index];
+    if (!binding) return;
+
+    await deleteBinding(bindingId);
+    playImpactHaptic();
+    showToast({
+      message: translate('bindings.card.deleted', { name: binding.name }),
+      action: {
+        label: translate('bindings.card.undo'),
+        onPress: () => reportFailure(restoreBinding(binding, index).then(showConflict)),
+      },
+    });
+  }
+
+  return {
+    setEnabled: (binding, enabled) =>
+      reportFailure(saveBinding({ ...binding, enabled }).then(showConflict)),
+    deleteWithUndo: (bindingId) => reportFailure(deleteAndOfferUndo(bindingId)),
+  };
+}

@@ -1,0 +1,177 @@
+import type { PlainTranslationKey } from '@/i18n/Translate';
+import { DAY_MS } from '@/time/durations';
+
+import { addBinding, swipeCard } from '../e2e/support/bindingSteps';
+import { type CaptureFixtures, captureState } from './captureState';
+
+const GYM_SCALE = {
+  id: 'gym',
+  name: 'Gym scale',
+  entityId: 'sensor.gym_scale_weight',
+  sourceUnit: 'lb',
+  factor: 0.45359237,
+};
+const SLEEP_MAT = {
+  id: 'mat',
+  name: 'Sleep mat',
+  entityId: 'sensor.sleep_mat_duration',
+  metricKey: 'sleep_duration',
+  sourceUnit: 'h',
+  factor: 60,
+} as const;
+const CUFF = {
+  id: 'cuff',
+  name: 'Cuff',
+  entityId: 'sensor.cuff_systolic',
+  diastolicEntityId: 'sensor.cuff_diastolic',
+  metricKey: 'blood_pressure_systolic',
+  sourceUnit: 'mmHg',
+} as const;
+
+function openTab({ app }: CaptureFixtures) {
+  return app.launchConnected({ path: '/bindings', isPro: true, metricKeys: [] });
+}
+
+async function openList(fixtures: CaptureFixtures) {
+  fixtures.hub.setEntity(SLEEP_MAT.entityId, '7.4', undefined, Date.now() - 3 * DAY_MS);
+  await openTab(fixtures);
+  for (const binding of [GYM_SCALE, SLEEP_MAT, CUFF]) await addBinding(fixtures.page, binding);
+}
+
+function pressButton({ page, translate }: CaptureFixtures, key: PlainTranslationKey) {
+  return page.getByRole('button', { name: translate(key) }).click();
+}
+
+async function chooseSensor(fixtures: CaptureFixtures, name: string) {
+  await openTab(fixtures);
+  await pressButton(fixtures, 'bindings.add');
+  await fixtures.page.getByRole('radio', { name }).click();
+}
+
+captureState('bindings-pro-gate', async ({ app, page, translate }) => {
+  await app.launchConnected({ path: '/bindings' });
+  await page.getByText(translate('bindings.gate.title')).waitFor();
+});
+
+captureState('bindings-pro-lost', async (fixtures) => {
+  await openList(fixtures);
+  await fixtures.page.evaluate(() => {
+    devControls.setProOwned(false);
+    return devControls.runtime.refreshEntitlement();
+  });
+  await fixtures.page.getByText(fixtures.translate('bindings.gate.pausedDescription')).waitFor();
+});
+
+captureState('bindings-empty', async (fixtures) => {
+  await openTab(fixtures);
+  await fixtures.page.getByText(fixtures.translate('bindings.empty.title')).waitFor();
+});
+
+captureState('bindings-list', openList);
+
+captureState('bindings-swiped', async (fixtures) => {
+  await openList(fixtures);
+  await swipeCard(fixtures.page, SLEEP_MAT.entityId);
+});
+
+captureState('bindings-undo', async (fixtures) => {
+  await openList(fixtures);
+  await swipeCard(fixtures.page, SLEEP_MAT.entityId);
+  await pressButton(fixtures, 'bindings.card.delete');
+});
+
+captureState('bindings-disabled-and-waiting', async (fixtures) => {
+  const { page, translate } = fixtures;
+  await openTab(fixtures);
+  await addBinding(page, GYM_SCALE);
+  await addBinding(page, {
+    name: 'Cuff pulse',
+    entityId: 'sensor.cuff_pulse',
+    metricKey: 'heart_rate',
+    sourceUnit: 'bpm',
+  });
+  await page.getByRole('switch', { name: translate('bindings.card.toggle', GYM_SCALE) }).click();
+});
+
+captureState('bindings-skipped-missing-and-denied', async (fixtures) => {
+  const { page, hub } = fixtures;
+  hub.deleteEntity(SLEEP_MAT.entityId);
+  await openTab(fixtures);
+  await page.evaluate(() => devControls.setAccessDenied('blood_pressure_systolic', true));
+  await addBinding(page, { ...GYM_SCALE, acceptedRange: { min: 54, max: 63 } });
+  await addBinding(page, SLEEP_MAT);
+  await addBinding(page, CUFF);
+});
+
+captureState('bindings-sheet-loading', async (fixtures) => {
+  await openTab(fixtures);
+  fixtures.hub.holdRequests();
+  await pressButton(fixtures, 'bindings.add');
+});
+
+captureState('bindings-sheet-error', async (fixtures) => {
+  await openTab(fixtures);
+  fixtures.hub.setConnectionDropped(true);
+  await pressButton(fixtures, 'bindings.add');
+  await fixtures.page.getByText(fixtures.translate('hubError.unreachable.hint')).waitFor();
+});
+
+captureState('bindings-sheet-sensors', async (fixtures) => {
+  await openTab(fixtures);
+  await pressButton(fixtures, 'bindings.add');
+  await fixtures.page.getByText('Bathroom scale').waitFor();
+});
+
+captureState('bindings-sheet-no-match', async (fixtures) => {
+  await openTab(fixtures);
+  await pressButton(fixtures, 'bindings.add');
+  await fixtures.page.getByRole('searchbox').fill('treadmill');
+});
+
+captureState('bindings-sheet-preview', (fixtures) => chooseSensor(fixtures, 'Gym scale'));
+
+captureState('bindings-sheet-shared-scale', async (fixtures) => {
+  await chooseSensor(fixtures, 'Bathroom scale');
+  await fixtures.page.getByRole('switch').click();
+});
+
+captureState('bindings-sheet-blood-pressure', (fixtures) =>
+  chooseSensor(fixtures, 'Cuff diastolic'),
+);
+
+captureState('bindings-sheet-metrics', async (fixtures) => {
+  await chooseSensor(fixtures, 'Cuff pulse');
+  await pressButton(fixtures, 'bindings.sheet.metricCaption.ios');
+});
+
+captureState('bindings-sheet-out-of-range', async (fixtures) => {
+  const { page, translate } = fixtures;
+  await chooseSensor(fixtures, 'Gym scale');
+  await pressButton(fixtures, 'bindings.conversion.detected');
+  await page.getByRole('radio', { name: translate('bindings.conversion.custom') }).click();
+  await page.getByRole('textbox', { name: translate('bindings.conversion.factor') }).fill('4,53');
+});
+
+captureState('bindings-sheet-no-unit', async (fixtures) => {
+  fixtures.hub.setEntity('sensor.attic_weight', '157.4', { friendly_name: 'Attic scale' });
+  await chooseSensor(fixtures, 'Attic scale');
+  await pressButton(fixtures, 'bindings.conversion.choose');
+  await fixtures.page.getByRole('radio', { name: 'lb', exact: true }).click();
+});
+
+captureState('bindings-sheet-field-errors', async (fixtures) => {
+  await chooseSensor(fixtures, 'Cuff pulse');
+  await fixtures.page.getByRole('switch').click();
+  await pressButton(fixtures, 'bindings.sheet.save');
+});
+
+captureState('bindings-sheet-edit', async (fixtures) => {
+  await openList(fixtures);
+  await fixtures.page.getByText(SLEEP_MAT.entityId).click();
+  await fixtures.page.getByText(fixtures.translate('common.loading')).waitFor({ state: 'hidden' });
+});
+
+captureState('bindings-sheet-discard', async (fixtures) => {
+  await chooseSensor(fixtures, 'Gym scale');
+  await pressButton(fixtures, 'common.close');
+});
