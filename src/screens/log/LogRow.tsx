@@ -4,7 +4,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/core/AppText';
@@ -26,8 +26,8 @@ const RESULT_BADGES = {
   skipped: { tone: 'warning', icon: Minus },
 } as const;
 
-/** One log entry. It opens the entry's metric. */
-export function LogRow({ entry }: { entry: SyncLogEntry }): ReactElement {
+/** Opens the entry's metric. Memoized, because every appended entry renders the list again. */
+export const LogRow = memo(function LogRow({ entry }: { entry: SyncLogEntry }): ReactElement {
   const router = useRouter();
   const { title, message, result, time, summary } = describeLogEntry(entry, useLocalizer());
   return (
@@ -47,7 +47,7 @@ export function LogRow({ entry }: { entry: SyncLogEntry }): ReactElement {
       onPress={() => router.navigate(`/metric/${entry.metricKey}`)}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   outcome: { alignItems: 'flex-end', gap: SPACING.tiny },

@@ -37,7 +37,7 @@ export function LogScreen(): ReactElement {
           <LogHeader entryCount={entries.length} filter={filter} onChangeFilter={setFilter} />
         }
         ListEmptyComponent={<EmptyLog filter={filter} onShowAll={() => setFilter('all')} />}
-        contentContainerStyle={contentInsets}
+        contentContainerStyle={{ ...contentInsets, flexGrow: 1 }}
       />
     </Screen>
   );

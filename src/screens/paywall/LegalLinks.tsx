@@ -8,12 +8,17 @@ import { SPACING } from '@/theme/dimensions';
 
 import { useLocalizer } from '../shared/runtimeHooks';
 
-function LegalLink({ page }: { page: 'terms' | 'privacy' }): ReactElement {
+interface LegalLinkProps {
+  page: 'terms' | 'privacy';
+  align: 'left' | 'right';
+}
+
+function LegalLink({ page, align }: LegalLinkProps): ReactElement {
   const { translate } = useLocalizer();
   const router = useRouter();
   return (
     <PressableScale role="link" onPress={() => router.navigate(`/${page}`)}>
-      <AppText variant="caption" color="textTertiary" align="center">
+      <AppText variant="caption" color="textTertiary" align={align}>
         {translate(`paywall.${page}`)}
       </AppText>
     </PressableScale>
@@ -23,11 +28,11 @@ function LegalLink({ page }: { page: 'terms' | 'privacy' }): ReactElement {
 export function LegalLinks(): ReactElement {
   return (
     <View style={styles.row}>
-      <LegalLink page="terms" />
+      <LegalLink page="terms" align="right" />
       <AppText aria-hidden variant="caption" color="textTertiary">
         ·
       </AppText>
-      <LegalLink page="privacy" />
+      <LegalLink page="privacy" align="left" />
     </View>
   );
 }

@@ -1,14 +1,17 @@
 import { useIsFocused } from 'expo-router';
-import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { EmptyState } from '@/components/core/EmptyState';
+import { Entrance } from '@/components/core/Entrance';
 import { playSuccessHaptic } from '@/components/core/haptics';
 import { useAnnouncement } from '@/components/core/useAnnouncement';
+import { PageTitle } from '@/components/layout/PageTitle';
+import { SPACING } from '@/theme/dimensions';
 
 import { useProGate } from '../shared/ProGateProvider';
 import { useLocalizer, useRuntime } from '../shared/runtimeHooks';
 import { useGoBack } from '../shared/useGoBack';
+import { UnlockedLogo } from './UnlockedLogo';
 
 /** Long enough to read the confirmation after the store's purchase sheet has closed. */
 const CLOSE_DELAY_MS = 1800;
@@ -33,11 +36,23 @@ export function PurchaseSuccess(): ReactElement {
   useEffect(() => () => completePendingAction(), [completePendingAction]);
 
   return (
-    <EmptyState
-      icon={BadgeCheck}
-      iconColor="success"
-      title={title}
-      description={translate('paywall.success.description')}
-    />
+    <Entrance style={styles.container}>
+      <UnlockedLogo />
+      <PageTitle
+        align="center"
+        title={title}
+        description={translate('paywall.success.description')}
+      />
+    </Entrance>
   );
 }
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.extraLarge,
+    paddingBottom: 2 * SPACING.huge,
+  },
+});
