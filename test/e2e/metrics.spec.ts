@@ -1,0 +1,52 @@
+import { expect } from '@playwright/test';
+
+import { test } from './support/fixtures';
+
+test('shows and pushes the value of a metric that is found and turned on', async ({
+  page,
+  app,
+  hub,
+}) => {
+  await app.launchConnected({ path: '/metrics', isPro: true, hasSamples: false });
+  await app.addSample('vo2_max', 44.5);
+
+  await page.getByRole('searchbox').pressSequentially('vo2');
+  await page.getByRole('switch', { name: 'Push VO₂ max' }).click();
+
+  await expect(page.getByRole('button', { name: 'VO₂ max. 44.5 mL/kg/min' })).toBeVisible();
+  await expect.poll(() => hub.getEntity('sensor.health_vo2_max')?.state).toBe('44.5');
+});
+
+test('keeps the search field focused while nothing matches', async ({ page, app }) => {
+  await app.launchDemo({ path: '/metrics' });
+
+  await page.getByRole('searchbox').pressSequentially('stepz');
+
+  await expect(page.getByText('No metric matches “stepz”')).toBeVisible();
+  await expect(page.getByRole('searchbox')).toBeFocused();
+});
+
+test('links a metric without access to the system settings', async ({ page, app }) => {
+  await app.launchConnected({ path: '/metrics' });
+  await page.evaluate(() => devControls.setAccessDenied('steps', true));
+  await expect(page.getByRole('button', { name: 'Steps. No access' })).toBeVisible();
+
+  await page.getByRole('button', { name: 'Open settings' }).click();
+
+  expect(await page.evaluate(() => devControls.services.healthStore.openSettingsCount)).toBe(1);
+});
+
+test('locks a Pro metric when Pro is lost, and keeps its setting', async ({ page, app }) => {
+  await app.launchConnected({ path: '/metrics', isPro: true, metricKeys: ['distance'] });
+  const toggle = page.getByRole('switch', { name: 'Push Distance' });
+
+  await page.evaluate(() => {
+    devControls.setProOwned(false);
+    devControls.services.billing.emitChange();
+  });
+  await expect(toggle).not.toBeChecked();
+  await expect(page.getByText('0 of 38 pushing')).toBeVisible();
+
+  await app.buyPro();
+  await expect(toggle).toBeChecked();
+});

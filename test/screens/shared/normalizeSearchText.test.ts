@@ -1,0 +1,12 @@
+import { normalizeSearchText } from '@/screens/shared/normalizeSearchText';
+
+it.each([
+  [' Heart Rate ', 'heart rate'],
+  ['Fréquence', 'frequence'],
+  ['Körpergröße', 'korpergrosse'],
+  ['VO₂ max', 'vo2 max'],
+  ['ＲＥＭ', 'rem'],
+  ['心率', '心率'],
+])('normalizes "%s" to "%s"', (text, expectedText) => {
+  expect(normalizeSearchText(text)).toBe(expectedText);
+});
