@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'flex-end',
     gap: SPACING.small,
-    paddingBottom: SPACING.tiny,
+    paddingBottom: SPACING.small,
   },
   text: { flex: 1 },
   hidden: { opacity: 0 },

@@ -1,9 +1,11 @@
-import { Group, RoundedRect } from '@shopify/react-native-skia';
+import { Group, Line, RoundedRect } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 
 import type { Colors } from '@/theme/colors';
+import { SIZES } from '@/theme/dimensions';
 import { OPACITIES } from '@/theme/opacities';
 
+import type { LineSegment } from './chartGeometry';
 import type { StageBlock } from './layout/ChartLayout';
 import { STAGE_COLORS } from './sleepStages';
 
@@ -13,14 +15,31 @@ const BLOCK_GAP = 1.5;
 
 interface StageSeriesProps {
   blocks: readonly StageBlock[];
+  /** Connect the consecutive blocks of a timeline. */
+  transitions: readonly LineSegment[];
   isHighlighted: (block: StageBlock) => boolean;
   colors: Colors;
 }
 
 /** Rounded blocks in the colors of their sleep stages, for a Skia canvas. */
-export function StageSeries({ blocks, isHighlighted, colors }: StageSeriesProps): ReactElement {
+export function StageSeries({
+  blocks,
+  transitions,
+  isHighlighted,
+  colors,
+}: StageSeriesProps): ReactElement {
   return (
     <Group>
+      {transitions.map(([start, end]) => (
+        <Line
+          key={start.x}
+          p1={start}
+          p2={end}
+          color={colors.sleep}
+          opacity={OPACITIES.chartFill}
+          strokeWidth={SIZES.border}
+        />
+      ))}
       {blocks.map((block) => (
         <RoundedRect
           key={`${block.targetIndex} ${block.stage}`}

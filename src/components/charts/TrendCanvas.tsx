@@ -41,7 +41,7 @@ function DashedLine(lineProps: { p1: Point; p2: Point; color: string }): ReactEl
   );
 }
 
-/** Draws a layout's guide lines, marks and average line, and the cursor on the selected target. */
+/** Draws a layout's grid lines, marks and average line, and the cursor on the selected target. */
 export function TrendCanvas({
   metric,
   layout,
@@ -49,13 +49,13 @@ export function TrendCanvas({
   selectedIndex,
 }: TrendCanvasProps): ReactElement {
   const { colors } = useTheme();
-  const { marks, guideLines, averageY, targets } = layout;
+  const { marks, gridLines, averageY, targets } = layout;
   const plotArea = getPlotArea(width);
   const baselineY = plotArea.y + plotArea.height;
   const target = selectedIndex === null ? undefined : targets[selectedIndex];
   return (
     <Canvas style={{ position: 'absolute', width, height: CANVAS_HEIGHT }}>
-      {guideLines.map(([start, end], index) => (
+      {gridLines.map(([start, end], index) => (
         <Line key={index} p1={start} p2={end} color={colors.border} strokeWidth={SIZES.border} />
       ))}
       {target && (

@@ -46,8 +46,6 @@ export function TrendMarks({
         />
       );
     case 'stages':
-      return (
-        <StageSeries blocks={marks.blocks} isHighlighted={isBlockHighlighted} colors={colors} />
-      );
+      return <StageSeries {...marks} isHighlighted={isBlockHighlighted} colors={colors} />;
   }
 }

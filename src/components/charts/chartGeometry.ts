@@ -12,6 +12,8 @@ export interface Point {
   y: number;
 }
 
+export type LineSegment = [start: Point, end: Point];
+
 export interface Rectangle extends Point {
   width: number;
   height: number;
@@ -112,7 +114,7 @@ export function createAreaPath(points: readonly Point[], baselineY: number): str
   return createBandPath(points.map(({ x, y }) => ({ x, topY: y, bottomY: baselineY })));
 }
 
-export function createHorizontalLine(y: number, plotArea: Rectangle): [start: Point, end: Point] {
+export function createHorizontalLine(y: number, plotArea: Rectangle): LineSegment {
   return [
     { x: plotArea.x, y },
     { x: plotArea.x + plotArea.width, y },

@@ -14,9 +14,9 @@ const TIMELINE_STAGES: readonly SleepStage[] = ['awake', ...STACKED_STAGES, 'inB
 export const STAGE_COLORS: Record<SleepStage, ColorName> = {
   awake: 'accent',
   rem: 'vitals',
-  light: 'sleep',
-  deep: 'wellbeing',
-  asleep: 'info',
+  light: 'info',
+  deep: 'body',
+  asleep: 'sleep',
   inBed: 'neutral',
 };
 

@@ -37,7 +37,7 @@ export function RecentSyncRow({
   return (
     <ListRow
       leading={
-        <View role="img" aria-label={translate(`metricDetail.log.results.${result}`)}>
+        <View role="img" aria-label={translate(`log.results.${result}`)}>
           <Icon {...RESULT_ICONS[result]} />
         </View>
       }

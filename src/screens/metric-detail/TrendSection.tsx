@@ -17,7 +17,7 @@ import { TrendSkeleton } from './TrendSkeleton';
 import { useSeries } from './useSeries';
 
 /** The card's height with a chart, so that the sections below it do not move between states. */
-const MIN_CARD_HEIGHT = 331;
+const MIN_CARD_HEIGHT = 335;
 
 /** Heart rate is sampled all day, and body measurements change over weeks. */
 function getInitialRange({ key, category }: MetricDef): SeriesRange {

@@ -4,12 +4,14 @@ import { getLocalDate } from '@/time/localDay';
 
 import type { TextContext } from './readingText';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 type PushState = Pick<MetricSetting, 'pendingPush' | 'lastFailure' | 'lastDelivery'>;
 
-/** Returns the time, after its date unless it is today's. */
+/** Returns the time, after its date unless it is today's. "6:40 PM" stays on one line. */
 function formatTimestamp(timestamp: number, { localizer, now, timeZone }: TextContext): string {
   const { translate, formatTime } = localizer;
-  const time = formatTime(timestamp, 'time');
+  const time = formatTime(timestamp, 'time').replaceAll(' ', NO_BREAK_SPACE);
   if (getLocalDate(timestamp, timeZone) === getLocalDate(now, timeZone)) return time;
   return translate('format.dayAndTime', { day: formatTime(timestamp, 'shortDate'), time });
 }

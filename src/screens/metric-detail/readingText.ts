@@ -2,8 +2,8 @@ import type { Localizer } from '@/i18n/createLocalizer';
 import type { MetricDef } from '@/metrics/catalog';
 import type { Reading } from '@/metrics/Reading';
 import type { Series } from '@/metrics/Series';
+import { formatReadingTime } from '@/screens/dashboard/cards/formatReadingTime';
 import { HOUR_MS, MINUTE_MS } from '@/time/durations';
-import { getDayStart } from '@/time/localDay';
 
 export interface TextContext {
   localizer: Localizer;
@@ -13,22 +13,17 @@ export interface TextContext {
 
 /** Returns "Today so far", "Last night", "Measured 2 min ago", or the time of an older reading. */
 export function describeReadingAge(
-  { aggregation }: MetricDef,
-  { sampleEnd }: Reading,
-  { localizer, now, timeZone }: TextContext,
+  metric: MetricDef,
+  reading: Reading,
+  { localizer, now }: TextContext,
 ): string {
-  const { translate, formatAge, formatDay } = localizer;
-  if (aggregation === 'daily_sum') return translate('metricDetail.age.todaySoFar');
-  if (aggregation === 'sleep_session') {
-    const hasEndedToday = sampleEnd >= getDayStart(now, timeZone);
-    return hasEndedToday
-      ? translate('metric.aggregations.sleep_session')
-      : formatDay(sampleEnd, now);
-  }
+  const { translate } = localizer;
+  if (metric.aggregation === 'daily_sum') return translate('metricDetail.age.todaySoFar');
 
-  const ageMs = now - sampleEnd;
+  const ageMs = now - reading.sampleEnd;
+  if (metric.aggregation === 'sleep_session' || ageMs >= HOUR_MS)
+    return formatReadingTime(metric, reading, now, localizer);
   if (ageMs < MINUTE_MS) return translate('metricDetail.age.justNow');
-  if (ageMs >= HOUR_MS) return formatAge(sampleEnd, now);
   return translate('metricDetail.age.minutesAgo', { count: Math.floor(ageMs / MINUTE_MS) });
 }
 

@@ -46,9 +46,11 @@ export function useEntityIdForm(metricKey: MetricKey, onClose: () => void): Enti
   const { field, fieldState } = useController({ control, name: 'entityId' });
   const mutation = useMutation({
     mutationFn: (submission: EntityIdSubmission) => submitEntityId(context, submission),
-    onSettled(result) {
+    onSettled(result, _error, { entityId }) {
       setQuestion(result?.status === 'needsConfirmation' ? result.risk : null);
-      if (result?.status === 'saved') onClose();
+      if (result?.status !== 'saved') return;
+      reset({ entityId });
+      onClose();
     },
   });
 

@@ -3,7 +3,7 @@ import type { MetricDef } from '@/metrics/catalog';
 import type { SleepStage } from '@/metrics/Sample';
 import type { Series } from '@/metrics/Series';
 
-import type { BandPoint, Bar, Point, Rectangle } from '../chartGeometry';
+import type { BandPoint, Bar, LineSegment, Point, Rectangle } from '../chartGeometry';
 
 export type ChartSeries = Exclude<Series, { kind: 'empty' }>;
 export type TimelineSeries = Extract<Series, { kind: 'timeline' }>;
@@ -41,13 +41,12 @@ export interface StageBlock extends Rectangle {
 export type ChartMarks =
   | { kind: 'line'; points: Point[]; band: BandPoint[] }
   | { kind: 'bars'; bars: Bar[] }
-  | { kind: 'stages'; blocks: StageBlock[] };
+  | { kind: 'stages'; blocks: StageBlock[]; transitions: LineSegment[] };
 
 /** Everything that a trend chart draws, in canvas coordinates. */
 export interface ChartLayout {
   marks: ChartMarks;
-  /** Grid lines, and the transitions between the stages of a timeline. */
-  guideLines: [start: Point, end: Point][];
+  gridLines: LineSegment[];
   averageY: number | null;
   valueLabels: AxisLabel[];
   timeLabels: AxisLabel[];

@@ -58,7 +58,7 @@ export function createGridLayout(series: GridSeries, options: LayoutOptions): Ch
 
   return {
     marks: createGridMarks(series, { plotArea, axisMax: axisRange.max, valueScale, getPoint }),
-    guideLines: tickLabels.map(({ position }) => createHorizontalLine(position, plotArea)),
+    gridLines: tickLabels.map(({ position }) => createHorizontalLine(position, plotArea)),
     averageY: hasAverageLine ? averageY : null,
     valueLabels: hasAverageLine
       ? addAverageLabel(tickLabels, averageY, localizer.translate('metricDetail.chart.averageLine'))

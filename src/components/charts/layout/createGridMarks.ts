@@ -48,5 +48,5 @@ export function createGridMarks(series: GridSeries, geometry: GridGeometry): Cha
     const bar = bars[targetIndex];
     return bar ? splitBarByStage(bar, bucket).map((block) => ({ ...block, targetIndex })) : [];
   });
-  return { kind: 'stages', blocks };
+  return { kind: 'stages', blocks, transitions: [] };
 }

@@ -5,7 +5,7 @@ import type { SleepSegment } from '@/metrics/createSleepTimeline';
 import type { SleepStage } from '@/metrics/Sample';
 import { getUnionMinutes } from '@/time/intervals';
 
-import { createHorizontalLine, type Point } from '../chartGeometry';
+import { createHorizontalLine, type LineSegment } from '../chartGeometry';
 import { getTimelineStages } from '../sleepStages';
 import type {
   ChartLayout,
@@ -58,17 +58,16 @@ export function createTimelineLayout(series: TimelineSeries, options: LayoutOpti
     return { x: x + width / 2, y, width, ...describeSegment(segment, options) };
   }
 
-  const rowLines = stages.map((stage) => createHorizontalLine(getRowY(stage), plotArea));
-  const transitionLines = pairs(segments)
+  const transitions = pairs(segments)
     .filter(([previous, next]) => previous.endTime === next.startTime)
-    .map(([previous, next]): [Point, Point] => [
+    .map(([previous, next]): LineSegment => [
       { x: timeScale(previous.endTime), y: getRowY(previous.stage) },
       { x: timeScale(next.startTime), y: getRowY(next.stage) },
     ]);
 
   return {
-    marks: { kind: 'stages', blocks: segments.map(createBlock) },
-    guideLines: [...rowLines, ...transitionLines],
+    marks: { kind: 'stages', blocks: segments.map(createBlock), transitions },
+    gridLines: stages.map((stage) => createHorizontalLine(getRowY(stage), plotArea)),
     averageY: null,
     valueLabels: stages.map((stage) => ({
       position: getRowY(stage),

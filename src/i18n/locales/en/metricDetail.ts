@@ -130,6 +130,5 @@ export const metricDetail = {
     title: 'Recent syncs',
     emptyTitle: 'No syncs yet',
     emptyDescription: 'Pushes and pulls of this metric appear here.',
-    results: { ok: 'OK', failed: 'Failed', skipped: 'Skipped' },
   },
 } as const;
