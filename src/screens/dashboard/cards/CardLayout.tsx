@@ -39,13 +39,13 @@ export function CardLayout({
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, flexDirection: 'row', gap: SPACING.small },
-  column: { flex: 1, justifyContent: 'flex-end', gap: SPACING.tiny },
+  column: { flex: 1, justifyContent: 'center', gap: SPACING.tiny + SPACING.micro },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: SPACING.small,
-    paddingTop: SPACING.tiny,
+    paddingTop: SPACING.micro,
   },
   spreadFooter: { justifyContent: 'space-between', columnGap: SPACING.micro },
 });
