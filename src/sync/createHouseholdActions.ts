@@ -9,7 +9,7 @@ import type { SyncDependencies } from './SyncDependencies';
 
 /** Keeps the entities of several phones on one hub apart. A null name selects the plain IDs. */
 export interface HouseholdActions {
-  /** Returns the default entities of `personName` that exist but were not pushed from here. */
+  /** Returns the default entities of `personName` that exist but are not pushed from here. */
   findForeignEntityIds: (personName: string | null) => Promise<string[]>;
   /** Renames the entities that still have their default ID. A conflict changes nothing. */
   setPersonName: (personName: string | null) => Promise<PushConflict | null>;
@@ -30,6 +30,13 @@ function renameSetting(
     : setting;
 }
 
+/** Omits the entities of an earlier name, which another phone may have taken over since. */
+function getOwnEntityIds({ settings, pushedEntityIds }: MetricState): string[] {
+  return METRIC_KEYS.map((key) => settings[key].entityId).filter((entityId) =>
+    pushedEntityIds.includes(entityId),
+  );
+}
+
 export function createHouseholdActions(
   dependencies: SyncDependencies,
   { runSync }: SyncEngine,
@@ -48,9 +55,9 @@ export function createHouseholdActions(
     async findForeignEntityIds(personName) {
       const entities = await hubClient.listStates();
       const existingIds = new Set(entities.map((entity) => entity.entityId));
-      const { pushedEntityIds } = metricStore.getState();
+      const ownIds = getOwnEntityIds(metricStore.getState());
       return METRIC_KEYS.map((key) => getDefaultEntityId(key, personName)).filter(
-        (entityId) => existingIds.has(entityId) && !pushedEntityIds.includes(entityId),
+        (entityId) => existingIds.has(entityId) && !ownIds.includes(entityId),
       );
     },
 
