@@ -14,7 +14,12 @@ function getSavedConnection(page: Page) {
   return page.evaluate(() => devControls.runtime.connectionStore.getState().connection);
 }
 
-test('saves the origin of a pasted page address and the token of a pasted header', async ({ page, context, hub, onboarding }) => {
+test('saves the origin of a pasted page address and the token of a pasted header', async ({
+  page,
+  context,
+  hub,
+  onboarding,
+}) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await onboarding.openConnect();
   await page.evaluate((text) => navigator.clipboard.writeText(text), `Bearer ${ADMIN_TOKEN}\n`);
@@ -24,7 +29,9 @@ test('saves the origin of a pasted page address and the token of a pasted header
   await expect(onboarding.getField(TOKEN_FIELD)).not.toBeEmpty();
   await onboarding.pressButton('connect.test');
 
-  await expect.poll(() => getSavedConnection(page)).toMatchObject({ baseUrl: hub.url, token: ADMIN_TOKEN });
+  await expect
+    .poll(() => getSavedConnection(page))
+    .toMatchObject({ baseUrl: hub.url, token: ADMIN_TOKEN });
 });
 
 test('shows each input error beside its field', async ({ page, hub, onboarding }) => {
@@ -47,7 +54,10 @@ test('shows each input error beside its field', async ({ page, hub, onboarding }
   }
 });
 
-test('shows each hub fault beside the URL, and connects on a retry', async ({ hub, onboarding }) => {
+test('shows each hub fault beside the URL, and connects on a retry', async ({
+  hub,
+  onboarding,
+}) => {
   await onboarding.openConnect();
 
   for (const [fault, expectedError] of [
@@ -83,7 +93,12 @@ test('asks before it discards typed input', async ({ hub, onboarding }) => {
   await expect(onboarding.getHeading('welcome.title')).toBeVisible();
 });
 
-test('replaces the token of a saved connection and returns to the dashboard', async ({ page, app, hub, onboarding }) => {
+test('replaces the token of a saved connection and returns to the dashboard', async ({
+  page,
+  app,
+  hub,
+  onboarding,
+}) => {
   await app.launchConnected({ path: '/connect?focus=token' });
   await expect(onboarding.getField(URL_FIELD)).toHaveValue(hub.url);
   await expect(onboarding.getField(TOKEN_FIELD)).toBeFocused();

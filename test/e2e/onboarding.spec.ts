@@ -4,7 +4,10 @@ import { onboardingTest as test } from './support/onboardingTest';
 
 const DASHBOARD_TAB = { name: 'Dashboard', selected: true };
 
-test('stays on Welcome and points to the disclaimer until it is accepted', async ({ page, onboarding }) => {
+test('stays on Welcome and points to the disclaimer until it is accepted', async ({
+  page,
+  onboarding,
+}) => {
   await onboarding.pressButton('welcome.tryDemo');
   await onboarding.pressButton('common.connectHub');
 
@@ -12,7 +15,12 @@ test('stays on Welcome and points to the disclaimer until it is accepted', async
   await expect(page).toHaveURL('/welcome');
 });
 
-test('leads from Welcome through demo mode and both setup steps to the dashboard', async ({ page, app, hub, onboarding }) => {
+test('leads from Welcome through demo mode and both setup steps to the dashboard', async ({
+  page,
+  app,
+  hub,
+  onboarding,
+}) => {
   await onboarding.acceptDisclaimer();
   await onboarding.pressButton('welcome.tryDemo');
   await expect(page.getByRole('tab', DASHBOARD_TAB)).toBeVisible();
@@ -28,7 +36,11 @@ test('leads from Welcome through demo mode and both setup steps to the dashboard
   expect(hub.getEntity('sensor.health_weight')).toBeUndefined();
 });
 
-test('resumes an interrupted setup, from which Back leads to Connect and Welcome', async ({ app, hub, onboarding }) => {
+test('resumes an interrupted setup, from which Back leads to Connect and Welcome', async ({
+  app,
+  hub,
+  onboarding,
+}) => {
   await onboarding.openPermissions(hub.url);
 
   await app.launchApp();

@@ -15,7 +15,7 @@ it('explains an unknown route', async () => {
 it('opens the privacy policy from a deep link before onboarding', async () => {
   renderApp('vitalume://privacy');
 
-  expect(await screen.findByRole('heading', { name: /^Privacy( policy)?$/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'Privacy' })).toBeOnTheScreen();
 });
 
 it.each(['vitalume://connect', 'vitalume://settings'])(

@@ -34,9 +34,13 @@ async function openOwnershipQuestion({ hub, onboarding }: OnboardingFixtures) {
 
 captureFromWelcome('welcome', 'welcome.tryDemo');
 
-captureFromWelcome('welcome-reminder', 'welcome.disclaimerRequired', ({ onboarding }) => onboarding.pressButton('welcome.tryDemo'));
+captureFromWelcome('welcome-reminder', 'welcome.disclaimerRequired', ({ onboarding }) =>
+  onboarding.pressButton('welcome.tryDemo'),
+);
 
-captureFromWelcome('welcome-accepted', 'welcome.tryDemo', ({ onboarding }) => onboarding.acceptDisclaimer());
+captureFromWelcome('welcome-accepted', 'welcome.tryDemo', ({ onboarding }) =>
+  onboarding.acceptDisclaimer(),
+);
 
 captureFromWelcome('connect-empty', 'connect.title', ({ onboarding }) => onboarding.openConnect());
 
@@ -51,21 +55,31 @@ captureFromWelcome('connect-testing', 'connect.testing', async ({ hub, onboardin
   await onboarding.submitCredentials(hub.url);
 });
 
-captureFromWelcome('connect-rejected', 'hubError.unauthorized.title', async ({ hub, onboarding }) => {
-  await onboarding.openConnect();
-  await onboarding.submitCredentials(hub.url, 'an-incomplete-token');
-  await onboarding.pressButton('connect.showToken');
-});
+captureFromWelcome(
+  'connect-rejected',
+  'hubError.unauthorized.title',
+  async ({ hub, onboarding }) => {
+    await onboarding.openConnect();
+    await onboarding.submitCredentials(hub.url, 'an-incomplete-token');
+    await onboarding.pressButton('connect.showToken');
+  },
+);
 
-captureFromWelcome('connect-unreachable', 'hubError.unreachable.title', async ({ hub, onboarding }) => {
-  hub.setConnectionDropped(true);
-  await onboarding.openConnect();
-  await onboarding.submitCredentials(hub.url);
-});
+captureFromWelcome(
+  'connect-unreachable',
+  'hubError.unreachable.title',
+  async ({ hub, onboarding }) => {
+    hub.setConnectionDropped(true);
+    await onboarding.openConnect();
+    await onboarding.submitCredentials(hub.url);
+  },
+);
 
 captureState('connect-editing', ({ app }) => app.launchConnected({ path: '/connect' }));
 
-captureFromWelcome('permissions', 'permissions.title', ({ hub, onboarding }) => onboarding.openPermissions(hub.url));
+captureFromWelcome('permissions', 'permissions.title', ({ hub, onboarding }) =>
+  onboarding.openPermissions(hub.url),
+);
 
 captureFromWelcome('permissions-granted', 'permissions.statuses.granted', answerAccessPrompt);
 
@@ -78,15 +92,24 @@ captureFromWelcome('permissions-partly-denied', 'common.noAccess', async (fixtur
 });
 
 captureFromWelcome('permissions-undisclosed', 'permissions.undisclosedNote', async (fixtures) => {
-  await fixtures.page.evaluate(() => devControls.services.healthStore.setReadAccessDisclosed(false));
+  await fixtures.page.evaluate(() =>
+    devControls.services.healthStore.setReadAccessDisclosed(false),
+  );
   await answerAccessPrompt(fixtures);
 });
 
 for (const availability of ['missing', 'outdated'] as const) {
-  captureFromWelcome(`permissions-${availability}`, 'permissions.continueWithoutAccess', async ({ page, hub, onboarding }) => {
-    await page.evaluate((value) => devControls.services.healthStore.setAvailability(value), availability);
-    await onboarding.openPermissions(hub.url);
-  });
+  captureFromWelcome(
+    `permissions-${availability}`,
+    'permissions.continueWithoutAccess',
+    async ({ page, hub, onboarding }) => {
+      await page.evaluate(
+        (value) => devControls.services.healthStore.setAvailability(value),
+        availability,
+      );
+      await onboarding.openPermissions(hub.url);
+    },
+  );
 }
 
 captureFromWelcome('household-check-failed', 'permissions.hubCheckFailed', async (fixtures) => {

@@ -18,7 +18,11 @@ const EXAMPLE_URLS: Record<ConnectionKind, string> = {
 /** The connection type and the hub URL. */
 export function AddressFields({ control, ...fieldProps }: ConnectFieldProps): ReactElement {
   const { translate } = useLocalizer();
-  const { value: kind, onChange: setKind } = useController({ control, name: 'kind' }).field;
+  const { value: kind, onChange: setKind } = useController({
+    control,
+    name: 'kind',
+    rules: { deps: 'baseUrl' },
+  }).field;
   const { ref, value, onChange } = useController({ control, name: 'baseUrl' }).field;
 
   return (

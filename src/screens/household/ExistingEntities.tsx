@@ -14,7 +14,9 @@ export function ExistingEntities({ entityIds }: { entityIds: string[] }): ReactE
   const omittedCount = entityIds.length - MAX_LISTED_COUNT;
   return (
     <>
-      <AppText color="textSecondary">{translate('household.question.description')}</AppText>
+      <AppText color="textSecondary" style={styles.description}>
+        {translate('household.question.description')}
+      </AppText>
       <Card accessible style={styles.card}>
         {entityIds.slice(0, MAX_LISTED_COUNT).map((entityId) => (
           <AppText key={entityId} variant="mono">
@@ -32,5 +34,6 @@ export function ExistingEntities({ entityIds }: { entityIds: string[] }): ReactE
 }
 
 const styles = StyleSheet.create({
+  description: { paddingHorizontal: SPACING.textInset },
   card: { gap: SPACING.small },
 });

@@ -1,10 +1,12 @@
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/core/AppText';
 import { IconCaption } from '@/components/core/IconCaption';
 import { TextField } from '@/components/core/TextField';
+import { SPACING } from '@/theme/dimensions';
 
 import { useLocalizer, useSyncContext } from '../shared/runtimeHooks';
 import { EntityPreview } from './EntityPreview';
@@ -22,7 +24,9 @@ export function PersonNameFields({ form }: { form: PersonNameForm }): ReactEleme
 
   return (
     <>
-      <AppText color="textSecondary">{translate('household.description')}</AppText>
+      <AppText color="textSecondary" style={styles.description}>
+        {translate('household.description')}
+      </AppText>
       <TextField
         ref={ref}
         label={translate('household.nameLabel')}
@@ -42,3 +46,7 @@ export function PersonNameFields({ form }: { form: PersonNameForm }): ReactEleme
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  description: { paddingHorizontal: SPACING.textInset },
+});

@@ -26,7 +26,7 @@ export interface AccessPrompt extends HealthAccess {
   openSettings: () => void;
 }
 
-/** Holds the metrics that the user wants to push, and requests read access for them. */
+/** Holds the selection of metrics to push, and requests read access for it. */
 export function useAccessPrompt(): AccessPrompt {
   const { healthStore, appState } = useSyncContext();
   const reportFailure = useReportFailure();

@@ -8,22 +8,21 @@ import { InlineMessage } from '@/components/core/InlineMessage';
 
 import { useLocalizer, usePreference, useRuntime } from '../shared/runtimeHooks';
 import { useReportFailure } from '../shared/useReportFailure';
+import { useSavePreferences } from '../shared/useSavePreferences';
 
 /** The disclaimer, and the two buttons that require it. */
 export function WelcomeActions(): ReactElement {
   const { translate } = useLocalizer();
-  const { preferenceStore, setDemoMode, services } = useRuntime();
+  const { setDemoMode, services } = useRuntime();
   const router = useRouter();
   const reportFailure = useReportFailure();
+  const savePreferences = useSavePreferences();
   const isAccepted = usePreference('disclaimerAcceptedAt') !== null;
   const [isReminderShown, setIsReminderShown] = useState(false);
 
   function saveAcceptance(isChecked: boolean): void {
-    const disclaimerAcceptedAt = isChecked ? services.clock.getTime() : null;
     setIsReminderShown(false);
-    // Applied before it is written, so that a button press during the write is not refused.
-    preferenceStore.setState({ disclaimerAcceptedAt });
-    reportFailure(preferenceStore.saveState());
+    savePreferences({ disclaimerAcceptedAt: isChecked ? services.clock.getTime() : null });
   }
 
   function showReminder(): void {
