@@ -28,8 +28,9 @@ const CUFF = {
   sourceUnit: 'mmHg',
 } as const;
 
-function openTab({ app }: CaptureFixtures) {
-  return app.launchConnected({ path: '/bindings', isPro: true, metricKeys: [] });
+async function openTab({ app, page, translate }: CaptureFixtures) {
+  await app.launchConnected({ isPro: true, metricKeys: [], hasSamples: false });
+  await page.getByRole('tab', { name: translate('navigation.tabs.bindings') }).click();
 }
 
 async function openList(fixtures: CaptureFixtures) {

@@ -112,7 +112,7 @@ export const bindings = {
     saved: 'This reading will be saved.',
     disabled: 'This binding is off, so nothing will be saved.',
     zero: 'Zero is not saved. The next higher reading will be.',
-    outOfRange: 'Will be skipped: outside the possible range of {{range}}. Check the conversion.',
+    outOfRange: 'Will be skipped: outside {{range}}. Check the conversion.',
     outsideAcceptedRange: 'Will be skipped: outside your range of {{range}}.',
     unconvertibleUnit: 'Will be skipped: the sensor’s unit does not fit. Choose the sensor again.',
     incomplete: 'Finish the binding to see what will be saved.',

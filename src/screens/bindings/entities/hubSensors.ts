@@ -1,4 +1,4 @@
-import { ascending, group } from 'd3-array';
+import { group } from 'd3-array';
 
 import type { EntityState } from '@/hub/HubClient';
 import type { MetricKey } from '@/metrics/catalog';
@@ -22,8 +22,8 @@ export interface HubSensor {
 }
 
 /** Treats the separators of an entity ID as spaces, so that "scale weight" finds `scale_weight`. */
-function createSearchText(text: string): string {
-  return normalizeSearchText(text).replace(/[._]/g, ' ');
+function replaceSeparators(text: string): string {
+  return text.replace(/[._]/g, ' ');
 }
 
 function createHubSensor(entity: EntityState): HubSensor | null {
@@ -33,17 +33,16 @@ function createHubSensor(entity: EntityState): HubSensor | null {
 
   const { entityId } = entity;
   const name = entity.friendlyName ?? entityId;
-  const unit = getSourceUnit(entity);
-  const searchText = createSearchText(`${name} ${entityId}`);
+  const unit = state?.unit ?? getSourceUnit(entity);
+  const searchText = replaceSeparators(`${normalizeSearchText(name)} ${entityId}`);
   const suggestedMetricKey = suggestMetricKey({ unit, value: state?.value ?? null, searchText });
   return { entityId, name, unit, state, suggestedMetricKey, searchText };
 }
 
 function compareSensors(first: HubSensor, second: HubSensor): number {
-  return (
-    ascending(first.suggestedMetricKey === null, second.suggestedMetricKey === null) ||
-    ascending(first.searchText, second.searchText)
-  );
+  // The search text has no case or accents, so the much slower `localeCompare` is not needed.
+  const nameOrder = first.searchText < second.searchText ? -1 : 1;
+  return Number(!first.suggestedMetricKey) - Number(!second.suggestedMetricKey) || nameOrder;
 }
 
 /** Returns the numeric entities that the app did not push: likely health sensors first, by name. */
@@ -59,7 +58,7 @@ export function searchSensors(
   sensors: HubSensor[],
   query: string,
 ): Map<'likely' | 'remaining', HubSensor[]> {
-  const words = createSearchText(query).split(/\s+/);
+  const words = replaceSeparators(normalizeSearchText(query)).split(/\s+/);
   const matches = sensors.filter(({ searchText }) =>
     words.every((word) => searchText.includes(word)),
   );

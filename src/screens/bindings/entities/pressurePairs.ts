@@ -2,7 +2,7 @@ import type { HubSensor } from './hubSensors';
 
 /** Matches "systolic" and "diastolic" in European languages, and their abbreviations. */
 const ROLE_WORD_PATTERN = /\b(s[iy]st[oó]l\S*|diast[oó]l\S*|sys\b|dia\b)/gi;
-const DIASTOLIC_PATTERN = /diastol|\bdia\b/;
+const DIASTOLIC_PATTERN = /^(?!.*s[iy]stol).*(diastol|\bdia\b)/;
 
 interface PressurePair {
   systolic: HubSensor | undefined;

@@ -2,10 +2,10 @@ import { group } from 'd3-array';
 
 import { getMetric, isInRange, type MetricKey } from '@/metrics/catalog';
 import type { ValueRange } from '@/metrics/MetricProperties';
-import { applyConversion } from '@/metrics/unitConversion';
+import { applyConversion, IDENTITY_CONVERSION } from '@/metrics/unitConversion';
 import { detectConversion } from '@/sync/pull/sourceUnits';
 
-export interface SensorTraits {
+interface SensorTraits {
   /** The canonical unit, or "" when the sensor has none. */
   unit: string;
   /** Null while the state is not a number. */
@@ -14,10 +14,9 @@ export interface SensorTraits {
   searchText: string;
 }
 
-/** `typicalRange` is in the catalog unit, and defaults to the metric's plausible range. */
+/** Where the name is weak evidence, the sensor needs a value in `typicalRange` (catalog unit). */
 type Rule = [metricKey: MetricKey, units: string[], pattern?: RegExp, typicalRange?: ValueRange];
 
-const ANY_NAME = /^/;
 const BODY_MASS_UNITS = ['kg', 'lb', 'st'];
 const DURATION_UNITS = ['h', 'min', 's'];
 const TEMPERATURE_UNITS = ['°C', '°F'];
@@ -66,20 +65,20 @@ const RULES: Rule[] = [
 const EXCLUDED_NAME_PATTERN = /batter|goal|target|timer|timeout/;
 
 const RULES_BY_UNIT = group(
-  RULES.flatMap(([metricKey, units, pattern = ANY_NAME, typicalRange]) => {
-    const metric = getMetric(metricKey);
-    const range = typicalRange ?? metric.plausibleRange;
-    return units.map((unit) => ({ metric, unit, pattern, range }));
-  }),
+  RULES.flatMap(([metricKey, units, pattern, typicalRange]) =>
+    units.map((unit) => ({ metric: getMetric(metricKey), unit, pattern, typicalRange })),
+  ),
   (rule) => rule.unit,
 );
 
 /** Returns the metric that a sensor most likely measures, or null when it is not a health sensor. */
 export function suggestMetricKey({ unit, value, searchText }: SensorTraits): MetricKey | null {
-  const rule = RULES_BY_UNIT.get(unit)?.find(({ metric, pattern, range }) => {
-    if (!pattern.test(searchText)) return false;
-    const conversion = detectConversion(unit, metric);
-    return value === null || !conversion || isInRange(applyConversion(value, conversion), range);
+  const rule = RULES_BY_UNIT.get(unit)?.find(({ metric, pattern, typicalRange }) => {
+    if (pattern && !pattern.test(searchText)) return false;
+    if (value === null) return typicalRange === undefined;
+
+    const conversion = detectConversion(unit, metric) ?? IDENTITY_CONVERSION;
+    return isInRange(applyConversion(value, conversion), typicalRange ?? metric.plausibleRange);
   });
   return rule && !EXCLUDED_NAME_PATTERN.test(searchText) ? rule.metric.key : null;
 }

@@ -74,7 +74,7 @@ export function selectMetric(
 ): BindingFormValues {
   if (metricKey === values.metricKey) return values;
   const nextValues = { ...assignMetric(values, metricKey), diastolicEntityId: null };
-  const sensor = findSensor(sensors, values.entityId);
+  const sensor = findSensor(sensors, values.entityId ?? values.diastolicEntityId);
   return sensor ? assignSensor(nextValues, sensor, sensors) : nextValues;
 }
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useFormState } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
 
 import { TextField } from '@/components/core/TextField';
@@ -15,10 +15,12 @@ interface FormFieldProps extends Omit<TextInputProps, 'style'> {
 
 /** A `TextField` bound to one text value of the binding form. */
 export function FormField({ control, name, ...textFieldProps }: FormFieldProps): ReactElement {
+  // The upper bound's error can also be corrected by editing the lower bound.
+  const deps = useFormState({ control }).errors.rangeMax ? 'rangeMax' : undefined;
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
-  } = useController({ control, name });
+  } = useController({ control, name, rules: { deps } });
 
   return (
     <TextField
