@@ -13,15 +13,15 @@ it('explains an unknown route', async () => {
 });
 
 it('opens the privacy policy from a deep link before onboarding', async () => {
-  renderApp('vitalume://privacy');
+  renderApp('/privacy');
 
   expect(await screen.findByRole('heading', { name: 'Privacy' })).toBeOnTheScreen();
 });
 
-it.each(['vitalume://connect', 'vitalume://settings'])(
-  'shows Welcome for %s before onboarding',
-  async (url) => {
-    renderApp(url);
+it.each(['/connect', '/settings'])(
+  'shows Welcome for a deep link to %s before onboarding',
+  async (path) => {
+    renderApp(path);
 
     expect(await screen.findByText('Try demo')).toBeOnTheScreen();
   },
