@@ -77,3 +77,14 @@ it('stays connected when the keychain item cannot be deleted', async () => {
 
   expect(app.context.mode).toBe('connected');
 });
+
+it('deletes the real data in demo mode too', async () => {
+  await app.startDemoMode();
+
+  await app.runtime.disconnectHub();
+
+  expect([...app.keyValueStorage.items.keys()].sort()).toEqual([
+    'vitalume.entitlement',
+    'vitalume.installed',
+  ]);
+});
