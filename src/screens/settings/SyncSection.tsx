@@ -1,60 +1,39 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Lock from 'lucide-react-native/icons/lock';
 import Mic from 'lucide-react-native/icons/mic';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Watch from 'lucide-react-native/icons/watch';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { Badge } from '@/components/core/Badge';
-import { Banner } from '@/components/core/Banner';
 import { ListGroup } from '@/components/core/ListGroup';
 import { Footnote } from '@/components/layout/Footnote';
 import { Section } from '@/components/layout/Section';
 
+import { BackgroundSyncNotice } from '../dashboard/status/BackgroundSyncNotice';
 import { NavigationRow } from '../shared/NavigationRow';
 import { useIsAllowed, useLocalizer, usePreference } from '../shared/runtimeHooks';
-import { ToggleRow } from './ToggleRow';
-import { useBackgroundSync } from './useBackgroundSync';
+import { BackgroundSyncRow } from './BackgroundSyncRow';
 
 export function SyncSection(): ReactElement {
   const { translate } = useLocalizer();
-  const backgroundSync = useBackgroundSync();
+  const isBackgroundEnabled = usePreference('backgroundEnabled');
   const watchMetrics = usePreference('watchMetrics');
   const canSendHistory = useIsAllowed('statistics');
   const isAndroid = Platform.OS === 'android';
 
   return (
     <Section title={translate('settings.sections.sync')}>
-      {backgroundSync.isAccessMissing && (
-        <Banner
-          tone="warning"
-          icon={TriangleAlert}
-          title={translate('settings.backgroundSync.noAccess')}
-          description={translate('settings.backgroundSync.noAccessHint')}
-          action={{
-            label: translate('common.openSettings'),
-            onPress: backgroundSync.openAccessSettings,
-          }}
-        />
-      )}
       <ListGroup>
-        <ToggleRow
-          icon={RefreshCw}
-          iconColor="activity"
-          title={translate('settings.backgroundSync.title')}
-          isOn={backgroundSync.isEnabled}
-          onChange={backgroundSync.setEnabled}
-        />
+        <BackgroundSyncRow />
         <NavigationRow
           href="/settings/history"
           icon={ChartColumn}
           iconColor="sleep"
           title={translate('settings.history')}
           accessory={
-            !canSendHistory && <Badge tone="accent" icon={Lock} label={translate('common.pro')} />
+            !canSendHistory && <Badge tone="neutral" icon={Lock} label={translate('common.pro')} />
           }
         />
         <NavigationRow
@@ -71,6 +50,7 @@ export function SyncSection(): ReactElement {
           title={translate(isAndroid ? 'settings.shortcutsAndroid' : 'settings.shortcutsIos')}
         />
       </ListGroup>
+      {isBackgroundEnabled && <BackgroundSyncNotice />}
       <Footnote
         text={translate(
           isAndroid ? 'settings.backgroundSync.noteAndroid' : 'settings.backgroundSync.noteIos',

@@ -2,9 +2,14 @@ import { expect } from '@playwright/test';
 
 import { test } from '../support/fixtures';
 
-test('Disconnect empties the keychain and returns to Welcome with no data', async ({ page, app }) => {
+test('Disconnect empties the keychain and returns to Welcome with no data', async ({
+  page,
+  app,
+}) => {
   await app.launchConnected();
-  expect(await page.evaluate(() => devControls.getSecureStorageKeys())).toEqual(['vitalume.connection']);
+  expect(await page.evaluate(() => devControls.getSecureStorageKeys())).toEqual([
+    'vitalume.connection',
+  ]);
 
   await page.getByRole('button', { name: 'Settings', exact: true }).click();
   await page.getByRole('button', { name: 'Disconnect' }).click();

@@ -7,9 +7,6 @@ export const settings = {
       'iOS decides when Vitalume runs in the background: steps arrive hourly at most, and nothing can be read while your iPhone is locked. Vitalume adds no delay of its own.',
     noteAndroid:
       'Android decides when Vitalume runs in the background: about every 15 minutes, and only with internet access. Vitalume adds no delay of its own.',
-    noAccess: 'Background access is off',
-    noAccessHint:
-      'Allow it in Health Connect, or new readings are sent only while Vitalume is open.',
   },
   history: 'Send history',
   watch: 'Watch',
