@@ -1,32 +1,53 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Lock from 'lucide-react-native/icons/lock';
 import Mic from 'lucide-react-native/icons/mic';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Watch from 'lucide-react-native/icons/watch';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { Badge } from '@/components/core/Badge';
+import { Banner } from '@/components/core/Banner';
 import { ListGroup } from '@/components/core/ListGroup';
 import { Footnote } from '@/components/layout/Footnote';
 import { Section } from '@/components/layout/Section';
 
-import { BackgroundSyncNotice } from '../dashboard/status/BackgroundSyncNotice';
 import { NavigationRow } from '../shared/NavigationRow';
 import { useIsAllowed, useLocalizer, usePreference } from '../shared/runtimeHooks';
-import { BackgroundSyncRow } from './BackgroundSyncRow';
+import { ToggleRow } from './ToggleRow';
+import { useBackgroundSync } from './useBackgroundSync';
 
 export function SyncSection(): ReactElement {
   const { translate } = useLocalizer();
-  const isBackgroundEnabled = usePreference('backgroundEnabled');
+  const backgroundSync = useBackgroundSync();
   const watchMetrics = usePreference('watchMetrics');
   const canSendHistory = useIsAllowed('statistics');
   const isAndroid = Platform.OS === 'android';
 
   return (
     <Section title={translate('settings.sections.sync')}>
+      {backgroundSync.isAccessMissing && (
+        <Banner
+          tone="warning"
+          icon={TriangleAlert}
+          title={translate('dashboard.background.accessOff.title')}
+          description={translate('dashboard.background.accessOff.description')}
+          action={{
+            label: translate('common.openSettings'),
+            onPress: backgroundSync.openAccessSettings,
+          }}
+        />
+      )}
       <ListGroup>
-        <BackgroundSyncRow />
+        <ToggleRow
+          icon={RefreshCw}
+          iconColor="activity"
+          title={translate('settings.backgroundSync.title')}
+          isOn={backgroundSync.isEnabled}
+          onChange={backgroundSync.setEnabled}
+        />
         <NavigationRow
           href="/settings/history"
           icon={ChartColumn}
@@ -50,7 +71,6 @@ export function SyncSection(): ReactElement {
           title={translate(isAndroid ? 'settings.shortcutsAndroid' : 'settings.shortcutsIos')}
         />
       </ListGroup>
-      {isBackgroundEnabled && <BackgroundSyncNotice />}
       <Footnote
         text={translate(
           isAndroid ? 'settings.backgroundSync.noteAndroid' : 'settings.backgroundSync.noteIos',
