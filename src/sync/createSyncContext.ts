@@ -6,6 +6,10 @@ import { createMetricActions, type MetricActions } from './createMetricActions';
 import { createSyncEngine, type SyncEngine } from './createSyncEngine';
 import { monitorHubClient } from './monitorHubClient';
 import { HEALTH_QUERY_KEY } from './queryKeys';
+import {
+  createStatisticsImporter,
+  type StatisticsImporter,
+} from './statistics/createStatisticsImporter';
 import type { SyncDependencies, SyncServices } from './SyncDependencies';
 import type { SyncResult } from './SyncRun';
 import { createSyncStores } from './syncStores';
@@ -15,6 +19,9 @@ export interface SyncContext
   extends SyncDependencies, SyncEngine, MetricActions, BindingActions, HouseholdActions {
   /** The first element of the keys of this context's queries. */
   contextId: string;
+  statisticsImporter: StatisticsImporter;
+  /** Resolves when the sync runs requested so far, and the statistics import, have ended. */
+  waitUntilIdle: () => Promise<void>;
   /** Invalidates this context's queries whose key starts with `queryKey`. */
   invalidateQueries: (queryKey: string[]) => void;
   /** Ends the pause that a 401 or a 403 started, and syncs. */
@@ -36,6 +43,7 @@ export async function createSyncContext(
   const hubClient = monitorHubClient(services.hubClient, stores.statusStore);
   const dependencies: SyncDependencies = { ...services, ...stores, hubClient };
   const engine = createSyncEngine(dependencies);
+  const statisticsImporter = createStatisticsImporter(dependencies, engine);
   const contextId = services.createUuid();
 
   function invalidateQueries(queryKey: string[]): void {
@@ -56,13 +64,18 @@ export async function createSyncContext(
     ...createBindingActions(dependencies, engine),
     ...createHouseholdActions(dependencies, engine),
     contextId,
+    statisticsImporter,
     invalidateQueries,
+    async waitUntilIdle() {
+      await engine.waitUntilIdle();
+      await statisticsImporter.waitUntilIdle();
+    },
     resumeSync() {
       stores.statusStore.setState({ hubStatus: 'unverified' });
       return engine.runSync('manual');
     },
     async stopContext() {
-      await engine.stopEngine();
+      await Promise.all([engine.stopEngine(), statisticsImporter.stopImporter()]);
     },
     async deleteData() {
       await Promise.all(Object.values(stores).map((store) => store.deleteState()));

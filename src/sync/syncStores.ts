@@ -2,6 +2,7 @@ import { type BindingStore, createBindingStore } from '@/stores/bindingStore';
 import type { KeyValueStorage } from '@/stores/KeyValueStorage';
 import { createLogStore, type LogStore } from '@/stores/logStore';
 import { createMetricStore, type MetricStore } from '@/stores/metricStore';
+import { createStatisticsStore, type StatisticsStore } from '@/stores/statisticsStore';
 import { createStatusStore, type StatusStore } from '@/stores/statusStore';
 import { createWatchReadingStore, type WatchReadingStore } from '@/stores/watchReadingStore';
 
@@ -12,6 +13,7 @@ export type SyncStores = {
   logStore: LogStore;
   statusStore: StatusStore;
   watchReadingStore: WatchReadingStore;
+  statisticsStore: StatisticsStore;
 };
 
 export function createSyncStores(storage: KeyValueStorage): SyncStores {
@@ -21,5 +23,6 @@ export function createSyncStores(storage: KeyValueStorage): SyncStores {
     logStore: createLogStore(storage),
     statusStore: createStatusStore(storage),
     watchReadingStore: createWatchReadingStore(storage),
+    statisticsStore: createStatisticsStore(storage),
   };
 }

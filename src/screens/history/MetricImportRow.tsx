@@ -1,0 +1,49 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import CircleMinus from 'lucide-react-native/icons/circle-minus';
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { Icon } from '@/components/core/Icon';
+import { ListRow } from '@/components/core/ListRow';
+import { MetricIcon } from '@/components/core/MetricIcon';
+import { getMetric } from '@/metrics/catalog';
+import { useLocalizer } from '@/screens/shared/runtimeHooks';
+import { useTheme } from '@/theme/useTheme';
+
+import type { MetricImportStatus } from './getMetricImportStatus';
+
+function StatusIcon({ kind }: Pick<MetricImportStatus, 'kind'>): ReactElement {
+  const { colors } = useTheme();
+  switch (kind) {
+    case 'sending':
+      return <ActivityIndicator aria-hidden color={colors.accent} />;
+    case 'sent':
+      return <Icon icon={CircleCheck} color="success" />;
+    case 'waiting':
+      return <Icon icon={CircleDashed} color="textTertiary" />;
+    case 'noData':
+      return <Icon icon={CircleMinus} color="textTertiary" />;
+    default:
+      return <Icon icon={CircleAlert} color="warning" />;
+  }
+}
+
+export function MetricImportRow({ status }: { status: MetricImportStatus }): ReactElement {
+  const { translate, formatTime } = useLocalizer();
+  const subtitle =
+    status.kind === 'sent'
+      ? translate('history.metrics.sent', {
+          date: formatTime(status.oldestRowTime, 'dateWithYear'),
+        })
+      : translate(`history.metrics.${status.kind}`);
+  return (
+    <ListRow
+      leading={<MetricIcon metricKey={status.metricKey} isMuted={status.kind === 'noAccess'} />}
+      title={translate(getMetric(status.metricKey).labelKey)}
+      subtitle={subtitle}
+      accessory={<StatusIcon kind={status.kind} />}
+    />
+  );
+}

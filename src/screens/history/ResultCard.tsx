@@ -1,0 +1,64 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleMinus from 'lucide-react-native/icons/circle-minus';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { Button } from '@/components/core/Button';
+import { IconCaption } from '@/components/core/IconCaption';
+import { InlineMessage } from '@/components/core/InlineMessage';
+import type { Translate } from '@/i18n/Translate';
+import { useLocalizer, useSyncContext } from '@/screens/shared/runtimeHooks';
+import { useNow } from '@/screens/shared/useNow';
+
+import { describeInterruption } from './describeInterruption';
+import type { MetricImportStatus } from './getMetricImportStatus';
+import { type Summary, SummaryCard } from './SummaryCard';
+
+function createSummary(
+  statuses: readonly MetricImportStatus[],
+  isInterrupted: boolean,
+  translate: Translate,
+): Summary {
+  if (isInterrupted) {
+    return { icon: CirclePause, tone: 'warning', title: translate('history.status.interrupted') };
+  }
+  const count = statuses.filter(({ kind }) => kind !== 'sent' && kind !== 'noData').length;
+  if (count > 0) {
+    const title = translate('history.status.incomplete', { count });
+    return { icon: CircleAlert, tone: 'warning', title };
+  }
+  return statuses.some(({ kind }) => kind === 'sent')
+    ? { icon: CircleCheck, tone: 'success', title: translate('history.status.upToDate') }
+    : { icon: CircleMinus, tone: 'neutral', title: translate('history.status.empty') };
+}
+
+/** The result of the most recent import attempt. */
+export function ResultCard({ statuses }: { statuses: MetricImportStatus[] }): ReactElement {
+  const { translate, formatDayAndTime } = useLocalizer();
+  const { statisticsStore, statisticsImporter } = useSyncContext();
+  const { interruption, lastCompletedAt } = useStore(statisticsStore);
+  const now = useNow();
+  const summary = createSummary(statuses, interruption !== null, translate);
+  const subtitle =
+    lastCompletedAt === null
+      ? null
+      : translate('history.status.lastUpdate', { time: formatDayAndTime(lastCompletedAt, now) });
+  return (
+    <SummaryCard {...summary} subtitle={subtitle}>
+      {interruption ? (
+        <InlineMessage tone="warning" {...describeInterruption(interruption, translate)} />
+      ) : (
+        <IconCaption icon={RefreshCw} text={translate('history.status.schedule')} />
+      )}
+      {summary.tone === 'warning' && (
+        <Button
+          label={translate(interruption ? 'common.tryAgain' : 'history.updateNow')}
+          onPress={statisticsImporter.resumeImport}
+        />
+      )}
+    </SummaryCard>
+  );
+}

@@ -1,0 +1,51 @@
+import { useMutation } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import type { MetricKey } from '@/metrics/catalog';
+import { useProGate } from '@/screens/shared/ProGateProvider';
+import { useSyncContext } from '@/screens/shared/runtimeHooks';
+import { useReportFailure } from '@/screens/shared/useReportFailure';
+import type { ImportRange } from '@/stores/statisticsStore';
+import type { ImportProgress } from '@/sync/statistics/executeImportAttempt';
+import { getPushedMetrics } from '@/sync/syncSelectors';
+
+import { getMetricImportStatus, type MetricImportStatus } from './getMetricImportStatus';
+
+interface ImportStart {
+  /** Opens the Paywall first when the user lacks Pro. */
+  startImport: (range: ImportRange) => void;
+  /** True while the system's permission prompt is open. */
+  isStarting: boolean;
+}
+
+export function useImportStart(): ImportStart {
+  const { statisticsImporter } = useSyncContext();
+  const { runWithFeature } = useProGate();
+  const reportFailure = useReportFailure();
+  const { mutateAsync, isPending } = useMutation({ mutationFn: statisticsImporter.startImport });
+  return {
+    startImport: (range) => runWithFeature('statistics', () => reportFailure(mutateAsync(range))),
+    isStarting: isPending,
+  };
+}
+
+export function useImportProgress(): ImportProgress | null {
+  return useStore(useSyncContext().statisticsImporter.progressStore);
+}
+
+export function useImportedMetricKeys(): MetricKey[] {
+  const context = useSyncContext();
+  const selectKeys = useShallow(() => getPushedMetrics(context).map((metric) => metric.key));
+  return useStore(context.metricStore, selectKeys);
+}
+
+export function useMetricImportStatuses(): MetricImportStatus[] {
+  const { statisticsStore, metricStore } = useSyncContext();
+  const state = useStore(statisticsStore);
+  const { settings } = useStore(metricStore);
+  const progress = useImportProgress();
+  return useImportedMetricKeys().map((key) =>
+    getMetricImportStatus(state, progress, key, settings[key].entityId),
+  );
+}

@@ -1,0 +1,10 @@
+import type { StatisticsSession } from '@/hub/StatisticsSession';
+import type { ImportRange } from '@/stores/statisticsStore';
+
+import type { SyncDependencies } from '../SyncDependencies';
+
+/** The dependencies of one pass over the enabled metrics, which uses one WebSocket connection. */
+export interface ImportAttempt extends SyncDependencies {
+  session: StatisticsSession;
+  range: ImportRange;
+}

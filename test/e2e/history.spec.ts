@@ -1,0 +1,63 @@
+import { expect } from '@playwright/test';
+
+import { test } from './support/fixtures';
+
+const PATH = '/settings/history';
+
+test('sends a year of history, shows where it is, and turns it off', async ({ page, app, hub }) => {
+  await app.launchConnected({ path: PATH, isPro: true, hasSamples: false });
+  await app.addSample('heart_rate', 52);
+
+  await page.getByRole('radio', { name: '1 year' }).click();
+  await page.getByRole('button', { name: 'Send history' }).click();
+
+  await expect(page.getByText('History is up to date')).toBeVisible();
+  await expect(page.getByText('vitalume:health_heart_rate')).toBeVisible();
+  expect(hub.getStatistics('vitalume:health_heart_rate')?.rows).toMatchObject([{ mean: 52 }]);
+
+  await page.getByRole('button', { name: 'Turn off' }).click();
+  await expect(page.getByRole('button', { name: 'Send history' })).toBeVisible();
+});
+
+test('shows progress and closes the socket on Cancel', async ({ page, app, hub }) => {
+  await app.launchConnected({ path: PATH, isPro: true });
+  hub.setDelay(1000);
+  await page.getByRole('button', { name: 'Send history' }).click();
+  await expect.poll(() => hub.getOpenSocketCount()).toBe(1);
+  hub.holdRequests();
+  await expect(page.getByText('0 of 5 metrics')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Cancel' }).click();
+
+  await expect(page.getByText('Stopped. What was sent stays on your hub.')).toBeVisible();
+  await expect.poll(() => hub.getOpenSocketCount()).toBe(0);
+});
+
+test('names a missing recorder and a dropped socket, and then completes', async ({
+  page,
+  app,
+  hub,
+}) => {
+  await app.launchConnected({ path: PATH, isPro: true });
+  hub.setRecorderEnabled(false);
+  await page.getByRole('button', { name: 'Send history' }).click();
+  await expect(page.getByText('Your hub keeps no history')).toBeVisible();
+
+  hub.setRecorderEnabled(true);
+  hub.dropSocketAfterMessages(6);
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByText('Hub unreachable — check network or URL')).toBeVisible();
+
+  hub.dropSocketAfterMessages(null);
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByText('History is up to date')).toBeVisible();
+});
+
+test('opens the Paywall instead of sending without Pro', async ({ page, app, hub }) => {
+  await app.launchConnected({ path: PATH });
+
+  await page.getByRole('button', { name: 'Unlock with Pro' }).click();
+
+  await expect(page).toHaveURL(/\/paywall$/);
+  expect(hub.getStatistics('vitalume:health_steps')).toBeUndefined();
+});
