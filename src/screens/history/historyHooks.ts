@@ -30,8 +30,16 @@ export function useImportStart(): ImportStart {
   };
 }
 
+/** A requested import counts as in progress before its attempt starts. */
 export function useImportProgress(): ImportProgress | null {
-  return useStore(useSyncContext().statisticsImporter.progressStore);
+  const { statisticsImporter, statisticsStore } = useSyncContext();
+  const progress = useStore(statisticsImporter.progressStore);
+  const { requestedRange, interruption } = useStore(statisticsStore);
+  const metricKeys = useImportedMetricKeys();
+  const isAwaitingAttempt = requestedRange !== null && !progress && !interruption;
+  return isAwaitingAttempt
+    ? { metricCount: metricKeys.length, remainingMetricKeys: metricKeys }
+    : progress;
 }
 
 export function useImportedMetricKeys(): MetricKey[] {

@@ -2,6 +2,7 @@ import type { StatisticsSession, TotalRow } from '@/hub/StatisticsSession';
 import type { MetricDef } from '@/metrics/catalog';
 import type { Bucket } from '@/metrics/Sample';
 import { DAY_MS } from '@/time/durations';
+import type { Interval } from '@/time/intervals';
 
 import type { ImportAttempt } from './ImportAttempt';
 import { queryHourlyBuckets } from './queryHourlyBuckets';
@@ -12,6 +13,8 @@ const MAX_ROW_TIME = Date.UTC(2100, 0);
 /** Most statistics have a row within this time, so an update need not download all their rows. */
 const RECENT_ROW_LOOKBACK_MS = 2 * DAY_MS;
 const EARLIER_DATA_LOOKBACK_MS = 30 * DAY_MS;
+/** No history limit is assumed to be shorter than this. Health Connect's is at least 30 days. */
+const MIN_READABLE_HISTORY_MS = 7 * DAY_MS;
 
 /** The hourly totals that the health store returned from `startTime` on, in the statistic's unit. */
 interface TotalsRead {
@@ -29,9 +32,7 @@ export async function continueTotalRows(
   const { session } = attempt;
   const { statisticId, startTime } = read;
   const hubRows = await session.listTotalRows(statisticId, { startTime, endTime: MAX_ROW_TIME });
-  const rewriteTime = (await mayBeTruncated(attempt, read, hubRows))
-    ? findFirstCompleteHour(read.buckets, hubRows)
-    : startTime;
+  const rewriteTime = await findRewriteTime(attempt, read, hubRows);
 
   const buckets = read.buckets.filter((bucket) => bucket.startTime >= rewriteTime);
   const replacedRows = hubRows.filter((row) => row.startTime >= rewriteTime);
@@ -41,32 +42,32 @@ export async function continueTotalRows(
 }
 
 /**
- * The platforms report neither a history limit nor, on iOS, a denied read. So hub rows that precede
- * the first bucket count as deleted samples only when still earlier data is readable.
+ * Returns the time from which `read` is known to be complete, or Infinity. The platforms report
+ * neither a history limit nor, on iOS, a denied read. So hub rows that precede the first bucket are
+ * kept unless something shows that their samples were deleted.
  */
-async function mayBeTruncated(
+async function findRewriteTime(
   attempt: ImportAttempt,
-  { metric, startTime, buckets }: TotalsRead,
+  { metric, startTime, buckets: [firstBucket] }: TotalsRead,
   hubRows: readonly TotalRow[],
-): Promise<boolean> {
-  const firstBucketTime = buckets[0]?.startTime ?? Infinity;
-  if (hubRows.every((row) => row.startTime >= firstBucketTime)) return false;
+): Promise<number> {
+  const firstBucketTime = firstBucket?.startTime ?? Infinity;
+  if (hubRows.every((row) => row.startTime >= firstBucketTime)) return startTime;
 
   const earlierInterval = { startTime: startTime - EARLIER_DATA_LOOKBACK_MS, endTime: startTime };
   const earlierBuckets = await queryHourlyBuckets(attempt, metric, earlierInterval);
-  return earlierBuckets.length === 0;
+  if (earlierBuckets.length > 0) return startTime;
+  if (!firstBucket) return Infinity;
+
+  const readableTime = Math.max(startTime, attempt.clock.getTime() - MIN_READABLE_HISTORY_MS);
+  const isPartial = firstBucket.value < getHubTotal(hubRows, firstBucket);
+  return Math.min(readableTime, isPartial ? firstBucket.endTime : firstBucket.startTime);
 }
 
-/** A history limit can fall inside the first bucket. Returns Infinity without a bucket. */
-function findFirstCompleteHour(
-  [firstBucket]: readonly Bucket[],
-  hubRows: readonly TotalRow[],
-): number {
-  if (!firstBucket) return Infinity;
-  const { startTime, endTime, value } = firstBucket;
+function getHubTotal(hubRows: readonly TotalRow[], { startTime, endTime }: Interval): number {
   const getSumBefore = (time: number): number =>
     hubRows.findLast((row) => row.startTime < time)?.sum ?? 0;
-  return value < getSumBefore(endTime) - getSumBefore(startTime) ? endTime : startTime;
+  return getSumBefore(endTime) - getSumBefore(startTime);
 }
 
 async function fetchSumBefore(

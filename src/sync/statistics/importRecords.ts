@@ -24,7 +24,7 @@ async function saveChange(store: StatisticsStore, change: Partial<StatisticsStat
 
 /** The attempt counts as `suspended` until it ends, because the OS can end the process first. */
 export function recordAttemptStart({ statisticsStore, clock }: SyncDependencies): void {
-  statisticsStore.setState({ lastAttemptAt: clock.getTime(), interruption: 'suspended' });
+  void saveChange(statisticsStore, { lastAttemptAt: clock.getTime(), interruption: 'suspended' });
 }
 
 export function recordUnacknowledgedImport(
