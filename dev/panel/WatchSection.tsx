@@ -1,9 +1,9 @@
 import { type ReactElement, useState, useSyncExternalStore, useTransition } from 'react';
 
+import type { WatchStatus } from '@/commands/CompanionBridge';
 import { ListGroup } from '@/components/core/ListGroup';
 import { SegmentedControl } from '@/components/core/SegmentedControl';
 import { Section } from '@/components/layout/Section';
-import type { WatchStatus } from '@/commands/CompanionBridge';
 import { RuntimeProvider } from '@/screens/shared/runtimeHooks';
 import { WatchFace } from '@/screens/watch/WatchFace';
 

@@ -8,10 +8,9 @@ import {
   createLauncherShortcut,
   createMetricAction,
   createPullAction,
+  getMetricSynonyms,
   type ShortcutAction,
 } from './shortcutActions';
-
-const SYNONYM_SEPARATOR = '|';
 
 function createLauncherActions(context: CommandContext): ShortcutAction[] {
   if (!context.canSync || !isFeatureAllowed('shortcuts', context.isPro)) return [];
@@ -38,7 +37,7 @@ export function createCommandCatalog(context: CommandContext): CommandCatalog {
     metrics: METRICS.map(({ key, labelKey }) => ({
       id: key,
       title: translate(labelKey),
-      synonyms: translate(`shortcuts.metricSynonyms.${key}`).split(SYNONYM_SEPARATOR),
+      synonyms: getMetricSynonyms(key, translate),
     })),
     bindings: bindings.map(({ id, name }) => ({ id, title: name, synonyms: [] })),
     launcherShortcuts: createLauncherActions(context).map(createLauncherShortcut),

@@ -5,6 +5,7 @@ import type { Binding } from '@/stores/bindingStore';
 import type { ActionCommand, LauncherShortcut } from './commandSchema';
 
 const APP_NAME = 'Vitalume';
+const SYNONYM_SEPARATOR = '|';
 
 export type MetricCommandName = 'getLatestReading' | 'pushMetric';
 
@@ -17,6 +18,10 @@ export interface ShortcutAction {
   metric?: MetricDef;
   title: string;
   siriPhrase: string;
+}
+
+export function getMetricSynonyms(metricKey: MetricKey, translate: Translate): string[] {
+  return translate(`shortcuts.metricSynonyms.${metricKey}`).split(SYNONYM_SEPARATOR);
 }
 
 export function createSyncAction(translate: Translate): ShortcutAction {
@@ -34,12 +39,18 @@ export function createMetricAction(
   translate: Translate,
 ): ShortcutAction {
   const metric = translate(`shortcuts.metricNames.${metricKey}`);
+  // People say "my sleep", not "my sleep duration".
+  const [spokenName = metric] =
+    metricKey === 'sleep_duration' ? getMetricSynonyms(metricKey, translate) : [];
   return {
     id: `${name}:${metricKey}`,
     command: { name, metricKey },
     metric: getMetric(metricKey),
     title: translate(`shortcuts.actions.${name}`, { metric }),
-    siriPhrase: translate(`native.${name}.phrases.first`, { metric, appName: APP_NAME }),
+    siriPhrase: translate(`native.${name}.phrases.first`, {
+      metric: spokenName,
+      appName: APP_NAME,
+    }),
   };
 }
 

@@ -1,8 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/theme/colors';
+import { SPACING } from '@/theme/dimensions';
 import { useIsLargeText } from '@/theme/useIsLargeText';
 
 import { AppText } from './AppText';
@@ -17,6 +19,8 @@ const MIN_MONO_TEXT_WIDTH = 160;
 export interface ListRowContentProps {
   title: string;
   titleColor?: ColorName;
+  /** Follows the title, such as the indicator of a picker. */
+  titleIcon?: LucideIcon;
   /** A caption, or a non-interactive element such as an `IconCaption`. */
   subtitle?: string | ReactElement;
   isSubtitleMono?: boolean;
@@ -34,6 +38,7 @@ export interface ListRowContentProps {
 export function ListRowContent({
   title,
   titleColor,
+  titleIcon,
   subtitle,
   isSubtitleMono = false,
   icon,
@@ -56,9 +61,12 @@ export function ListRowContent({
     <>
       {!isLargeText && leadingElement}
       <WrappingRow minContentWidth={minTextWidth} trailing={trailing}>
-        <AppText variant="row" color={titleColor}>
-          {title}
-        </AppText>
+        <View style={styles.titleRow}>
+          <AppText variant="row" color={titleColor} style={styles.title}>
+            {title}
+          </AppText>
+          {titleIcon && <Icon icon={titleIcon} size="small" color="textTertiary" />}
+        </View>
         {typeof subtitle === 'string' ? (
           <AppText variant={isSubtitleMono ? 'mono' : 'caption'} color="textTertiary">
             {subtitle}
@@ -71,3 +79,8 @@ export function ListRowContent({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny },
+  title: { flexShrink: 1, minWidth: 0 },
+});

@@ -6,7 +6,6 @@ import { Platform } from 'react-native';
 
 import type { ShortcutAction } from '@/commands/shortcutActions';
 import { Card } from '@/components/core/Card';
-import { Icon } from '@/components/core/Icon';
 import { IconButton } from '@/components/core/IconButton';
 import { ListRow } from '@/components/core/ListRow';
 import type { ColorName } from '@/theme/colors';
@@ -42,9 +41,7 @@ export function ActionCard({
         subtitle={isAndroid ? undefined : translate('shortcuts.ios.phrase', { phrase: siriPhrase })}
         icon={icon}
         iconColor={iconColor}
-        accessory={
-          onChangeParameter && <Icon icon={ChevronsUpDown} size="small" color="textTertiary" />
-        }
+        titleIcon={onChangeParameter && ChevronsUpDown}
         onPress={onChangeParameter}
         control={
           <>

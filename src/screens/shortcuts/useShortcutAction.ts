@@ -28,7 +28,9 @@ export function useShortcutAction(action: ShortcutAction): ShortcutActionControl
   /** A command that runs outside the app cannot show the system's prompt. */
   async function requestMissingAccess(): Promise<void> {
     const { metric } = action;
-    if (metric && (await healthStore.getAccessStatus(metric, 'read')) !== 'granted')
+    if (!metric) return;
+    const status = await healthStore.getAccessStatus(metric, 'read');
+    if (status === 'notRequested' || status === 'denied')
       await healthStore.requestAccess({ read: [metric] });
   }
 
