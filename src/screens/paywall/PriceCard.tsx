@@ -18,10 +18,11 @@ function Price(): ReactElement {
   return <AppText variant="titleSmall">{product?.displayPrice}</AppText>;
 }
 
+/** Focusable, so that a hardware keyboard can scroll the Paywall to its end. */
 export function PriceCard(): ReactElement {
   const { translate } = useLocalizer();
   return (
-    <Card variant="gradient" isPadded={false}>
+    <Card variant="gradient" isPadded={false} tabIndex={0}>
       <ListRow
         title={translate('paywall.oneTimePurchase')}
         subtitle={translate('paywall.noSubscription')}
