@@ -59,8 +59,13 @@ export function StageLegend({
 }
 
 const styles = StyleSheet.create({
-  legend: { gap: SPACING.tiny, marginTop: SPACING.medium, padding: SPACING.medium },
-  entries: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.small },
+  legend: { gap: SPACING.tiny, marginTop: SPACING.medium, padding: SPACING.rowPadding },
+  entries: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: SPACING.small,
+    columnGap: SPACING.tiny,
+  },
   entry: { flexGrow: 1, gap: SPACING.micro },
   name: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny },
   swatch: { width: SWATCH_SIZE, height: SWATCH_SIZE, borderRadius: RADII.full },

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/core/AppText';
 import { MetricIcon } from '@/components/core/MetricIcon';
 import { ValueText } from '@/components/core/ValueText';
-import { WrappingRow } from '@/components/core/WrappingRow';
 import type { MetricDef } from '@/metrics/catalog';
 import { SyncStatusBadge } from '@/screens/shared/SyncStatusBadge';
 import { useMetricSyncStatus } from '@/screens/shared/useMetricSyncStatus';
@@ -14,7 +13,6 @@ import { SPACING } from '@/theme/dimensions';
 import { describeReadingAge } from './readingText';
 import { useTextContext } from './useTextContext';
 
-const MIN_VALUE_WIDTH = 170;
 const NO_VALUE_PARTS = [{ number: '–', unit: '' }];
 
 /** The metric's current value, its age and its sync status. */
@@ -27,11 +25,8 @@ export function ReadingHeader({ metric }: { metric: MetricDef }): ReactElement {
   return (
     <View style={styles.header}>
       <MetricIcon metricKey={metric.key} size="huge" isMuted={isError} />
-      <WrappingRow
-        minContentWidth={MIN_VALUE_WIDTH}
-        trailing={status && !isError && <SyncStatusBadge status={status} />}
-      >
-        <View accessible>
+      <View style={styles.content}>
+        <View accessible style={styles.value}>
           <ValueText
             size="detail"
             parts={reading ? formatValueParts(metric, reading.value) : NO_VALUE_PARTS}
@@ -43,7 +38,8 @@ export function ReadingHeader({ metric }: { metric: MetricDef }): ReactElement {
               : translate(`metric.aggregations.${metric.aggregation}`)}
           </AppText>
         </View>
-      </WrappingRow>
+        {status && !isError && <SyncStatusBadge status={status} />}
+      </View>
     </View>
   );
 }
@@ -55,4 +51,12 @@ const styles = StyleSheet.create({
     gap: SPACING.medium,
     paddingHorizontal: SPACING.textInset,
   },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.tiny,
+  },
+  value: { flexGrow: 1, maxWidth: '100%' },
 });
