@@ -4,7 +4,7 @@ import { DAY_MS } from '@/time/durations';
 
 import { test } from './support/fixtures';
 import { MetricDetailPage } from './support/MetricDetailPage';
-import { saveScaleBinding } from './support/saveScaleBinding';
+import { addBinding } from './support/bindingSteps';
 
 let detail: MetricDetailPage;
 
@@ -76,7 +76,7 @@ test('the entity ID can be copied', async ({ page, context }) => {
 });
 
 test('a pulled reading names its binding', async ({ page }) => {
-  await saveScaleBinding(page);
+  await addBinding(page);
 
   await expect(page.getByText('by your binding “Bathroom scale”')).toBeVisible();
 });

@@ -1,14 +1,14 @@
 import { createMetricAction, createSyncAction } from '@/commands/shortcutActions';
 
-import { saveScaleBinding } from '../e2e/support/saveScaleBinding';
+import { addBinding } from '../e2e/support/bindingSteps';
 import { type CaptureFixtures, captureState } from './captureState';
 
 const PATH = '/settings/shortcuts';
 
 async function openWithBindings({ page, app }: CaptureFixtures) {
   await app.launchConnected({ path: PATH, isPro: true });
-  await saveScaleBinding(page);
-  await saveScaleBinding(page, {
+  await addBinding(page);
+  await addBinding(page, {
     id: 'thermometer',
     name: 'Thermometer',
     entityId: 'sensor.thermometer_temperature',

@@ -2,8 +2,8 @@ import { expect } from '@playwright/test';
 
 import { MINUTE_MS } from '@/time/durations';
 
+import { addBinding } from '../support/bindingSteps';
 import { test } from '../support/fixtures';
-import { saveScaleBinding } from '../support/saveScaleBinding';
 
 test('returns the value and unit for a Pro user’s "Get latest heart rate"', async ({
   page,
@@ -44,7 +44,7 @@ test('sends a queued reading when "Sync now" is pressed on the watch', async ({
 test('writes the scale’s new weight for "Pull binding"', async ({ page, app, hub }) => {
   hub.setEntity('sensor.scale_weight', '71.4', undefined, Date.now() - 10 * MINUTE_MS);
   await app.launchConnected({ path: '/settings/shortcuts', isPro: true, hasSamples: false });
-  await saveScaleBinding(page);
+  await addBinding(page);
   hub.setEntity('sensor.scale_weight', '72.1');
 
   await page.getByRole('button', { name: 'Run: Pull Bathroom scale' }).click();

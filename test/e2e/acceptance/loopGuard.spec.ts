@@ -2,12 +2,12 @@ import { expect } from '@playwright/test';
 
 import { test } from '../support/fixtures';
 import { MetricDetailPage } from '../support/MetricDetailPage';
-import { saveScaleBinding } from '../support/saveScaleBinding';
+import { addBinding } from '../support/bindingSteps';
 
 test('weight cannot be pushed to the entity that its binding reads', async ({ page, app, hub }) => {
   const detail = new MetricDetailPage(page);
   await app.launchConnected({ path: '/metric/weight', isPro: true, metricKeys: [] });
-  await saveScaleBinding(page);
+  await addBinding(page);
   await page.getByRole('switch', { name: 'Push Weight' }).click();
 
   await detail.openEntitySheet();
