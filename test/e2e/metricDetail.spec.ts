@@ -2,9 +2,9 @@ import { expect } from '@playwright/test';
 
 import { DAY_MS } from '@/time/durations';
 
+import { addBinding } from './support/bindingSteps';
 import { test } from './support/fixtures';
 import { MetricDetailPage } from './support/MetricDetailPage';
-import { addBinding } from './support/bindingSteps';
 
 let detail: MetricDetailPage;
 

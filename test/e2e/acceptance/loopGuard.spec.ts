@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 
+import { addBinding } from '../support/bindingSteps';
 import { test } from '../support/fixtures';
 import { MetricDetailPage } from '../support/MetricDetailPage';
-import { addBinding } from '../support/bindingSteps';
 
 test('weight cannot be pushed to the entity that its binding reads', async ({ page, app, hub }) => {
   const detail = new MetricDetailPage(page);
