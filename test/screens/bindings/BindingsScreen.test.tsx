@@ -4,6 +4,11 @@ import { Platform } from 'react-native';
 import { renderApp } from '../../support/renderApp';
 import { app } from '../../support/testAppFixture';
 
+// Metro bundles the library's source. In its CommonJS build Babel does not find the worklets.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
+
 beforeEach(async () => {
   await app.buyPro();
   await app.connectHub();
