@@ -69,7 +69,8 @@ export function createConnectionActions(
     return getWifiSubnet(await networkMonitor.getNetworkState());
   }
 
-  async function retryPendingPushes(): Promise<void> {
+  /** Retries the queue and updates the hub status after the usable addresses changed. */
+  async function startSyncRun(): Promise<void> {
     const context = await waitForContext();
     void context.runSync('settingsChange', { ignoresBackoff: true });
   }
@@ -100,7 +101,7 @@ export function createConnectionActions(
       const { token } = requireConnection(connectionStore.getState());
       if (remoteUrl !== null) await testConnection({ baseUrl: remoteUrl, token });
       await updateConnection(() => ({ remoteUrl }));
-      await retryPendingPushes();
+      await startSyncRun();
     },
 
     async addHomeNetwork() {
@@ -109,14 +110,16 @@ export function createConnectionActions(
       await updateConnection(({ homeSubnets }) => ({
         homeSubnets: [...union(homeSubnets, [subnet])],
       }));
-      await retryPendingPushes();
+      await startSyncRun();
       return true;
     },
 
-    removeHomeNetwork: (subnet) =>
-      updateConnection(({ homeSubnets }) => ({
+    async removeHomeNetwork(subnet) {
+      await updateConnection(({ homeSubnets }) => ({
         homeSubnets: homeSubnets.filter((other) => other !== subnet),
-      })),
+      }));
+      await startSyncRun();
+    },
 
     setDemoMode: (demoMode) =>
       replaceContext(() => preferenceStore.commitChange(() => ({ demoMode }))),

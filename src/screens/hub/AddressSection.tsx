@@ -4,6 +4,7 @@ import Cloud from 'lucide-react-native/icons/cloud';
 import Router from 'lucide-react-native/icons/router';
 import { type ReactElement, useState } from 'react';
 
+import { AppText } from '@/components/core/AppText';
 import { Badge } from '@/components/core/Badge';
 import { ListGroup } from '@/components/core/ListGroup';
 import { ListRow } from '@/components/core/ListRow';
@@ -15,7 +16,6 @@ import { useLocalizer } from '../shared/runtimeHooks';
 import { RemoteAddressSheet } from './RemoteAddressSheet';
 import { useActiveRoute } from './useActiveRoute';
 import { useConnectionStatus } from './useConnectionStatus';
-import { AppText } from '@/components/core/AppText';
 
 function AddressRow({ kind, baseUrl, onPress }: HubRoute & { onPress: () => void }): ReactElement {
   const { translate } = useLocalizer();

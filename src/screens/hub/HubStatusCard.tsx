@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import House from 'lucide-react-native/icons/house';
 import type { ReactElement } from 'react';
@@ -34,7 +33,7 @@ export function HubStatusCard(): ReactElement {
   const router = useRouter();
   const hubName = useHubName();
   const status = useConnectionStatus();
-  const retry = useMutation({ mutationFn: useSyncContext().resumeSync });
+  const { resumeSync } = useSyncContext();
   const problem = PROBLEMS[status];
 
   return (
@@ -59,8 +58,7 @@ export function HubStatusCard(): ReactElement {
             <Button
               variant="secondary"
               label={translate('common.tryAgain')}
-              isLoading={retry.isPending}
-              onPress={() => retry.mutate()}
+              onPress={() => void resumeSync()}
             />
           )}
         </View>

@@ -1,4 +1,6 @@
 import Constants from 'expo-constants';
+import FileText from 'lucide-react-native/icons/file-text';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,8 +16,8 @@ import { Section } from '@/components/layout/Section';
 import { SPACING } from '@/theme/dimensions';
 
 import { BackHeader } from '../shared/BackHeader';
+import { NavigationRow } from '../shared/NavigationRow';
 import { useLocalizer } from '../shared/runtimeHooks';
-import { LegalLinkRow } from './LegalLinkRow';
 
 const LOGO_SIZE = 72;
 
@@ -55,8 +57,18 @@ export function AboutScreen(): ReactElement {
         description={translate('legal.about.disclaimer')}
       />
       <ListGroup>
-        <LegalLinkRow documentName="privacy" />
-        <LegalLinkRow documentName="terms" />
+        <NavigationRow
+          href="/privacy"
+          icon={ShieldCheck}
+          iconColor="success"
+          title={translate('legal.privacy.title')}
+        />
+        <NavigationRow
+          href="/terms"
+          icon={FileText}
+          iconColor="info"
+          title={translate('legal.terms.title')}
+        />
       </ListGroup>
       <Section title={translate('legal.about.credits')}>
         <ListGroup>

@@ -16,16 +16,9 @@ interface LegalDocumentProps {
   title: string;
   summary: string;
   sections: { icon: LucideIcon; color: ColorName; title: string; body: string }[];
-  /** Shown after the last section. */
-  relatedLink: ReactElement;
 }
 
-export function LegalDocument({
-  title,
-  summary,
-  sections,
-  relatedLink,
-}: LegalDocumentProps): ReactElement {
+export function LegalDocument({ title, summary, sections }: LegalDocumentProps): ReactElement {
   return (
     <ScrollScreen header={<BackHeader />}>
       <PageTitle title={title} description={summary} />
@@ -42,7 +35,6 @@ export function LegalDocument({
           </AppText>
         </Card>
       ))}
-      <Card isPadded={false}>{relatedLink}</Card>
     </ScrollScreen>
   );
 }

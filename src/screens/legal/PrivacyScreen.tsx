@@ -9,7 +9,6 @@ import type { ReactElement } from 'react';
 
 import { useLocalizer } from '../shared/runtimeHooks';
 import { LegalDocument } from './LegalDocument';
-import { LegalLinkRow } from './LegalLinkRow';
 
 const SECTIONS = [
   { name: 'healthData', icon: HeartPulse, color: 'heart' },
@@ -32,7 +31,6 @@ export function PrivacyScreen(): ReactElement {
         title: translate(`legal.privacy.sections.${name}.title`),
         body: translate(`legal.privacy.sections.${name}.body`),
       }))}
-      relatedLink={<LegalLinkRow documentName="terms" />}
     />
   );
 }

@@ -10,7 +10,6 @@ import type { ReactElement } from 'react';
 
 import { useLocalizer } from '../shared/runtimeHooks';
 import { LegalDocument } from './LegalDocument';
-import { LegalLinkRow } from './LegalLinkRow';
 
 const SECTIONS = [
   { name: 'use', icon: UserRound, color: 'info' },
@@ -34,7 +33,6 @@ export function TermsScreen(): ReactElement {
         title: translate(`legal.terms.sections.${name}.title`),
         body: translate(`legal.terms.sections.${name}.body`),
       }))}
-      relatedLink={<LegalLinkRow documentName="privacy" />}
     />
   );
 }

@@ -3,7 +3,7 @@ export const hubSettings = {
   defaultName: 'Home Assistant',
   notConnected: 'No hub is connected yet',
   status: {
-    unverified: 'Checking…',
+    unverified: 'Not checked',
     ok: 'Connected',
     unauthorized: 'Token rejected',
     banned: 'Blocked',
