@@ -1,6 +1,7 @@
 import House from 'lucide-react-native/icons/house';
 import type { ReactElement } from 'react';
 
+import { AppText } from '@/components/core/AppText';
 import { Card } from '@/components/core/Card';
 import { IconTile } from '@/components/core/IconTile';
 
@@ -25,7 +26,11 @@ export function HubCard(): ReactElement {
           href="/settings/hub"
           leading={icon}
           title={hubName}
-          subtitle={new URL((activeRoute ?? connection).baseUrl).host}
+          subtitle={
+            <AppText variant="mono" color="textTertiary" numberOfLines={1} ellipsizeMode="middle">
+              {new URL((activeRoute ?? connection).baseUrl).host}
+            </AppText>
+          }
           isSubtitleMono
           accessory={<ConnectionBadge />}
           hasChevron={false}

@@ -23,7 +23,8 @@ export function LegalDocument({ title, summary, sections }: LegalDocumentProps):
     <ScrollScreen header={<BackHeader />}>
       <PageTitle title={title} description={summary} />
       {sections.map((section) => (
-        <Card key={section.title} style={styles.section}>
+        // Focusable, so that a hardware keyboard can scroll a page that has no controls.
+        <Card key={section.title} tabIndex={0} style={styles.section}>
           <View style={styles.heading}>
             <IconTile icon={section.icon} color={section.color} size="small" />
             <AppText role="heading" variant="row" style={styles.title}>
