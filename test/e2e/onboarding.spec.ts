@@ -12,7 +12,7 @@ test('stays on Welcome and points to the disclaimer until it is accepted', async
   await onboarding.pressButton('common.connectHub');
 
   await expect(page.getByRole('alert')).toHaveText('Check the box to continue');
-  await expect(page).toHaveURL('/welcome');
+  await expect(onboarding.getHeading('welcome.title')).toBeVisible();
 });
 
 test('leads from Welcome through demo mode and both setup steps to the dashboard', async ({

@@ -24,7 +24,7 @@ export function useSetupCompletion(metricKeys: MetricKey[]): SetupCompletion {
   const { completeSetup } = useRuntime();
   const { findForeignEntityIds, metricStore } = useSyncContext();
   const navigation = useNavigation();
-  const route = useRoute();
+  const { key, name } = useRoute();
   const [isAskingOwnership, setIsAskingOwnership] = useState(false);
   const completion = useMutation({
     mutationFn: () => completeSetup(metricKeys),
@@ -38,7 +38,7 @@ export function useSetupCompletion(metricKeys: MetricKey[]): SetupCompletion {
   function finishSetup(): void {
     setIsAskingOwnership(false);
     // With no screen below this one, the change of mode shows the dashboard instead of Connect.
-    navigation.dispatch(CommonActions.reset({ index: 0, routes: [route] }));
+    navigation.dispatch(CommonActions.reset({ index: 0, routes: [{ key, name }] }));
     completion.mutate();
   }
 
