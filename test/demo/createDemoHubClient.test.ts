@@ -79,17 +79,19 @@ describe('the statistics of the demo hub', () => {
 
   beforeEach(async () => {
     const session = await openSession();
-    await session.importRows(metadata, [
-      { startTime: 0, sum: 100 },
-      { startTime: HOUR_MS, sum: 200 },
-    ]);
+    await completeRequest(
+      session.importRows(metadata, [
+        { startTime: 0, sum: 100 },
+        { startTime: HOUR_MS, sum: 200 },
+      ]),
+    );
     session.close();
   });
 
   it('overwrites only the hours that a later session imports', async () => {
     const session = await openSession();
 
-    await session.importRows(metadata, [{ startTime: HOUR_MS, sum: 250 }]);
+    await completeRequest(session.importRows(metadata, [{ startTime: HOUR_MS, sum: 250 }]));
 
     const rows = await session.listTotalRows(statisticId, { startTime: 0, endTime: 2 * HOUR_MS });
     expect(rows.map((row) => row.sum)).toEqual([100, 250]);

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 
 import { ListGroup } from '@/components/core/ListGroup';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { Section } from '@/components/layout/Section';
 import { BackHeader } from '@/screens/shared/BackHeader';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
+import { useLocalizer, useSyncContext } from '@/screens/shared/runtimeHooks';
 import type { ImportRange } from '@/stores/statisticsStore';
 
 import { useImportProgress, useMetricImportStatuses } from './historyHooks';
@@ -19,6 +20,10 @@ import { StopButton } from './StopButton';
 /** The screen from the start of an import until the user turns it off. */
 export function ImportOverview({ activeRange }: { activeRange: ImportRange }): ReactElement {
   const { translate } = useLocalizer();
+  const requestedRange = useStore(
+    useSyncContext().statisticsStore,
+    (state) => state.requestedRange,
+  );
   const progress = useImportProgress();
   const statuses = useMetricImportStatuses();
   const sentStatus = statuses.find((status) => status.kind === 'sent');
@@ -34,14 +39,14 @@ export function ImportOverview({ activeRange }: { activeRange: ImportRange }): R
         <>
           <ResultCard statuses={statuses} />
           {sentStatus && <HubLocationSection statisticId={sentStatus.statisticId} />}
-          {hasMetrics && <SendAgainSection initialRange={activeRange} />}
+          {hasMetrics && !requestedRange && <SendAgainSection initialRange={activeRange} />}
         </>
       )}
       {hasMetrics ? (
         <Section title={translate('history.metrics.title')}>
           <ListGroup>
             {statuses.map((status) => (
-              <MetricImportRow key={status.metricKey} status={status} />
+              <MetricImportRow key={status.metricKey} {...status} />
             ))}
           </ListGroup>
         </Section>

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { Icon } from '@/components/core/Icon';
@@ -30,7 +30,10 @@ function StatusIcon({ kind }: Pick<MetricImportStatus, 'kind'>): ReactElement {
   }
 }
 
-export function MetricImportRow({ status }: { status: MetricImportStatus }): ReactElement {
+/** Memoized, because each step of an import changes only two of up to 38 rows. */
+export const MetricImportRow = memo(function MetricImportRow(
+  status: MetricImportStatus,
+): ReactElement {
   const { translate, formatTime } = useLocalizer();
   const subtitle =
     status.kind === 'sent'
@@ -46,4 +49,4 @@ export function MetricImportRow({ status }: { status: MetricImportStatus }): Rea
       accessory={<StatusIcon kind={status.kind} />}
     />
   );
-}
+});
