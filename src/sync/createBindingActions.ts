@@ -1,8 +1,8 @@
 import { getMetric } from '@/metrics/catalog';
 import {
   type Binding,
-  bindingSettingsSchema,
   type BindingSettings,
+  bindingSettingsSchema,
   type BindingState,
   changeBinding,
   getBoundMetricKeys,

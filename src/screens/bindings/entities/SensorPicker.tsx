@@ -9,12 +9,12 @@ import { EmptyState } from '@/components/core/EmptyState';
 import { SearchField } from '@/components/core/SearchField';
 import { Skeleton } from '@/components/core/Skeleton';
 import { describeHubError } from '@/screens/shared/describeHubError';
+import { GroupedList } from '@/screens/shared/GroupedList';
 import { useLocalizer } from '@/screens/shared/runtimeHooks';
 import { SIZES, SPACING } from '@/theme/dimensions';
 
 import { type HubSensor, searchSensors } from './hubSensors';
 import { SensorRow } from './SensorRow';
-import { GroupedList } from '@/screens/shared/GroupedList';
 import type { SensorQuery } from './useHubSensors';
 
 const SKELETON_ROW_COUNT = 5;
