@@ -1,8 +1,7 @@
 import { expect } from '@playwright/test';
 
+import { addBinding, swipeCard } from './support/bindingSteps';
 import { test } from './support/fixtures';
-import { saveScaleBinding } from './support/saveScaleBinding';
-import { swipeCard } from './support/swipeCard';
 
 test.describe('with a connected hub', () => {
   test.beforeEach(async ({ app, page }) => {
@@ -25,7 +24,7 @@ test.describe('with a connected hub', () => {
   });
 
   test('restores a binding that was deleted with a swipe', async ({ page }) => {
-    await saveScaleBinding(page);
+    await addBinding(page);
     await swipeCard(page, 'sensor.scale_weight');
     await page.getByRole('button', { name: 'Delete', exact: true }).click();
     await expect(page.getByText('No bindings yet')).toBeVisible();
@@ -36,7 +35,7 @@ test.describe('with a connected hub', () => {
   });
 
   test('corrects the sample when an offset is added', async ({ page }) => {
-    await saveScaleBinding(page);
+    await addBinding(page);
     await page.getByRole('button', { name: 'Bathroom scale.' }).click();
     await page.getByRole('button', { name: 'No conversion needed' }).click();
     await page.getByRole('radio', { name: 'Custom conversion' }).click();
@@ -51,7 +50,7 @@ test.describe('with a connected hub', () => {
   });
 
   test('keeps typed text when discarding is declined', async ({ page }) => {
-    await saveScaleBinding(page);
+    await addBinding(page);
     await page.getByRole('button', { name: 'Bathroom scale.' }).click();
     await page.getByRole('textbox', { name: 'Name' }).fill('Upstairs');
 
@@ -65,7 +64,7 @@ test.describe('with a connected hub', () => {
     await page.evaluate(async () =>
       (await devControls.runtime.waitForContext()).enablePush('weight'),
     );
-    await saveScaleBinding(page, { entityId: 'sensor.health_weight', enabled: false });
+    await addBinding(page, { entityId: 'sensor.health_weight', enabled: false });
 
     await page.getByRole('switch', { name: 'Pull Bathroom scale' }).click();
 

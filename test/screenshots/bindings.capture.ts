@@ -1,8 +1,7 @@
 import type { PlainTranslationKey } from '@/i18n/Translate';
 import { DAY_MS } from '@/time/durations';
 
-import { saveScaleBinding } from '../e2e/support/saveScaleBinding';
-import { swipeCard } from '../e2e/support/swipeCard';
+import { addBinding, swipeCard } from '../e2e/support/bindingSteps';
 import { type CaptureFixtures, captureState } from './captureState';
 
 const GYM_SCALE = {
@@ -37,8 +36,7 @@ async function openTab({ app, page, translate }: CaptureFixtures) {
 async function openList(fixtures: CaptureFixtures) {
   fixtures.hub.setEntity(SLEEP_MAT.entityId, '7.4', undefined, Date.now() - 3 * DAY_MS);
   await openTab(fixtures);
-  for (const binding of [GYM_SCALE, SLEEP_MAT, CUFF])
-    await saveScaleBinding(fixtures.page, binding);
+  for (const binding of [GYM_SCALE, SLEEP_MAT, CUFF]) await addBinding(fixtures.page, binding);
 }
 
 function pressButton({ page, translate }: CaptureFixtures, key: PlainTranslationKey) {
@@ -86,8 +84,8 @@ captureState('bindings-undo', async (fixtures) => {
 captureState('bindings-disabled-and-waiting', async (fixtures) => {
   const { page, translate } = fixtures;
   await openTab(fixtures);
-  await saveScaleBinding(page, GYM_SCALE);
-  await saveScaleBinding(page, {
+  await addBinding(page, GYM_SCALE);
+  await addBinding(page, {
     name: 'Cuff pulse',
     entityId: 'sensor.cuff_pulse',
     metricKey: 'heart_rate',
@@ -101,9 +99,9 @@ captureState('bindings-skipped-missing-and-denied', async (fixtures) => {
   hub.deleteEntity(SLEEP_MAT.entityId);
   await openTab(fixtures);
   await page.evaluate(() => devControls.setAccessDenied('blood_pressure_systolic', true));
-  await saveScaleBinding(page, { ...GYM_SCALE, acceptedRange: { min: 54, max: 63 } });
-  await saveScaleBinding(page, SLEEP_MAT);
-  await saveScaleBinding(page, CUFF);
+  await addBinding(page, { ...GYM_SCALE, acceptedRange: { min: 54, max: 63 } });
+  await addBinding(page, SLEEP_MAT);
+  await addBinding(page, CUFF);
 });
 
 captureState('bindings-sheet-loading', async (fixtures) => {
