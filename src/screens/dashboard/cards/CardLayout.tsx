@@ -6,6 +6,7 @@ import { SPACING } from '@/theme/dimensions';
 
 import { CardTitle } from './CardTitle';
 import type { MetricCardProps } from './MetricCardProps';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 interface CardLayoutProps extends MetricCardProps {
   value: ReactElement;
@@ -24,13 +25,14 @@ export function CardLayout({
   chart,
   footer,
 }: CardLayoutProps): ReactElement {
+  const footerLayout = useIsNarrowWindow() ? styles.stackedFooter : styles.spreadFooter;
   return (
     <Card style={styles.card}>
       <View style={styles.column}>
         <CardTitle metric={metric} />
         {value}
         {!isWide && chart}
-        <View style={[styles.footer, !isWide && styles.spreadFooter]}>{footer}</View>
+        <View style={[styles.footer, !isWide && footerLayout]}>{footer}</View>
       </View>
       {isWide && <View style={styles.column}>{chart}</View>}
     </Card>
@@ -47,5 +49,6 @@ const styles = StyleSheet.create({
     columnGap: SPACING.small,
     paddingTop: SPACING.micro,
   },
+  stackedFooter: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'flex-start' },
   spreadFooter: { justifyContent: 'space-between', columnGap: SPACING.micro },
 });

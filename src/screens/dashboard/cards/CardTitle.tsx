@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/core/AppText';
 import { MetricIcon } from '@/components/core/MetricIcon';
@@ -7,8 +7,7 @@ import type { MetricDef } from '@/metrics/catalog';
 import { useLocalizer } from '@/screens/shared/runtimeHooks';
 import { SPACING } from '@/theme/dimensions';
 
-/** In a narrower window, at 100% text size, a long word does not fit beside the icon. */
-const MIN_INLINE_WINDOW_WIDTH = 375;
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 interface CardTitleProps {
   metric: MetricDef;
@@ -17,11 +16,10 @@ interface CardTitleProps {
 
 export function CardTitle({ metric, isMuted }: CardTitleProps): ReactElement {
   const { translate } = useLocalizer();
-  const { width, fontScale } = useWindowDimensions();
-  const isInline = width >= MIN_INLINE_WINDOW_WIDTH * fontScale;
+  const isNarrow = useIsNarrowWindow();
 
   return (
-    <View style={isInline ? styles.inline : styles.stacked}>
+    <View style={isNarrow ? styles.stacked : styles.inline}>
       <MetricIcon metricKey={metric.key} size="small" isMuted={isMuted} />
       <AppText variant="label" color="textSecondary" style={styles.name}>
         {translate(metric.labelKey)}
