@@ -3,11 +3,12 @@ import type { ConfigPlugin } from 'expo/config-plugins';
 import { withLaunchStatement } from './withLaunchStatement';
 
 // Debug builds are excluded because the call bypasses expo-dev-client's choice of bundle.
+// devMenuConfiguration is not optional, and RCTDevMenuConfiguration.default() is nil in Release.
 const START_REACT_HOST = `#if !DEBUG
     factory.rootViewFactory.initializeReactHost(
       launchOptions: launchOptions,
       bundleConfiguration: factory.bundleConfiguration,
-      devMenuConfiguration: factory.devMenuConfiguration ?? RCTDevMenuConfiguration.default())
+      devMenuConfiguration: RCTDevMenuConfiguration())
 #endif`;
 
 /**

@@ -94,6 +94,12 @@ describe('iPhone app', () => {
 
     expect(launchCode.split(call)).toHaveLength(2);
   });
+
+  it('starts the React host with a dev menu configuration that is not nil in Release', () => {
+    expect(readText('ios/Vitalume/AppDelegate.swift')).toContain(
+      'devMenuConfiguration: RCTDevMenuConfiguration())',
+    );
+  });
 });
 
 describe('targets', () => {
