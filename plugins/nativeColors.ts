@@ -7,7 +7,7 @@ const COLOR_NAMES: ColorName[] = [
   'surface',
   'textSecondary',
   'textTertiary',
-  'textOnAccent',
+  'textOnBrand',
   'success',
   'warning',
   'info',
