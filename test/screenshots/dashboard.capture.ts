@@ -1,5 +1,6 @@
 import type { PlainTranslationKey } from '@/i18n/Translate';
 
+import { getLocalUrl } from '../e2e/support/hubAddresses';
 import { SCALE_BINDING } from '../support/TestApp';
 import { type CaptureFixtures, captureState } from './captureState';
 
@@ -73,7 +74,7 @@ for (const { stateName, httpStatus, status } of HUB_FAULTS) {
 }
 
 captureDashboard('away', 'dashboard.banners.awayFromHome.action', async ({ page, app, hub }) => {
-  await app.launchConnected({ baseUrl: hub.url.replace('127.0.0.1', 'homeassistant.local') });
+  await app.launchConnected({ baseUrl: getLocalUrl(hub) });
   await page.evaluate(() => devControls.services.networkMonitor.setNetwork('otherWifi'));
   await app.addSample('steps', 500);
 });
