@@ -13,7 +13,8 @@ import { SPACING } from '@/theme/dimensions';
 import { useLocalizer } from '../shared/runtimeHooks';
 import { useSavePreferences } from '../shared/useSavePreferences';
 
-const MIN_TITLE_WIDTH = 104;
+/** Every row fits on one line at 393 pt, and every row wraps at 320 pt. */
+const MIN_TITLE_WIDTH = 114;
 
 const ICON_METRIC_KEYS: Record<UnitGroup, MetricKey> = {
   weight: 'weight',

@@ -1,8 +1,8 @@
 import { HOUR_MS } from '@/time/durations';
 
+import { ADMIN_TOKEN } from '../../../dev/hub/tokens';
 import { app, hub } from '../../support/testAppFixture';
 import { getConnection, joinNetwork, LOCAL_URL, pushSteps, REMOTE_URL } from './routingFixture';
-import { ADMIN_TOKEN } from '../../../dev/hub/tokens';
 
 jest.mock('@/hub/sendHubRequest');
 
