@@ -1,10 +1,25 @@
-import { en as getEnglishPluralCategory } from 'make-plural';
+import * as pluralRules from 'make-plural';
 
+import de from './locales/de.json';
 import { en } from './locales/en';
+import fr from './locales/fr.json';
+
+/** The keys of `Tree` with any text. Of the plural categories, only `other` is in every language. */
+type Messages<Tree> = Tree extends { other: string }
+  ? { other: string }
+  : { [Name in keyof Tree]: Tree[Name] extends string ? string : Messages<Tree[Name]> };
+
+interface LanguageDefinition {
+  nativeName: string;
+  messages: Messages<typeof en>;
+  getPluralCategory: (count: number) => pluralRules.PluralCategory;
+}
 
 export const LANGUAGES = {
-  en: { nativeName: 'English', messages: en, getPluralCategory: getEnglishPluralCategory },
-};
+  en: { nativeName: 'English', messages: en, getPluralCategory: pluralRules.en },
+  de: { nativeName: 'Deutsch', messages: de, getPluralCategory: pluralRules.de },
+  fr: { nativeName: 'Français', messages: fr, getPluralCategory: pluralRules.fr },
+} satisfies Record<string, LanguageDefinition>;
 
 export type Language = keyof typeof LANGUAGES;
 
