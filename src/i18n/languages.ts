@@ -3,6 +3,7 @@ import * as pluralRules from 'make-plural';
 import de from './locales/de.json';
 import { en } from './locales/en';
 import fr from './locales/fr.json';
+import zh from './locales/zh.json';
 
 /** The keys of `Tree` with any text. Of the plural categories, only `other` is in every language. */
 type Messages<Tree> = Tree extends { other: string }
@@ -19,6 +20,7 @@ export const LANGUAGES = {
   en: { nativeName: 'English', messages: en, getPluralCategory: pluralRules.en },
   de: { nativeName: 'Deutsch', messages: de, getPluralCategory: pluralRules.de },
   fr: { nativeName: 'Français', messages: fr, getPluralCategory: pluralRules.fr },
+  zh: { nativeName: '简体中文', messages: zh, getPluralCategory: pluralRules.zh },
 } satisfies Record<string, LanguageDefinition>;
 
 export type Language = keyof typeof LANGUAGES;
