@@ -2,7 +2,11 @@ import * as pluralRules from 'make-plural';
 
 import de from './locales/de.json';
 import { en } from './locales/en';
+import es from './locales/es.json';
 import fr from './locales/fr.json';
+import it from './locales/it.json';
+import nl from './locales/nl.json';
+import pt from './locales/pt.json';
 import zh from './locales/zh.json';
 
 /** The keys of `Tree` with any text. Of the plural categories, only `other` is in every language. */
@@ -19,7 +23,11 @@ interface LanguageDefinition {
 export const LANGUAGES = {
   en: { nativeName: 'English', messages: en, getPluralCategory: pluralRules.en },
   de: { nativeName: 'Deutsch', messages: de, getPluralCategory: pluralRules.de },
+  nl: { nativeName: 'Nederlands', messages: nl, getPluralCategory: pluralRules.nl },
   fr: { nativeName: 'Français', messages: fr, getPluralCategory: pluralRules.fr },
+  es: { nativeName: 'Español', messages: es, getPluralCategory: pluralRules.es },
+  it: { nativeName: 'Italiano', messages: it, getPluralCategory: pluralRules.it },
+  pt: { nativeName: 'Português', messages: pt, getPluralCategory: pluralRules.pt },
   zh: { nativeName: '简体中文', messages: zh, getPluralCategory: pluralRules.zh },
 } satisfies Record<string, LanguageDefinition>;
 
