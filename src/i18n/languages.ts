@@ -6,6 +6,7 @@ import es from './locales/es.json';
 import fr from './locales/fr.json';
 import it from './locales/it.json';
 import nl from './locales/nl.json';
+import pl from './locales/pl.json';
 import pt from './locales/pt.json';
 import zh from './locales/zh.json';
 
@@ -27,6 +28,7 @@ export const LANGUAGES = {
   fr: { nativeName: 'Français', messages: fr, getPluralCategory: pluralRules.fr },
   es: { nativeName: 'Español', messages: es, getPluralCategory: pluralRules.es },
   it: { nativeName: 'Italiano', messages: it, getPluralCategory: pluralRules.it },
+  pl: { nativeName: 'Polski', messages: pl, getPluralCategory: pluralRules.pl },
   pt: { nativeName: 'Português', messages: pt, getPluralCategory: pluralRules.pt },
   zh: { nativeName: '简体中文', messages: zh, getPluralCategory: pluralRules.zh },
 } satisfies Record<string, LanguageDefinition>;
