@@ -5,9 +5,9 @@ import { TextLink } from '@/components/core/TextLink';
 import { WrappingRow } from '@/components/core/WrappingRow';
 import { useLocalizer, useSyncContext } from '@/screens/shared/runtimeHooks';
 import { useNow } from '@/screens/shared/useNow';
-import { useReportFailure } from '@/screens/shared/useReportFailure';
 import type { Binding } from '@/stores/bindingStore';
 
+import { useOpenHealthSettings } from '../shared/useOpenHealthSettings';
 import { describeBindingStatus } from './describeBindingStatus';
 import { StatusCaption } from './StatusCaption';
 
@@ -17,14 +17,11 @@ const MIN_TEXT_WIDTH = 160;
 export function BindingStatusRow({ binding }: { binding: Binding }): ReactElement {
   const localizer = useLocalizer();
   const { clock, healthStore } = useSyncContext();
-  const reportFailure = useReportFailure();
+  const openHealthSettings = useOpenHealthSettings();
   const now = useNow();
   const status = describeBindingStatus(binding, localizer, { now, timeZone: clock.getTimeZone() });
   const settingsLink = binding.enabled && binding.error === 'noAccess' && (
-    <TextLink
-      label={localizer.translate('common.openSettings')}
-      onPress={() => reportFailure(healthStore.openSettings())}
-    />
+    <TextLink label={localizer.translate('common.openSettings')} onPress={openHealthSettings} />
   );
 
   return (

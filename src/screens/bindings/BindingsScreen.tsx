@@ -10,9 +10,9 @@ import { TabHeader } from '@/components/layout/TabHeader';
 import { useIsAllowed, useLocalizer, useSyncContext } from '@/screens/shared/runtimeHooks';
 import type { Binding } from '@/stores/bindingStore';
 
+import { PLATFORM_NAME } from '../shared/platformName';
 import { BindingList } from './BindingList';
 import { BindingsGate } from './BindingsGate';
-import { PLATFORM_NAME } from './platformName';
 import { BindingSheet } from './sheet/BindingSheet';
 
 /** Kept after the sheet closes, so that its content stays during the closing animation. */

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import { BackHeader } from '../shared/BackHeader';
 import { useSyncContext } from '../shared/runtimeHooks';
+import { SetupHeader } from '../shared/SetupHeader';
 import { useGoBack } from '../shared/useGoBack';
-import { SetupHeader } from './SetupHeader';
 
 export function ConnectHeader({ isEditing }: { isEditing: boolean }): ReactElement {
   const { mode } = useSyncContext();

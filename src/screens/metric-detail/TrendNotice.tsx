@@ -16,6 +16,7 @@ import { useReportFailure } from '@/screens/shared/useReportFailure';
 import { getHealthQueryKey } from '@/sync/queryKeys';
 import type { Tone } from '@/theme/colors';
 
+import { useOpenHealthSettings } from '../shared/useOpenHealthSettings';
 import { getNoticeName, type NoticeName } from './getNoticeName';
 import { TrendSkeleton } from './TrendSkeleton';
 
@@ -35,6 +36,7 @@ function useNoticeActions(metric: MetricDef): Record<ActionName, Action> {
   const { translate } = useLocalizer();
   const { healthStore, invalidateQueries } = useSyncContext();
   const reportFailure = useReportFailure();
+  const openHealthSettings = useOpenHealthSettings();
   const reloadMetric = (): void => invalidateQueries(getHealthQueryKey(metric.key));
   return {
     requestAccess: {
@@ -44,7 +46,7 @@ function useNoticeActions(metric: MetricDef): Record<ActionName, Action> {
     },
     openSettings: {
       label: translate('common.openSettings'),
-      onPress: () => reportFailure(healthStore.openSettings()),
+      onPress: openHealthSettings,
     },
     retry: { label: translate('common.tryAgain'), onPress: reloadMetric },
   };

@@ -2,7 +2,7 @@ import type { Localizer } from '@/i18n/createLocalizer';
 import type { MetricDef } from '@/metrics/catalog';
 import type { Reading } from '@/metrics/Reading';
 import type { Series } from '@/metrics/Series';
-import { formatReadingTime } from '@/screens/dashboard/cards/formatReadingTime';
+import { formatReadingTime } from '@/screens/shared/formatReadingTime';
 import { HOUR_MS, MINUTE_MS } from '@/time/durations';
 
 export interface TextContext {

@@ -6,8 +6,8 @@ import { TextLink } from '@/components/core/TextLink';
 import { SPACING } from '@/theme/dimensions';
 import { useIsLargeText } from '@/theme/useIsLargeText';
 
-import { useLocalizer, useSyncContext } from '../shared/runtimeHooks';
-import { useReportFailure } from '../shared/useReportFailure';
+import { useLocalizer } from '../shared/runtimeHooks';
+import { useOpenHealthSettings } from '../shared/useOpenHealthSettings';
 
 /** A row's icon and the gap after it. A row has no icon at large text sizes. */
 const ROW_ICON_COLUMN_WIDTH = 48;
@@ -15,15 +15,14 @@ const ROW_ICON_COLUMN_WIDTH = 48;
 /** Opens the system's health access page. It is aligned under the caption of a `ListRow`. */
 export function HealthSettingsLink(): ReactElement {
   const { translate } = useLocalizer();
-  const { healthStore } = useSyncContext();
-  const reportFailure = useReportFailure();
+  const openHealthSettings = useOpenHealthSettings();
   const isLargeText = useIsLargeText();
   return (
     <View style={[styles.container, !isLargeText && styles.indented]}>
       <TextLink
         label={translate('common.openSettings')}
         trailingIcon={ArrowUpRight}
-        onPress={() => reportFailure(healthStore.openSettings())}
+        onPress={openHealthSettings}
       />
     </View>
   );

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/core/Banner';
 
-import { useSupportedMetrics } from '../paywall/useSupportedMetrics';
 import { useProGate } from '../shared/ProGateProvider';
 import { useLocalizer } from '../shared/runtimeHooks';
+import { useSupportedMetrics } from '../shared/useSupportedMetrics';
 
 export function ProBanner(): ReactElement {
   const { translate } = useLocalizer();

@@ -4,19 +4,18 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Mic from 'lucide-react-native/icons/mic';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
 
 import { ListGroup } from '@/components/core/ListGroup';
 import { ListRow } from '@/components/core/ListRow';
 
+import { PLATFORM_NAME } from '../shared/platformName';
 import { useLocalizer } from '../shared/runtimeHooks';
-import { useSupportedMetrics } from './useSupportedMetrics';
+import { useSupportedMetrics } from '../shared/useSupportedMetrics';
 
 /** What Pro unlocks on this phone. Android has fewer metrics and no voice commands. */
 export function BenefitList(): ReactElement {
   const { translate } = useLocalizer();
   const metricCount = useSupportedMetrics().length;
-  const platform = Platform.OS === 'android' ? 'android' : 'ios';
   return (
     <ListGroup>
       <ListRow
@@ -28,7 +27,7 @@ export function BenefitList(): ReactElement {
       <ListRow
         icon={ArrowDownUp}
         iconColor="body"
-        title={translate(`paywall.benefits.bindings.title.${platform}`)}
+        title={translate(`paywall.benefits.bindings.title.${PLATFORM_NAME}`)}
         subtitle={translate('paywall.benefits.bindings.description')}
       />
       <ListRow
@@ -38,10 +37,10 @@ export function BenefitList(): ReactElement {
         subtitle={translate('paywall.benefits.history.description')}
       />
       <ListRow
-        icon={platform === 'android' ? Zap : Mic}
+        icon={PLATFORM_NAME === 'android' ? Zap : Mic}
         iconColor="vitals"
-        title={translate(`paywall.benefits.shortcuts.title.${platform}`)}
-        subtitle={translate(`paywall.benefits.shortcuts.description.${platform}`)}
+        title={translate(`paywall.benefits.shortcuts.title.${PLATFORM_NAME}`)}
+        subtitle={translate(`paywall.benefits.shortcuts.description.${PLATFORM_NAME}`)}
       />
     </ListGroup>
   );

@@ -5,7 +5,7 @@ import { FREE_METRICS, getMetric, type MetricKey } from '@/metrics/catalog';
 
 import { useSyncContext } from '../shared/runtimeHooks';
 import { useContextQuery } from '../shared/useContextQuery';
-import { useReportFailure } from '../shared/useReportFailure';
+import { useOpenHealthSettings } from '../shared/useOpenHealthSettings';
 import { type HealthAccess, queryHealthAccess } from './queryHealthAccess';
 
 /** Applies while the query is pending or has failed, so that neither blocks the prompt. */
@@ -29,7 +29,7 @@ export interface AccessPrompt extends HealthAccess {
 /** Holds the selection of metrics to push, and requests read access for it. */
 export function useAccessPrompt(): AccessPrompt {
   const { healthStore, appState } = useSyncContext();
-  const reportFailure = useReportFailure();
+  const openHealthSettings = useOpenHealthSettings();
   const [selectedKeys, setSelectedKeys] = useState(FREE_METRICS.map((metric) => metric.key));
   const { data: access = ASSUMED_ACCESS, refetch } = useContextQuery({
     queryKey: ['setupAccess'],
@@ -60,6 +60,6 @@ export function useAccessPrompt(): AccessPrompt {
       ),
     requestAccess: () => request.mutate(),
     editSelection: request.reset,
-    openSettings: () => reportFailure(healthStore.openSettings()),
+    openSettings: openHealthSettings,
   };
 }

@@ -16,8 +16,8 @@ import { Section } from '@/components/layout/Section';
 
 import { NavigationRow } from '../shared/NavigationRow';
 import { useIsAllowed, useLocalizer, usePreference } from '../shared/runtimeHooks';
+import { useBackgroundSync } from '../shared/useBackgroundSync';
 import { ToggleRow } from './ToggleRow';
-import { useBackgroundSync } from './useBackgroundSync';
 
 export function SyncSection(): ReactElement {
   const { translate } = useLocalizer();

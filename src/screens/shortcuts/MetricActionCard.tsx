@@ -7,8 +7,8 @@ import { METRIC_ICONS } from '@/components/core/metricIcons';
 import { getMetric, type MetricKey } from '@/metrics/catalog';
 
 import { MetricPickerList } from '../metrics/MetricPickerList';
-import { useSupportedMetrics } from '../paywall/useSupportedMetrics';
 import { useLocalizer } from '../shared/runtimeHooks';
+import { useSupportedMetrics } from '../shared/useSupportedMetrics';
 import { ActionCard } from './ActionCard';
 
 interface MetricActionCardProps {

@@ -1,6 +1,6 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { createSyncAction } from '@/commands/shortcutActions';
 import { AppText } from '@/components/core/AppText';
@@ -9,6 +9,7 @@ import { Section } from '@/components/layout/Section';
 import { SPACING } from '@/theme/dimensions';
 
 import { BackHeader } from '../shared/BackHeader';
+import { PLATFORM_NAME } from '../shared/platformName';
 import { useLocalizer } from '../shared/runtimeHooks';
 import { ActionCard } from './ActionCard';
 import { AndroidTips } from './AndroidTips';
@@ -19,14 +20,13 @@ import { OpenShortcutsButton } from './OpenShortcutsButton';
 
 export function ShortcutsScreen(): ReactElement {
   const { translate } = useLocalizer();
-  const platform = Platform.OS === 'android' ? 'android' : 'ios';
   return (
     <ScrollScreen
-      header={<BackHeader title={translate(`shortcuts.${platform}.title`)} />}
-      footer={platform === 'ios' ? <OpenShortcutsButton /> : undefined}
+      header={<BackHeader title={translate(`shortcuts.${PLATFORM_NAME}.title`)} />}
+      footer={PLATFORM_NAME === 'ios' ? <OpenShortcutsButton /> : undefined}
     >
       <AppText color="textSecondary" style={styles.introduction}>
-        {translate(`shortcuts.${platform}.introduction`)}
+        {translate(`shortcuts.${PLATFORM_NAME}.introduction`)}
       </AppText>
       <ActionCard action={createSyncAction(translate)} icon={RefreshCw} iconColor="activity" />
       <Section title={translate('shortcuts.proSection')}>
@@ -34,7 +34,7 @@ export function ShortcutsScreen(): ReactElement {
         <MetricActionCard commandName="pushMetric" initialMetricKey="sleep_duration" />
         <BindingActionCard />
       </Section>
-      {platform === 'ios' ? <AutomationExample /> : <AndroidTips />}
+      {PLATFORM_NAME === 'ios' ? <AutomationExample /> : <AndroidTips />}
     </ScrollScreen>
   );
 }

@@ -2,13 +2,14 @@ import Check from 'lucide-react-native/icons/check';
 import Download from 'lucide-react-native/icons/download';
 import Watch from 'lucide-react-native/icons/watch';
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/core/AppText';
 import { Badge } from '@/components/core/Badge';
 import { SIZES, SPACING } from '@/theme/dimensions';
 import { SECOND_MS } from '@/time/durations';
 
+import { PLATFORM_NAME } from '../shared/platformName';
 import { useLocalizer, useRuntime } from '../shared/runtimeHooks';
 import { useContextQuery } from '../shared/useContextQuery';
 
@@ -30,14 +31,13 @@ export function PairingStatus(): ReactElement {
     staleTime: 0,
     refetchInterval: POLL_INTERVAL_MS,
   });
-  const platform = Platform.OS === 'android' ? 'android' : 'ios';
 
   return (
     <View accessible role="status" style={styles.status}>
       {status && <Badge label={translate(`watch.status.${status}`)} {...BADGES[status]} />}
       {status && status !== 'connected' && (
         <AppText variant="caption" color="textTertiary" align="center">
-          {translate(`watch.statusHints.${platform}.${status}`)}
+          {translate(`watch.statusHints.${PLATFORM_NAME}.${status}`)}
         </AppText>
       )}
     </View>

@@ -6,8 +6,8 @@ import { Section } from '@/components/layout/Section';
 import { FREE_METRICS, getMetric } from '@/metrics/catalog';
 import { MAX_WATCH_METRIC_COUNT } from '@/stores/preferenceStore';
 
-import { useSupportedMetrics } from '../paywall/useSupportedMetrics';
 import { useLocalizer, usePreference } from '../shared/runtimeHooks';
+import { useSupportedMetrics } from '../shared/useSupportedMetrics';
 import { useToggleWatchMetric } from './useToggleWatchMetric';
 import { WatchMetricRow } from './WatchMetricRow';
 

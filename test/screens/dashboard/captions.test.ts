@@ -1,7 +1,7 @@
 import { createLocalizer } from '@/i18n/createLocalizer';
 import { getMetric } from '@/metrics/catalog';
 import { DEFAULT_UNITS } from '@/metrics/units';
-import { formatReadingTime } from '@/screens/dashboard/cards/formatReadingTime';
+import { formatReadingTime } from '@/screens/shared/formatReadingTime';
 import { describeRun } from '@/screens/dashboard/status/describeRun';
 import { formatLastSync } from '@/screens/dashboard/status/formatLastSync';
 import type { SyncRunSummary } from '@/stores/statusStore';

@@ -11,11 +11,11 @@ import { MetricIcon } from '@/components/core/MetricIcon';
 import { getMetric } from '@/metrics/catalog';
 import { useLocalizer } from '@/screens/shared/runtimeHooks';
 
+import { PLATFORM_NAME } from '../../shared/platformName';
 import { findSensor } from '../entities/hubSensors';
 import { EntityIdText } from '../EntityIdText';
 import { describeConversion } from '../form/conversionChoices';
 import { formatBoundMetric } from '../formatBindingValues';
-import { PLATFORM_NAME } from '../platformName';
 import type { EditorProps } from './useBindingEditor';
 
 interface EntityRowProps {

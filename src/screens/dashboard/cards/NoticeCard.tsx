@@ -5,12 +5,12 @@ import { AppText } from '@/components/core/AppText';
 import { Card } from '@/components/core/Card';
 import { TextLink } from '@/components/core/TextLink';
 import type { MetricDef } from '@/metrics/catalog';
-import { useLocalizer, useSyncContext } from '@/screens/shared/runtimeHooks';
+import { useLocalizer } from '@/screens/shared/runtimeHooks';
 import { SyncStatusBadge } from '@/screens/shared/SyncStatusBadge';
 import { useMetricSyncStatus } from '@/screens/shared/useMetricSyncStatus';
-import { useReportFailure } from '@/screens/shared/useReportFailure';
 import { SPACING } from '@/theme/dimensions';
 
+import { useOpenHealthSettings } from '../../shared/useOpenHealthSettings';
 import { CardTitle } from './CardTitle';
 import { MetricLink } from './MetricLink';
 
@@ -32,8 +32,7 @@ interface NoticeCardProps {
 /** Explains why a metric has no value. */
 export function NoticeCard({ metric, noticeName }: NoticeCardProps): ReactElement {
   const { translate } = useLocalizer();
-  const { healthStore } = useSyncContext();
-  const reportFailure = useReportFailure();
+  const openHealthSettings = useOpenHealthSettings();
   const status = useMetricSyncStatus(metric.key);
 
   const { titleKey, hasSettingsLink } = NOTICES[noticeName];
@@ -59,10 +58,7 @@ export function NoticeCard({ metric, noticeName }: NoticeCardProps): ReactElemen
       {status && showsStatus && <SyncStatusBadge status={status} variant="plain" />}
       {hasSettingsLink && (
         <View style={styles.settingsLink}>
-          <TextLink
-            label={translate('common.openSettings')}
-            onPress={() => reportFailure(healthStore.openSettings())}
-          />
+          <TextLink label={translate('common.openSettings')} onPress={openHealthSettings} />
         </View>
       )}
     </Card>

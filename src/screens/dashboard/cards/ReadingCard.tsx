@@ -8,8 +8,8 @@ import { SyncStatusBadge } from '@/screens/shared/SyncStatusBadge';
 import { useMetricSyncStatus } from '@/screens/shared/useMetricSyncStatus';
 import { useNow } from '@/screens/shared/useNow';
 
+import { formatReadingTime } from '../../shared/formatReadingTime';
 import { CardLayout } from './CardLayout';
-import { formatReadingTime } from './formatReadingTime';
 import type { MetricCardProps } from './MetricCardProps';
 import { MetricLink } from './MetricLink';
 import { ProMark } from './ProMark';

@@ -2,8 +2,8 @@ import RefreshCwOff from 'lucide-react-native/icons/refresh-cw-off';
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/core/Banner';
-import { useBackgroundSync } from '@/screens/settings/useBackgroundSync';
 import { useLocalizer } from '@/screens/shared/runtimeHooks';
+import { useBackgroundSync } from '@/screens/shared/useBackgroundSync';
 
 interface BackgroundSyncNoticeProps {
   /** Closes the enclosing sheet, which would cover the toast of a failed fix. */

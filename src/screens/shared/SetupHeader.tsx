@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { StackHeader } from '@/components/layout/StackHeader';
 
-import { useLocalizer } from '../shared/runtimeHooks';
+import { useLocalizer } from './runtimeHooks';
 
 const SETUP_STEP_COUNT = 2;
 

@@ -1,6 +1,6 @@
 import { type MetricDef, METRICS } from '@/metrics/catalog';
 
-import { useRuntime } from '../shared/runtimeHooks';
+import { useRuntime } from './runtimeHooks';
 
 /** Returns the metrics that this phone can read. Demo mode shows more than a purchase unlocks. */
 export function useSupportedMetrics(): MetricDef[] {

@@ -1,8 +1,9 @@
 import { HEALTH_QUERY_KEY } from '@/sync/queryKeys';
 
-import { usePreference, useRuntime, useSyncContext } from '../shared/runtimeHooks';
-import { useContextQuery } from '../shared/useContextQuery';
-import { useReportFailure } from '../shared/useReportFailure';
+import { usePreference, useRuntime, useSyncContext } from './runtimeHooks';
+import { useContextQuery } from './useContextQuery';
+import { useOpenHealthSettings } from './useOpenHealthSettings';
+import { useReportFailure } from './useReportFailure';
 
 const ACCESS_QUERY_KEY = [...HEALTH_QUERY_KEY, 'backgroundAccess'];
 
@@ -20,6 +21,7 @@ export function useBackgroundSync(): BackgroundSync {
   const { healthStore, invalidateQueries } = useSyncContext();
   const isEnabled = usePreference('backgroundEnabled');
   const reportFailure = useReportFailure();
+  const openHealthSettings = useOpenHealthSettings();
   const { data: hasAccess = true } = useContextQuery({
     queryKey: ACCESS_QUERY_KEY,
     queryFn: () => healthStore.hasBackgroundAccess(),
@@ -37,6 +39,6 @@ export function useBackgroundSync(): BackgroundSync {
     isEnabled,
     isAccessMissing: isEnabled && !hasAccess,
     setEnabled: (backgroundEnabled) => reportFailure(saveEnabled(backgroundEnabled)),
-    openAccessSettings: () => reportFailure(healthStore.openSettings()),
+    openAccessSettings: openHealthSettings,
   };
 }
