@@ -7,6 +7,8 @@ export class FakeStorage implements KeyValueStorage {
   readonly writtenKeys: string[] = [];
   canRead = true;
   canWrite = true;
+  /** When set, decides whether each write or removal is applied. */
+  interceptWrite?: (applyWrite: () => void) => void;
 
   constructor(items: Iterable<[string, string]> = []) {
     this.items = new Map(items);
@@ -20,11 +22,16 @@ export class FakeStorage implements KeyValueStorage {
   async setItem(key: string, value: string) {
     if (!this.canWrite) throw new Error(`Cannot write key=${key}`);
     this.writtenKeys.push(key);
-    this.items.set(key, value);
+    this.executeWrite(() => this.items.set(key, value));
   }
 
   async removeItem(key: string) {
     if (!this.canWrite) throw new Error(`Cannot remove key=${key}`);
-    this.items.delete(key);
+    this.executeWrite(() => this.items.delete(key));
+  }
+
+  private executeWrite(applyWrite: () => void) {
+    if (this.interceptWrite) this.interceptWrite(applyWrite);
+    else applyWrite();
   }
 }
