@@ -24,7 +24,10 @@ export function isSensorReset({ metric, value }: Pick<PulledValue, 'metric' | 'v
 }
 
 /** Equal at the metric's precision, so that 72.5 kg shown as 159.84 lb is not a new value. */
-export function isSameValue(pulled: PulledValue, previous: LastSample): boolean {
+export function isSameValue(
+  pulled: PulledValue,
+  previous: Pick<LastSample, 'value' | 'diastolicValue'>,
+): boolean {
   const tolerance = 10 ** -pulled.metric.decimals / 2;
   const diastolicDifference = (pulled.diastolicValue ?? 0) - (previous.diastolicValue ?? 0);
   return (

@@ -1,5 +1,6 @@
 import { getHealthStoreErrorCode } from '@/health/HealthStoreError';
 import type { BindingSettings, LastSample } from '@/stores/bindingStore';
+import { DAY_MS } from '@/time/durations';
 
 import type { SyncRun } from '../SyncRun';
 import {
@@ -9,6 +10,9 @@ import {
   planSample,
   type PulledValue,
 } from './planSample';
+
+/** Health Connect returns no older samples without an additional permission. */
+const OWN_SAMPLE_LOOKBACK_MS = 30 * DAY_MS;
 
 export function findLastSample(
   { bindingStore }: SyncRun,
@@ -21,6 +25,29 @@ function setLastSample({ bindingStore }: SyncRun, sample: LastSample): void {
   bindingStore.setState(({ lastSamples }) => ({
     lastSamples: [...lastSamples.filter(({ sourceKey }) => sourceKey !== sample.sourceKey), sample],
   }));
+}
+
+/**
+ * Disconnect and reinstalling delete the record of written samples, and a hub restart gives an old
+ * value a new time and thus a new sync identifier. Only the health store then shows the duplicate.
+ */
+async function isStoredFromEarlierConnection(
+  { healthStore }: SyncRun,
+  pulled: PulledValue,
+): Promise<boolean> {
+  try {
+    const samples = await healthStore.querySamples(
+      pulled.metric,
+      pulled.changedAt - OWN_SAMPLE_LOOKBACK_MS,
+    );
+    const ownSample = samples.findLast((sample) => sample.isOwn);
+    return ownSample !== undefined && isSameValue(pulled, { ...pulled, value: ownSample.value });
+  } catch (error) {
+    const code = getHealthStoreErrorCode(error);
+    if (code === 'deviceLocked' || code === 'deferred') throw error;
+    // A lasting read failure, such as denied read access, must not block every write.
+    return false;
+  }
 }
 
 /** Writes `pulled` unless the health store has it. Rejects when a later attempt could succeed. */
@@ -43,6 +70,11 @@ export async function writePulledValue(
 
   const now = run.clock.getTime();
   const sample = planSample(pulled, previous, now);
+  if (!previous && (await isStoredFromEarlierConnection(run, pulled))) {
+    setLastSample(run, { ...sample, isWritten: true });
+    return 'unchanged';
+  }
+
   // Saved first, so that a repeat after process death uses the same sync identifier.
   setLastSample(run, sample);
   await run.bindingStore.saveState();

@@ -84,7 +84,29 @@ it('does not retry a sample that the platform finds invalid', async () => {
 });
 
 it('pulls while the phone is locked', async () => {
+  await app.saveBinding();
   app.healthStore.setDeviceLocked(true);
+  changeScale('71.9', '19:00');
+
+  await app.runSync();
+
+  expect(getWrittenValues()).toEqual([71.4, 71.9]);
+});
+
+it('writes no duplicate when the hub restarts between Disconnect and a new binding', async () => {
+  await app.saveBinding();
+  await app.runtime.disconnectHub();
+  changeScale('unavailable', '08:00');
+  changeScale('71.4', '08:05');
+
+  await app.connectHub();
+  await app.saveBinding();
+
+  expect(getWrittenValues()).toEqual([71.4]);
+});
+
+it('writes a first sample without read access', async () => {
+  app.healthStore.setReadError('weight', 'accessDenied');
 
   await app.saveBinding();
 
