@@ -16,7 +16,7 @@ export type HubCredentials = Pick<Connection, 'kind' | 'baseUrl' | 'token'>;
 export interface ConnectionActions {
   /** Tests and saves `credentials` and leaves demo mode. A failed test rejects with `HubError`. */
   connectHub: (credentials: HubCredentials, signal?: AbortSignal) => Promise<void>;
-  /** Enables `metricKeys` and starts syncing, after a first connection. */
+  /** Enables `metricKeys` and starts syncing, after connecting to a new hub. */
   completeSetup: (metricKeys: readonly MetricKey[]) => Promise<void>;
   /** Tests and saves the hub's second address; null removes it. A failed test saves nothing. */
   setRemoteUrl: (remoteUrl: string | null) => Promise<void>;
@@ -42,7 +42,8 @@ function mergeCredentials(
     homeSubnets: [
       ...union(hasSameAddress ? previous.homeSubnets : [], isLocal && subnet ? [subnet] : []),
     ],
-    isSetupComplete: previous?.isSetupComplete ?? false,
+    // Another hub can have someone else's entities, about which the setup asks.
+    isSetupComplete: isSameHub && previous.isSetupComplete,
   };
 }
 
@@ -89,6 +90,7 @@ export function createConnectionActions(
       const context = await waitForContext();
       await context.statusStore.commitChange(() => ({ hubStatus: 'ok' }));
       if (context.mode === 'connected') void context.runSync('manual');
+      else await context.clearPushState();
     },
 
     completeSetup: (metricKeys) =>

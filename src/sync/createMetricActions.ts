@@ -10,7 +10,9 @@ export interface MetricActions {
   /** Requests read access, enables the metric, and pushes it at once. */
   enablePush: (metricKey: MetricKey) => Promise<PushConflict | null>;
   disablePush: (metricKey: MetricKey) => Promise<void>;
-  /** Enables `metricKeys` without a prompt or a sync run, for a context that is not started yet. */
+  /** Deletes the queue and the record of deliveries, which describe the previous hub. */
+  clearPushState: () => Promise<void>;
+  /** Enables `metricKeys` and disables the other free metrics, without a prompt or a sync run. */
   enableInitialPushes: (metricKeys: readonly MetricKey[]) => Promise<void>;
   /** `entityId` must be an output of `entityIdSchema`. */
   setEntityId: (metricKey: MetricKey, entityId: string) => Promise<PushConflict | null>;
@@ -43,11 +45,18 @@ export function createMetricActions(
         changeSetting(metricKey, { pushEnabled: false, ...EMPTY_PUSH_STATE }),
       ),
 
+    clearPushState: () =>
+      metricStore.commitChange(({ settings }) => ({
+        settings: createMetricRecord((key) => ({ ...settings[key], ...EMPTY_PUSH_STATE })),
+        pushedEntityIds: [],
+      })),
+
     enableInitialPushes: (metricKeys) =>
       metricStore.commitChange(({ settings }) => ({
         settings: createMetricRecord((key) => ({
           ...settings[key],
-          pushEnabled: metricKeys.includes(key),
+          pushEnabled:
+            metricKeys.includes(key) || (getMetric(key).proOnly && settings[key].pushEnabled),
         })),
       })),
 

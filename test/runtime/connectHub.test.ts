@@ -62,3 +62,29 @@ it('keeps the URL and the token out of unencrypted storage, also after a failed 
     [new URL(hub.url).host, ADMIN_TOKEN].filter((secret) => storedText.includes(secret)),
   ).toEqual([]);
 });
+
+describe('with another address and another token', () => {
+  beforeEach(async () => {
+    await app.buyPro();
+    app.addSample('steps', 500);
+    await app.connectHub(['steps', 'blood_oxygen']);
+    await app.runtime.connectionStore.commitChange(({ connection }) => ({
+      connection: connection && { ...connection, baseUrl: 'http://localhost:1', token: 'previous' },
+    }));
+    await connectWithToken(ADMIN_TOKEN);
+  });
+
+  it('starts the setup again', () => {
+    expect(app.context.mode).toBe('setup');
+  });
+
+  it("does not take that hub's entities for its own", async () => {
+    expect(await app.context.findForeignEntityIds(null)).toEqual(['sensor.health_steps']);
+  });
+
+  it('keeps the Pro metrics enabled', async () => {
+    await app.runtime.completeSetup(['steps']);
+
+    expect(app.getSetting('blood_oxygen').pushEnabled).toBe(true);
+  });
+});

@@ -16,7 +16,7 @@ const MIN_TEXT_WIDTH = 160;
 /** A binding's last result, with a link to the system settings when write access is denied. */
 export function BindingStatusRow({ binding }: { binding: Binding }): ReactElement {
   const localizer = useLocalizer();
-  const { clock, healthStore } = useSyncContext();
+  const { clock } = useSyncContext();
   const openHealthSettings = useOpenHealthSettings();
   const now = useNow();
   const status = describeBindingStatus(binding, localizer, { now, timeZone: clock.getTimeZone() });

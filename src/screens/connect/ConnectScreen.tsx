@@ -7,7 +7,7 @@ import { IconCaption } from '@/components/core/IconCaption';
 import { PageTitle } from '@/components/layout/PageTitle';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 
-import { useConnection, useLocalizer } from '../shared/runtimeHooks';
+import { useConnection, useLocalizer, useRuntime } from '../shared/runtimeHooks';
 import { useGoBack } from '../shared/useGoBack';
 import { AddressFields } from './AddressFields';
 import { ConnectHeader } from './ConnectHeader';
@@ -22,12 +22,16 @@ import { useConnectForm } from './useConnectForm';
 export function ConnectScreen(): ReactElement {
   const { translate } = useLocalizer();
   const router = useRouter();
+  const { connectionStore } = useRuntime();
   const goBack = useGoBack();
   const isEditing = useConnection()?.isSetupComplete ?? false;
   const isReplacingToken = useLocalSearchParams().focus === 'token';
   const { form, isTesting, testError, submitForm } = useConnectForm({
     isReplacingToken,
-    onConnected: isEditing ? goBack : () => router.navigate('/permissions'),
+    onConnected() {
+      if (connectionStore.getState().connection?.isSetupComplete) goBack();
+      else router.navigate('/permissions');
+    },
   });
   const errors = describeFieldErrors(form.formState.errors, testError, translate);
 

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { FREE_METRICS, getMetric, type MetricKey } from '@/metrics/catalog';
+import type { MetricState } from '@/stores/metricStore';
 
 import { useSyncContext } from '../shared/runtimeHooks';
 import { useContextQuery } from '../shared/useContextQuery';
@@ -26,11 +27,18 @@ export interface AccessPrompt extends HealthAccess {
   openSettings: () => void;
 }
 
+/** Every free metric starts selected, unless the user has chosen some for a previous hub. */
+function getInitialKeys({ settings }: MetricState): MetricKey[] {
+  const freeKeys = FREE_METRICS.map((metric) => metric.key);
+  const enabledKeys = freeKeys.filter((key) => settings[key].pushEnabled);
+  return enabledKeys.length > 0 ? enabledKeys : freeKeys;
+}
+
 /** Holds the selection of metrics to push, and requests read access for it. */
 export function useAccessPrompt(): AccessPrompt {
-  const { healthStore, appState } = useSyncContext();
+  const { healthStore, appState, metricStore } = useSyncContext();
   const openHealthSettings = useOpenHealthSettings();
-  const [selectedKeys, setSelectedKeys] = useState(FREE_METRICS.map((metric) => metric.key));
+  const [selectedKeys, setSelectedKeys] = useState(() => getInitialKeys(metricStore.getState()));
   const { data: access = ASSUMED_ACCESS, refetch } = useContextQuery({
     queryKey: ['setupAccess'],
     queryFn: () => queryHealthAccess(healthStore),
