@@ -80,6 +80,7 @@ module.exports = defineConfig([
       'import/default': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
+      curly: ['error', 'multi-line'],
       'no-nested-ternary': 'error',
     },
   },

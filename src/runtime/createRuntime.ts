@@ -53,7 +53,10 @@ export function createRuntime(services: Services): Runtime {
     if (context.mode !== 'connected' || !isEnabled) return;
     const { interruption } = await context.runSync('backgroundTask');
     // A cancelled run has used up the time that the OS allows.
-    if (interruption !== 'cancelled') await runtime.waitForWatchSnapshot();
+    if (interruption === 'cancelled') return;
+    // The OS can end the process after the task, which would interrupt an import or a command.
+    await context.waitUntilIdle();
+    await runtime.waitForWatchSnapshot();
   });
   networkMonitor.subscribeToChanges(() => void refreshNetworkState(dependencies));
   billing.subscribeToChanges(() => runAfterLoad(runtime.readOwnership));

@@ -2,15 +2,12 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { SyncTrigger } from '@/stores/statusStore';
 import { createSerialQueue } from '@/time/createSerialQueue';
-import { SECOND_MS } from '@/time/durations';
 
 import { executeSyncRun, type SyncRequest } from './executeSyncRun';
+import { startBackgroundTimeout } from './startBackgroundTimeout';
 import type { SyncDependencies } from './SyncDependencies';
 import { createSyncOptions, mergeSyncOptions, type SyncOptions } from './syncOptions';
 import type { SyncResult } from './SyncRun';
-
-/** iOS suspends the app 25 s after a HealthKit notification; the rest is for saving the stores. */
-export const BACKGROUND_TIMEOUT_MS = 20 * SECOND_MS;
 
 interface SyncActivity {
   isSyncing: boolean;
@@ -30,7 +27,7 @@ export interface SyncEngine {
 }
 
 export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
-  const { clock, appState, metricStore, bindingStore, logStore, statusStore } = dependencies;
+  const { metricStore, bindingStore, logStore, statusStore } = dependencies;
   const activityStore = createStore<SyncActivity>(() => ({ isSyncing: false, lastResult: null }));
   const enqueueTask = createSerialQueue();
   let waitingRun: { request: SyncRequest; result: Promise<SyncResult> } | null = null;
@@ -42,9 +39,7 @@ export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
     if (isStopped) return executeSyncRun(dependencies, request, abortController.signal);
 
     abortController = new AbortController();
-    const cancelTimeout = clock.startTimer(() => {
-      if (!appState.isInForeground()) abortController.abort();
-    }, BACKGROUND_TIMEOUT_MS);
+    const cancelTimeout = startBackgroundTimeout(dependencies, () => abortController.abort());
     activityStore.setState({ isSyncing: true });
     const result = await executeSyncRun(dependencies, request, abortController.signal);
     cancelTimeout();

@@ -30,8 +30,9 @@ export function captureState(
   reachState: (fixtures: CaptureFixtures) => Promise<unknown>,
 ) {
   test(stateName, async ({ page, app, hub, locale }, { project }) => {
-    const translate = createTranslate(new Intl.Locale(String(locale)).language as Language, (value) =>
-      value.toLocaleString(locale),
+    const translate = createTranslate(
+      new Intl.Locale(String(locale)).language as Language,
+      (value) => value.toLocaleString(locale),
     );
     await reachState({ page, app, hub, translate });
 

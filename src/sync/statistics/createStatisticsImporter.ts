@@ -10,7 +10,7 @@ import { getPushedMetrics } from '../syncSelectors';
 import { executeImportAttempt, type ImportProgress } from './executeImportAttempt';
 import { recordAttemptEnd, recordAttemptStart } from './importRecords';
 import { isUpdateDue } from './isUpdateDue';
-import { startBackgroundTimeout } from './startBackgroundTimeout';
+import { startBackgroundTimeout } from '../startBackgroundTimeout';
 
 /** Sends health history to the hub as hourly statistics. Results go to the statistics store. */
 export interface StatisticsImporter {

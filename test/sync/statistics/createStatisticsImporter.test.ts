@@ -1,4 +1,4 @@
-import { BACKGROUND_TIMEOUT_MS } from '@/sync/createSyncEngine';
+import { BACKGROUND_TIMEOUT_MS } from '@/sync/startBackgroundTimeout';
 
 import { app, hub } from '../../support/testAppFixture';
 import { waitUntil } from '../../support/waitUntil';

@@ -1,4 +1,4 @@
-import { BACKGROUND_TIMEOUT_MS } from '@/sync/createSyncEngine';
+import { BACKGROUND_TIMEOUT_MS } from '@/sync/startBackgroundTimeout';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/time/durations';
 
 import { app, hub } from '../../support/testAppFixture';

@@ -1,5 +1,9 @@
-import { BACKGROUND_TIMEOUT_MS } from '../createSyncEngine';
-import type { SyncDependencies } from '../SyncDependencies';
+import { SECOND_MS } from '@/time/durations';
+
+import type { SyncDependencies } from './SyncDependencies';
+
+/** iOS suspends the app 25 s after a HealthKit notification; the rest is for saving the stores. */
+export const BACKGROUND_TIMEOUT_MS = 20 * SECOND_MS;
 
 /**
  * Calls `onTimeout` once the app has stayed in the background for `BACKGROUND_TIMEOUT_MS`. Returns
