@@ -19,6 +19,12 @@ export interface AppLocale {
   uses24HourClock: boolean | null;
 }
 
+function createLanguageTag(language: Language, regionCode?: string | null): string {
+  // Without a script subtag, a region such as TW selects dates in Traditional Chinese.
+  const baseTag = language === 'zh' ? 'zh-Hans' : language;
+  return regionCode ? `${baseTag}-${regionCode}` : baseTag;
+}
+
 /** Chooses `override`, else the first supported language in `systemLocales`, else English. */
 export function resolveLocale(
   systemLocales: readonly SystemLocale[],
@@ -31,7 +37,7 @@ export function resolveLocale(
   const [primaryLocale] = systemLocales;
   return {
     language,
-    languageTag: primaryLocale?.regionCode ? `${language}-${primaryLocale.regionCode}` : language,
+    languageTag: createLanguageTag(language, primaryLocale?.regionCode),
     uses24HourClock: primaryLocale?.uses24HourClock ?? null,
   };
 }
