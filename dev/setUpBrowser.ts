@@ -1,16 +1,16 @@
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { Appearance } from 'react-native';
 
-/** Skia redraws the canvases of a covered screen at size 0, for which `drawImage` throws. */
-function skipEmptyCanvasDrawing(): void {
-  const { prototype } = CanvasRenderingContext2D;
-  prototype.drawImage = new Proxy(Reflect.get(prototype, 'drawImage'), {
-    apply(drawImage, context, parameters: unknown[]) {
-      const [image] = parameters;
-      const isEmpty = image instanceof OffscreenCanvas && image.width * image.height === 0;
-      if (!isEmpty) Reflect.apply(drawImage, context, parameters);
-    },
-  });
+/** A browser allows 16 WebGL contexts, and the dashboard has more charts than that. */
+function enableSoftwareRendering(): void {
+  CanvasKit.MakeWebGLCanvasSurface = (canvas: HTMLCanvasElement) => {
+    // The canvas of a covered screen has no size, and Skia throws without a surface.
+    canvas.width ||= 1;
+    canvas.height ||= 1;
+    // A canvas keeps its first context type, and Skia requests WebGL next.
+    canvas.getContext('2d');
+    return CanvasKit.MakeSWCanvasSurface(canvas);
+  };
 }
 
 /** Supplies what a phone has and a browser lacks. */
@@ -20,9 +20,9 @@ export async function setUpBrowser(): Promise<void> {
     document.documentElement.style.colorScheme =
       colorScheme === 'unspecified' ? 'light dark' : colorScheme;
   };
-  skipEmptyCanvasDrawing();
   // Skia's WebAssembly build is served as an asset, so the preview contacts no CDN.
   await LoadSkiaWeb({
     locateFile: () => require('canvaskit-wasm/bin/full/canvaskit.wasm') as string,
   });
+  enableSoftwareRendering();
 }

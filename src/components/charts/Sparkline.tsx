@@ -51,8 +51,7 @@ export function Sparkline({
       style={{ height, pointerEvents: 'none' }}
     >
       {width > 0 && (
-        // A dashboard mounts more canvases than the 16 live contexts that WebGL allows.
-        <Canvas __destroyWebGLContextAfterRender style={{ position: 'absolute', width, height }}>
+        <Canvas style={{ position: 'absolute', width, height }}>
           {variant === 'bars' ? (
             <BarSeries
               bars={createBars(values, valueRange.max, { x: 0, y: 0, width, height })}
