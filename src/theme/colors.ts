@@ -32,6 +32,9 @@ const darkColors = {
   sleep: '#8C9BFF',
   nutrition: '#FFB547',
   wellbeing: '#F59BE0',
+  sleepDeep: '#7159EB',
+  sleepLight: '#4D94FF',
+  sleepRem: '#8FE0FF',
 };
 
 /** Each metric category is also a color name. */
@@ -73,6 +76,9 @@ const lightColors: Colors = {
   sleep: '#4A57D9',
   nutrition: '#A35E00',
   wellbeing: '#B5339A',
+  sleepDeep: '#35278F',
+  sleepLight: '#2673EB',
+  sleepRem: '#3DB5E6',
 };
 
 export const COLORS: Record<ColorScheme, Colors> = { dark: darkColors, light: lightColors };

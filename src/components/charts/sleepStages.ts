@@ -13,9 +13,9 @@ const TIMELINE_STAGES: readonly SleepStage[] = ['awake', ...STACKED_STAGES, 'inB
 
 export const STAGE_COLORS: Record<SleepStage, ColorName> = {
   awake: 'accent',
-  rem: 'vitals',
-  light: 'info',
-  deep: 'body',
+  rem: 'sleepRem',
+  light: 'sleepLight',
+  deep: 'sleepDeep',
   asleep: 'sleep',
   inBed: 'neutral',
 };

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '@/theme/createThemedStyles';
+import { SPACING } from '@/theme/dimensions';
 
 import { BackgroundGlows } from './BackgroundGlows';
 import { CenteredColumn } from './CenteredColumn';
@@ -14,8 +15,10 @@ import { CenteredColumn } from './CenteredColumn';
 export function Screen({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
+  // A window without a status bar, as in split screen, has no top inset.
+  const paddingTop = Math.max(top, SPACING.medium);
   return (
-    <View style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+    <View style={[styles.screen, { paddingTop, paddingLeft: left, paddingRight: right }]}>
       <BackgroundGlows />
       <CenteredColumn style={styles.column}>{children}</CenteredColumn>
     </View>
