@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { generateSamples } from '@/demo/generateSamples';
-import type { HealthStore } from '@/health/HealthStore';
+import type { AccessRequest, HealthStore } from '@/health/HealthStore';
 import { systemClock } from '@/time/Clock';
 
 import { FakeHealthStore, type SampleInput } from '../../test/support/FakeHealthStore';
@@ -14,11 +14,12 @@ interface Journal {
   isSeeded: boolean;
   addedSamples: SampleInput[];
   writes: WriteParameters[];
+  accessRequests: AccessRequest[];
 }
 
 /** A health store with 30 days of generated samples, which replays later changes after a reload. */
 export class PersistentHealthStore extends FakeHealthStore {
-  private journal: Journal = { isSeeded: true, addedSamples: [], writes: [] };
+  private journal: Journal = { isSeeded: true, addedSamples: [], writes: [], accessRequests: [] };
 
   async loadSamples(): Promise<void> {
     const text = await AsyncStorage.getItem(STORAGE_KEY);
@@ -27,6 +28,7 @@ export class PersistentHealthStore extends FakeHealthStore {
     if (this.journal.isSeeded)
       this.addSamples(generateSamples(systemClock.getTime(), systemClock.getTimeZone()));
     this.addSamples(this.journal.addedSamples);
+    this.accessRequests.push(...this.journal.accessRequests);
     for (const parameters of this.journal.writes) await super.writeSample(...parameters);
   }
 
@@ -43,6 +45,11 @@ export class PersistentHealthStore extends FakeHealthStore {
   override async writeSample(...parameters: WriteParameters): Promise<void> {
     await super.writeSample(...parameters);
     this.saveJournal({ writes: [...this.journal.writes, parameters] });
+  }
+
+  override async requestAccess(request: AccessRequest): Promise<void> {
+    await super.requestAccess(request);
+    this.saveJournal({ accessRequests: this.accessRequests });
   }
 
   private saveJournal(change: Partial<Journal>): void {
