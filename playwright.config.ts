@@ -21,8 +21,14 @@ export default defineConfig({
     contextOptions: { reducedMotion: 'reduce' },
     launchOptions: {
       executablePath: findChromium(),
-      // Gives the fake hub a name that is not loopback, for the home network rules.
-      args: ['--host-resolver-rules=MAP homeassistant.local 127.0.0.1'],
+      args: [
+        // Gives the fake hub a name that is not loopback, for the home network rules.
+        '--host-resolver-rules=MAP homeassistant.local 127.0.0.1',
+        // Phones draw text without hinting, which changes its width.
+        '--font-render-hinting=none',
+        // Without a GPU, emulating one takes most of the test time.
+        '--disable-gpu-compositing',
+      ],
     },
   },
   webServer: {
