@@ -23,6 +23,7 @@ export async function runExpo(
   process.once('SIGTERM', stopChild);
   await once(child, 'exit');
   process.off('SIGTERM', stopChild);
-  if (child.exitCode)
+  if (child.exitCode) {
     throw new Error(`expo ${cliArguments.join(' ')} failed: exitCode=${child.exitCode}`);
+  }
 }

@@ -20,8 +20,9 @@ export class FakeBilling extends ChangeEmitter implements Billing {
 
   async buyProduct(): Promise<PurchaseOutcome> {
     await this.contactStore();
-    if (this.purchaseOutcome === 'failed')
+    if (this.purchaseOutcome === 'failed') {
       throw new Error('buyProduct failed: purchaseOutcome=failed');
+    }
     if (this.purchaseOutcome === 'purchased') this.ownership = 'owned';
     if (this.purchaseOutcome === 'pending') this.ownership = 'pending';
     return this.purchaseOutcome;

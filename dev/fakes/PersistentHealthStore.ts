@@ -25,8 +25,9 @@ export class PersistentHealthStore extends FakeHealthStore {
     const text = await AsyncStorage.getItem(STORAGE_KEY);
     if (text !== null) this.journal = JSON.parse(text) as Journal;
 
-    if (this.journal.isSeeded)
+    if (this.journal.isSeeded) {
       this.addSamples(generateSamples(systemClock.getTime(), systemClock.getTimeZone()));
+    }
     this.addSamples(this.journal.addedSamples);
     this.accessRequests.push(...this.journal.accessRequests);
     for (const parameters of this.journal.writes) await super.writeSample(...parameters);

@@ -38,8 +38,9 @@ async function executeCommand(dependencies: HandlerDependencies, command: Comman
 
 /** A sync run is still useful after the reply, whereas a query's result has no receiver. */
 function createTimeoutReply({ name }: Command, { translate }: Localizer): Reply {
-  if (name === 'getLatestReading' || name === 'getWatchSnapshot')
+  if (name === 'getLatestReading' || name === 'getWatchSnapshot') {
     return createFailure('timedOut', translate);
+  }
   return { ok: true, message: translate('replies.stillRunning') };
 }
 

@@ -20,8 +20,9 @@ export function createMetricFailure(
   metric: MetricDef,
   translate: Translate,
 ): Reply {
-  if (errorCode === 'deviceLocked' || errorCode === 'deferred')
+  if (errorCode === 'deviceLocked' || errorCode === 'deferred') {
     return createFailure(errorCode, translate);
+  }
   const message = translate(`replies.metricErrors.${errorCode}`, {
     metric: translate(`shortcuts.metricNames.${metric.key}`),
   });
@@ -45,7 +46,8 @@ export function findSyncFailure(
   translate: Translate,
 ): Reply | null {
   // A server error leaves pushes in the queue without interrupting the run.
-  if (interruption || pendingCount > 0)
+  if (interruption || pendingCount > 0) {
     return createInterruptionFailure(interruption ?? 'unreachable', pendingCount, translate);
+  }
   return failedCount > 0 ? createFailure('syncFailed', translate) : null;
 }

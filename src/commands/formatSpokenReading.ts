@@ -39,8 +39,9 @@ const UNIT_MESSAGE_NAMES: Record<Unit, keyof typeof replies.units> = {
 };
 
 function formatSpokenQuantity({ value, unit }: Quantity, { translate }: Localizer): string {
-  if (unit !== 'min' || value < MINUTES_PER_HOUR)
+  if (unit !== 'min' || value < MINUTES_PER_HOUR) {
     return translate(`replies.units.${UNIT_MESSAGE_NAMES[unit]}`, { count: value });
+  }
 
   const hours = translate('replies.units.hours', { count: Math.floor(value / MINUTES_PER_HOUR) });
   const minuteCount = value % MINUTES_PER_HOUR;
@@ -67,8 +68,12 @@ export function formatSpokenReading(
     const messageName = isCountUnit(metric.unit) ? 'dailyCount' : 'dailyTotal';
     return translate(`replies.reading.${messageName}`, parameters);
   }
-  if (metric.aggregation === 'sleep_session' && sampleEnd >= getDayStart(now, clock.getTimeZone()))
+  if (
+    metric.aggregation === 'sleep_session' &&
+    sampleEnd >= getDayStart(now, clock.getTimeZone())
+  ) {
     return translate('replies.reading.lastNight', parameters);
+  }
 
   const { unit, count } = getAge(sampleEnd, now);
   const age = translate(`replies.age.${unit}`, { count });

@@ -16,12 +16,14 @@ async function queryWatchReading(
   context: CommandContext,
   metric: MetricDef,
 ): Promise<WatchReading> {
-  if (!isFeatureAllowed(metric.key, context.isPro))
+  if (!isFeatureAllowed(metric.key, context.isPro)) {
     return { metric, reading: null, errorCode: 'proRequired' };
+  }
 
   const { reading, errorCode } = await queryReadingResult(context, metric);
-  if (reading || errorCode === 'noData' || errorCode === 'noAccess')
+  if (reading || errorCode === 'noData' || errorCode === 'noAccess') {
     return { metric, reading, errorCode };
+  }
 
   const { readings } = context.watchReadingStore.getState();
   const savedReading = readings.find(({ metricKey }) => metricKey === metric.key);

@@ -69,8 +69,9 @@ export function createHttpHubClient(endpoint: HubEndpoint): HubClient {
         signal,
       });
       assertSuccessStatus(response);
-      if (!isEchoOfUpdate(response.body, update))
+      if (!isEchoOfUpdate(response.body, update)) {
         throw new HubError('notConfirmed', response.status);
+      }
       return { wasCreated: response.status === 201 };
     },
 

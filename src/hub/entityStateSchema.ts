@@ -22,8 +22,9 @@ export const entityStateListSchema = z
 function parseEntityState(json: unknown): EntityState | null {
   if (!isObject(json)) return null;
   const { entity_id: entityId, state, attributes } = json;
-  if (typeof entityId !== 'string' || typeof state !== 'string' || !isObject(attributes))
+  if (typeof entityId !== 'string' || typeof state !== 'string' || !isObject(attributes)) {
     return null;
+  }
 
   const lastChangedAt = parseTimestamp(json.last_changed);
   if (Number.isNaN(lastChangedAt)) return null;

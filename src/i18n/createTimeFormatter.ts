@@ -82,8 +82,9 @@ export function createTimeFormatter(
   function formatAge(time: number, now: number): string {
     const ageMs = now - time;
     if (ageMs < MINUTE_MS) return translate('format.justNow');
-    if (ageMs < HOUR_MS)
+    if (ageMs < HOUR_MS) {
       return translate('format.minutesAgo', { count: Math.floor(ageMs / MINUTE_MS) });
+    }
     return time >= getDayStart(now, timeZone) ? formatDayAndTime(time, now) : formatDay(time, now);
   }
 

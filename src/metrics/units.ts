@@ -72,8 +72,9 @@ export function getPreferredUnit(metric: MetricDef, units: UnitPreferences): Uni
 /** Converts `catalogValue` from the metric's catalog unit to `unit`, without rounding. */
 export function convertCatalogValue(metric: MetricDef, catalogValue: number, unit: string): number {
   const conversion = findConversion(metric.unit, unit);
-  if (!conversion)
+  if (!conversion) {
     throw new RangeError(`Cannot convert ${metric.key} from ${metric.unit} to ${unit}`);
+  }
   return applyConversion(catalogValue, conversion);
 }
 

@@ -18,8 +18,9 @@ export function createLocalizerStore(
 
   const localizerStore = createStore(createCurrentLocalizer);
   preferenceStore.subscribe(({ language, units }, previous) => {
-    if (language !== previous.language || units !== previous.units)
+    if (language !== previous.language || units !== previous.units) {
       localizerStore.setState(createCurrentLocalizer());
+    }
   });
   // The system language and time zone change while the app is in the background.
   appState.subscribeToChanges(() => {

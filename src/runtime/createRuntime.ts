@@ -42,8 +42,9 @@ export function createRuntime(services: Services): Runtime {
 
   function refreshExternalState(): void {
     runAfterLoad(async () => {
-      if (appState.isInForeground())
+      if (appState.isInForeground()) {
         await Promise.all([refreshNetworkState(dependencies), runtime.refreshEntitlement()]);
+      }
     });
   }
 

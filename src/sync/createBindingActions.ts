@@ -71,8 +71,9 @@ export function createBindingActions(
         await healthStore.requestAccess({ read: metrics, write: metrics });
       }
       await bindingStore.commitChange((state) => applySettings(state, settings));
-      if (settings.enabled)
+      if (settings.enabled) {
         void runSync('settingsChange', { metricKeys: [], bindingIds: [settings.id] });
+      }
       return null;
     },
 

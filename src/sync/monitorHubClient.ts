@@ -18,8 +18,9 @@ export function monitorHubClient(hubClient: HubClient, statusStore: StatusStore)
   function setHubStatus(hubStatus: HubStatus): void {
     const currentStatus = statusStore.getState().hubStatus;
     // Only the user ends a pause; the response to a concurrent request does not.
-    if (currentStatus !== hubStatus && !isSyncPaused(currentStatus))
+    if (currentStatus !== hubStatus && !isSyncPaused(currentStatus)) {
       statusStore.setState({ hubStatus });
+    }
   }
 
   return wrapHubClient(async (request) => {

@@ -17,8 +17,9 @@ export function startBackgroundTimeout(
 
   function restartTimer(): void {
     cancelTimer?.();
-    if (!appState.isInForeground())
+    if (!appState.isInForeground()) {
       cancelTimer = clock.startTimer(onTimeout, BACKGROUND_TIMEOUT_MS);
+    }
   }
 
   const unsubscribe = appState.subscribeToChanges(restartTimer);

@@ -26,8 +26,9 @@ async function answerAccessPrompt({ hub, onboarding }: OnboardingFixtures) {
 }
 
 async function openOwnershipQuestion({ hub, onboarding }: OnboardingFixtures) {
-  for (const suffix of [...FREE_METRICS.map(({ key }) => key), 'distance', 'anna_steps'])
+  for (const suffix of [...FREE_METRICS.map(({ key }) => key), 'distance', 'anna_steps']) {
     hub.setEntity(`sensor.health_${suffix}`, '1');
+  }
   await onboarding.openPermissions(hub.url);
   await onboarding.allowAccessAndContinue();
 }

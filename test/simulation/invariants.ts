@@ -25,8 +25,9 @@ export function isRequestForbidden({ app }: Simulation, event: SimulationEvent) 
 function getExpectedState({ app, samples }: Simulation, metricKey: MetricKey) {
   const metricSamples = samples.filter((sample) => sample.metricKey === metricKey);
   if (metricSamples.length === 0) return undefined;
-  if (metricKey !== 'steps')
+  if (metricKey !== 'steps') {
     return String(greatest(metricSamples, (sample) => sample.endTime)?.value);
+  }
 
   const timeZone = app.clock.getTimeZone();
   const today = getLocalDate(app.clock.getTime(), timeZone);

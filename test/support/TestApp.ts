@@ -73,8 +73,9 @@ export class TestApp {
     await this.runtime.contextStore.getState().context?.stopContext();
 
     this.clock.cancelTimers();
-    for (const service of [this.healthStore, this.billing, this.networkMonitor, this.appState])
+    for (const service of [this.healthStore, this.billing, this.networkMonitor, this.appState]) {
       service.removeSubscriptions();
+    }
     this.runtime = this.createRuntime();
   }
 
@@ -134,13 +135,14 @@ export class TestApp {
   addReadingForEveryMetric() {
     const endTime = this.clock.getTime();
     for (const { key, category, plausibleRange } of METRICS) {
-      if (category !== 'sleep')
+      if (category !== 'sleep') {
         this.healthStore.addSample({
           metricKey: key,
           value: plausibleRange.min + 1,
           startTime: endTime - MINUTE_MS,
           endTime,
         });
+      }
     }
     this.healthStore.addSample({
       metricKey: 'sleep_duration',

@@ -40,8 +40,9 @@ it('merges the triggers during a run into one more run', async () => {
   const handleResult = jest.fn();
   app.context.subscribeToResults(handleResult);
 
-  for (const trigger of ['healthChange', 'foreground', 'retryDue'] as const)
+  for (const trigger of ['healthChange', 'foreground', 'retryDue'] as const) {
     void app.context.runSync(trigger);
+  }
   releaseRequests();
   await app.waitUntilIdle();
 

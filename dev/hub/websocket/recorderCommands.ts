@@ -54,8 +54,9 @@ function findImportError({ metadata, rows }: Statistic): string | null {
   if (unitClass !== null) {
     const units = UNITS_BY_CLASS[unitClass];
     if (!units) return `Unsupported unit_class: '${unitClass}'`;
-    if (!units.includes(unit))
+    if (!units.includes(unit)) {
       return `Unsupported unit_of_measurement '${unit}' for unit_class '${unitClass}'`;
+    }
   }
   if (rows.some((row) => row.start % HOUR_MS !== 0)) {
     return 'Invalid timestamp: timestamps must be from the top of the hour (minutes and seconds = 0)';

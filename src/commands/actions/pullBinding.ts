@@ -13,8 +13,9 @@ function createPullReply(
 ): Reply {
   const parameters = { binding: binding.name };
   if (outcome === 'saved') return { ok: true, message: translate('replies.pulled', parameters) };
-  if (outcome === 'unchanged')
+  if (outcome === 'unchanged') {
     return { ok: true, message: translate('replies.pullUnchanged', parameters) };
+  }
   if (outcome === 'deferred') return createFailure(outcome, translate);
   const message = translate(`replies.bindingErrors.${outcome}`, parameters);
   return { ok: false, errorCode: outcome, message };

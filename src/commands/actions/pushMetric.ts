@@ -18,10 +18,12 @@ export async function pushMetric(context: CommandContext, metric: MetricDef): Pr
 
   const readOutcome = result.readOutcomes.get(metric.key);
   // A forced push is withheld only for a total that is dated before the last delivered one.
-  if (readOutcome === 'unchanged')
+  if (readOutcome === 'unchanged') {
     return { ok: true, message: translate('replies.pushSuperseded', parameters) };
-  if (readOutcome && readOutcome !== 'queued')
+  }
+  if (readOutcome && readOutcome !== 'queued') {
     return createMetricFailure(readOutcome, metric, translate);
+  }
 
   const sendOutcome = result.sendOutcomes.get(metric.key);
   if (sendOutcome === 'sent') return { ok: true, message: translate('replies.pushed', parameters) };

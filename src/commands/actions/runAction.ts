@@ -16,8 +16,9 @@ async function dispatchAction(context: CommandContext, command: ActionCommand): 
   const { translate } = context.localizer;
   const metric = METRICS.find(({ key }) => key === command.metricKey);
   if (!metric) return createFailure('unknownMetric', translate);
-  if (!context.healthStore.supportsMetric(metric, 'read'))
+  if (!context.healthStore.supportsMetric(metric, 'read')) {
     return createMetricFailure('unsupportedMetric', metric, translate);
+  }
   return command.name === 'pushMetric'
     ? pushMetric(context, metric)
     : getLatestReading(context, metric);
@@ -27,8 +28,9 @@ async function dispatchAction(context: CommandContext, command: ActionCommand): 
 export async function runAction(context: CommandContext, command: ActionCommand): Promise<Reply> {
   const { translate } = context.localizer;
   if (!context.canSync) return createFailure('notConnected', translate);
-  if (command.name !== 'runSync' && !isFeatureAllowed('shortcuts', context.isPro))
+  if (command.name !== 'runSync' && !isFeatureAllowed('shortcuts', context.isPro)) {
     return createFailure('proRequired', translate);
+  }
 
   const reply = await dispatchAction(context, command);
   if (!context.isDemo) return reply;

@@ -18,7 +18,8 @@ export async function runSync(context: CommandContext): Promise<Reply> {
 
   // A denial is the user's choice, so it does not fail the automation that runs this command.
   const deniedCount = outcomes.filter((outcome) => outcome === 'noAccess').length;
-  if (deniedCount > 0)
+  if (deniedCount > 0) {
     return { ok: true, message: translate('replies.syncedWithoutAccess', { count: deniedCount }) };
+  }
   return { ok: true, message: translate('replies.synced') };
 }

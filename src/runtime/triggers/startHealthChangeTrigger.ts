@@ -25,8 +25,9 @@ export function startHealthChangeTrigger(
   }
 
   function handleChange(metricKey: MetricKey): void {
-    if (changedKeys.size === 0)
+    if (changedKeys.size === 0) {
       cancelTimer = context.clock.startTimer(syncChangedMetrics, COALESCING_WINDOW_MS);
+    }
     changedKeys.add(metricKey);
   }
 

@@ -19,10 +19,12 @@ function describeSavedTime(
   { now, timeZone }: LocalTime,
 ): string {
   const time = formatTime(savedAt, 'time');
-  if (savedAt >= getDayStart(now, timeZone))
+  if (savedAt >= getDayStart(now, timeZone)) {
     return translate('bindings.status.savedToday', { time });
-  if (savedAt >= getDayStart(now, timeZone, -1))
+  }
+  if (savedAt >= getDayStart(now, timeZone, -1)) {
     return translate('bindings.status.savedYesterday', { time });
+  }
   return translate('bindings.status.savedOnDay', { day: formatDay(savedAt, now), time });
 }
 
@@ -38,8 +40,9 @@ export function describeBindingStatus(
   if (!lastResult) return { kind: 'waiting', text: translate('bindings.status.waiting') };
 
   const { outcome, at } = lastResult;
-  if (outcome === 'saved')
+  if (outcome === 'saved') {
     return { kind: 'saved', text: describeSavedTime(at, localizer, localTime) };
+  }
 
   const metric = getMetric(metricKey);
   const violatedRange = outcome === 'outsideAcceptedRange' ? acceptedRange : null;

@@ -51,8 +51,9 @@ export function formatConvertedValue(
   if (value === null) return NO_VALUE;
 
   const metric = getMetric(settings.metricKey);
-  if (diastolicValue === undefined)
+  if (diastolicValue === undefined) {
     return { parts: formatValueParts(metric, value), text: formatValue(metric, value) };
+  }
   const numbers = [value, diastolicValue].map((pressure) =>
     formatNumber(roundToDecimals(pressure, metric.decimals)),
   );

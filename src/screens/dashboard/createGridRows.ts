@@ -49,8 +49,9 @@ function createGroups(metrics: MetricDef[], { filter, isPro }: GridOptions): Met
 
   const leadingMetrics = [...intersection(LEADING_METRICS, metrics)];
   const otherMetrics = [...difference(metrics, LEADING_METRICS)];
-  if (metrics.length <= MAX_UNGROUPED_CARD_COUNT)
+  if (metrics.length <= MAX_UNGROUPED_CARD_COUNT) {
     return [{ titleKey: 'dashboard.groups.all', metrics: [...leadingMetrics, ...otherMetrics] }];
+  }
   return [
     { titleKey: `dashboard.groups.${isPro ? 'essentials' : 'free'}`, metrics: leadingMetrics },
     ...METRIC_CATEGORIES.map((category) => createCategoryGroup(otherMetrics, category)),

@@ -29,7 +29,7 @@ export function OwnershipSheet({
   const form = usePersonNameForm(onResolved);
   const sheetProps = { isVisible, onClose, closeLabel: translate('common.close') };
 
-  if (isEnteringName)
+  if (isEnteringName) {
     return (
       <BottomSheet
         {...sheetProps}
@@ -40,6 +40,7 @@ export function OwnershipSheet({
         <PersonNameFields form={form} />
       </BottomSheet>
     );
+  }
   return (
     <BottomSheet
       {...sheetProps}

@@ -36,8 +36,9 @@ export interface PersonNameForm {
 }
 
 function describeNameConflict(conflict: NameConflict, translate: Translate): Message {
-  if (conflict.code !== 'foreignEntities')
+  if (conflict.code !== 'foreignEntities') {
     return { title: describePushConflict(conflict, translate) };
+  }
   const messageName = conflict.personName === null ? 'defaultsTaken' : 'nameTaken';
   return {
     title: translate(`household.${messageName}.title`),
@@ -56,8 +57,9 @@ export function usePersonNameForm(onSaved: () => void): PersonNameForm {
   });
   const change = useMutation<NameConflict | null, Error, NameChange>({
     async mutationFn({ personName, isOwnershipConfirmed }) {
-      if (!isOwnershipConfirmed && (await findForeignEntityIds(personName)).length > 0)
+      if (!isOwnershipConfirmed && (await findForeignEntityIds(personName)).length > 0) {
         return { code: 'foreignEntities', personName };
+      }
       return setPersonName(personName);
     },
     onSuccess(conflict) {

@@ -21,8 +21,9 @@ export function describeReadingAge(
   if (metric.aggregation === 'daily_sum') return translate('metricDetail.age.todaySoFar');
 
   const ageMs = now - reading.sampleEnd;
-  if (metric.aggregation === 'sleep_session' || ageMs >= HOUR_MS)
+  if (metric.aggregation === 'sleep_session' || ageMs >= HOUR_MS) {
     return formatReadingTime(metric, reading, now, localizer);
+  }
   if (ageMs < MINUTE_MS) return translate('metricDetail.age.justNow');
   return translate('metricDetail.age.minutesAgo', { count: Math.floor(ageMs / MINUTE_MS) });
 }
@@ -37,10 +38,12 @@ export function describeWeekComparison(
   if (!('buckets' in weekSeries) || weekSeries.buckets.length < 2) return null;
 
   const average = formatValueWithUnit(metric, weekSeries.summary.average);
-  if (formatValueWithUnit(metric, value) === average)
+  if (formatValueWithUnit(metric, value) === average) {
     return translate('metricDetail.comparison.equal', { average });
-  if (value > weekSeries.summary.average)
+  }
+  if (value > weekSeries.summary.average) {
     return translate('metricDetail.comparison.above', { average });
+  }
   const name = metric.aggregation === 'daily_sum' ? 'belowSoFar' : 'below';
   return translate(`metricDetail.comparison.${name}`, { average });
 }

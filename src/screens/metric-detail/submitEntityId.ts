@@ -33,8 +33,9 @@ export async function submitEntityId(
   context: SyncContext,
   { metricKey, entityId, isOverwriteConfirmed }: EntityIdSubmission,
 ): Promise<SubmissionResult> {
-  if (entityId === context.metricStore.getState().settings[metricKey].entityId)
+  if (entityId === context.metricStore.getState().settings[metricKey].entityId) {
     return { status: 'saved' };
+  }
 
   // A conflicting ID is refused below whatever the user answers, so it raises no question.
   if (!isOverwriteConfirmed && !findPushConflict(context, metricKey, entityId)) {

@@ -23,13 +23,14 @@ export function LaunchGate({ children }: { children: ReactNode }): ReactElement 
   }, [isLoading]);
 
   if (isLoading) return null;
-  if (!context)
+  if (!context) {
     return (
       <FailureScreen
         failure="loadFailed"
         onRetry={() => void Promise.allSettled([waitForContext()])}
       />
     );
+  }
   return (
     <SyncContextProvider value={context}>
       <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>

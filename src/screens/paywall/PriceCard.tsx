@@ -13,8 +13,9 @@ const SKELETON_WIDTH = 68;
 
 function Price(): ReactElement {
   const { data: product, isPending } = useProduct();
-  if (isPending)
+  if (isPending) {
     return <Skeleton width={SKELETON_WIDTH} height={TYPOGRAPHY.titleSmall.lineHeight} />;
+  }
   return <AppText variant="titleSmall">{product?.displayPrice}</AppText>;
 }
 

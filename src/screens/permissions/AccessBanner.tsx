@@ -18,7 +18,7 @@ export function AccessBanner({ prompt }: { prompt: AccessPrompt }): ReactElement
   const { translate } = useLocalizer();
   const { availability, requestStatus, hasBackgroundAccess, openSettings } = prompt;
 
-  if (availability !== 'available')
+  if (availability !== 'available') {
     return (
       <Banner
         tone="warning"
@@ -27,6 +27,7 @@ export function AccessBanner({ prompt }: { prompt: AccessPrompt }): ReactElement
         description={translate(`permissions.${MESSAGE_NAMES[availability]}.description`)}
       />
     );
+  }
   if (requestStatus !== 'success' || hasBackgroundAccess) return null;
   return (
     <Banner

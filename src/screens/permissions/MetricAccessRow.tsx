@@ -34,7 +34,7 @@ export function MetricAccessRow({ metric, prompt }: MetricAccessRowProps): React
     leading: <MetricIcon metricKey={metric.key} isMuted={!isSelected} />,
   };
 
-  if (prompt.requestStatus !== 'success')
+  if (prompt.requestStatus !== 'success') {
     return (
       <ListRow
         {...rowProps}
@@ -48,7 +48,8 @@ export function MetricAccessRow({ metric, prompt }: MetricAccessRowProps): React
         }
       />
     );
-  if (status === 'denied')
+  }
+  if (status === 'denied') {
     return (
       <ListRow
         {...rowProps}
@@ -61,6 +62,7 @@ export function MetricAccessRow({ metric, prompt }: MetricAccessRowProps): React
         onPress={prompt.openSettings}
       />
     );
+  }
   return (
     <ListRow
       {...rowProps}

@@ -17,8 +17,9 @@ export function PermissionsButtons({ prompt, setup }: PermissionsButtonsProps): 
   const { availability, requestStatus, selectedKeys } = prompt;
   const continueProps = { isLoading: setup.isPending, onPress: setup.continueSetup };
 
-  if (requestStatus === 'success' || selectedKeys.length === 0)
+  if (requestStatus === 'success' || selectedKeys.length === 0) {
     return <Button {...continueProps} label={translate('common.continue')} />;
+  }
   return (
     <>
       {availability === 'available' && (

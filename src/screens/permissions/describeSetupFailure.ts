@@ -12,8 +12,9 @@ export function describeSetupFailure(
   { error }: SetupCompletion,
   translate: Translate,
 ): Message | null {
-  if (error instanceof HubError)
+  if (error instanceof HubError) {
     return { ...describeHubError(error, translate), hint: translate('permissions.hubCheckFailed') };
+  }
   if (error) return describeHubError(error, translate);
   if (requestStatus !== 'error') return null;
   return {

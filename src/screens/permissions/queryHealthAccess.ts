@@ -11,11 +11,13 @@ export interface HealthAccess {
 export async function queryHealthAccess(healthStore: HealthStore): Promise<HealthAccess> {
   const availability = await healthStore.getAvailability();
   const readStatuses: HealthAccess['readStatuses'] = {};
-  if (availability !== 'available')
+  if (availability !== 'available') {
     return { availability, readStatuses, hasBackgroundAccess: false };
+  }
 
-  for (const metric of FREE_METRICS)
+  for (const metric of FREE_METRICS) {
     readStatuses[metric.key] = await healthStore.getAccessStatus(metric, 'read');
+  }
   return {
     availability,
     readStatuses,

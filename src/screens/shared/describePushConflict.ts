@@ -3,8 +3,9 @@ import { getMetric } from '@/metrics/catalog';
 import type { PushConflict } from '@/sync/entityRules';
 
 export function describePushConflict(conflict: PushConflict, translate: Translate): string {
-  if (conflict.code === 'entityBound')
+  if (conflict.code === 'entityBound') {
     return translate('syncStatus.entityBound', { bindingName: conflict.bindingName });
+  }
   return translate('syncStatus.entityShared', {
     metric: translate(getMetric(conflict.metricKey).labelKey),
   });

@@ -9,8 +9,9 @@ export function formatReadingTime(
   now: number,
   { translate, formatAge, formatDay }: Localizer,
 ): string {
-  if (aggregation === 'sleep_session' && now - sampleEnd < DAY_MS)
+  if (aggregation === 'sleep_session' && now - sampleEnd < DAY_MS) {
     return translate('metric.aggregations.sleep_session');
+  }
   // A total without samples is dated midnight, when nothing was measured.
   if (sampleEnd === period?.startTime) return formatDay(sampleEnd, now);
   return formatAge(sampleEnd, now);

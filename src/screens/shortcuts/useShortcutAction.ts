@@ -30,8 +30,9 @@ export function useShortcutAction(action: ShortcutAction): ShortcutActionControl
     const { metric } = action;
     if (!metric) return;
     const status = await healthStore.getAccessStatus(metric, 'read');
-    if (status === 'notRequested' || status === 'denied')
+    if (status === 'notRequested' || status === 'denied') {
       await healthStore.requestAccess({ read: [metric] });
+    }
   }
 
   async function pinShortcut(): Promise<void> {

@@ -31,6 +31,7 @@ export function updateUneditedBinding(
   binding: Binding,
   change: Partial<Binding>,
 ): void {
-  if (isStillActive(dependencies, binding))
+  if (isStillActive(dependencies, binding)) {
     dependencies.bindingStore.setState(changeBinding(binding.id, change));
+  }
 }

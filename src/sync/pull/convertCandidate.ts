@@ -39,8 +39,9 @@ function convertState(
   plausibleRange: ValueRange,
 ): AcceptedValue | SkippedValue {
   const toSourceUnit = findConversion(state.unit, binding.sourceUnit);
-  if (!toSourceUnit)
+  if (!toSourceUnit) {
     return { skipReason: { key: 'unconvertibleUnit', unit: state.unit }, value: null };
+  }
 
   const sourceValue = applyConversion(state.value, toSourceUnit);
   const value = convertToCatalogValue(sourceValue, binding);
@@ -69,7 +70,8 @@ export function convertCandidate(
   if (converted.skipReason) return converted;
 
   const { acceptedRange } = binding;
-  if (acceptedRange && !isInRange(converted.value, acceptedRange))
+  if (acceptedRange && !isInRange(converted.value, acceptedRange)) {
     return { ...converted, skipReason: { key: 'outsideAcceptedRange', range: acceptedRange } };
+  }
   return diastolic?.skipReason ? diastolic : converted;
 }

@@ -18,8 +18,9 @@ export async function fetchCandidates(
   const { entityId, diastolicEntityId, cursor } = binding;
   const primaryStates = await fetchNewStates(run, binding, entityId, cursor?.primary.changedAt);
   if (!primaryStates) return null;
-  if (diastolicEntityId === null)
+  if (diastolicEntityId === null) {
     return primaryStates.map((primary) => ({ primary, diastolic: null }));
+  }
 
   const diastolicStates = await fetchNewStates(
     run,
@@ -43,8 +44,9 @@ async function fetchNewStates(
 
   const startTime = cursorTime ?? binding.historyStartTime;
   // The start is exclusive, and the current state has not been processed yet.
-  if (startTime === null)
+  if (startTime === null) {
     updateUneditedBinding(run, binding, { historyStartTime: entity.lastChangedAt - 1 });
+  }
 
   const history = startTime === null ? [] : await fetchHistory(run, entity, startTime);
   return [...history, entity].map(parseNumericState).filter((state) => state !== null);

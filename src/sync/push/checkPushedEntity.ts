@@ -21,8 +21,9 @@ export async function checkPushedEntity(run: SyncRun): Promise<void> {
     const entity = await run.hubClient.getState(setting.entityId, run.signal);
     run.hasHubAnswered = true;
     if (!entity && setting.isOnHub) queueAfterHubRestart(run);
-    if (entity && isOverwritten(entity, setting))
+    if (entity && isOverwritten(entity, setting)) {
       run.statusStore.setState({ overwrittenEntityId: entity.entityId });
+    }
   } catch (error) {
     if (!(error instanceof HubError)) throw error;
     run.interruption = getInterruption(error);

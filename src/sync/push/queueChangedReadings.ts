@@ -65,8 +65,9 @@ function queueReading(
   timeZone: string,
 ): ReadOutcome {
   const setting = run.metricStore.getState().settings[metric.key];
-  if (findPushConflict(run, metric.key, setting.entityId)?.code === 'entityBound')
+  if (findPushConflict(run, metric.key, setting.entityId)?.code === 'entityBound') {
     return 'entityBound';
+  }
 
   const hubReading = alignWithDeliveredTotal(
     createHubReading(metric, reading, run.getLocalizer().units, timeZone),

@@ -5,12 +5,12 @@ import { getActiveRange, type ImportRange, type StatisticsState } from '@/stores
 import { createSerialQueue } from '@/time/createSerialQueue';
 
 import type { SyncEngine } from '../createSyncEngine';
+import { startBackgroundTimeout } from '../startBackgroundTimeout';
 import type { SyncDependencies } from '../SyncDependencies';
 import { getPushedMetrics } from '../syncSelectors';
 import { executeImportAttempt, type ImportProgress } from './executeImportAttempt';
 import { recordAttemptEnd, recordAttemptStart } from './importRecords';
 import { isUpdateDue } from './isUpdateDue';
-import { startBackgroundTimeout } from '../startBackgroundTimeout';
 
 /** Sends health history to the hub as hourly statistics. Results go to the statistics store. */
 export interface StatisticsImporter {

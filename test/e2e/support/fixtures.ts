@@ -19,8 +19,9 @@ export const test = baseTest.extend<{ hub: FakeHub; app: AppDriver }>({
     const errors: string[] = [];
     page.on('pageerror', (error) => errors.push(error.message));
     page.on('console', (message) => {
-      if (message.type() === 'error' && !NETWORK_ERROR_PATTERN.test(message.text()))
+      if (message.type() === 'error' && !NETWORK_ERROR_PATTERN.test(message.text())) {
         errors.push(message.text());
+      }
     });
     await provideFixture(new AppDriver(page, hub));
     expect(errors).toEqual([]);

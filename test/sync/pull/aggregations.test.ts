@@ -94,8 +94,9 @@ describe('a total', () => {
   });
 
   it('does not write the values that a later one of the same day replaces', async () => {
-    for (const hour of [11, 12, 13, 14])
+    for (const hour of [11, 12, 13, 14]) {
       changeState('sensor.bottle', `${hour}00`, parseTime(`${hour}:00`));
+    }
 
     await app.runSync();
 

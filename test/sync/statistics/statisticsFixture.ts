@@ -58,8 +58,9 @@ export function blockHourlyQuery(metricKey: MetricKey) {
   return new Promise<void>((resolve) => {
     const spy = jest.spyOn(app.healthStore, 'queryStatistics');
     spy.mockImplementation((metric, query) => {
-      if (metric.key !== metricKey || query.bucketSize !== 'hour')
+      if (metric.key !== metricKey || query.bucketSize !== 'hour') {
         return queryStatistics(metric, query);
+      }
       spy.mockRestore();
       resolve();
       return new Promise(() => {});

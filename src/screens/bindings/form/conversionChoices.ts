@@ -48,8 +48,9 @@ function formatConversionName(
   { translate, units }: Localizer,
 ): string {
   const targetUnit = getPreferredUnit(metric, units);
-  if (sourceUnit === targetUnit || sourceUnit === '')
+  if (sourceUnit === targetUnit || sourceUnit === '') {
     return translate('bindings.conversion.unchanged');
+  }
 
   const namedConversion = NAMED_CONVERSIONS.find(
     (conversion) => conversion.sourceUnit === sourceUnit && conversion.targetUnit === targetUnit,

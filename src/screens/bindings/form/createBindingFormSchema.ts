@@ -60,8 +60,9 @@ function parseEntityIds({
 }: ParseContext): Pick<BindingDraft, 'entityId' | 'diastolicEntityId'> {
   const { entityId, diastolicEntityId } = values;
   if (values.metricKey === 'blood_pressure_systolic') {
-    if (entityId && diastolicEntityId && entityId !== diastolicEntityId)
+    if (entityId && diastolicEntityId && entityId !== diastolicEntityId) {
       return { entityId, diastolicEntityId };
+    }
     addError('entityId', localizer.translate('bindings.error.pairRequired'));
     return z.NEVER;
   }

@@ -40,7 +40,8 @@ export function parseDecimalText(typedText: string, localizer: Localizer): Parse
   if (PLAIN_PATTERN.test(text)) return { value: Number(text.replace(',', '.')) };
 
   const thousandsSeparator = GROUPED_PATTERN.exec(text)?.[1];
-  if (thousandsSeparator)
+  if (thousandsSeparator) {
     return { value: Number(text.replaceAll(thousandsSeparator, '').replace(',', '.')) };
+  }
   return { errorMessage: translate('bindings.error.notANumber', { example: EXAMPLE_VALUE }) };
 }

@@ -105,8 +105,9 @@ export function enableAcceptedRange(
   localizer: Localizer,
 ): BindingFormValues {
   const hasBounds = values.rangeMin !== '' || values.rangeMax !== '';
-  if (values.metricKey !== 'weight' || catalogValue === null || hasBounds)
+  if (values.metricKey !== 'weight' || catalogValue === null || hasBounds) {
     return { ...values, hasAcceptedRange: true };
+  }
 
   const { value } = createQuantity(getMetric('weight'), catalogValue, localizer.units);
   const formatBound = (bound: number): string =>

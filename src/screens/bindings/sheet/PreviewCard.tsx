@@ -22,10 +22,12 @@ function getStatus(
   translate: Translate,
 ): BindingStatus {
   if (sensorQuery.isPending) return { kind: 'waiting', text: translate('common.loading') };
-  if (sensorQuery.isError)
+  if (sensorQuery.isError) {
     return { kind: 'failed', text: describeHubError(sensorQuery.error, translate).title };
-  if (binding?.enabled === false)
+  }
+  if (binding?.enabled === false) {
     return { kind: 'disabled', text: translate('bindings.preview.disabled') };
+  }
 
   const isStillMissing =
     binding?.error === 'entityMissing' &&

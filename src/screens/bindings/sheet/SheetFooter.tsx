@@ -10,8 +10,9 @@ export function SheetFooter({ editor }: EditorProps): ReactElement {
   const { translate } = useLocalizer();
   const saveError = editor.errors.root?.message;
 
-  if (editor.page !== 'form')
+  if (editor.page !== 'form') {
     return <Button label={translate('common.done')} onPress={() => editor.showPage('form')} />;
+  }
 
   return (
     <>

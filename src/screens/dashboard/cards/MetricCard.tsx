@@ -24,7 +24,8 @@ export function MetricCard({ metric, isWide }: MetricCardProps): ReactElement {
   const errorNotice = error && getErrorNotice(error);
 
   if (isPending) return <LoadingCard metric={metric} isWide={isWide} />;
-  if (reading && (!errorNotice || errorNotice === 'deferred'))
+  if (reading && (!errorNotice || errorNotice === 'deferred')) {
     return <ReadingCard metric={metric} isWide={isWide} reading={reading} />;
+  }
   return <NoticeCard metric={metric} noticeName={errorNotice ?? NO_DATA_NOTICE} />;
 }

@@ -19,8 +19,9 @@ export function formatLastSync(
   if (lastSyncAt === null) return translate('dashboard.status.lastSync.never');
   const ageMs = now - lastSyncAt;
   const unit = AGE_UNITS.find(({ durationMs }) => ageMs >= durationMs);
-  if (!unit || ageMs < LAST_SYNC_RESOLUTION_MS)
+  if (!unit || ageMs < LAST_SYNC_RESOLUTION_MS) {
     return translate('dashboard.status.lastSync.justNow');
+  }
   return translate(`dashboard.status.lastSync.${unit.name}`, {
     count: Math.floor(ageMs / unit.durationMs),
   });

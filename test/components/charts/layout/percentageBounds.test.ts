@@ -34,8 +34,9 @@ function getControlPointYs(path: string) {
 /** Returns the value of every point, control point, grid line, tick label and axis end. */
 function getDrawnValues(metric: MetricDef, chart: Awaited<ReturnType<typeof queryChart>>) {
   const { series, marks, gridLines, valueLabels } = chart;
-  if (series.kind !== 'line' || marks.kind !== 'line')
+  if (series.kind !== 'line' || marks.kind !== 'line') {
     throw new Error(`Expected a line, got kind=${series.kind}`);
+  }
 
   const { min, max } = getAxisRange(metric, series);
   const getValueAtY = scaleLinear([100, 0], [min, max]);
