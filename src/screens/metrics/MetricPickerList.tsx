@@ -14,6 +14,8 @@ import { MetricSearchField } from './MetricSearchField';
 interface MetricPickerListProps {
   metrics: readonly MetricDef[];
   selectedKey: MetricKey | null | undefined;
+  /** Returns the title of a row. Defaults to the metric's name. */
+  formatLabel?: (metric: MetricDef) => string;
   onSelect: (metricKey: MetricKey) => void;
 }
 
@@ -21,6 +23,7 @@ interface MetricPickerListProps {
 export function MetricPickerList({
   metrics,
   selectedKey,
+  formatLabel,
   onSelect,
 }: MetricPickerListProps): ReactElement {
   const { translate } = useLocalizer();
@@ -31,11 +34,12 @@ export function MetricPickerList({
     onSelect(metricKey);
   }
 
-  function renderRow({ key, labelKey }: MetricDef): ReactElement {
+  function renderRow(metric: MetricDef): ReactElement {
+    const { key, labelKey } = metric;
     return (
       <ListRow
         role="radio"
-        title={translate(labelKey)}
+        title={formatLabel?.(metric) ?? translate(labelKey)}
         leading={<MetricIcon metricKey={key} />}
         accessory={<SelectionMark isSelected={key === selectedKey} />}
         isChecked={key === selectedKey}
