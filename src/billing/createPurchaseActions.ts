@@ -27,24 +27,32 @@ export function createPurchaseActions({
   networkMonitor,
   clock,
 }: PurchaseDependencies): PurchaseActions {
+  /** Google Play's offline cache can omit a valid purchase. */
+  async function isConclusive(ownership: Ownership): Promise<boolean> {
+    return ownership !== 'notOwned' || (await networkMonitor.getNetworkState()).type !== 'none';
+  }
+
   async function saveOwnership(ownership: Ownership): Promise<void> {
-    if (ownership === 'notOwned') {
-      // Google Play's offline cache can omit a valid purchase.
-      const network = await networkMonitor.getNetworkState();
-      if (network.type === 'none') return;
-    }
     // Set before it is saved: a user who has paid has Pro even when the write fails.
     entitlementStore.setState({
       pro: ownership === 'owned',
       isPurchasePending: ownership === 'pending',
+      hasStartedPurchase: false,
       verifiedAt: clock.getTime(),
     });
     await entitlementStore.saveState();
   }
 
+  /** Never rejects, so that a failed write does not prevent a purchase. */
+  async function setPurchaseStarted(hasStartedPurchase: boolean): Promise<void> {
+    entitlementStore.setState({ hasStartedPurchase });
+    await Promise.allSettled([entitlementStore.saveState()]);
+  }
+
   async function readOwnership(): Promise<void> {
     const entitlementBeforeRead = entitlementStore.getState();
     const ownership = await billing.getOwnership();
+    if (!(await isConclusive(ownership))) return;
     // The purchase sheet closing is a foreground event, whose read can be older than the purchase.
     if (entitlementStore.getState() === entitlementBeforeRead) await saveOwnership(ownership);
   }
@@ -52,18 +60,23 @@ export function createPurchaseActions({
   return {
     readOwnership,
     async buyPro() {
+      await setPurchaseStarted(true);
       const outcome = await billing.buyProduct();
       if (outcome === 'purchased') await saveOwnership('owned');
       if (outcome === 'pending') await saveOwnership('pending');
+      if (outcome === 'cancelled') await setPurchaseStarted(false);
       return outcome;
     },
     async restorePurchases() {
       const ownership = await billing.restorePurchases();
-      if (ownership !== 'cancelled') await saveOwnership(ownership);
+      if (ownership !== 'cancelled' && (await isConclusive(ownership))) {
+        await saveOwnership(ownership);
+      }
       return ownership;
     },
     async refreshEntitlement() {
-      if (entitlementStore.getState().verifiedAt !== null) await readOwnership();
+      const { hasStartedPurchase, verifiedAt } = entitlementStore.getState();
+      if (hasStartedPurchase || verifiedAt !== null) await readOwnership();
     },
   };
 }

@@ -53,6 +53,30 @@ it.each([
   expect(getEntitlement().pro).toBe(true);
 });
 
+it('completes a purchase during which the process ended', async () => {
+  app.billing.responseGate = new Promise(() => {});
+  void app.runtime.buyPro();
+  await waitUntil(() => app.billing.callCount === 1);
+
+  app.billing.responseGate = Promise.resolve();
+  app.billing.ownership = 'owned';
+  await app.relaunchApp();
+  await app.runtime.refreshEntitlement();
+
+  expect(getEntitlement().pro).toBe(true);
+});
+
+it('keeps a purchase that completes while an empty result is being verified', async () => {
+  jest.spyOn(app.networkMonitor, 'getNetworkState').mockImplementationOnce(async () => {
+    await app.runtime.buyPro();
+    return { type: 'cellular', wifiAddress: null };
+  });
+
+  await app.runtime.readOwnership();
+
+  expect(getEntitlement().pro).toBe(true);
+});
+
 it('restores a purchase from another installation', async () => {
   app.billing.ownership = 'owned';
 
