@@ -5,7 +5,6 @@ import {
 } from 'react-native-health-connect';
 
 import type { AccessRequest, AccessStatus, AccessType } from '@/health/HealthStore';
-import { HealthStoreError } from '@/health/HealthStoreError';
 import type { MetricDef } from '@/metrics/catalog';
 import type { AppStateMonitor } from '@/time/AppStateMonitor';
 
@@ -87,11 +86,20 @@ export class AccessManager {
 
     // The library catches no exception here: an empty list or a missing Activity ends the process.
     if (permissions.length === 0) return;
-    if (!this.appState.isInForeground()) {
-      throw new HealthStoreError('deferred', 'requestAccess needs the app in the foreground');
-    }
+    if (!this.appState.isInForeground()) await this.waitForForeground();
     await requestPermission(permissions);
     this.requestedPermissions.push(...permissions);
     this.clearCache();
+  }
+
+  /** The purchase sheet and the prompt are Activities, whose results precede the app's resume. */
+  private waitForForeground(): Promise<void> {
+    return new Promise((resolve) => {
+      const unsubscribe = this.appState.subscribeToChanges(() => {
+        if (!this.appState.isInForeground()) return;
+        unsubscribe();
+        resolve();
+      });
+    });
   }
 }

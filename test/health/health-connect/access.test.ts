@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { getMetric } from '@/metrics/catalog';
 
 import {
@@ -132,10 +134,21 @@ describe('requestAccess', () => {
     const { store, appState } = setUpHealthConnect();
     appState.setInForeground(false);
 
-    await expect(store.requestAccess({ read: [steps] })).rejects.toMatchObject({
-      code: 'deferred',
-    });
+    void store.requestAccess({ read: [steps] });
+    await setImmediate();
 
     expect(healthConnect.requestPermission).not.toHaveBeenCalled();
+  });
+
+  it('opens a prompt requested in the background once the app resumes', async () => {
+    const { store, appState } = setUpHealthConnect();
+    appState.setInForeground(false);
+    const request = store.requestAccess({ read: [steps] });
+    await setImmediate();
+
+    appState.setInForeground(true);
+    await request;
+
+    expect(healthConnect.requestPermission).toHaveBeenCalledTimes(1);
   });
 });
