@@ -84,6 +84,23 @@ describe('with background sync off', () => {
     expect(app.backgroundScheduler.isEnabled).toBe(false);
   });
 
+  it('pushes nothing on a launch in the background', async () => {
+    app.appState.setForeground(false);
+
+    await app.relaunchApp();
+
+    expect(app.getPushRequests()).toEqual([]);
+  });
+
+  it('pushes nothing when the network changes in the background', async () => {
+    app.appState.setForeground(false);
+
+    app.networkMonitor.setNetwork('cellular');
+    await app.waitUntilIdle();
+
+    expect(app.getPushRequests()).toEqual([]);
+  });
+
   it('still pushes changes in the foreground', async () => {
     await app.advanceTime(250);
 

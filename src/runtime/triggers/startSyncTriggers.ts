@@ -1,3 +1,4 @@
+import type { SyncTrigger } from '@/stores/statusStore';
 import type { SyncContext } from '@/sync/createSyncContext';
 
 import type { RuntimeDependencies } from '../runtimeStores';
@@ -12,6 +13,13 @@ export function startSyncTriggers(
   dependencies: RuntimeDependencies,
 ): StopFunction {
   const { appState, networkStore, preferenceStore, entitlementStore } = dependencies;
+  /** A command can launch the app in the background, and Android keeps reporting networks there. */
+  function runSyncIfAllowed(trigger: SyncTrigger): void {
+    if (appState.isInForeground() || preferenceStore.getState().backgroundEnabled) {
+      void context.runSync(trigger);
+    }
+  }
+
   const stopTriggers = combineStopFunctions([
     startHealthChangeTrigger(context, dependencies),
     startRetryTrigger(context),
@@ -21,7 +29,7 @@ export function startSyncTriggers(
     }),
     networkStore.subscribe(({ type, wifiAddress }, previous) => {
       const hasChanged = type !== previous.type || wifiAddress !== previous.wifiAddress;
-      if (hasChanged && type !== 'none') void context.runSync('networkRegained');
+      if (hasChanged && type !== 'none') runSyncIfAllowed('networkRegained');
     }),
     preferenceStore.subscribe(({ units }, previous) => {
       if (units !== previous.units) void context.runSync('settingsChange');
@@ -30,6 +38,6 @@ export function startSyncTriggers(
       if (pro !== previous.pro) void context.runSync('settingsChange');
     }),
   ]);
-  void context.runSync(appState.isInForeground() ? 'foreground' : 'backgroundTask');
+  runSyncIfAllowed(appState.isInForeground() ? 'foreground' : 'backgroundTask');
   return stopTriggers;
 }
