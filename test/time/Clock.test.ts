@@ -8,6 +8,19 @@ describe('systemClock', () => {
     expect(systemClock.getTime()).toBe(5000);
   });
 
+  it.each([
+    [999, 0],
+    [1000, 1],
+  ])('after %d ms reads the time zone again %d times', (delayMs, expectedCount) => {
+    systemClock.getTimeZone();
+    const createFormat = jest.spyOn(Intl, 'DateTimeFormat');
+
+    jest.advanceTimersByTime(delayMs);
+    systemClock.getTimeZone();
+
+    expect(createFormat).toHaveBeenCalledTimes(expectedCount);
+  });
+
   it('calls a timer callback once after its delay', () => {
     const callTimes: number[] = [];
     systemClock.startTimer(() => callTimes.push(Date.now()), 100);
