@@ -1,4 +1,4 @@
-import { TZDate } from '@date-fns/tz';
+import { TZDate, tzOffset } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 import { formatISO } from 'date-fns/formatISO';
 import { startOfDay } from 'date-fns/startOfDay';
@@ -18,4 +18,9 @@ export function getDayInterval(time: number, timeZone: string): Interval {
 /** Returns the local date of `time` as "yyyy-MM-dd", which sorts chronologically. */
 export function getLocalDate(time: number, timeZone: string): string {
   return formatISO(new TZDate(time, timeZone), { representation: 'date' });
+}
+
+/** Hermes on iOS rejects valid IANA names that Apple does not list, such as "US/Eastern". */
+export function isSupportedTimeZone(timeZone: string): boolean {
+  return !Number.isNaN(tzOffset(timeZone, new Date(0)));
 }

@@ -1,3 +1,4 @@
+import { isSupportedTimeZone } from '@/time/localDay';
 import { HealthStoreError } from '@/health/HealthStoreError';
 import { HubError } from '@/hub/HubError';
 import { getMetric } from '@/metrics/catalog';
@@ -33,20 +34,25 @@ async function pullBinding(run: SyncRun, binding: Binding): Promise<PullOutcome>
 
   const hasNewTotal =
     candidates.length > 0 && getMetric(binding.metricKey).aggregation === 'daily_sum';
-  const timeZone = hasNewTotal
-    ? (await run.hubClient.getConfig(run.signal)).timeZone
-    : run.clock.getTimeZone();
+  const timeZone = hasNewTotal ? await fetchHubTimeZone(run) : run.clock.getTimeZone();
   const relevantCandidates = hasNewTotal
     ? dropSupersededTotals(binding, candidates, timeZone)
     : candidates;
 
   const outcomes: PullOutcome[] = [];
   for (const candidate of relevantCandidates) {
-    if (run.signal.aborted || !isStillActive(run, binding)) break;
+    if (run.signal.aborted) throw new HubError('cancelled');
+    if (!isStillActive(run, binding)) break;
     outcomes.push(await processCandidate(run, binding, candidate, timeZone));
   }
   if (binding.error) updateUneditedBinding(run, binding, { error: null });
   return outcomes.includes('saved') ? 'saved' : (outcomes.at(-1) ?? 'unchanged');
+}
+
+/** Returns the phone's time zone when the hub's has a name that the phone does not support. */
+async function fetchHubTimeZone({ hubClient, clock, signal }: SyncRun): Promise<string> {
+  const { timeZone } = await hubClient.getConfig(signal);
+  return isSupportedTimeZone(timeZone) ? timeZone : clock.getTimeZone();
 }
 
 function handlePullError(run: SyncRun, binding: Binding, error: unknown): PullOutcome {

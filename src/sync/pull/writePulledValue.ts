@@ -1,3 +1,4 @@
+import { getMetric, type MetricDef } from '@/metrics/catalog';
 import { getHealthStoreErrorCode } from '@/health/HealthStoreError';
 import type { BindingSettings, LastSample } from '@/stores/bindingStore';
 import { DAY_MS } from '@/time/durations';
@@ -35,13 +36,19 @@ async function isStoredFromEarlierConnection(
   { healthStore }: SyncRun,
   pulled: PulledValue,
 ): Promise<boolean> {
+  async function queryOwnValue(metric: MetricDef): Promise<number | undefined> {
+    const since = pulled.changedAt - OWN_SAMPLE_LOOKBACK_MS;
+    const samples = await healthStore.querySamples(metric, since);
+    return samples.findLast((sample) => sample.isOwn)?.value;
+  }
+
   try {
-    const samples = await healthStore.querySamples(
-      pulled.metric,
-      pulled.changedAt - OWN_SAMPLE_LOOKBACK_MS,
-    );
-    const ownSample = samples.findLast((sample) => sample.isOwn);
-    return ownSample !== undefined && isSameValue(pulled, { ...pulled, value: ownSample.value });
+    const value = await queryOwnValue(pulled.metric);
+    const diastolicValue =
+      pulled.diastolicValue === undefined
+        ? undefined
+        : await queryOwnValue(getMetric('blood_pressure_diastolic'));
+    return value !== undefined && isSameValue(pulled, { value, diastolicValue });
   } catch (error) {
     const code = getHealthStoreErrorCode(error);
     if (code === 'deviceLocked' || code === 'deferred') throw error;

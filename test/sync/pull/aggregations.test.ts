@@ -1,6 +1,12 @@
 import { app } from '../../support/testAppFixture';
 import { changeState, getWrittenValues, parseTime } from './pullFixture';
 
+const CUFF_BINDING = {
+  entityId: 'sensor.cuff_systolic',
+  diastolicEntityId: 'sensor.cuff_diastolic',
+  metricKey: 'blood_pressure_systolic',
+  sourceUnit: 'mmHg',
+} as const;
 const WATER_BINDING = { entityId: 'sensor.bottle', metricKey: 'water', sourceUnit: 'mL' } as const;
 const SLEEP_BINDING = {
   entityId: 'sensor.mat',
@@ -13,18 +19,23 @@ describe('blood pressure', () => {
   beforeEach(async () => {
     changeState('sensor.cuff_systolic', '120', parseTime('07:00'));
     changeState('sensor.cuff_diastolic', '80', parseTime('07:00'));
-    await app.saveBinding({
-      entityId: 'sensor.cuff_systolic',
-      diastolicEntityId: 'sensor.cuff_diastolic',
-      metricKey: 'blood_pressure_systolic',
-      sourceUnit: 'mmHg',
-    });
+    await app.saveBinding(CUFF_BINDING);
   });
 
   it("pairs a change of one entity with the other's value", async () => {
     changeState('sensor.cuff_diastolic', '76', parseTime('19:00'));
 
     await app.runSync();
+
+    expect(getWrittenValues()).toEqual([120, 120, 80, 76]);
+  });
+
+  it('writes a pair that differs only in its diastolic value after Disconnect', async () => {
+    await app.runtime.disconnectHub();
+    changeState('sensor.cuff_diastolic', '76', parseTime('19:00'));
+
+    await app.connectHub();
+    await app.saveBinding(CUFF_BINDING);
 
     expect(getWrittenValues()).toEqual([120, 120, 80, 76]);
   });
@@ -65,6 +76,17 @@ describe('a total', () => {
     expect(app.healthStore.getWrittenSamples()).toMatchObject([
       { value: 750, startTime: parseTime('00:00'), endTime: parseTime('15:00') },
     ]);
+  });
+
+  it("uses the phone's time zone when the hub's is unsupported", async () => {
+    jest
+      .spyOn(app.context.hubClient, 'getConfig')
+      .mockResolvedValue({ locationName: 'Home', timeZone: 'Europe/Unlisted' });
+    changeState('sensor.bottle', '750', parseTime('15:00'));
+
+    await app.runSync();
+
+    expect(getWrittenValues()).toEqual([750]);
   });
 
   it('writes nothing for zero', async () => {

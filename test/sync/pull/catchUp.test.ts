@@ -1,4 +1,5 @@
 import { HubError } from '@/hub/HubError';
+import { BACKGROUND_TIMEOUT_MS } from '@/sync/startBackgroundTimeout';
 
 import { app } from '../../support/testAppFixture';
 import { changeScale, getBinding, getWrittenValues, parseTime } from './pullFixture';
@@ -76,4 +77,20 @@ describe('after a first sample', () => {
 
     expect(getBinding()?.lastResult?.at).toBe(parseTime('12:00'));
   });
+});
+
+it('reports a catch-up that the background timeout ends as cancelled', async () => {
+  changeScale('71.4', '07:00');
+  await app.saveBinding();
+  changeScale('71.9', '12:00');
+  changeScale('72.3', '19:00');
+  await app.waitUntilIdle();
+  app.appState.setForeground(false);
+  jest
+    .spyOn(app.healthStore, 'writeSample')
+    .mockImplementationOnce(async () => app.clock.advanceTime(BACKGROUND_TIMEOUT_MS));
+
+  const { interruption } = await app.context.runSync('backgroundTask');
+
+  expect(interruption).toBe('cancelled');
 });
