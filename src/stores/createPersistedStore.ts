@@ -77,6 +77,7 @@ export function createPersistedStore<State extends object>({
         isLoaded = false;
         await storage.removeItem(backupKey);
         await storage.removeItem(key);
+        savedState = null;
         store.setState(store.getInitialState(), true);
       }),
   };

@@ -37,11 +37,16 @@ const settingSchema = z.object({
     .catch(null),
   /** The push that left the queue undelivered, until another is queued. */
   lastFailure: z
-    .object({ reading: hubReadingSchema, reason: z.enum(['attemptsExhausted', 'rejected']) })
+    .object({
+      reading: hubReadingSchema,
+      reason: z.enum(['attemptsExhausted', 'rejected', 'foreignEntity']),
+    })
     .nullable()
     .catch(null),
   /** True from a delivery until a hub restart is detected. */
   isOnHub: z.boolean().catch(false),
+  /** While true, a push is sent only if the hub has no entity with this ID. */
+  needsEntityCheck: z.boolean().catch(false),
 });
 
 /** A reading in the form that the hub receives. */
@@ -54,6 +59,7 @@ export const EMPTY_PUSH_STATE = {
   lastDelivery: null,
   lastFailure: null,
   isOnHub: false,
+  needsEntityCheck: false,
 } satisfies Partial<MetricSetting>;
 
 function createDefaultSetting(key: MetricKey): MetricSetting {

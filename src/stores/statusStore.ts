@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { metricKeySchema } from '@/metrics/catalog';
+
 import { createListSchema } from './createListSchema';
 import { createPersistedStore, type PersistedStore } from './createPersistedStore';
 import type { KeyValueStorage } from './KeyValueStorage';
@@ -56,8 +58,10 @@ const schema = z.object({
   lastSyncAt: z.number().nullable().catch(null),
   /** Newest first. */
   recentRuns: createListSchema(runSummarySchema),
-  /** A pushed entity whose state on the hub is not the one that this phone delivered. */
+  /** A metric's entity whose state on the hub was not delivered by this phone. */
   overwrittenEntityId: z.string().nullable().catch(null),
+  /** When a sync run last read each metric's entity from the hub. */
+  entityCheckTimes: z.partialRecord(metricKeySchema, z.number()).catch({}),
 });
 
 export type SyncTrigger = z.infer<typeof triggerSchema>;

@@ -1,6 +1,11 @@
 import { getDefaultEntityId } from '@/hub/entityId';
 import { createMetricRecord, METRIC_KEYS, type MetricKey } from '@/metrics/catalog';
-import { EMPTY_PUSH_STATE, type MetricSetting, type MetricState } from '@/stores/metricStore';
+import {
+  changeSetting,
+  EMPTY_PUSH_STATE,
+  type MetricSetting,
+  type MetricState,
+} from '@/stores/metricStore';
 
 import type { SyncEngine } from './createSyncEngine';
 import { findPushConflict, type PushConflict } from './entityRules';
@@ -45,8 +50,11 @@ export function createHouseholdActions(
 
   function reclaimEntities(): void {
     statusStore.setState({ overwrittenEntityId: null });
-    for (const key of METRIC_KEYS) queueLastDelivery(dependencies, key);
-    void runSync('settingsChange');
+    for (const key of METRIC_KEYS) {
+      metricStore.setState(changeSetting(key, { needsEntityCheck: false }));
+      queueLastDelivery(dependencies, key);
+    }
+    void runSync('settingsChange', { resendsFailedPushes: true });
   }
 
   return {

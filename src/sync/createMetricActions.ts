@@ -1,3 +1,4 @@
+import { getDefaultEntityId } from '@/hub/entityId';
 import { createMetricRecord, getMetric, type MetricKey } from '@/metrics/catalog';
 import { changeSetting, EMPTY_PUSH_STATE } from '@/stores/metricStore';
 
@@ -7,7 +8,10 @@ import type { SyncDependencies } from './SyncDependencies';
 
 /** An action that returns a conflict has changed nothing. */
 export interface MetricActions {
-  /** Requests read access, enables the metric, and pushes it at once. */
+  /**
+   * Requests read access, enables the metric, and pushes it at once. An existing entity that this
+   * installation never pushed is left unchanged and becomes `overwrittenEntityId`.
+   */
   enablePush: (metricKey: MetricKey) => Promise<PushConflict | null>;
   disablePush: (metricKey: MetricKey) => Promise<void>;
   /** Deletes the queue and the record of deliveries, which describe the previous hub. */
@@ -24,10 +28,20 @@ export function createMetricActions(
   dependencies: SyncDependencies,
   { runSync }: SyncEngine,
 ): MetricActions {
-  const { metricStore, healthStore, hubClient } = dependencies;
+  const { metricStore, statusStore, healthStore, hubClient } = dependencies;
 
   function getEntityId(metricKey: MetricKey): string {
     return metricStore.getState().settings[metricKey].entityId;
+  }
+
+  function hasPushedToEntity(entityId: string): boolean {
+    return metricStore.getState().pushedEntityIds.includes(entityId);
+  }
+
+  /** An edited entity ID is checked when the user saves it, and a default one is not. */
+  function isUnusedDefaultEntity(metricKey: MetricKey): boolean {
+    const defaultId = getDefaultEntityId(metricKey, metricStore.getState().personName);
+    return getEntityId(metricKey) === defaultId && !hasPushedToEntity(defaultId);
   }
 
   return {
@@ -35,8 +49,15 @@ export function createMetricActions(
       const conflict = findPushConflict(dependencies, metricKey, getEntityId(metricKey));
       if (conflict) return conflict;
       await healthStore.requestAccess({ read: [getMetric(metricKey)] });
-      await metricStore.commitChange(changeSetting(metricKey, { pushEnabled: true }));
-      void runSync('settingsChange', { metricKeys: [metricKey] });
+      const needsEntityCheck = isUnusedDefaultEntity(metricKey);
+      await metricStore.commitChange(
+        changeSetting(metricKey, { pushEnabled: true, needsEntityCheck }),
+      );
+      // The entity check replaces the run's read of a pushed entity.
+      void runSync('settingsChange', {
+        metricKeys: [metricKey],
+        checksHubRestart: !needsEntityCheck,
+      });
       return null;
     },
 
@@ -45,11 +66,13 @@ export function createMetricActions(
         changeSetting(metricKey, { pushEnabled: false, ...EMPTY_PUSH_STATE }),
       ),
 
-    clearPushState: () =>
-      metricStore.commitChange(({ settings }) => ({
+    async clearPushState() {
+      await metricStore.commitChange(({ settings }) => ({
         settings: createMetricRecord((key) => ({ ...settings[key], ...EMPTY_PUSH_STATE })),
         pushedEntityIds: [],
-      })),
+      }));
+      await statusStore.commitChange(() => ({ overwrittenEntityId: null }));
+    },
 
     enableInitialPushes: (metricKeys) =>
       metricStore.commitChange(({ settings }) => ({
@@ -70,7 +93,7 @@ export function createMetricActions(
     },
 
     async isForeignEntity(entityId) {
-      if (metricStore.getState().pushedEntityIds.includes(entityId)) return false;
+      if (hasPushedToEntity(entityId)) return false;
       return (await hubClient.getState(entityId)) !== null;
     },
   };

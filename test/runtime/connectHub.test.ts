@@ -71,6 +71,9 @@ describe('with another address and another token', () => {
     await app.runtime.connectionStore.commitChange(({ connection }) => ({
       connection: connection && { ...connection, baseUrl: 'http://localhost:1', token: 'previous' },
     }));
+    await app.context.statusStore.commitChange(() => ({
+      overwrittenEntityId: 'sensor.health_steps',
+    }));
     await connectWithToken(ADMIN_TOKEN);
   });
 
@@ -80,6 +83,10 @@ describe('with another address and another token', () => {
 
   it("does not take that hub's entities for its own", async () => {
     expect(await app.context.findForeignEntityIds(null)).toEqual(['sensor.health_steps']);
+  });
+
+  it("clears the previous hub's overwritten entity", () => {
+    expect(app.context.statusStore.getState().overwrittenEntityId).toBeNull();
   });
 
   it('keeps the Pro metrics enabled', async () => {

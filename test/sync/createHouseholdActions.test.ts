@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '@/time/durations';
+
 import { ADMIN_TOKEN } from '../../dev/hub/tokens';
 import { TestApp } from '../support/TestApp';
 import { app, hub } from '../support/testAppFixture';
@@ -161,6 +163,20 @@ describe('overwrittenEntityId', () => {
     await app.runSync();
 
     expect(getOverwrittenEntityId()).toBeNull();
+  });
+
+  it('names an entity that is not the one delivered longest ago', async () => {
+    await app.advanceTime(MINUTE_MS);
+    app.addSample('weight', 71.4);
+    await app.context.enablePush('weight');
+    await app.advanceTime(MINUTE_MS);
+    hub.setEntity('sensor.health_weight', '58.2');
+
+    await app.advanceTime(MINUTE_MS);
+    await app.runSync();
+    await app.runSync();
+
+    expect(getOverwrittenEntityId()).toBe('sensor.health_weight');
   });
 
   describe('after a second phone pushed to the same entity', () => {

@@ -20,6 +20,9 @@ export async function checkPushedEntity(run: SyncRun): Promise<void> {
   try {
     const entity = await run.hubClient.getState(setting.entityId, run.signal);
     run.hasHubAnswered = true;
+    run.statusStore.setState(({ entityCheckTimes }) => ({
+      entityCheckTimes: { ...entityCheckTimes, [metricKey]: run.clock.getTime() },
+    }));
     if (!entity && setting.isOnHub) queueAfterHubRestart(run);
     if (entity && isOverwritten(entity, setting)) {
       run.statusStore.setState({ overwrittenEntityId: entity.entityId });
@@ -31,17 +34,22 @@ export async function checkPushedEntity(run: SyncRun): Promise<void> {
 }
 
 /**
- * Selects the entity delivered longest ago, because a later push can have recreated any other since
- * the restart. An exhausted push counts too: it waits for any request to succeed.
+ * Selects the entity least recently delivered or checked. Successive runs thus read every entity,
+ * and one that a push recreated after a restart comes last. An exhausted push counts too: it waits
+ * for any request to succeed.
  */
 function selectMetricToCheck(run: SyncRun): MetricKey | undefined {
   const { settings } = run.metricStore.getState();
+  const { entityCheckTimes } = run.statusStore.getState();
+  const getVerificationTime = (key: MetricKey): number =>
+    Math.max(settings[key].lastDelivery?.deliveredAt ?? 0, entityCheckTimes[key] ?? 0);
+
   const unsentKeys = getPushedMetrics(run)
     .map((metric) => metric.key)
     .filter((key) => !run.sendOutcomes.has(key));
   const deliveredKeys = unsentKeys.filter((key) => settings[key].isOnHub);
   return (
-    least(deliveredKeys, (key) => settings[key].lastDelivery?.deliveredAt) ??
+    least(deliveredKeys, getVerificationTime) ??
     unsentKeys.find((key) => settings[key].lastFailure?.reason === 'attemptsExhausted')
   );
 }

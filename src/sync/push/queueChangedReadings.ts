@@ -38,10 +38,7 @@ async function readMetric(run: SyncRun, metric: MetricDef): Promise<ReadOutcome>
 
   if (run.signal.aborted) return 'deferred';
   if (!reading) {
-    // The samples behind a pending push were deleted before it was sent.
-    if (run.metricStore.getState().settings[metric.key].pendingPush) {
-      run.metricStore.setState(changeSetting(metric.key, { pendingPush: null }));
-    }
+    discardUndeliveredReading(run, metric.key);
     return 'noData';
   }
   if (!isInRange(reading.value, metric.plausibleRange)) {
@@ -56,6 +53,14 @@ async function readMetric(run: SyncRun, metric: MetricDef): Promise<ReadOutcome>
     return 'outOfRange';
   }
   return queueReading(run, metric, reading, timeZone);
+}
+
+/** A pending or failed push must not be sent after its samples were deleted. */
+function discardUndeliveredReading({ metricStore }: SyncRun, metricKey: MetricKey): void {
+  const { pendingPush, lastFailure } = metricStore.getState().settings[metricKey];
+  if (pendingPush || lastFailure) {
+    metricStore.setState(changeSetting(metricKey, { pendingPush: null, lastFailure: null }));
+  }
 }
 
 function queueReading(

@@ -1,3 +1,4 @@
+import type { EntityState } from '@/hub/HubClient';
 import { union } from 'd3-array';
 
 import type { HubError } from '@/hub/HubError';
@@ -45,6 +46,22 @@ export function recordDelivery(
   logPush(run, push, 'ok', { key: 'sent' });
 
   if (hasHubRestarted) queueAfterHubRestart(run);
+}
+
+/** A push to a foreign entity leaves the queue until the user has said whose entity it is. */
+export function recordEntityCheck(
+  run: SyncRun,
+  push: QueuedPush,
+  entity: EntityState | null,
+): void {
+  if (!entity) {
+    updateSetting(run, push, { needsEntityCheck: false });
+  } else if (isStillQueued(run, push)) {
+    run.sendOutcomes.set(push.metricKey, 'failed');
+    run.statusStore.setState({ overwrittenEntityId: entity.entityId });
+    const lastFailure = { reading: push.reading, reason: 'foreignEntity' } as const;
+    updateSetting(run, push, { pendingPush: null, lastFailure });
+  }
 }
 
 export function recordPushError(run: SyncRun, push: QueuedPush, error: HubError): void {

@@ -11,6 +11,7 @@ import {
   countFailedAttempt,
   isStillQueued,
   recordDelivery,
+  recordEntityCheck,
   recordPushError,
 } from './recordPushResult';
 
@@ -36,15 +37,24 @@ function getDuePushes(run: SyncRun): QueuedPush[] {
     .filter((push) => ignoresBackoff || push.nextAttemptAt <= run.clock.getTime());
 }
 
+function canSendPush(run: SyncRun, push: QueuedPush): boolean {
+  return isStillQueued(run, push) && run.isAllowed(push.metricKey);
+}
+
 async function sendPush(run: SyncRun, push: QueuedPush): Promise<void> {
   // The OS can end the process during the request, and does not repeat a change notification.
   await run.metricStore.saveState();
-  if (!isStillQueued(run, push) || !run.isAllowed(push.metricKey)) return;
+  if (!canSendPush(run, push)) return;
 
   const metric = getMetric(push.metricKey);
-  const { entityId } = run.metricStore.getState().settings[metric.key];
+  const { entityId, needsEntityCheck } = run.metricStore.getState().settings[metric.key];
   const update = createStateUpdate(metric, push.reading, getFriendlyName(run, metric));
   try {
+    if (needsEntityCheck) {
+      recordEntityCheck(run, push, await run.hubClient.getState(entityId, run.signal));
+      run.hasHubAnswered = true;
+      if (!canSendPush(run, push)) return;
+    }
     const { wasCreated } = await run.hubClient.postState(entityId, update, run.signal);
     recordDelivery(run, push, entityId, wasCreated);
   } catch (error) {

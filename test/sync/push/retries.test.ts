@@ -120,6 +120,17 @@ it('restores the previous reading when a push with a lost response is then delet
   expect(app.getHubState('weight')).toBe('71.4');
 });
 
+it('does not resend a rejected push after its sample was deleted', async () => {
+  hub.setForcedStatus(422);
+  const deleteSample = await addWeight(17.4);
+
+  hub.setForcedStatus(null);
+  deleteSample();
+  await app.runSync();
+
+  expect(app.getHubState('weight')).toBeUndefined();
+});
+
 it('keeps a push whose request was running when the process ended', async () => {
   hub.holdRequests();
   app.addSample('weight', 71.4);
