@@ -25,10 +25,16 @@ export function BottomSheet({
   children,
   ...panelProps
 }: BottomSheetProps): ReactElement {
-  const { title, isVisible, onClose } = panelProps;
+  const { title, isVisible, onClose, backAction } = panelProps;
   const fixedBodyHeight = useWindowDimensions().height * FIXED_BODY_HEIGHT_RATIO;
   return (
-    <ModalOverlay label={title} isVisible={isVisible} onClose={onClose} style={styles.overlay}>
+    <ModalOverlay
+      label={title}
+      isVisible={isVisible}
+      onClose={onClose}
+      onBack={backAction?.onPress}
+      style={styles.overlay}
+    >
       <SheetPanel {...panelProps}>
         {bodyLayout === 'scroll' ? (
           <ScrollView

@@ -12,8 +12,10 @@ interface ModalOverlayProps {
   /** The dialog's accessible name. */
   label: string;
   isVisible: boolean;
-  /** Called for a backdrop press, Android's back button and VoiceOver's escape gesture. */
+  /** Called for a backdrop press. */
   onClose: () => void;
+  /** Called for Android's back button and VoiceOver's escape gesture. Defaults to `onClose`. */
+  onBack?: () => void;
   /** Positions `children` between the status bar and the keyboard. */
   style: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -24,6 +26,7 @@ export function ModalOverlay({
   label,
   isVisible,
   onClose,
+  onBack = onClose,
   style,
   children,
 }: ModalOverlayProps): ReactElement {
@@ -38,14 +41,14 @@ export function ModalOverlay({
       animationType="fade"
       aria-label={label}
       visible={isVisible}
-      onRequestClose={onClose}
+      onRequestClose={onBack}
     >
       {/* On Android a modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView>
         <KeyboardAvoidingView
           behavior="padding"
           keyboardVerticalOffset={-keyboardOverlap}
-          onAccessibilityEscape={onClose}
+          onAccessibilityEscape={onBack}
           style={[styles.overlay, { paddingTop }, style]}
         >
           {/* Not a Pressable, which would be the modal's first focusable element. */}
