@@ -60,6 +60,41 @@ test.describe('with a connected hub', () => {
     await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Upstairs');
   });
 
+  test('lists one Blood pressure metric for both values', async ({ page }) => {
+    await addBinding(page);
+    await page.getByRole('button', { name: 'Bathroom scale.' }).click();
+    await page.getByRole('button', { name: 'Metric in Health' }).click();
+
+    await page.getByRole('searchbox').fill('blood pressure');
+
+    await expect(page.getByRole('radio')).toHaveText(['Blood pressure']);
+  });
+
+  test('returns from a picker to the form on a system back request', async ({ page }) => {
+    await addBinding(page);
+    await page.getByRole('button', { name: 'Bathroom scale.' }).click();
+    await page.getByRole('button', { name: 'Metric in Health' }).click();
+    await page.getByRole('dialog').waitFor();
+
+    // In a browser, Escape calls the handler of Android's back button.
+    await page.keyboard.press('Escape');
+
+    await expect(page.getByRole('button', { name: 'Save binding' })).toBeVisible();
+  });
+
+  test('opens the tab and reports paused bindings after Pro is lost', async ({ page }) => {
+    await addBinding(page);
+    await page.getByRole('tab', { name: 'Dashboard' }).click();
+    await page.evaluate(() => {
+      devControls.setProOwned(false);
+      return devControls.runtime.refreshEntitlement();
+    });
+
+    await page.getByRole('tab', { name: 'Bindings' }).click();
+
+    await expect(page.getByRole('heading', { name: 'paused' })).toBeVisible();
+  });
+
   test('explains why a binding of a pushed entity cannot be enabled', async ({ page }) => {
     await page.evaluate(async () =>
       (await devControls.runtime.waitForContext()).enablePush('weight'),

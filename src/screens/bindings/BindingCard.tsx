@@ -8,6 +8,8 @@ import { Icon } from '@/components/core/Icon';
 import { MetricIcon } from '@/components/core/MetricIcon';
 import { PressableScale } from '@/components/core/PressableScale';
 import { Toggle } from '@/components/core/Toggle';
+import { ValueText } from '@/components/core/ValueText';
+import type { ValuePart } from '@/i18n/createValueFormatter';
 import { getMetric } from '@/metrics/catalog';
 import { useLocalizer } from '@/screens/shared/runtimeHooks';
 import { type Binding, getBoundEntityIds } from '@/stores/bindingStore';
@@ -26,20 +28,18 @@ export interface BindingCardProps {
 
 interface LabeledValueProps {
   label: string;
-  value: string;
+  parts: ValuePart[];
   align: 'left' | 'right';
   isMuted: boolean;
 }
 
-function LabeledValue({ label, value, align, isMuted }: LabeledValueProps): ReactElement {
+function LabeledValue({ label, parts, align, isMuted }: LabeledValueProps): ReactElement {
   return (
-    <View style={styles.column}>
+    <View style={[styles.column, align === 'right' && styles.trailingColumn]}>
       <AppText variant="caption" color="textTertiary" align={align}>
         {label}
       </AppText>
-      <AppText variant="rowValue" color={isMuted ? 'textTertiary' : 'textPrimary'} align={align}>
-        {value}
-      </AppText>
+      <ValueText parts={parts} size="row" color={isMuted ? 'textTertiary' : 'textPrimary'} />
     </View>
   );
 }
@@ -56,10 +56,10 @@ export function BindingCard({
   const { name, metricKey, cursor } = binding;
   const isMuted = !binding.enabled;
   const metric = formatBoundMetric(metricKey, translate);
-  const hubValue = formatHubValue(cursor, localizer).text;
-  const value = formatConvertedValue(binding, cursor, localizer).text;
+  const hubValue = formatHubValue(cursor, localizer);
+  const value = formatConvertedValue(binding, cursor, localizer);
   const label = cursor
-    ? translate('bindings.card.label', { name, hubValue, value, metric })
+    ? translate('bindings.card.label', { name, hubValue: hubValue.text, value: value.text, metric })
     : translate('bindings.card.labelWithoutValue', { name, metric });
 
   return (
@@ -86,12 +86,12 @@ export function BindingCard({
         <Card variant="inset" style={[styles.row, styles.values]}>
           <LabeledValue
             label={translate('bindings.card.hubValue')}
-            value={hubValue}
+            parts={hubValue.parts}
             align="left"
             isMuted={isMuted}
           />
           <Icon icon={ArrowRight} color={isMuted ? 'neutral' : getMetric(metricKey).category} />
-          <LabeledValue label={metric} value={value} align="right" isMuted={isMuted} />
+          <LabeledValue label={metric} parts={value.parts} align="right" isMuted={isMuted} />
         </Card>
       </PressableScale>
       <BindingStatusRow binding={binding} />
@@ -111,6 +111,7 @@ const styles = StyleSheet.create({
   stack: { gap: SPACING.medium },
   row: { flexDirection: 'row', alignItems: 'center' },
   column: { flex: 1, gap: SPACING.micro },
+  trailingColumn: { alignItems: 'flex-end' },
   header: { gap: SPACING.medium, paddingRight: SIZES.touchTarget + SPACING.medium },
   values: { gap: SPACING.tiny, paddingVertical: SPACING.rowPadding },
   toggle: { position: 'absolute', top: SPACING.cardPadding, right: SPACING.cardPadding },

@@ -5,6 +5,7 @@ import { AppText } from '@/components/core/AppText';
 import { Card } from '@/components/core/Card';
 import { SPACING } from '@/theme/dimensions';
 
+import { InsetText } from '../shared/InsetText';
 import { useLocalizer } from '../shared/runtimeHooks';
 
 const MAX_LISTED_COUNT = 5;
@@ -14,9 +15,7 @@ export function ExistingEntities({ entityIds }: { entityIds: string[] }): ReactE
   const omittedCount = entityIds.length - MAX_LISTED_COUNT;
   return (
     <>
-      <AppText color="textSecondary" style={styles.description}>
-        {translate('household.question.description')}
-      </AppText>
+      <InsetText>{translate('household.question.description')}</InsetText>
       <Card accessible style={styles.card}>
         {entityIds.slice(0, MAX_LISTED_COUNT).map((entityId) => (
           <AppText key={entityId} variant="mono">
@@ -34,6 +33,5 @@ export function ExistingEntities({ entityIds }: { entityIds: string[] }): ReactE
 }
 
 const styles = StyleSheet.create({
-  description: { paddingHorizontal: SPACING.textInset },
   card: { gap: SPACING.small },
 });

@@ -1,13 +1,11 @@
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/core/AppText';
 import { IconCaption } from '@/components/core/IconCaption';
 import { TextField } from '@/components/core/TextField';
-import { SPACING } from '@/theme/dimensions';
 
+import { InsetText } from '../shared/InsetText';
 import { useLocalizer, useSyncContext } from '../shared/runtimeHooks';
 import { EntityPreview } from './EntityPreview';
 import type { PersonNameForm } from './usePersonNameForm';
@@ -24,9 +22,7 @@ export function PersonNameFields({ form }: { form: PersonNameForm }): ReactEleme
 
   return (
     <>
-      <AppText color="textSecondary" style={styles.description}>
-        {translate('household.description')}
-      </AppText>
+      <InsetText>{translate('household.description')}</InsetText>
       <TextField
         ref={ref}
         label={translate('household.nameLabel')}
@@ -46,7 +42,3 @@ export function PersonNameFields({ form }: { form: PersonNameForm }): ReactEleme
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  description: { paddingHorizontal: SPACING.textInset },
-});

@@ -26,12 +26,15 @@ interface AppTabBarProps {
 
 function AppTabBar({ selectedRouteName, onNavigate }: AppTabBarProps): ReactElement {
   const { translate } = useLocalizer();
-  const isSyncing = useStore(useSyncContext().activityStore, (activity) => activity.isSyncing);
+  const { activityStore, bindingStore } = useSyncContext();
+  const isSyncing = useStore(activityStore, (activity) => activity.isSyncing);
   const runManualSync = useManualSync();
   const { runWithFeature } = useProGate();
 
   function handleSelect(routeName: string): void {
-    if (routeName === 'bindings') runWithFeature('bindings', () => onNavigate(routeName));
+    // A user who has lost Pro still opens the tab, which says that their bindings are paused.
+    const isGated = routeName === 'bindings' && bindingStore.getState().bindings.length === 0;
+    if (isGated) runWithFeature('bindings', () => onNavigate(routeName));
     else onNavigate(routeName);
   }
 

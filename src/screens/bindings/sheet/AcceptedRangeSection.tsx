@@ -8,12 +8,12 @@ import { ListRow } from '@/components/core/ListRow';
 import { Toggle } from '@/components/core/Toggle';
 import type { MetricDef } from '@/metrics/catalog';
 import { getPreferredUnit } from '@/metrics/units';
+import { InsetText } from '@/screens/shared/InsetText';
 import { useLocalizer } from '@/screens/shared/runtimeHooks';
 import { SPACING } from '@/theme/dimensions';
 
 import { getAcceptedValue } from '../form/createPreview';
 import { enableAcceptedRange } from '../form/formChanges';
-import { InsetText } from './InsetText';
 import { NumberFieldRow } from './NumberFieldRow';
 import type { EditorProps } from './useBindingEditor';
 

@@ -1,13 +1,19 @@
 import type { ReactElement } from 'react';
 
 import { BottomSheet } from '@/components/core/BottomSheet';
+import { Button } from '@/components/core/Button';
+import { InlineMessage } from '@/components/core/InlineMessage';
 import type { PlainTranslationKey } from '@/i18n/Translate';
 import { useLocalizer } from '@/screens/shared/runtimeHooks';
 import type { Binding } from '@/stores/bindingStore';
 
 import { SheetBody } from './SheetBody';
-import { SheetFooter } from './SheetFooter';
-import { type BindingEditor, type SheetPage, useBindingEditor } from './useBindingEditor';
+import {
+  type BindingEditor,
+  type EditorProps,
+  type SheetPage,
+  useBindingEditor,
+} from './useBindingEditor';
 
 const LIST_PAGES: SheetPage[] = ['sensor', 'diastolicSensor', 'metric'];
 const PAGES_WITH_FOOTER: SheetPage[] = ['form', 'conversion'];
@@ -30,6 +36,26 @@ function getTitleKey({ page, binding, values }: BindingEditor): PlainTranslation
     discard: 'bindings.discard.title',
   };
   return titleKeys[page];
+}
+
+function SheetFooter({ editor }: EditorProps): ReactElement {
+  const { translate } = useLocalizer();
+  const saveError = editor.errors.root?.message;
+
+  if (editor.page !== 'form') {
+    return <Button label={translate('common.done')} onPress={() => editor.showPage('form')} />;
+  }
+
+  return (
+    <>
+      {saveError !== undefined && <InlineMessage tone="error" title={saveError} />}
+      <Button
+        label={translate('bindings.sheet.save')}
+        isLoading={editor.isSaving}
+        onPress={editor.submitForm}
+      />
+    </>
+  );
 }
 
 /** Adds or edits a binding. Its pickers are pages of one sheet, because iOS cannot swap modals. */

@@ -4,12 +4,12 @@ import { ListGroup } from '@/components/core/ListGroup';
 import { ListRow } from '@/components/core/ListRow';
 import { SelectionMark } from '@/components/core/SelectionMark';
 import { getMetric } from '@/metrics/catalog';
+import { InsetText } from '@/screens/shared/InsetText';
 import { useLocalizer } from '@/screens/shared/runtimeHooks';
 import { detectConversion } from '@/sync/pull/sourceUnits';
 
 import { describeConversion, listAssumableUnits } from '../form/conversionChoices';
 import { selectCustomConversion } from '../form/formChanges';
-import { InsetText } from './InsetText';
 import { NumberFieldRow } from './NumberFieldRow';
 import { PreviewCard } from './PreviewCard';
 import type { EditorProps } from './useBindingEditor';

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/core/Button';
+import { InsetText } from '@/screens/shared/InsetText';
 import { useLocalizer } from '@/screens/shared/runtimeHooks';
-
-import { InsetText } from './InsetText';
 
 interface DiscardPageProps {
   onDiscard: () => void;

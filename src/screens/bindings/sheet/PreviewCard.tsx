@@ -48,6 +48,8 @@ export function PreviewCard({ editor }: EditorProps): ReactElement {
   const convertedValue = formatConvertedValue(draft, candidate, localizer);
   const metricColor = draft ? getMetric(draft.metricKey).category : 'neutral';
   const color = status.kind === 'skipped' ? 'warning' : metricColor;
+  // Two blood pressure readings fit on one line only at the smaller size.
+  const size = candidate?.diastolic ? 'row' : 'card';
   const valuesLabel = translate('bindings.preview.label', {
     hubValue: hubValue.text,
     value: convertedValue.text,
@@ -59,9 +61,9 @@ export function PreviewCard({ editor }: EditorProps): ReactElement {
         {translate('bindings.preview.title')}
       </AppText>
       <View accessible role="group" aria-label={valuesLabel} style={styles.values}>
-        <ValueText parts={hubValue.parts} color="textSecondary" />
+        <ValueText parts={hubValue.parts} size={size} color="textSecondary" />
         <Icon icon={ArrowRight} color={color} />
-        <ValueText parts={convertedValue.parts} />
+        <ValueText parts={convertedValue.parts} size={size} />
       </View>
       <StatusCaption isCentered status={status} />
     </Card>

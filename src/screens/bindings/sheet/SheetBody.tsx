@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 
 import { METRICS } from '@/metrics/catalog';
 import { MetricPickerList } from '@/screens/metrics/MetricPickerList';
-import { useSyncContext } from '@/screens/shared/runtimeHooks';
+import { useLocalizer, useSyncContext } from '@/screens/shared/runtimeHooks';
 
 import { SensorPicker } from '../entities/SensorPicker';
 import type { BindingFormValues } from '../form/createBindingFormSchema';
 import { selectMetric, selectSensor } from '../form/formChanges';
+import { formatBoundMetric } from '../formatBindingValues';
 import { ConversionPage } from './ConversionPage';
 import { DiscardPage } from './DiscardPage';
 import { FormPage } from './FormPage';
@@ -19,6 +20,7 @@ interface SheetBodyProps extends EditorProps {
 
 /** The content of the sheet's current page. */
 export function SheetBody({ editor, onClose }: SheetBodyProps): ReactElement {
+  const { translate } = useLocalizer();
   const { healthStore } = useSyncContext();
   const { values, sensors, sensorQuery } = editor;
   // The systolic metric's binding writes the diastolic value too.
@@ -56,6 +58,7 @@ export function SheetBody({ editor, onClose }: SheetBodyProps): ReactElement {
         <MetricPickerList
           metrics={writableMetrics}
           selectedKey={values.metricKey}
+          formatLabel={(metric) => formatBoundMetric(metric.key, translate)}
           onSelect={(metricKey) => returnToForm(selectMetric(values, metricKey, sensors))}
         />
       );

@@ -10,7 +10,7 @@ interface InsetTextProps {
   children: string;
 }
 
-/** Secondary text outside a card, aligned with the sheet's title and field labels. */
+/** Secondary text outside a card, aligned with a sheet's title and field labels. */
 export function InsetText(props: InsetTextProps): ReactElement {
   return <AppText color="textSecondary" style={styles.text} {...props} />;
 }
