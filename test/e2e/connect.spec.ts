@@ -5,6 +5,7 @@ import { onboardingTest as test } from './support/onboardingTest';
 
 const URL_FIELD = 'connect.urlLabel';
 const TOKEN_FIELD = 'connect.tokenLabel';
+const TOKEN_HELP_LINK = { name: 'Open the Security tab' };
 
 function getFieldError(input: Locator) {
   return input.locator('../..').getByRole('alert');
@@ -78,6 +79,34 @@ test('shows each hub fault beside the URL, and connects on a retry', async ({
   await onboarding.pressButton('common.tryAgain');
 
   await expect(onboarding.getHeading('permissions.title')).toBeVisible();
+});
+
+test('links the token help to the Security tab of the typed hub', async ({
+  page,
+  hub,
+  onboarding,
+}) => {
+  await onboarding.openConnect();
+  await onboarding.getField(URL_FIELD).fill(`${hub.url}/lovelace/0`);
+
+  await page.getByRole('link', TOKEN_HELP_LINK).click();
+
+  await expect(page).toHaveURL(`${hub.url}/profile/security`);
+});
+
+test('shows the missing URL error of the token help link until a URL is typed', async ({
+  page,
+  onboarding,
+}) => {
+  await onboarding.openConnect();
+
+  await page.getByRole('link', TOKEN_HELP_LINK).click();
+
+  await expect(page.getByRole('alert')).toContainText('Enter your hub’s URL');
+  await expect(onboarding.getField(URL_FIELD)).toBeFocused();
+
+  await page.keyboard.insertText('homeassistant.local');
+  await expect(page.getByRole('alert')).toBeHidden();
 });
 
 test('asks before it discards typed input', async ({ hub, onboarding }) => {

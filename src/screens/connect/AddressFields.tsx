@@ -16,14 +16,24 @@ const EXAMPLE_URLS: Record<ConnectionKind, string> = {
 };
 
 /** The connection type and the hub URL. */
-export function AddressFields({ control, ...fieldProps }: ConnectFieldProps): ReactElement {
+export function AddressFields({ form, ...fieldProps }: ConnectFieldProps): ReactElement {
   const { translate } = useLocalizer();
+  const { control, trigger } = form;
   const { value: kind, onChange: setKind } = useController({
     control,
     name: 'kind',
     rules: { deps: 'baseUrl' },
   }).field;
-  const { ref, value, onChange } = useController({ control, name: 'baseUrl' }).field;
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name: 'baseUrl' });
+
+  function handleChangeText(text: string): void {
+    onChange(text);
+    // The form revalidates only after a submit, but `TokenHelp` can report an error before one.
+    if (fieldState.invalid) void trigger('baseUrl');
+  }
 
   return (
     <>
@@ -47,7 +57,7 @@ export function AddressFields({ control, ...fieldProps }: ConnectFieldProps): Re
         autoComplete="off"
         enterKeyHint="next"
         submitBehavior="submit"
-        onChangeText={onChange}
+        onChangeText={handleChangeText}
       />
     </>
   );

@@ -1,10 +1,10 @@
-import type { Control } from 'react-hook-form';
+import type { UseFormReturn } from 'react-hook-form';
 
 import type { Message } from '@/components/core/InlineMessage';
 import type { HubCredentials } from '@/runtime/createConnectionActions';
 
 export interface ConnectFieldProps {
-  control: Control<HubCredentials>;
+  form: UseFormReturn<HubCredentials>;
   error: Message | undefined;
   readOnly: boolean;
   onSubmitEditing: () => void;

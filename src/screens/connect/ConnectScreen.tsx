@@ -55,14 +55,14 @@ export function ConnectScreen(): ReactElement {
         description={translate(isEditing ? 'connect.editDescription' : 'connect.description')}
       />
       <AddressFields
-        control={form.control}
+        form={form}
         error={errors.baseUrl}
         readOnly={isTesting}
         onSubmitEditing={() => form.setFocus('token')}
       />
       <LocalNetworkHint kind={form.getValues('kind')} testError={testError} onRetry={submitForm} />
       <TokenField
-        control={form.control}
+        form={form}
         error={errors.token}
         readOnly={isTesting}
         autoFocus={isReplacingToken}

@@ -19,11 +19,11 @@ interface TokenFieldProps extends ConnectFieldProps {
   autoFocus: boolean;
 }
 
-export function TokenField({ control, ...fieldProps }: TokenFieldProps): ReactElement {
+export function TokenField({ form, ...fieldProps }: TokenFieldProps): ReactElement {
   const { translate } = useLocalizer();
   const showToast = useShowToast();
   const reportFailure = useReportFailure();
-  const { ref, value, onChange } = useController({ control, name: 'token' }).field;
+  const { ref, value, onChange } = useController({ control: form.control, name: 'token' }).field;
   const [isRevealed, setIsRevealed] = useState(false);
 
   async function pasteToken(): Promise<void> {

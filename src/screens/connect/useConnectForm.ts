@@ -3,12 +3,27 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
+import { z } from 'zod';
 
 import { playErrorHaptic, playSuccessHaptic } from '@/components/core/haptics';
+import { accessTokenSchema } from '@/hub/accessToken';
+import { createHubUrlSchema } from '@/hub/hubAddress';
 import type { HubCredentials } from '@/runtime/createConnectionActions';
 
 import { useConnection, useRuntime } from '../shared/runtimeHooks';
-import { connectFormSchema } from './connectFormSchema';
+
+const formSchema = z.discriminatedUnion('kind', [
+  z.object({
+    kind: z.literal('local'),
+    baseUrl: createHubUrlSchema('local'),
+    token: accessTokenSchema,
+  }),
+  z.object({
+    kind: z.literal('remote'),
+    baseUrl: createHubUrlSchema('remote'),
+    token: accessTokenSchema,
+  }),
+]);
 
 const EMPTY_CREDENTIALS: HubCredentials = { kind: 'local', baseUrl: '', token: '' };
 
@@ -32,7 +47,7 @@ export function useConnectForm({ isReplacingToken, onConnected }: ConnectFormOpt
   const { kind, baseUrl, token } = useConnection() ?? EMPTY_CREDENTIALS;
   const abortControllerRef = useRef<AbortController>(null);
   const form = useForm<HubCredentials>({
-    resolver: zodResolver(connectFormSchema),
+    resolver: zodResolver(formSchema),
     defaultValues: { kind, baseUrl, token: isReplacingToken ? '' : token },
   });
   const { mutate, reset, isPending, error } = useMutation({
