@@ -75,3 +75,15 @@ test('loads the price on a retry after a store error', async ({ page }) => {
 
   await expect(getBuyButton(page)).toBeEnabled();
 });
+
+for (const name of ['Terms', 'Privacy']) {
+  test(`opens ${name} and returns to the offer`, async ({ page }) => {
+    await getDistanceToggle(page).click();
+
+    await page.getByRole('link', { name }).click();
+    await expect(page.getByRole('heading', { name }).first()).toBeVisible();
+
+    await page.getByRole('button', { name: 'Back' }).click();
+    await expect(getBuyButton(page)).toBeVisible();
+  });
+}

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { Button } from '@/components/core/Button';
 import { InlineMessage } from '@/components/core/InlineMessage';
 
+import { LegalLinks } from '../shared/LegalLinks';
 import { useLocalizer } from '../shared/runtimeHooks';
 import { BuyButton } from './BuyButton';
-import { LegalLinks } from './LegalLinks';
 import { useCheckout } from './useCheckout';
 
 export function CheckoutFooter(): ReactElement {

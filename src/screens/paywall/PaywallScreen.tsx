@@ -1,16 +1,21 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { Logo } from '@/components/brand/Logo';
+import { PageTitle } from '@/components/layout/PageTitle';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { StackHeader } from '@/components/layout/StackHeader';
+import { SPACING } from '@/theme/dimensions';
 
 import { useLocalizer, useRuntime } from '../shared/runtimeHooks';
 import { useGoBack } from '../shared/useGoBack';
 import { BenefitList } from './BenefitList';
 import { CheckoutFooter } from './CheckoutFooter';
-import { PaywallHero } from './PaywallHero';
 import { PriceCard } from './PriceCard';
 import { PurchaseSuccess } from './PurchaseSuccess';
+
+const LOGO_SIZE = 64;
 
 export function PaywallScreen(): ReactElement {
   const { translate } = useLocalizer();
@@ -29,9 +34,20 @@ export function PaywallScreen(): ReactElement {
   }
   return (
     <ScrollScreen header={header} footer={<CheckoutFooter />}>
-      <PaywallHero />
+      <View style={styles.hero}>
+        <Logo size={LOGO_SIZE} />
+        <PageTitle
+          align="center"
+          title={translate('paywall.title')}
+          description={translate('paywall.description')}
+        />
+      </View>
       <BenefitList />
       <PriceCard />
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  hero: { alignItems: 'center', gap: SPACING.small, paddingTop: SPACING.small },
+});

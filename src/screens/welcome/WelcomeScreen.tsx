@@ -1,46 +1,51 @@
-import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { TextLink } from '@/components/core/TextLink';
+import { AppText } from '@/components/core/AppText';
+import { Entrance } from '@/components/core/Entrance';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { SPACING } from '@/theme/dimensions';
 
+import { LegalLinks } from '../shared/LegalLinks';
 import { useLocalizer } from '../shared/runtimeHooks';
+import { OrbitIllustration } from './OrbitIllustration';
 import { WelcomeActions } from './WelcomeActions';
-import { WelcomeHero } from './WelcomeHero';
 
-const LEGAL_PAGES = ['terms', 'privacy'] as const;
+/** In a narrower window, the longest translation of the title wraps to a third line. */
+const MIN_WIDTH_FOR_DISPLAY_TITLE = 360;
 
 export function WelcomeScreen(): ReactElement {
   const { translate } = useLocalizer();
-  const router = useRouter();
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_DISPLAY_TITLE;
   return (
     <ScrollScreen>
-      <WelcomeHero />
-      <WelcomeActions />
-      <View style={styles.links}>
-        {LEGAL_PAGES.map((page) => (
-          <TextLink
-            key={page}
-            role="link"
-            color="textTertiary"
-            align="center"
-            label={translate(`welcome.${page}`)}
-            onPress={() => router.navigate(`/${page}`)}
-          />
-        ))}
+      <View style={styles.hero}>
+        <OrbitIllustration />
+        <Entrance style={styles.text}>
+          <AppText variant="sectionLabel" color="accent" align="center">
+            {translate('welcome.appName')}
+          </AppText>
+          <AppText role="heading" variant={isNarrow ? 'title' : 'display'} align="center">
+            {translate('welcome.title')}
+          </AppText>
+          <AppText variant={isNarrow ? 'body' : 'bodyLarge'} color="textSecondary" align="center">
+            {translate('welcome.description')}
+          </AppText>
+        </Entrance>
       </View>
+      <WelcomeActions />
+      <LegalLinks />
     </ScrollScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  links: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
+  hero: {
+    flexGrow: 1,
+    alignItems: 'center',
     justifyContent: 'center',
-    columnGap: SPACING.extraLarge,
-    marginVertical: -SPACING.small,
+    gap: SPACING.extraLarge,
+    paddingVertical: SPACING.small,
   },
+  text: { alignSelf: 'stretch', gap: SPACING.small, paddingHorizontal: SPACING.small },
 });

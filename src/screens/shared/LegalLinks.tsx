@@ -6,7 +6,7 @@ import { AppText } from '@/components/core/AppText';
 import { PressableScale } from '@/components/core/PressableScale';
 import { SPACING } from '@/theme/dimensions';
 
-import { useLocalizer } from '../shared/runtimeHooks';
+import { useLocalizer } from './runtimeHooks';
 
 interface LegalLinkProps {
   page: 'terms' | 'privacy';
@@ -19,7 +19,7 @@ function LegalLink({ page, align }: LegalLinkProps): ReactElement {
   return (
     <PressableScale role="link" onPress={() => router.navigate(`/${page}`)}>
       <AppText variant="caption" color="textTertiary" align={align}>
-        {translate(`paywall.${page}`)}
+        {translate(`welcome.${page}`)}
       </AppText>
     </PressableScale>
   );
@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     columnGap: SPACING.small,
-    // The touch targets extend into the footer's padding instead of adding to its height.
+    // The touch targets extend into the screen's bottom padding instead of adding to it.
     marginBottom: -SPACING.medium,
   },
 });
