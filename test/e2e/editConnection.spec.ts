@@ -1,24 +1,53 @@
 import { expect } from '@playwright/test';
 
-import { test } from './support/fixtures';
-import { OnboardingDriver } from './support/OnboardingDriver';
+import type { FakeHub } from '../../dev/hub/FakeHub';
+import { startFakeHub } from '../../dev/hub/startFakeHub';
+import { getLocalUrl } from './support/hubAddresses';
+import { onboardingTest } from './support/onboardingTest';
+
+const test = onboardingTest.extend<{ otherHub: FakeHub }>({
+  async otherHub({ baseURL }, provideFixture) {
+    const otherHub = await startFakeHub({ allowedOrigins: [String(baseURL)] });
+    await provideFixture(otherHub);
+    await otherHub.close();
+  },
+});
+
+test.beforeEach(async ({ page, app, hub, onboarding }) => {
+  await app.launchConnected({ path: '/settings/hub' });
+  await page.getByRole('button', { name: hub.url }).click();
+  await onboarding.getHeading('connect.editTitle').waitFor();
+});
+
+test('returns to the Hub page after the address of the same hub changes', async ({
+  page,
+  hub,
+  onboarding,
+}) => {
+  await onboarding.submitCredentials(getLocalUrl(hub));
+
+  await expect(page.getByRole('button', { name: getLocalUrl(hub) })).toBeVisible();
+});
 
 test('asks about existing sensors after the user switches to another hub', async ({
   page,
-  app,
-  hub,
+  otherHub,
+  onboarding,
 }) => {
-  await app.launchConnected({ path: '/connect' });
+  otherHub.setEntity('sensor.health_weight', '1');
+  // Every fake hub accepts the same token, whereas two real hubs never share one.
   await page.evaluate(() =>
     devControls.runtime.connectionStore.commitChange(({ connection }) => ({
-      connection: connection && { ...connection, baseUrl: 'http://localhost:1', token: 'previous' },
+      connection: connection && { ...connection, token: 'token-of-the-first-hub' },
     })),
   );
-  const onboarding = new OnboardingDriver(page);
 
-  await onboarding.submitCredentials(`${hub.url}/lovelace`);
+  await onboarding.submitCredentials(otherHub.url);
   await onboarding.allowAccessAndContinue();
-  await onboarding.pressButton('household.question.own');
+  await expect(page.getByRole('dialog')).toContainText('sensor.health_weight');
+  expect(otherHub.getEntity('sensor.health_weight')?.state).toBe('1');
 
+  await onboarding.pressButton('household.question.own');
   await expect(page.getByText('Your home is up to date')).toBeVisible();
+  await expect.poll(() => otherHub.getEntity('sensor.health_weight')?.state).not.toBe('1');
 });

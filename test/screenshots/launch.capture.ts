@@ -13,3 +13,14 @@ captureState('launch-load-failed', async ({ page, app, translate }) => {
   );
   await page.getByText(translate('navigation.loadFailed.title')).waitFor();
 });
+
+captureState('launch-render-failed', async ({ page, app, translate }) => {
+  await app.launchConnected({ path: '/bindings' });
+  await page.evaluate(async () => {
+    const { bindingStore } = await devControls.runtime.waitForContext();
+    // React logs the caught error, which would fail the capture.
+    console.error = () => {};
+    bindingStore.setState({ bindings: undefined });
+  });
+  await page.getByText(translate('navigation.renderFailed.title')).waitFor();
+});

@@ -76,6 +76,12 @@ captureFromWelcome(
   },
 );
 
+captureFromWelcome('connect-discard', 'connect.discard.title', async ({ hub, onboarding }) => {
+  await onboarding.openConnect();
+  await onboarding.getField('connect.urlLabel').fill(hub.url);
+  await onboarding.pressButton('common.back');
+});
+
 captureState('connect-editing', ({ app }) => app.launchConnected({ path: '/connect' }));
 
 captureFromWelcome('permissions', 'permissions.title', ({ hub, onboarding }) =>
@@ -125,4 +131,12 @@ captureFromWelcome('household-name-taken', 'household.nameTaken.title', async (f
   await openOwnershipQuestion(fixtures);
   await fixtures.onboarding.pressButton('household.question.foreign');
   await fixtures.onboarding.submitName('Anna');
+});
+
+captureState('household-edit-name', async ({ page, app, translate }) => {
+  await app.launchConnected({ path: '/settings/hub' });
+  await page.evaluate(async () =>
+    (await devControls.runtime.waitForContext()).setPersonName('Anna'),
+  );
+  await page.getByRole('button', { name: translate('hubSettings.household.name') }).click();
 });
