@@ -16,7 +16,11 @@ function captureFromWelcome(
     const { page, app, translate } = fixtures;
     await app.launchApp();
     await reachState?.({ ...fixtures, onboarding: new OnboardingDriver(page, translate) });
-    await page.getByText(translate(expectedKey), { exact: true }).first().waitFor();
+    await page
+      .getByText(translate(expectedKey), { exact: true })
+      .filter({ visible: true })
+      .first()
+      .waitFor();
   });
 }
 
