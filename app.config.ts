@@ -4,9 +4,8 @@ import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
-import { getAppleLanguageTag } from './plugins/strings/appleCatalogs';
 import { HEALTH_CONNECT_PERMISSIONS } from './src/health/health-connect/manifestPermissions';
-import { LANGUAGE_CODES } from './src/i18n/languages';
+import { getLanguageTag, LANGUAGE_CODES } from './src/i18n/languages';
 import { native } from './src/i18n/locales/en/native';
 import { COLORS } from './src/theme/colors';
 
@@ -58,7 +57,7 @@ const plugins: ExpoConfig['plugins'] = [
   ['expo-secure-store', { faceIDPermission: false }],
   [
     'expo-localization',
-    { supportedLocales: { ios: LANGUAGE_CODES.map(getAppleLanguageTag), android: LANGUAGE_CODES } },
+    { supportedLocales: { ios: LANGUAGE_CODES.map(getLanguageTag), android: LANGUAGE_CODES } },
   ],
   [
     'expo-splash-screen',

@@ -16,7 +16,7 @@ const LAYERS = [
   ['src/components'],
   ['src/i18n', 'src/theme'],
   ['src/metrics'],
-  ['src/time'],
+  ['src/time', 'src/scheduling'],
 ];
 
 const layerZones = LAYERS.slice(1).map((directories, index) => ({
@@ -111,7 +111,9 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['src/{runtime,commands,demo,sync,health,hub,stores,billing,i18n,metrics,time}/**'],
+    files: [
+      'src/{runtime,commands,demo,sync,health,hub,stores,billing,i18n,metrics,time,scheduling}/**',
+    ],
     ignores: ['src/health/{healthkit,health-connect}/**'],
     rules: {
       'no-restricted-imports': [

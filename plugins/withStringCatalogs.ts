@@ -8,11 +8,11 @@ import {
   type XcodeProject,
 } from 'expo/config-plugins';
 
+import { getLanguageTag } from '../src/i18n/languages';
 import {
   buildAppShortcutsCatalog,
   buildInfoPlistCatalog,
   buildLocalizableCatalog,
-  getAppleLanguageTag,
   type StringCatalog,
 } from './strings/appleCatalogs';
 import { TRANSLATIONS } from './strings/translations';
@@ -58,7 +58,7 @@ const withStringCatalogs: ConfigPlugin = (config) =>
       await writeCatalog(filePath, catalogs.Localizable);
     }
     for (const { language } of TRANSLATIONS) {
-      modConfig.modResults.addKnownRegion(getAppleLanguageTag(language));
+      modConfig.modResults.addKnownRegion(getLanguageTag(language));
     }
     return modConfig;
   });

@@ -21,12 +21,13 @@ export interface FakeHub {
   setEntity(entityId: string, state: string, attributes?: Attributes, lastChangedAt?: number): void;
   deleteEntity(entityId: string): void;
   getStatistics(statisticId: string): Statistic | undefined;
-  /** Drops sockets and forgets entities created over REST. History and statistics stay. */
+  clearStatistic(statisticId: string): void;
+  /** Drops sockets and deletes entities created over REST. History and statistics stay. */
   restart(): void;
   /** Without the recorder, the history route and the statistics commands do not exist. */
   setRecorderEnabled(isEnabled: boolean): void;
 
-  /** Answers every request with `status` and a text body such as "400: Bad Request". */
+  /** Responds to every request with `status` and a text body such as "400: Bad Request". */
   setForcedStatus(status: number | null): void;
   /** Delays each request and each WebSocket command. */
   setDelay(delayMs: number): void;
@@ -34,14 +35,14 @@ export interface FakeHub {
   setConnectionDropped(isDropped: boolean): void;
   /** Handles each request, then drops the connection instead of responding. */
   setResponseDropped(isDropped: boolean): void;
-  /** Answers every request with an HTML page and status 200, as an access proxy does. */
+  /** Responds to every request with an HTML page and status 200, as an access proxy does. */
   setLoginPage(isShown: boolean): void;
   /** Requests are recorded, then wait until the returned function is called. So do commands. */
   holdRequests(): () => void;
 
   getOpenSocketCount(): number;
   dropSockets(): void;
-  /** Each socket answers `messageCount` commands and drops on the next; null removes the limit. */
+  /** Each socket executes `messageCount` commands and drops on the next; null removes the limit. */
   dropSocketAfterMessages(messageCount: number | null): void;
 
   /** Stops the server and closes every connection. */

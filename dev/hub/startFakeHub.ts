@@ -64,6 +64,7 @@ export async function startFakeHub({
     setEntity: (...parameters) => entityStore.setEntity(...parameters),
     deleteEntity: (entityId) => entityStore.deleteEntity(entityId),
     getStatistics: (statisticId) => statisticsStore.getStatistic(statisticId),
+    clearStatistic: (statisticId) => statisticsStore.clearStatistic(statisticId),
     restart: restartHub,
     setRecorderEnabled: (isEnabled) => faults.updateSettings({ isRecorderDisabled: !isEnabled }),
     setForcedStatus: (forcedStatus) => faults.updateSettings({ forcedStatus }),

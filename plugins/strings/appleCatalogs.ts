@@ -1,4 +1,4 @@
-import { FALLBACK_LANGUAGE } from '../../src/i18n/languages';
+import { FALLBACK_LANGUAGE, getLanguageTag } from '../../src/i18n/languages';
 import type { Translation } from './translations';
 
 type Localization =
@@ -30,10 +30,6 @@ const MESSAGE_KEYS_BY_INFO_PLIST_KEY = {
   NSHealthUpdateUsageDescription: 'healthWriteUsage',
   NSLocalNetworkUsageDescription: 'localNetworkUsage',
 };
-
-export function getAppleLanguageTag(language: string): string {
-  return language === 'zh' ? 'zh-Hans' : language;
-}
 
 export function buildInfoPlistCatalog(translations: Translation[]): StringCatalog {
   const definitions = Object.entries(MESSAGE_KEYS_BY_INFO_PLIST_KEY).map(
@@ -68,7 +64,7 @@ function buildCatalog(translations: Translation[], definitions: EntryDefinition[
   for (const { catalogKey, getLocalization } of definitions) {
     const localizations = Object.fromEntries(
       translations.map((translation) => [
-        getAppleLanguageTag(translation.language),
+        getLanguageTag(translation.language),
         getLocalization(translation),
       ]),
     );

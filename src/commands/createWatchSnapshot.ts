@@ -1,5 +1,6 @@
 import { max } from 'd3-array';
 
+import { isDeferralCode } from '@/health/HealthStoreError';
 import type { Localizer } from '@/i18n/createLocalizer';
 import type { PlainTranslationKey } from '@/i18n/Translate';
 import { isSyncPaused } from '@/stores/statusStore';
@@ -40,9 +41,7 @@ function createNotice(context: CommandContext, readings: WatchReading[]): string
   const { hubStatus } = context.statusStore.getState();
   if (isSyncPaused(hubStatus)) return translate(`replies.errors.${hubStatus}`);
 
-  const deferral = readings
-    .map(({ errorCode }) => errorCode)
-    .find((code) => code === 'deviceLocked' || code === 'deferred');
+  const deferral = readings.map(({ errorCode }) => errorCode).find(isDeferralCode);
   if (deferral) return translate(`replies.errors.${deferral}`);
 
   const { lastResult } = context.activityStore.getState();

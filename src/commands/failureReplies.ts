@@ -1,3 +1,4 @@
+import { type DeferralCode, isDeferralCode } from '@/health/HealthStoreError';
 import type { replies } from '@/i18n/locales/en/replies';
 import type { Translate } from '@/i18n/Translate';
 import type { MetricDef } from '@/metrics/catalog';
@@ -6,7 +7,7 @@ import type { SyncInterruption, SyncRunSummary } from '@/stores/statusStore';
 import type { Reply } from './commandSchema';
 
 type ErrorCode = keyof typeof replies.errors;
-type MetricErrorCode = keyof typeof replies.metricErrors | 'deviceLocked' | 'deferred';
+type MetricErrorCode = keyof typeof replies.metricErrors | DeferralCode;
 
 /** The interruptions after which the queue is sent without an action by the user. */
 const TRANSIENT_INTERRUPTIONS = ['offline', 'awayFromHome', 'unreachable'] as const;
@@ -20,7 +21,7 @@ export function createMetricFailure(
   metric: MetricDef,
   translate: Translate,
 ): Reply {
-  if (errorCode === 'deviceLocked' || errorCode === 'deferred') {
+  if (isDeferralCode(errorCode)) {
     return createFailure(errorCode, translate);
   }
   const message = translate(`replies.metricErrors.${errorCode}`, {

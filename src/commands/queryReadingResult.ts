@@ -1,11 +1,11 @@
-import { getHealthStoreErrorCode } from '@/health/HealthStoreError';
+import { classifyReadError, type ReadFailure } from '@/health/HealthStoreError';
 import { queryReading } from '@/health/queryReading';
 import type { MetricDef } from '@/metrics/catalog';
 import type { Reading } from '@/metrics/Reading';
 
 import type { CommandContext } from './CommandContext';
 
-export type ReadErrorCode = 'noData' | 'noAccess' | 'deviceLocked' | 'deferred' | 'readFailed';
+export type ReadErrorCode = 'noData' | ReadFailure;
 
 type ReadingResult =
   { reading: Reading; errorCode: null } | { reading: null; errorCode: ReadErrorCode };
@@ -19,8 +19,6 @@ export async function queryReadingResult(
     const reading = await queryReading(healthStore, metric, clock);
     return reading ? { reading, errorCode: null } : { reading, errorCode: 'noData' };
   } catch (error) {
-    const code = getHealthStoreErrorCode(error);
-    if (code === 'deviceLocked' || code === 'deferred') return { reading: null, errorCode: code };
-    return { reading: null, errorCode: code === 'accessDenied' ? 'noAccess' : 'readFailed' };
+    return { reading: null, errorCode: classifyReadError(error) };
   }
 }

@@ -3,7 +3,7 @@ export type HealthStoreErrorCode =
   | 'accessDenied'
   /** HealthKit cannot be read until the phone is unlocked. */
   | 'deviceLocked'
-  /** Health Connect refuses for now: its quota is used up, or it allows no background read. */
+  /** Health Connect refuses for now: its quota is exhausted, or it allows no background read. */
   | 'deferred'
   /** The health store is missing or outdated, or lacks the metric. */
   | 'unavailable'
@@ -23,4 +23,21 @@ export class HealthStoreError extends Error {
 
 export function getHealthStoreErrorCode(error: unknown): HealthStoreErrorCode {
   return error instanceof HealthStoreError ? error.code : 'unknown';
+}
+
+/** The codes of a call that the platform refuses now and accepts later. */
+export const DEFERRAL_CODES = ['deviceLocked', 'deferred'] as const;
+
+export type DeferralCode = (typeof DEFERRAL_CODES)[number];
+
+export type ReadFailure = DeferralCode | 'noAccess' | 'readFailed';
+
+export function isDeferralCode(code: string | null): code is DeferralCode {
+  return DEFERRAL_CODES.some((deferralCode) => deferralCode === code);
+}
+
+export function classifyReadError(error: unknown): ReadFailure {
+  const code = getHealthStoreErrorCode(error);
+  if (isDeferralCode(code)) return code;
+  return code === 'accessDenied' ? 'noAccess' : 'readFailed';
 }

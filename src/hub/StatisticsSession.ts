@@ -42,8 +42,6 @@ export interface StatisticsSession {
   getMetadata(statisticId: string): Promise<StatisticMetadata | null>;
   /** Returns the rows of a `total` statistic that start inside `interval`, oldest first. */
   listTotalRows(statisticId: string, interval: Interval): Promise<TotalRow[]>;
-  /** Deletes the metadata and every row. The hub cannot delete a single row. */
-  clearStatistic(statisticId: string): Promise<void>;
   /** Closes the socket. Pending calls reject with `cancelled`. */
   close(): void;
 }

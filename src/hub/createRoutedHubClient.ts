@@ -13,7 +13,7 @@ import { wrapHubClient } from './wrapHubClient';
 /** A failed address is tried last for this long, so each request does not wait for its timeout. */
 const ROUTE_DEMOTION_MS = 5 * MINUTE_MS;
 
-/** The hub did not answer at this address: nothing did, or a proxy or another device did. */
+/** The hub did not respond at this address: nothing did, or a proxy or another device did. */
 const ROUTE_FAILURE_CODES: HubErrorCode[] = [
   'unreachable',
   'serverError',
@@ -25,7 +25,7 @@ interface RoutedHubClientOptions {
   getConnection: () => Connection | null;
   networkMonitor: NetworkMonitor;
   clock: Clock;
-  /** Receives the kind of each address that answers. */
+  /** Receives the kind of each address that responds. */
   onRouteUsed: (kind: ConnectionKind) => void;
 }
 

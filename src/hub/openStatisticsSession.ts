@@ -69,11 +69,6 @@ export async function openStatisticsSession(
       );
     },
 
-    async clearStatistic(statisticId) {
-      const command = { type: 'recorder/clear_statistics', statistic_ids: [statisticId] };
-      await socket.sendCommand(command, z.unknown());
-    },
-
     close: () => socket.close(),
   };
 }

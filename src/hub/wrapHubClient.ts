@@ -1,9 +1,7 @@
 import type { HubClient } from './HubClient';
 
 /** Calls `request` with a client of its choice, and can act before and after the call. */
-export type SendRequest = <Result>(
-  request: (client: HubClient) => Promise<Result>,
-) => Promise<Result>;
+type SendRequest = <Result>(request: (client: HubClient) => Promise<Result>) => Promise<Result>;
 
 /** Returns a client whose every method goes through `sendRequest`. */
 export function wrapHubClient(sendRequest: SendRequest): HubClient {

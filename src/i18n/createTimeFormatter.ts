@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '@/time/durations';
+import { getAge } from '@/time/getAge';
 import { getDayStart, getLocalDate } from '@/time/localDay';
 
 import type { AppLocale } from './resolveLocale';
@@ -80,11 +80,9 @@ export function createTimeFormatter(
   }
 
   function formatAge(time: number, now: number): string {
-    const ageMs = now - time;
-    if (ageMs < MINUTE_MS) return translate('format.justNow');
-    if (ageMs < HOUR_MS) {
-      return translate('format.minutesAgo', { count: Math.floor(ageMs / MINUTE_MS) });
-    }
+    const { unit, count } = getAge(time, now);
+    if (unit === 'now') return translate('format.justNow');
+    if (unit === 'minutes') return translate('format.minutesAgo', { count });
     return time >= getDayStart(now, timeZone) ? formatDayAndTime(time, now) : formatDay(time, now);
   }
 

@@ -38,3 +38,8 @@ export type Language = keyof typeof LANGUAGES;
 export const LANGUAGE_CODES = Object.keys(LANGUAGES) as Language[];
 
 export const FALLBACK_LANGUAGE: Language = 'en';
+
+/** Without a script subtag, a region such as TW selects Traditional Chinese. */
+export function getLanguageTag(language: string): string {
+  return language === 'zh' ? 'zh-Hans' : language;
+}

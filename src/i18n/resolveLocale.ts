@@ -1,6 +1,6 @@
 import type { MeasurementSystem } from '@/metrics/units';
 
-import { FALLBACK_LANGUAGE, type Language, LANGUAGE_CODES } from './languages';
+import { FALLBACK_LANGUAGE, getLanguageTag, type Language, LANGUAGE_CODES } from './languages';
 
 /** One entry of the phone's language preference list. */
 export interface SystemLocale {
@@ -20,8 +20,7 @@ export interface AppLocale {
 }
 
 function createLanguageTag(language: Language, regionCode?: string | null): string {
-  // Without a script subtag, a region such as TW selects dates in Traditional Chinese.
-  const baseTag = language === 'zh' ? 'zh-Hans' : language;
+  const baseTag = getLanguageTag(language);
   return regionCode ? `${baseTag}-${regionCode}` : baseTag;
 }
 

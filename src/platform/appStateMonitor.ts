@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 
-import type { AppStateMonitor } from '@/time/AppStateMonitor';
+import type { AppStateMonitor } from '@/scheduling/AppStateMonitor';
 
 /** iOS reports `inactive` while a system prompt covers the app, which is still the foreground. */
 function isInForeground(): boolean {

@@ -2,7 +2,7 @@ import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'ex
 import { defineTask } from 'expo-task-manager';
 
 import type { BackgroundScheduler } from '@/runtime/Services';
-import { createSerialQueue } from '@/time/createSerialQueue';
+import { createSerialQueue } from '@/scheduling/createSerialQueue';
 
 const TASK_NAME = 'vitalume-sync';
 

@@ -3,8 +3,8 @@ import type { CompanionBridge } from '@/commands/CompanionBridge';
 import type { HealthStore } from '@/health/HealthStore';
 import type { NetworkMonitor } from '@/hub/NetworkMonitor';
 import type { SystemLocale } from '@/i18n/resolveLocale';
+import type { AppStateMonitor } from '@/scheduling/AppStateMonitor';
 import type { KeyValueStorage } from '@/stores/KeyValueStorage';
-import type { AppStateMonitor } from '@/time/AppStateMonitor';
 import type { Clock } from '@/time/Clock';
 
 export interface BackgroundScheduler {

@@ -1,9 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { createSerialQueue } from '@/time/createSerialQueue';
+import { createSerialQueue } from '@/scheduling/createSerialQueue';
 
 import { type ActiveContext, createActiveContext } from './createActiveContext';
-import { loadRuntimeStores, type RuntimeDependencies } from './runtimeStores';
+import { loadRuntimeStores } from './loadRuntimeStores';
+import type { RuntimeDependencies } from './runtimeStores';
 import { startBackgroundRegistration } from './triggers/startBackgroundRegistration';
 import { startSyncTriggers } from './triggers/startSyncTriggers';
 import { combineStopFunctions, type StopFunction } from './triggers/StopFunction';

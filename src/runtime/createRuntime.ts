@@ -53,7 +53,7 @@ export function createRuntime(services: Services): Runtime {
     const isEnabled = stores.preferenceStore.getState().backgroundEnabled;
     if (context.mode !== 'connected' || !isEnabled) return;
     const { interruption } = await context.runSync('backgroundTask');
-    // A cancelled run has used up the time that the OS allows.
+    // A cancelled run has exhausted the time that the OS allows.
     if (interruption === 'cancelled') return;
     // The OS can end the process after the task, which would interrupt an import or a command.
     await context.waitUntilIdle();

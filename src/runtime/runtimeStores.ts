@@ -13,10 +13,8 @@ import { createLocalizerStore } from './createLocalizerStore';
 import { createQueryClient } from './createQueryClient';
 import type { Services } from './Services';
 
-const INSTALL_MARKER_KEY = 'vitalume.installed';
-
 interface NetworkStatus extends NetworkState {
-  /** The kind of the hub address that last answered. */
+  /** The kind of the hub address that last responded. */
   activeRoute: ConnectionKind | null;
 }
 
@@ -58,21 +56,4 @@ export async function refreshNetworkState({
   networkStore,
 }: RuntimeDependencies): Promise<void> {
   networkStore.setState(await networkMonitor.getNetworkState());
-}
-
-export async function loadRuntimeStores(dependencies: RuntimeDependencies): Promise<void> {
-  const { keyValueStorage, preferenceStore, connectionStore, entitlementStore } = dependencies;
-  if ((await keyValueStorage.getItem(INSTALL_MARKER_KEY)) === null) {
-    // iOS keeps keychain items when the app is deleted.
-    await connectionStore.deleteState();
-    await keyValueStorage.setItem(INSTALL_MARKER_KEY, 'true');
-  }
-  await Promise.all([
-    preferenceStore.loadState(),
-    connectionStore.loadState(),
-    entitlementStore.loadState(),
-    refreshNetworkState(dependencies),
-  ]);
-  // Stores the default units, so that a later change of region does not change the hub's units.
-  await preferenceStore.saveState();
 }

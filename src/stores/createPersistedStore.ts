@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { createSerialQueue } from '@/time/createSerialQueue';
+import { createSerialQueue } from '@/scheduling/createSerialQueue';
 
 import type { KeyValueStorage } from './KeyValueStorage';
 

@@ -92,7 +92,7 @@ export function changeSetting(
   return ({ settings }) => ({ settings: { ...settings, [key]: { ...settings[key], ...change } } });
 }
 
-export type PushStatus = 'never' | 'ok' | 'failed' | 'pending';
+type PushStatus = 'never' | 'ok' | 'failed' | 'pending';
 
 export function getPushStatus(setting: MetricSetting): PushStatus {
   if (setting.pendingPush) return 'pending';

@@ -37,7 +37,7 @@ const interruptionSchema = z.enum([
   'offline',
   /** The background timeout elapsed, or the phone was locked. */
   'suspended',
-  /** The health store's quota is used up. */
+  /** The health store's quota is exhausted. */
   'deferred',
   /** Another phone pushes to this phone's entities, so it has the same statistic IDs. */
   'entityOverwritten',

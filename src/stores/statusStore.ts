@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { DEFERRAL_CODES } from '@/health/HealthStoreError';
 import { metricKeySchema } from '@/metrics/catalog';
 
 import { createListSchema } from './createListSchema';
@@ -38,7 +39,7 @@ const runSummarySchema = z.object({
   failedCount: z.number(),
   pendingCount: z.number(),
   /** Why health data was not read, when the platform deferred the read. */
-  readDeferral: z.enum(['deviceLocked', 'deferred']).nullable(),
+  readDeferral: z.enum(DEFERRAL_CODES).nullable(),
   interruption: interruptionSchema.nullable(),
 });
 

@@ -4,7 +4,7 @@ import type { Feature } from '@/billing/isFeatureAllowed';
 import type { HealthStore } from '@/health/HealthStore';
 import type { HubClient } from '@/hub/HubClient';
 import type { Localizer } from '@/i18n/createLocalizer';
-import type { AppStateMonitor } from '@/time/AppStateMonitor';
+import type { AppStateMonitor } from '@/scheduling/AppStateMonitor';
 import type { Clock } from '@/time/Clock';
 
 import type { SyncStores } from './syncStores';

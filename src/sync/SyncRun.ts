@@ -1,3 +1,4 @@
+import type { ReadFailure } from '@/health/HealthStoreError';
 import type { MetricKey } from '@/metrics/catalog';
 import type { Binding } from '@/stores/bindingStore';
 import { appendLogEntry, type SyncLogEntry } from '@/stores/logStore';
@@ -8,15 +9,7 @@ import type { SyncOptions } from './syncOptions';
 
 /** The result of reading one metric for a push. */
 export type ReadOutcome =
-  | 'queued'
-  | 'unchanged'
-  | 'noData'
-  | 'outOfRange'
-  | 'entityBound'
-  | 'noAccess'
-  | 'deviceLocked'
-  | 'deferred'
-  | 'readFailed';
+  'queued' | 'unchanged' | 'noData' | 'outOfRange' | 'entityBound' | ReadFailure;
 
 /** The result of one push request. After `retrying` the push is still in the queue. */
 export type SendOutcome = 'sent' | 'retrying' | 'failed';
@@ -44,7 +37,7 @@ export interface SyncRun extends SyncDependencies, SyncOutcomes {
   /** Whether the last request before this run found the hub unreachable. */
   wasHubUnreachable: boolean;
   /** Whether a request of this run has succeeded. */
-  hasHubAnswered: boolean;
+  hasHubResponded: boolean;
   /** Once set, the run sends no further request. */
   interruption: SyncInterruption | null;
 }

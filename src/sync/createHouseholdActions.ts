@@ -18,7 +18,7 @@ export interface HouseholdActions {
   findForeignEntityIds: (personName: string | null) => Promise<string[]>;
   /** Renames the entities that still have their default ID. A conflict changes nothing. */
   setPersonName: (personName: string | null) => Promise<PushConflict | null>;
-  /** Clears `overwrittenEntityId` and sends every metric's last reading again. */
+  /** Clears `overwrittenEntityId` and sends every metric's last reading, to foreign entities too. */
   reclaimEntities: () => void;
 }
 

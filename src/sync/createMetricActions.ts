@@ -56,7 +56,7 @@ export function createMetricActions(
       // The entity check replaces the run's read of a pushed entity.
       void runSync('settingsChange', {
         metricKeys: [metricKey],
-        checksHubRestart: !needsEntityCheck,
+        checksPushedEntity: !needsEntityCheck,
       });
       return null;
     },

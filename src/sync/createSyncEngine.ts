@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { createSerialQueue } from '@/scheduling/createSerialQueue';
 import type { SyncTrigger } from '@/stores/statusStore';
-import { createSerialQueue } from '@/time/createSerialQueue';
 
 import { executeSyncRun, type SyncRequest } from './executeSyncRun';
 import { startBackgroundTimeout } from './startBackgroundTimeout';

@@ -27,7 +27,7 @@ export async function executeSyncRun(
     options,
     signal,
     wasHubUnreachable: dependencies.statusStore.getState().hubStatus === 'unreachable',
-    hasHubAnswered: false,
+    hasHubResponded: false,
     interruption: signal.aborted ? 'cancelled' : null,
   };
 
@@ -45,9 +45,9 @@ async function exchangeData(run: SyncRun): Promise<void> {
   run.interruption = await findInterruption(run);
 
   await sendDuePushes(run);
-  if (run.options.checksHubRestart) await checkPushedEntity(run);
+  if (run.options.checksPushedEntity) await checkPushedEntity(run);
   await pullBindings(run);
-  // The two steps above can show that the hub has restarted, or answers again.
+  // The two steps above can show that the hub has restarted, or responds again.
   await sendDuePushes(run);
 }
 

@@ -1,11 +1,10 @@
+import { DEFERRAL_CODES } from '@/health/HealthStoreError';
 import type { SyncRunSummary, SyncTrigger } from '@/stores/statusStore';
 
 import type { PullOutcome, ReadOutcome, SendOutcome, SyncRun } from './SyncRun';
 import { getQueuedPushes } from './syncSelectors';
 
 const MAX_RECENT_RUN_COUNT = 20;
-
-const READ_DEFERRALS = ['deviceLocked', 'deferred'] as const;
 
 type Outcome = ReadOutcome | SendOutcome | PullOutcome;
 
@@ -27,7 +26,7 @@ export function recordRunSummary(run: SyncRun, trigger: SyncTrigger): SyncRunSum
     savedCount: countOutcomes('saved'),
     failedCount: countOutcomes('failed', 'readFailed', 'writeFailed', 'entityMissing', 'hubFailed'),
     pendingCount: getQueuedPushes(run).length,
-    readDeferral: READ_DEFERRALS.find((deferral) => outcomes.includes(deferral)) ?? null,
+    readDeferral: DEFERRAL_CODES.find((deferral) => outcomes.includes(deferral)) ?? null,
     interruption: run.interruption,
   };
   const isComplete = !summary.interruption && !summary.readDeferral && summary.pendingCount === 0;

@@ -6,8 +6,8 @@ import type { SyncRun } from './SyncRun';
 const MAX_CONCURRENT_REQUEST_COUNT = 5;
 
 /**
- * Calls `sendItem` for each item until the run is interrupted. A run's first request goes alone,
- * so a revoked token costs one failed login, and an unreachable hub costs one timeout.
+ * Calls `sendItem` for each item until the run is interrupted. A run sends its first request
+ * alone, so a revoked token costs one failed login, and an unreachable hub costs one timeout.
  */
 export async function sendConcurrently<Item>(
   run: SyncRun,
@@ -18,7 +18,7 @@ export async function sendConcurrently<Item>(
     if (!run.interruption) await sendItem(item);
   }
 
-  const batches = run.hasHubAnswered ? [items] : [items.slice(0, 1), items.slice(1)];
+  const batches = run.hasHubResponded ? [items] : [items.slice(0, 1), items.slice(1)];
   for (const batch of batches) {
     // Without `stopOnError: false`, requests would still be running after a rejection ends the run.
     await pMap(batch, sendUnlessInterrupted, {

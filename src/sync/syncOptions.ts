@@ -13,7 +13,7 @@ export interface SyncOptions {
   bindingIds: readonly string[];
   ignoresBackoff: boolean;
   resendsFailedPushes: boolean;
-  checksHubRestart: boolean;
+  checksPushedEntity: boolean;
 }
 
 const DEFAULT_OPTIONS: SyncOptions = {
@@ -23,11 +23,11 @@ const DEFAULT_OPTIONS: SyncOptions = {
   bindingIds: [],
   ignoresBackoff: false,
   resendsFailedPushes: false,
-  checksHubRestart: true,
+  checksPushedEntity: true,
 };
 
 const OPTIONS_BY_TRIGGER: Record<SyncTrigger, Partial<SyncOptions>> = {
-  healthChange: { checksHubRestart: false },
+  healthChange: { checksPushedEntity: false },
   foreground: { pullsAllBindings: true },
   backgroundTask: { pullsAllBindings: true },
   manual: { pullsAllBindings: true, ignoresBackoff: true, resendsFailedPushes: true },
@@ -54,6 +54,6 @@ export function mergeSyncOptions(first: SyncOptions, second: SyncOptions): SyncO
     bindingIds: [...union(first.bindingIds, second.bindingIds)],
     ignoresBackoff: first.ignoresBackoff || second.ignoresBackoff,
     resendsFailedPushes: first.resendsFailedPushes || second.resendsFailedPushes,
-    checksHubRestart: first.checksHubRestart || second.checksHubRestart,
+    checksPushedEntity: first.checksPushedEntity || second.checksPushedEntity,
   };
 }

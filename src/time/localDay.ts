@@ -3,16 +3,9 @@ import { addDays } from 'date-fns/addDays';
 import { formatISO } from 'date-fns/formatISO';
 import { startOfDay } from 'date-fns/startOfDay';
 
-import type { Interval } from './intervals';
-
 /** Returns the start of the local day that is `dayOffset` calendar days after the one of `time`. */
 export function getDayStart(time: number, timeZone: string, dayOffset = 0): number {
   return startOfDay(addDays(new TZDate(time, timeZone), dayOffset)).getTime();
-}
-
-/** Returns the local day that contains `time`, from midnight to the next midnight. */
-export function getDayInterval(time: number, timeZone: string): Interval {
-  return { startTime: getDayStart(time, timeZone), endTime: getDayStart(time, timeZone, 1) };
 }
 
 /** Returns the local date of `time` as "yyyy-MM-dd", which sorts chronologically. */

@@ -119,7 +119,7 @@ describe('slow work', () => {
     expect(sendReply).toHaveBeenCalledTimes(1);
   });
 
-  it('fails a query that the health store does not answer in 8 s', async () => {
+  it('fails a query that the health store does not complete in 8 s', async () => {
     jest.spyOn(app.healthStore, 'queryLatestSample').mockReturnValue(new Promise(() => {}));
     const reply = runCommand(GET_HEART_RATE);
 

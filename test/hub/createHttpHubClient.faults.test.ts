@@ -4,8 +4,8 @@ import { createHttpHubClient } from '@/hub/createHttpHubClient';
 import { HubError } from '@/hub/HubError';
 
 import { ADMIN_TOKEN } from '../../dev/hub/tokens';
+import { setUpFakeHub } from '../support/setUpFakeHub';
 import { waitUntil } from '../support/waitUntil';
-import { setUpFakeHub } from './setUpFakeHub';
 
 const hub = setUpFakeHub();
 

@@ -1,7 +1,7 @@
 import { createHttpHubClient } from '@/hub/createHttpHubClient';
 
 import { ADMIN_TOKEN } from '../../dev/hub/tokens';
-import { setUpFakeHub } from './setUpFakeHub';
+import { setUpFakeHub } from '../support/setUpFakeHub';
 
 const hub = setUpFakeHub();
 const createClient = () => createHttpHubClient({ baseUrl: hub.url, token: ADMIN_TOKEN });

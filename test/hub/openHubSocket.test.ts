@@ -4,8 +4,8 @@ import { z } from 'zod';
 import { openHubSocket } from '@/hub/openHubSocket';
 
 import { ADMIN_TOKEN, NON_ADMIN_TOKEN } from '../../dev/hub/tokens';
+import { setUpFakeHub } from '../support/setUpFakeHub';
 import { waitUntil } from '../support/waitUntil';
-import { setUpFakeHub } from './setUpFakeHub';
 
 const hub = setUpFakeHub();
 let controller: AbortController;

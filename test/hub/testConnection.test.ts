@@ -1,7 +1,7 @@
 import { testConnection } from '@/hub/testConnection';
 
 import { ADMIN_TOKEN, NON_ADMIN_TOKEN } from '../../dev/hub/tokens';
-import { setUpFakeHub } from './setUpFakeHub';
+import { setUpFakeHub } from '../support/setUpFakeHub';
 import { setUpStubServer } from './setUpStubServer';
 
 describe('with a hub', () => {

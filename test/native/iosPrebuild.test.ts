@@ -3,11 +3,11 @@ import path from 'node:path';
 
 import { PBXNativeTarget, XcodeProject } from '@bacons/xcode';
 
-import { LANGUAGE_CODES } from '@/i18n/languages';
+import { getLanguageTag, LANGUAGE_CODES } from '@/i18n/languages';
 import { METRIC_CATEGORIES } from '@/metrics/MetricProperties';
 
 import { version } from '../../package.json';
-import { getAppleLanguageTag, type StringCatalog } from '../../plugins/strings/appleCatalogs';
+import type { StringCatalog } from '../../plugins/strings/appleCatalogs';
 import { findCaptures, listFiles, readSources } from './projectFiles';
 import { setUpPrebuild } from './setUpPrebuild';
 
@@ -174,7 +174,7 @@ describe.each([
 describe('localization', () => {
   it('lists every language as a known region', () => {
     expect(new Set(openProject().props.knownRegions)).toEqual(
-      new Set(['Base', ...LANGUAGE_CODES.map(getAppleLanguageTag)]),
+      new Set(['Base', ...LANGUAGE_CODES.map(getLanguageTag)]),
     );
   });
 

@@ -111,7 +111,7 @@ export class Simulation {
     }
   }
 
-  /** The demo hub answers only as the clock advances, so its run stays active across events. */
+  /** The demo hub responds only as the clock advances, so its run stays active across events. */
   private async waitUntilSettled() {
     const { mode } = await this.app.runtime.waitForContext();
     this.app.clock.advanceTime(SECOND_MS);

@@ -1,4 +1,4 @@
-import type { AppStateMonitor } from '@/time/AppStateMonitor';
+import type { AppStateMonitor } from '@/scheduling/AppStateMonitor';
 
 import { ChangeEmitter } from '../../dev/fakes/ChangeEmitter';
 

@@ -1,5 +1,5 @@
 import { InMemoryHealthStore } from '@/demo/InMemoryHealthStore';
-import type { SampleRecord } from '@/demo/SampleRepository';
+import { SAMPLE_TYPES, type SampleRecord } from '@/demo/SampleRepository';
 import { SOURCE_NAMES } from '@/demo/sourceNames';
 import type {
   AccessRequest,
@@ -50,6 +50,7 @@ export class FakeHealthStore extends InMemoryHealthStore {
   /** Counts the calls of every `HealthStore` method except the static lookup `supportsMetric`. */
   callCount = 0;
 
+  private readonly unsubscribeFunctions = new Set<() => void>();
   private readonly deniedMetricKeys = new Set<MetricKey>();
   private readonly readErrorCodes = new Map<MetricKey, HealthStoreErrorCode | null>();
   private writeErrorCode: HealthStoreErrorCode | null = null;
@@ -71,12 +72,12 @@ export class FakeHealthStore extends InMemoryHealthStore {
   }
 
   clearSamples(): void {
-    this.repository.replaceRecords(this.repository.getAllRecords(), []);
+    this.repository.replaceRecords(this.getAllRecords(), []);
   }
 
   /** Returns the stored samples that the app wrote, each metric's by ascending end time. */
   getWrittenSamples(): WrittenSample[] {
-    return this.repository.getAllRecords().flatMap(({ metricKey, sample, metadata }) => {
+    return this.getAllRecords().flatMap(({ metricKey, sample, metadata }) => {
       if (!metadata) return [];
       return {
         metricKey,
@@ -137,11 +138,12 @@ export class FakeHealthStore extends InMemoryHealthStore {
   }
 
   removeSubscriptions(): void {
-    this.repository.removeSubscriptions();
+    for (const unsubscribe of this.unsubscribeFunctions) unsubscribe();
+    this.unsubscribeFunctions.clear();
   }
 
   getSubscriptionCount(): number {
-    return this.repository.getSubscriptionCount();
+    return this.unsubscribeFunctions.size;
   }
 
   override async getAvailability(): Promise<HealthStoreAvailability> {
@@ -209,12 +211,21 @@ export class FakeHealthStore extends InMemoryHealthStore {
 
   override subscribeToChanges(metric: MetricDef, callback: () => void): () => void {
     this.callCount += 1;
-    return super.subscribeToChanges(metric, callback);
+    const unsubscribe = super.subscribeToChanges(metric, callback);
+    this.unsubscribeFunctions.add(unsubscribe);
+    return () => {
+      this.unsubscribeFunctions.delete(unsubscribe);
+      unsubscribe();
+    };
   }
 
   override async setBackgroundDelivery(metrics: readonly MetricDef[]): Promise<void> {
     this.callCount += 1;
     this.backgroundMetricKeys = metrics.map((metric) => metric.key);
+  }
+
+  private getAllRecords(): SampleRecord[] {
+    return SAMPLE_TYPES.flatMap((sampleType) => this.repository.getRecords(sampleType));
   }
 
   private getReadErrorCode(metricKey: MetricKey): HealthStoreErrorCode | null {

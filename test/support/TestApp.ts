@@ -186,27 +186,16 @@ export class TestApp {
   }
 
   private createRuntime() {
-    const {
-      healthStore,
-      billing,
-      secureStorage,
-      keyValueStorage,
-      networkMonitor,
-      appState,
-      backgroundScheduler,
-      companionBridge,
-      clock,
-    } = this;
     return createRuntime({
-      healthStore,
-      billing,
-      secureStorage,
-      keyValueStorage,
-      networkMonitor,
-      appState,
-      backgroundScheduler,
-      companionBridge,
-      clock,
+      healthStore: this.healthStore,
+      billing: this.billing,
+      secureStorage: this.secureStorage,
+      keyValueStorage: this.keyValueStorage,
+      networkMonitor: this.networkMonitor,
+      appState: this.appState,
+      backgroundScheduler: this.backgroundScheduler,
+      companionBridge: this.companionBridge,
+      clock: this.clock,
       getLocales: () => this.locales,
       createUuid: () => `uuid-${++this.uuidCount}`,
     });

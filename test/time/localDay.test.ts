@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@/time/durations';
 import { getCachedDayStart } from '@/time/getCachedDayStart';
 import { getTrailingDays } from '@/time/getTrailingDays';
-import { getDayInterval, getDayStart, getLocalDate } from '@/time/localDay';
+import { getDayStart, getLocalDate } from '@/time/localDay';
 
 import { parseInterval, parseTime } from '../support/januaryTimes';
 
@@ -22,19 +22,21 @@ describe.each([
   });
 });
 
-describe('getDayInterval', () => {
+describe('getTrailingDays', () => {
   it.each([
     ['2027-01-08', 24],
     ['2027-03-28', 23],
     ['2027-10-31', 25],
   ])('gives %s in Berlin %d hours', (date, expectedHours) => {
-    const { startTime, endTime } = getDayInterval(Date.parse(`${date}T12:00Z`), 'Europe/Berlin');
+    const { startTime, endTime } = getTrailingDays(
+      Date.parse(`${date}T12:00Z`),
+      1,
+      'Europe/Berlin',
+    );
 
     expect((endTime - startTime) / HOUR_MS).toBe(expectedHours);
   });
-});
 
-describe('getTrailingDays', () => {
   it('ends with the whole day that contains the time', () => {
     expect(getTrailingDays(parseTime('8 12:00'), 7, 'Europe/Berlin')).toEqual(
       parseInterval('2 00:00', '9 00:00'),

@@ -13,7 +13,7 @@ const loginSchema = z.object({
   access_token: z.literal([ADMIN_TOKEN, NON_ADMIN_TOKEN]),
 });
 
-/** Runs the login, and then answers commands. */
+/** Runs the login, and then executes commands. */
 export function serveSocket(socket: WebSocket, hubState: HubState): void {
   socket.on('error', () => socket.terminate());
   socket.send(JSON.stringify({ type: 'auth_required', ha_version: HUB_CONFIG.version }));

@@ -38,7 +38,7 @@ export async function pullBinding(context: CommandContext, bindingId: string): P
     pullsAllBindings: false,
     bindingIds: [bindingId],
     resendsFailedPushes: false,
-    checksHubRestart: false,
+    checksPushedEntity: false,
   });
   unsubscribe();
 

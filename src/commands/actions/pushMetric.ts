@@ -12,7 +12,7 @@ export async function pushMetric(context: CommandContext, metric: MetricDef): Pr
     forcedMetricKeys: [metric.key],
     pullsAllBindings: false,
     resendsFailedPushes: false,
-    checksHubRestart: false,
+    checksPushedEntity: false,
   });
   const parameters = { metric: translate(`shortcuts.metricNames.${metric.key}`) };
 

@@ -6,7 +6,7 @@ import {
 
 import type { AccessRequest, AccessStatus, AccessType } from '@/health/HealthStore';
 import type { MetricDef } from '@/metrics/catalog';
-import type { AppStateMonitor } from '@/time/AppStateMonitor';
+import type { AppStateMonitor } from '@/scheduling/AppStateMonitor';
 
 import { getMapping, supportsMetric } from './getMapping';
 

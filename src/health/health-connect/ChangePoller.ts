@@ -1,6 +1,6 @@
 import { getChanges, type RecordType } from 'react-native-health-connect';
 
-import type { AppStateMonitor } from '@/time/AppStateMonitor';
+import type { AppStateMonitor } from '@/scheduling/AppStateMonitor';
 import type { Clock } from '@/time/Clock';
 import { SECOND_MS } from '@/time/durations';
 

@@ -1,7 +1,7 @@
 import { initialize } from 'react-native-health-connect';
 
 import type { HealthStore } from '@/health/HealthStore';
-import type { AppStateMonitor } from '@/time/AppStateMonitor';
+import type { AppStateMonitor } from '@/scheduling/AppStateMonitor';
 import type { Clock } from '@/time/Clock';
 
 import { AccessManager } from './AccessManager';

@@ -9,7 +9,7 @@ import {
 
 import type { MetricKey } from '@/metrics/catalog';
 
-export type QuantityMapping =
+type QuantityMapping =
   | { identifier: QuantityTypeIdentifierWriteable; unit: string; isReadOnly?: false }
   | { identifier: QuantityTypeIdentifier; unit: string; isReadOnly: true };
 

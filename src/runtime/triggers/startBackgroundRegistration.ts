@@ -3,8 +3,8 @@ import type { SyncContext } from '@/sync/createSyncContext';
 import { getSyncedMetrics } from '@/sync/syncSelectors';
 
 import type { RuntimeDependencies } from '../runtimeStores';
+import { observeMetricSelection } from './observeMetricSelection';
 import { combineStopFunctions, type StopFunction } from './StopFunction';
-import { watchMetrics } from './watchMetrics';
 
 /** Keeps the OS's background delivery and periodic task registered for the synced metrics. */
 export function startBackgroundRegistration(
@@ -28,7 +28,7 @@ export function startBackgroundRegistration(
   }
 
   return combineStopFunctions([
-    watchMetrics(context, dependencies, selectMetrics, registerMetrics),
+    observeMetricSelection(context, dependencies, selectMetrics, registerMetrics),
     appState.subscribeToChanges(() => {
       if (hasFailed) registerMetrics(selectMetrics());
     }),

@@ -2,8 +2,8 @@ import type { MetricDef, MetricKey } from '@/metrics/catalog';
 import type { SyncContext } from '@/sync/createSyncContext';
 
 import type { RuntimeDependencies } from '../runtimeStores';
+import { observeMetricSelection } from './observeMetricSelection';
 import { combineStopFunctions, type StopFunction } from './StopFunction';
-import { watchMetrics } from './watchMetrics';
 
 /** Calls `callback` when the samples of a metric in the current result of `selectMetrics` change. */
 export function subscribeToMetricChanges(
@@ -14,7 +14,7 @@ export function subscribeToMetricChanges(
 ): StopFunction {
   let removeSubscriptions: StopFunction | undefined;
 
-  const stopWatching = watchMetrics(context, dependencies, selectMetrics, (metrics) => {
+  const stopObserving = observeMetricSelection(context, dependencies, selectMetrics, (metrics) => {
     // Subscribing first keeps the platform's observers of unchanged metrics running.
     const removeOldSubscriptions = removeSubscriptions;
     removeSubscriptions = combineStopFunctions(
@@ -26,7 +26,7 @@ export function subscribeToMetricChanges(
   });
 
   return () => {
-    stopWatching();
+    stopObserving();
     removeSubscriptions?.();
   };
 }

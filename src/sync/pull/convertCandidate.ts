@@ -13,7 +13,7 @@ export type ConversionSettings = Pick<
 >;
 
 /** A candidate's values in the metric's catalog unit. */
-export interface AcceptedValue {
+interface AcceptedValue {
   skipReason: null;
   value: number;
   diastolicValue?: number;

@@ -38,7 +38,7 @@ async function fetchNewStates(
   cursorTime: number | undefined,
 ): Promise<NumericState[] | null> {
   const entity = await run.hubClient.getState(entityId, run.signal);
-  run.hasHubAnswered = true;
+  run.hasHubResponded = true;
   if (!entity) return null;
   if (entity.lastChangedAt === cursorTime) return [];
 
@@ -72,7 +72,7 @@ async function fetchHistory(
 
 /**
  * A history request that would fail again must not block the current state. Status 500 is a
- * recorder database error; a restarting hub answers 502 to 504.
+ * recorder database error; a restarting hub returns 502 to 504.
  */
 function isPermanentFailure(error: unknown): boolean {
   return (

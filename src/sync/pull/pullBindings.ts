@@ -1,9 +1,9 @@
-import { isSupportedTimeZone } from '@/time/localDay';
-import { HealthStoreError } from '@/health/HealthStoreError';
+import { HealthStoreError, isDeferralCode } from '@/health/HealthStoreError';
 import { HubError } from '@/hub/HubError';
 import { getMetric } from '@/metrics/catalog';
 import type { Binding } from '@/stores/bindingStore';
 import type { LogMessage } from '@/stores/logStore';
+import { isSupportedTimeZone } from '@/time/localDay';
 
 import { createHubFailureMessage, getInterruption, isWithheldRequest } from '../hubFailures';
 import { sendConcurrently } from '../sendConcurrently';
@@ -62,7 +62,7 @@ function handlePullError(run: SyncRun, binding: Binding, error: unknown): PullOu
     return 'hubFailed';
   }
   if (!(error instanceof HealthStoreError)) throw error;
-  if (error.code === 'deviceLocked' || error.code === 'deferred') return 'deferred';
+  if (isDeferralCode(error.code)) return 'deferred';
   return recordBindingError(
     run,
     binding,

@@ -1,5 +1,5 @@
+import { getHealthStoreErrorCode, isDeferralCode } from '@/health/HealthStoreError';
 import { getMetric, type MetricDef } from '@/metrics/catalog';
-import { getHealthStoreErrorCode } from '@/health/HealthStoreError';
 import type { BindingSettings, LastSample } from '@/stores/bindingStore';
 import { DAY_MS } from '@/time/durations';
 
@@ -50,8 +50,7 @@ async function isStoredFromEarlierConnection(
         : await queryOwnValue(getMetric('blood_pressure_diastolic'));
     return value !== undefined && isSameValue(pulled, { value, diastolicValue });
   } catch (error) {
-    const code = getHealthStoreErrorCode(error);
-    if (code === 'deviceLocked' || code === 'deferred') throw error;
+    if (isDeferralCode(getHealthStoreErrorCode(error))) throw error;
     // A lasting read failure, such as denied read access, must not block every write.
     return false;
   }

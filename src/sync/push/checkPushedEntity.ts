@@ -12,14 +12,14 @@ import { queueAfterHubRestart } from './pushQueue';
 
 /** Reads one pushed entity, to detect a hub restart or another phone that overwrites it. */
 export async function checkPushedEntity(run: SyncRun): Promise<void> {
-  const hasEveryPushFailed = run.sendOutcomes.size > 0 && !run.hasHubAnswered;
+  const hasEveryPushFailed = run.sendOutcomes.size > 0 && !run.hasHubResponded;
   const metricKey = selectMetricToCheck(run);
   if (run.interruption || hasEveryPushFailed || !metricKey) return;
 
   const setting = run.metricStore.getState().settings[metricKey];
   try {
     const entity = await run.hubClient.getState(setting.entityId, run.signal);
-    run.hasHubAnswered = true;
+    run.hasHubResponded = true;
     run.statusStore.setState(({ entityCheckTimes }) => ({
       entityCheckTimes: { ...entityCheckTimes, [metricKey]: run.clock.getTime() },
     }));

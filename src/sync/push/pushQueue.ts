@@ -29,7 +29,7 @@ export function queueLastDelivery(dependencies: SyncDependencies, metricKey: Met
   }
 }
 
-/** The hub forgets pushed entities when it restarts. Queues those that this run has not sent. */
+/** The hub deletes pushed entities when it restarts. Queues those that this run has not sent. */
 export function queueAfterHubRestart(run: SyncRun): void {
   const { settings } = run.metricStore.getState();
   for (const key of METRIC_KEYS) {
@@ -39,12 +39,12 @@ export function queueAfterHubRestart(run: SyncRun): void {
   }
 }
 
-/** Queues failed pushes on the user's request, and exhausted ones once the hub answers. */
+/** Queues failed pushes on the user's request, and exhausted ones once the hub responds. */
 export function queueFailedPushes(run: SyncRun): void {
   for (const { key } of getPushedMetrics(run)) {
     const { lastFailure } = run.metricStore.getState().settings[key];
     if (!lastFailure || run.sendOutcomes.has(key)) continue;
-    const canSucceedNow = lastFailure.reason === 'attemptsExhausted' && run.hasHubAnswered;
+    const canSucceedNow = lastFailure.reason === 'attemptsExhausted' && run.hasHubResponded;
     if (run.options.resendsFailedPushes || canSucceedNow) queuePush(run, key, lastFailure.reading);
   }
 }

@@ -1,6 +1,6 @@
 import { union } from 'd3-array';
 
-import { getHealthStoreErrorCode } from '@/health/HealthStoreError';
+import { classifyReadError, isDeferralCode } from '@/health/HealthStoreError';
 import { queryReading } from '@/health/queryReading';
 import { getMetric, isInRange, type MetricDef, type MetricKey } from '@/metrics/catalog';
 import type { Reading } from '@/metrics/Reading';
@@ -88,10 +88,9 @@ function queueReading(
 }
 
 function logReadError(run: SyncRun, metricKey: MetricKey, error: unknown): ReadOutcome {
-  const code = getHealthStoreErrorCode(error);
-  if (code === 'deviceLocked' || code === 'deferred') return code;
+  const outcome = classifyReadError(error);
+  if (isDeferralCode(outcome)) return outcome;
 
-  const outcome = code === 'accessDenied' ? 'noAccess' : 'readFailed';
   const result = outcome === 'noAccess' ? 'skipped' : 'failed';
   logEvent(run, { direction: 'push', metricKey, value: null, result, message: { key: outcome } });
   return outcome;

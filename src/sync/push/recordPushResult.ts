@@ -1,6 +1,6 @@
-import type { EntityState } from '@/hub/HubClient';
 import { union } from 'd3-array';
 
+import type { EntityState } from '@/hub/HubClient';
 import type { HubError } from '@/hub/HubError';
 import type { LogMessage, SyncLogEntry } from '@/stores/logStore';
 import { changeSetting, type MetricSetting } from '@/stores/metricStore';
@@ -38,7 +38,7 @@ export function recordDelivery(
   const { settings, pushedEntityIds } = run.metricStore.getState();
   const hasHubRestarted = wasCreated && settings[push.metricKey].isOnHub;
 
-  run.hasHubAnswered = true;
+  run.hasHubResponded = true;
   run.sendOutcomes.set(push.metricKey, 'sent');
   const lastDelivery = { reading: push.reading, deliveredAt: run.clock.getTime() };
   updateSetting(run, push, { pendingPush: null, lastDelivery, isOnHub: true });

@@ -30,7 +30,7 @@ export async function sendDuePushes(run: SyncRun): Promise<void> {
 }
 
 function getDuePushes(run: SyncRun): QueuedPush[] {
-  const hasHubRecovered = run.wasHubUnreachable && run.hasHubAnswered;
+  const hasHubRecovered = run.wasHubUnreachable && run.hasHubResponded;
   const ignoresBackoff = run.options.ignoresBackoff || hasHubRecovered;
   return getQueuedPushes(run)
     .filter((push) => !run.sendOutcomes.has(push.metricKey))
@@ -52,7 +52,7 @@ async function sendPush(run: SyncRun, push: QueuedPush): Promise<void> {
   try {
     if (needsEntityCheck) {
       recordEntityCheck(run, push, await run.hubClient.getState(entityId, run.signal));
-      run.hasHubAnswered = true;
+      run.hasHubResponded = true;
       if (!canSendPush(run, push)) return;
     }
     const { wasCreated } = await run.hubClient.postState(entityId, update, run.signal);

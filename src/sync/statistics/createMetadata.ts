@@ -24,7 +24,7 @@ const UNIT_CLASSES: Partial<Record<CatalogUnit, string>> = {
   mL: 'volume',
 };
 
-export interface ImportMetadata extends StatisticMetadata {
+interface ImportMetadata extends StatisticMetadata {
   unit: string;
 }
 

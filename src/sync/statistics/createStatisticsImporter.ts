@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { METRIC_KEYS } from '@/metrics/catalog';
+import { createSerialQueue } from '@/scheduling/createSerialQueue';
 import { getActiveRange, type ImportRange, type StatisticsState } from '@/stores/statisticsStore';
-import { createSerialQueue } from '@/time/createSerialQueue';
 
 import type { SyncEngine } from '../createSyncEngine';
 import { startBackgroundTimeout } from '../startBackgroundTimeout';

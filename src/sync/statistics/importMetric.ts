@@ -1,4 +1,4 @@
-import { getHealthStoreErrorCode } from '@/health/HealthStoreError';
+import { classifyReadError, isDeferralCode } from '@/health/HealthStoreError';
 import { HubError } from '@/hub/HubError';
 import type { MetricDef } from '@/metrics/catalog';
 import type { ImportOutcome } from '@/stores/statisticsStore';
@@ -29,9 +29,8 @@ export async function importMetric(
 
 function getErrorOutcome(error: unknown): ImportOutcome | null {
   if (error instanceof HubError) return error.code === 'rejected' ? 'rejected' : null;
-  const code = getHealthStoreErrorCode(error);
-  if (code === 'deviceLocked' || code === 'deferred') return null;
-  return code === 'accessDenied' ? 'noAccess' : 'readFailed';
+  const failure = classifyReadError(error);
+  return isDeferralCode(failure) ? null : failure;
 }
 
 /** Entities of different domains can have the same object ID. */

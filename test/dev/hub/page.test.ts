@@ -1,4 +1,4 @@
-import { setUpFakeHub } from '../../hub/setUpFakeHub';
+import { setUpFakeHub } from '../../support/setUpFakeHub';
 
 const hub = setUpFakeHub();
 

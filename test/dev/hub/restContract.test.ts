@@ -56,6 +56,6 @@ beforeAll(async () => {
   await hub.close();
 });
 
-it.each(exchanges)('answers $name as recorded', ({ name, response }) => {
+it.each(exchanges)('responds to $name as recorded', ({ name, response }) => {
   expect(normalizeResponse(responsesByName.get(name))).toEqual(normalizeResponse(response));
 });

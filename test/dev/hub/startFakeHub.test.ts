@@ -1,7 +1,7 @@
 import { createHttpHubClient } from '@/hub/createHttpHubClient';
 
 import { ADMIN_TOKEN } from '../../../dev/hub/tokens';
-import { setUpFakeHub } from '../../hub/setUpFakeHub';
+import { setUpFakeHub } from '../../support/setUpFakeHub';
 import { waitUntil } from '../../support/waitUntil';
 
 const APP_ORIGIN = 'http://localhost:8081';
@@ -76,7 +76,7 @@ describe('faults', () => {
 describe('entities', () => {
   beforeEach(pushSteps);
 
-  it('forgets only pushed entities in a restart', () => {
+  it('deletes only pushed entities in a restart', () => {
     hub.restart();
 
     expect(hub.getEntity(STEPS_ID)).toBeUndefined();

@@ -4,7 +4,7 @@ import { WebSocket } from 'ws';
 
 import { startFakeHub } from '../../../dev/hub/startFakeHub';
 import recording from '../../fixtures/webSocketExchanges.json';
-import { setUpFakeHub } from '../../hub/setUpFakeHub';
+import { setUpFakeHub } from '../../support/setUpFakeHub';
 import { TOKENS_BY_AUTH } from './tokensByAuth';
 
 async function receiveMessage(socket: WebSocket) {
@@ -30,11 +30,14 @@ async function openSocket(baseUrl: string, auth: string) {
 describe('login', () => {
   const hub = setUpFakeHub();
 
-  it.each(recording.logins)('answers the $auth token as recorded', async ({ auth, received }) => {
-    const { greeting, loginReply } = await openSocket(hub.url, auth);
+  it.each(recording.logins)(
+    'responds to the $auth token as recorded',
+    async ({ auth, received }) => {
+      const { greeting, loginReply } = await openSocket(hub.url, auth);
 
-    expect([greeting, loginReply]).toEqual([recording.greeting, received]);
-  });
+      expect([greeting, loginReply]).toEqual([recording.greeting, received]);
+    },
+  );
 });
 
 describe('commands', () => {
@@ -50,7 +53,7 @@ describe('commands', () => {
     await hub.close();
   });
 
-  it.each(recording.commands)('answers $name as recorded', ({ name, received }) => {
+  it.each(recording.commands)('responds to $name as recorded', ({ name, received }) => {
     expect(repliesByName.get(name)).toEqual(received);
   });
 });

@@ -1,7 +1,7 @@
 import { sendHubRequest } from '@/hub/sendHubRequest';
 
 import type { FakeNetworkName } from '../../../dev/fakes/FakeNetworkMonitor';
-import { setUpFakeHub } from '../../hub/setUpFakeHub';
+import { setUpFakeHub } from '../../support/setUpFakeHub';
 import { app, hub } from '../../support/testAppFixture';
 
 // Each test file calls jest.mock('@/hub/sendHubRequest'), which must precede all of its imports.
@@ -12,7 +12,7 @@ const actualModule = jest.requireActual<{ sendHubRequest: typeof sendHubRequest 
 export const LOCAL_URL = 'http://homeassistant.local:8123';
 export const REMOTE_URL = 'https://hub.example';
 
-/** Answers `REMOTE_URL`, while `hub` answers `LOCAL_URL`, so a test sees which address was used. */
+/** Serves `REMOTE_URL`, while `hub` serves `LOCAL_URL`, so a test sees which address was used. */
 export const remoteHub = setUpFakeHub();
 
 jest.mocked(sendHubRequest).mockImplementation((endpoint, request) => {

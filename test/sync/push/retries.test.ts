@@ -195,7 +195,7 @@ describe('after 24 failed attempts', () => {
     expect(app.getPendingMetricKeys()).toEqual([]);
   });
 
-  it('sends the push once the hub answers', async () => {
+  it('sends the push once the hub responds', async () => {
     await app.backgroundScheduler.runTask();
 
     expect(app.getHubState('weight')).toBe('71.4');

@@ -69,9 +69,7 @@ describe('an update', () => {
   );
 
   it('sends the whole range after the statistic was deleted on the hub', async () => {
-    const session = await app.context.hubClient.openStatisticsSession();
-    await session.clearStatistic('vitalume:health_steps');
-    session.close();
+    app.hub.clearStatistic('vitalume:health_steps');
 
     await syncAfterDelay();
 

@@ -7,7 +7,7 @@ import type { RuntimeDependencies } from '../runtimeStores';
 import { combineStopFunctions, type StopFunction } from './StopFunction';
 
 /** Calls `callback` with the result of `selectMetrics`, at once and whenever that result changes. */
-export function watchMetrics(
+export function observeMetricSelection(
   context: SyncContext,
   { entitlementStore, preferenceStore }: RuntimeDependencies,
   selectMetrics: () => MetricDef[],

@@ -1,5 +1,5 @@
 /** Starts `task` after every earlier task has settled, and returns its result. */
-export type EnqueueTask = <Result>(task: () => Promise<Result>) => Promise<Result>;
+type EnqueueTask = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 export function createSerialQueue(): EnqueueTask {
   let lastTask: Promise<unknown> = Promise.resolve();
