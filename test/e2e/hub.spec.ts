@@ -29,6 +29,16 @@ test('a push waits away from home until a remote address is added', async ({ pag
   await expect.poll(() => hub.getEntity('sensor.health_steps')?.state).toBe('500');
 });
 
+test('Update token focuses the token field', async ({ page, app, hub }) => {
+  await app.launchConnected({ path: '/settings/hub', metricKeys: ['steps'], hasSamples: false });
+  hub.setForcedStatus(401);
+  await app.addSample('steps', 500);
+
+  await page.getByRole('button', { name: 'Update token' }).click();
+
+  await expect(page.getByRole('textbox', { name: /token/i })).toBeFocused();
+});
+
 test('Copy dashboard copies the pushed entities and says where to paste them', async ({
   page,
   context,

@@ -14,6 +14,18 @@ test('the hub receives a reading again in a newly chosen unit', async ({ page, a
     .toMatchObject({ state: '11.24', attributes: { unit_of_measurement: 'st' } });
 });
 
+test('a chosen language applies at once and after a reload', async ({ page, app }) => {
+  await app.launchConnected({ path: '/settings', hasSamples: false });
+  await page.getByRole('button', { name: 'Language' }).click();
+  const germanHeading = page.getByRole('heading', { name: 'Sprache' });
+
+  await page.getByRole('radio', { name: 'Deutsch' }).click();
+  await expect(germanHeading).toBeVisible();
+
+  await page.reload();
+  await expect(germanHeading).toBeVisible();
+});
+
 test('demo mode suspends pushes until it is turned off', async ({ page, app, hub }) => {
   await app.launchConnected({ path: '/settings', metricKeys: ['steps'], hasSamples: false });
   const demoSwitch = page.getByRole('switch', { name: 'Demo mode' });

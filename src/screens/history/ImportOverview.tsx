@@ -8,6 +8,7 @@ import { BackHeader } from '@/screens/shared/BackHeader';
 import { useLocalizer, useSyncContext } from '@/screens/shared/runtimeHooks';
 import type { ImportRange } from '@/stores/statisticsStore';
 
+import { isFailure, type MetricImportStatus } from './getMetricImportStatus';
 import { useImportProgress, useMetricImportStatuses } from './historyHooks';
 import { HubLocationSection } from './HubLocationSection';
 import { MetricImportRow } from './MetricImportRow';
@@ -16,6 +17,16 @@ import { ProgressCard } from './ProgressCard';
 import { ResultCard } from './ResultCard';
 import { SendAgainSection } from './SendAgainSection';
 import { StopButton } from './StopButton';
+
+function StatusList({ statuses }: { statuses: MetricImportStatus[] }): ReactElement {
+  return (
+    <ListGroup>
+      {statuses.map((status) => (
+        <MetricImportRow key={status.metricKey} {...status} />
+      ))}
+    </ListGroup>
+  );
+}
 
 /** The screen from the start of an import until the user turns it off. */
 export function ImportOverview({ activeRange }: { activeRange: ImportRange }): ReactElement {
@@ -27,6 +38,9 @@ export function ImportOverview({ activeRange }: { activeRange: ImportRange }): R
   const progress = useImportProgress();
   const statuses = useMetricImportStatuses();
   const sentStatus = statuses.find((status) => status.kind === 'sent');
+  // Failures move up to the result only after the attempt, so that no row moves during it.
+  const failedStatuses = progress ? [] : statuses.filter(isFailure);
+  const otherStatuses = statuses.filter((status) => !failedStatuses.includes(status));
   const hasMetrics = statuses.length > 0;
   return (
     <ScrollScreen
@@ -38,21 +52,17 @@ export function ImportOverview({ activeRange }: { activeRange: ImportRange }): R
       ) : (
         <>
           <ResultCard statuses={statuses} />
+          {failedStatuses.length > 0 && <StatusList statuses={failedStatuses} />}
           {sentStatus && <HubLocationSection statisticId={sentStatus.statisticId} />}
           {hasMetrics && !requestedRange && <SendAgainSection initialRange={activeRange} />}
         </>
       )}
-      {hasMetrics ? (
+      {otherStatuses.length > 0 && (
         <Section title={translate('history.metrics.title')}>
-          <ListGroup>
-            {statuses.map((status) => (
-              <MetricImportRow key={status.metricKey} {...status} />
-            ))}
-          </ListGroup>
+          <StatusList statuses={otherStatuses} />
         </Section>
-      ) : (
-        <NoMetricsBanner />
       )}
+      {!hasMetrics && <NoMetricsBanner />}
     </ScrollScreen>
   );
 }

@@ -8,14 +8,31 @@ import { useStore } from 'zustand';
 
 import { Button } from '@/components/core/Button';
 import { IconCaption } from '@/components/core/IconCaption';
-import { InlineMessage } from '@/components/core/InlineMessage';
+import { InlineMessage, type Message } from '@/components/core/InlineMessage';
+import { HubError } from '@/hub/HubError';
 import type { Translate } from '@/i18n/Translate';
+import { describeHubError } from '@/screens/shared/describeHubError';
 import { useLocalizer, useSyncContext } from '@/screens/shared/runtimeHooks';
 import { useNow } from '@/screens/shared/useNow';
+import type { ImportInterruption } from '@/stores/statisticsStore';
 
-import { describeInterruption } from './describeInterruption';
 import type { MetricImportStatus } from './getMetricImportStatus';
 import { type Summary, SummaryCard } from './SummaryCard';
+
+function describeInterruption(code: ImportInterruption, translate: Translate): Message {
+  switch (code) {
+    case 'offline':
+    case 'suspended':
+    case 'deferred':
+    case 'entityOverwritten':
+      return {
+        title: translate(`history.interruption.${code}.title`),
+        hint: translate(`history.interruption.${code}.hint`),
+      };
+    default:
+      return describeHubError(new HubError(code), translate);
+  }
+}
 
 function createSummary(
   statuses: readonly MetricImportStatus[],

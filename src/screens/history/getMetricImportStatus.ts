@@ -8,6 +8,10 @@ export type MetricImportStatus = { metricKey: MetricKey } & (
   | { kind: 'waiting' | 'sending' | Exclude<ImportOutcome, 'sent'> }
 );
 
+export function isFailure({ kind }: MetricImportStatus): boolean {
+  return kind !== 'waiting' && kind !== 'sending' && kind !== 'sent' && kind !== 'noData';
+}
+
 export function getMetricImportStatus(
   state: StatisticsState,
   progress: ImportProgress | null,

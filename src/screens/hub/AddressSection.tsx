@@ -10,12 +10,17 @@ import { ListGroup } from '@/components/core/ListGroup';
 import { ListRow } from '@/components/core/ListRow';
 import { Section } from '@/components/layout/Section';
 import type { HubRoute } from '@/hub/selectRoutes';
+import { useLocalizer } from '@/screens/shared/runtimeHooks';
 import type { Connection } from '@/stores/connectionStore';
 
-import { useLocalizer } from '../shared/runtimeHooks';
 import { RemoteAddressSheet } from './RemoteAddressSheet';
 import { useActiveRoute } from './useActiveRoute';
 import { useConnectionStatus } from './useConnectionStatus';
+
+/** Inserts a zero-width space before each dot, so that `url` wraps between its host's labels. */
+function addLineBreakOpportunities(url: string): string {
+  return url.replaceAll('.', '\u200B.');
+}
 
 function AddressRow({ kind, baseUrl, onPress }: HubRoute & { onPress: () => void }): ReactElement {
   const { translate } = useLocalizer();
@@ -29,7 +34,7 @@ function AddressRow({ kind, baseUrl, onPress }: HubRoute & { onPress: () => void
       subtitle={
         <>
           <AppText variant="mono" color="textTertiary">
-            {baseUrl}
+            {addLineBreakOpportunities(baseUrl)}
           </AppText>
           {isInUse && (
             <Badge

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { Badge } from '@/components/core/Badge';
+import { useLocalizer } from '@/screens/shared/runtimeHooks';
 import type { Tone } from '@/theme/colors';
 
-import { useLocalizer } from '../shared/runtimeHooks';
 import { type ConnectionStatus, useConnectionStatus } from './useConnectionStatus';
 
 const TONES: Record<ConnectionStatus, Tone> = {

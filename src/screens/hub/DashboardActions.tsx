@@ -7,12 +7,12 @@ import { StyleSheet, View } from 'react-native';
 import { playSuccessHaptic } from '@/components/core/haptics';
 import { TextLink } from '@/components/core/TextLink';
 import { createDashboardYaml } from '@/hub/createDashboardYaml';
+import { useLocalizer, useSyncContext } from '@/screens/shared/runtimeHooks';
+import { useShowToast } from '@/screens/shared/ToastProvider';
+import { useReportFailure } from '@/screens/shared/useReportFailure';
 import { getPushedMetrics } from '@/sync/syncSelectors';
 import { SPACING } from '@/theme/dimensions';
 
-import { useLocalizer, useSyncContext } from '../shared/runtimeHooks';
-import { useShowToast } from '../shared/ToastProvider';
-import { useReportFailure } from '../shared/useReportFailure';
 import { DashboardCopiedSheet } from './DashboardCopiedSheet';
 import { useOpenHub } from './useOpenHub';
 

@@ -6,8 +6,8 @@ import { Button } from '@/components/core/Button';
 import { ListGroup } from '@/components/core/ListGroup';
 import { ListRow } from '@/components/core/ListRow';
 import { SelectionMark } from '@/components/core/SelectionMark';
+import { useLocalizer } from '@/screens/shared/runtimeHooks';
 
-import { useLocalizer } from '../shared/runtimeHooks';
 import { useOpenHub } from './useOpenHub';
 
 const STEP_NAMES = ['create', 'edit', 'paste'] as const;

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { ListGroup } from '@/components/core/ListGroup';
 import { ListRow } from '@/components/core/ListRow';
 import { Section } from '@/components/layout/Section';
+import { useLocalizer } from '@/screens/shared/runtimeHooks';
 
-import { useLocalizer } from '../shared/runtimeHooks';
 import { DashboardActions } from './DashboardActions';
 
 export function DashboardSection(): ReactElement {

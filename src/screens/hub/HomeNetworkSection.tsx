@@ -11,10 +11,9 @@ import { ListRow } from '@/components/core/ListRow';
 import { Footnote } from '@/components/layout/Footnote';
 import { Section } from '@/components/layout/Section';
 import { getWifiSubnet, requiresHomeNetwork } from '@/hub/selectRoutes';
+import { useLocalizer, useRuntime } from '@/screens/shared/runtimeHooks';
+import { useReportFailure } from '@/screens/shared/useReportFailure';
 import type { Connection } from '@/stores/connectionStore';
-
-import { useLocalizer, useRuntime } from '../shared/runtimeHooks';
-import { useReportFailure } from '../shared/useReportFailure';
 
 /** Renders nothing for a connection whose only address is used on every network. */
 export function HomeNetworkSection({

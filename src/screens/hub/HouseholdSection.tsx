@@ -6,9 +6,8 @@ import { Card } from '@/components/core/Card';
 import { ListRow } from '@/components/core/ListRow';
 import { Footnote } from '@/components/layout/Footnote';
 import { Section } from '@/components/layout/Section';
-
-import { PersonNameSheet } from '../household/PersonNameSheet';
-import { useLocalizer, useSyncContext } from '../shared/runtimeHooks';
+import { PersonNameSheet } from '@/screens/household/PersonNameSheet';
+import { useLocalizer, useSyncContext } from '@/screens/shared/runtimeHooks';
 
 export function HouseholdSection(): ReactElement {
   const { translate } = useLocalizer();

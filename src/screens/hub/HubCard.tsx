@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/core/AppText';
 import { Card } from '@/components/core/Card';
 import { IconTile } from '@/components/core/IconTile';
+import { NavigationRow } from '@/screens/shared/NavigationRow';
+import { useConnection, useLocalizer } from '@/screens/shared/runtimeHooks';
 
-import { NavigationRow } from '../shared/NavigationRow';
-import { useConnection, useLocalizer } from '../shared/runtimeHooks';
 import { ConnectionBadge } from './ConnectionBadge';
 import { useActiveRoute } from './useActiveRoute';
 import { useHubName } from './useHubName';

@@ -6,10 +6,10 @@ import { useStore } from 'zustand';
 import { IconButton } from '@/components/core/IconButton';
 import { ListGroup } from '@/components/core/ListGroup';
 import { ListRow } from '@/components/core/ListRow';
+import { useLocalizer, usePreference, useSyncContext } from '@/screens/shared/runtimeHooks';
+import { useSavePreferences } from '@/screens/shared/useSavePreferences';
 import { getPushedMetrics } from '@/sync/syncSelectors';
 
-import { useLocalizer, usePreference, useSyncContext } from '../shared/runtimeHooks';
-import { useSavePreferences } from '../shared/useSavePreferences';
 import { DashboardActions } from './DashboardActions';
 
 /** Offers the hub dashboard from the first delivered push until the user dismisses it. */

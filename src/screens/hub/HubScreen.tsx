@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
+import { BackHeader } from '@/screens/shared/BackHeader';
+import { useConnection, useLocalizer, useSyncContext } from '@/screens/shared/runtimeHooks';
 
-import { BackHeader } from '../shared/BackHeader';
-import { useConnection, useLocalizer, useSyncContext } from '../shared/runtimeHooks';
 import { AddressSection } from './AddressSection';
 import { DashboardSection } from './DashboardSection';
 import { HomeNetworkSection } from './HomeNetworkSection';

@@ -9,9 +9,9 @@ import { Card } from '@/components/core/Card';
 import { IconTile } from '@/components/core/IconTile';
 import { ListRow } from '@/components/core/ListRow';
 import type { PlainTranslationKey } from '@/i18n/Translate';
+import { useLocalizer, useSyncContext } from '@/screens/shared/runtimeHooks';
 import { SPACING } from '@/theme/dimensions';
 
-import { useLocalizer, useSyncContext } from '../shared/runtimeHooks';
 import { ConnectionBadge } from './ConnectionBadge';
 import { type ConnectionStatus, useConnectionStatus } from './useConnectionStatus';
 import { useHubName } from './useHubName';
@@ -51,7 +51,7 @@ export function HubStatusCard(): ReactElement {
           {status === 'unauthorized' && (
             <Button
               label={translate('hubSettings.updateToken')}
-              onPress={() => router.navigate('/connect')}
+              onPress={() => router.navigate('/connect?focus=token')}
             />
           )}
           {problem.canRetry && (

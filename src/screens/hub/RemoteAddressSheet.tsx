@@ -4,8 +4,8 @@ import { AppText } from '@/components/core/AppText';
 import { BottomSheet } from '@/components/core/BottomSheet';
 import { Button } from '@/components/core/Button';
 import { TextField } from '@/components/core/TextField';
+import { useLocalizer } from '@/screens/shared/runtimeHooks';
 
-import { useLocalizer } from '../shared/runtimeHooks';
 import { useRemoteAddressForm } from './useRemoteAddressForm';
 
 const URL_PLACEHOLDER = 'https://example.ui.nabu.casa';
@@ -24,23 +24,6 @@ export function RemoteAddressSheet({
 }: RemoteAddressSheetProps): ReactElement {
   const { translate } = useLocalizer();
   const form = useRemoteAddressForm(remoteUrl, onClose);
-  const buttons = (
-    <>
-      <Button
-        label={translate('hubSettings.remote.submit')}
-        isLoading={form.isSaving}
-        onPress={form.saveAddress}
-      />
-      {remoteUrl !== null && (
-        <Button
-          variant="destructive"
-          label={translate('hubSettings.remote.remove')}
-          isDisabled={form.isSaving}
-          onPress={form.removeAddress}
-        />
-      )}
-    </>
-  );
 
   return (
     <BottomSheet
@@ -48,7 +31,13 @@ export function RemoteAddressSheet({
       title={translate('hubSettings.addresses.remote')}
       closeLabel={translate('common.close')}
       onClose={onClose}
-      footer={buttons}
+      footer={
+        <Button
+          label={translate('hubSettings.remote.submit')}
+          isLoading={form.isSaving}
+          onPress={form.saveAddress}
+        />
+      }
     >
       <AppText color="textSecondary">{translate('hubSettings.remote.description')}</AppText>
       <TextField
@@ -63,6 +52,15 @@ export function RemoteAddressSheet({
         onChangeText={form.setUrl}
         onSubmitEditing={form.saveAddress}
       />
+      {/* A second footer button would hide the field on a small phone with the keyboard open. */}
+      {remoteUrl !== null && (
+        <Button
+          variant="destructive"
+          label={translate('hubSettings.remote.remove')}
+          isDisabled={form.isSaving}
+          onPress={form.removeAddress}
+        />
+      )}
     </BottomSheet>
   );
 }

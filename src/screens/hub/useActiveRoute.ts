@@ -1,8 +1,7 @@
 import { useStore } from 'zustand';
 
 import { type HubRoute, selectRoutes } from '@/hub/selectRoutes';
-
-import { useConnection, useRuntime } from '../shared/runtimeHooks';
+import { useConnection, useRuntime } from '@/screens/shared/runtimeHooks';
 
 /** Returns the hub address for the current network, or null when none may be used on it. */
 export function useActiveRoute(): HubRoute | null {

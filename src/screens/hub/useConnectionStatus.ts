@@ -1,8 +1,7 @@
 import { useStore } from 'zustand';
 
+import { useRuntime, useSyncContext } from '@/screens/shared/runtimeHooks';
 import { type HubStatus, isSyncPaused } from '@/stores/statusStore';
-
-import { useRuntime, useSyncContext } from '../shared/runtimeHooks';
 
 /** `paused`: demo mode is on, so the saved hub is not contacted. */
 export type ConnectionStatus = HubStatus | 'offline' | 'paused';

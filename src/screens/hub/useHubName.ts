@@ -1,5 +1,6 @@
-import { useLocalizer, useSyncContext } from '../shared/runtimeHooks';
-import { useContextQuery } from '../shared/useContextQuery';
+import { useLocalizer, useSyncContext } from '@/screens/shared/runtimeHooks';
+import { useContextQuery } from '@/screens/shared/useContextQuery';
+
 import { useConnectionStatus } from './useConnectionStatus';
 
 /** Returns the name that the hub gives its home, or a generic name until the hub has answered. */

@@ -1,8 +1,9 @@
 import { openURL } from 'expo-linking';
 
-import { useLocalizer } from '../shared/runtimeHooks';
-import { useShowToast } from '../shared/ToastProvider';
-import { useReportFailure } from '../shared/useReportFailure';
+import { useLocalizer } from '@/screens/shared/runtimeHooks';
+import { useShowToast } from '@/screens/shared/ToastProvider';
+import { useReportFailure } from '@/screens/shared/useReportFailure';
+
 import { useActiveRoute } from './useActiveRoute';
 
 /**

@@ -7,9 +7,8 @@ import { playErrorHaptic } from '@/components/core/haptics';
 import type { Message } from '@/components/core/InlineMessage';
 import { createHubUrlSchema, type HubUrlIssueCode } from '@/hub/hubAddress';
 import { HubError } from '@/hub/HubError';
-
-import { describeHubError } from '../shared/describeHubError';
-import { useLocalizer, useRuntime } from '../shared/runtimeHooks';
+import { describeHubError } from '@/screens/shared/describeHubError';
+import { useLocalizer, useRuntime } from '@/screens/shared/runtimeHooks';
 
 const formSchema = z.object({ url: createHubUrlSchema('remote') });
 

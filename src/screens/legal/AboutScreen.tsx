@@ -13,11 +13,10 @@ import { Footnote } from '@/components/layout/Footnote';
 import { PageTitle } from '@/components/layout/PageTitle';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { Section } from '@/components/layout/Section';
+import { BackHeader } from '@/screens/shared/BackHeader';
+import { NavigationRow } from '@/screens/shared/NavigationRow';
+import { useLocalizer } from '@/screens/shared/runtimeHooks';
 import { SPACING } from '@/theme/dimensions';
-
-import { BackHeader } from '../shared/BackHeader';
-import { NavigationRow } from '../shared/NavigationRow';
-import { useLocalizer } from '../shared/runtimeHooks';
 
 const LOGO_SIZE = 72;
 

@@ -7,7 +7,8 @@ import Watch from 'lucide-react-native/icons/watch';
 import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactElement } from 'react';
 
-import { useLocalizer } from '../shared/runtimeHooks';
+import { useLocalizer } from '@/screens/shared/runtimeHooks';
+
 import { LegalDocument } from './LegalDocument';
 
 const SECTIONS = [

@@ -8,7 +8,8 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 
-import { useLocalizer } from '../shared/runtimeHooks';
+import { useLocalizer } from '@/screens/shared/runtimeHooks';
+
 import { LegalDocument } from './LegalDocument';
 
 const SECTIONS = [

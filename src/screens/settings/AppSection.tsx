@@ -7,10 +7,10 @@ import type { ReactElement } from 'react';
 import { ListGroup } from '@/components/core/ListGroup';
 import { Section } from '@/components/layout/Section';
 import { LANGUAGES } from '@/i18n/languages';
+import { NavigationRow } from '@/screens/shared/NavigationRow';
+import { useLocalizer, usePreference, useRuntime } from '@/screens/shared/runtimeHooks';
+import { useReportFailure } from '@/screens/shared/useReportFailure';
 
-import { NavigationRow } from '../shared/NavigationRow';
-import { useLocalizer, usePreference, useRuntime } from '../shared/runtimeHooks';
-import { useReportFailure } from '../shared/useReportFailure';
 import { ToggleRow } from './ToggleRow';
 
 export function AppSection(): ReactElement {

@@ -8,12 +8,12 @@ import { PressableScale } from '@/components/core/PressableScale';
 import { SelectionMark } from '@/components/core/SelectionMark';
 import { Footnote } from '@/components/layout/Footnote';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
+import { BackHeader } from '@/screens/shared/BackHeader';
+import { useLocalizer, usePreference } from '@/screens/shared/runtimeHooks';
+import { useSavePreferences } from '@/screens/shared/useSavePreferences';
 import { APPEARANCES, type Preferences } from '@/stores/preferenceStore';
 import { SPACING } from '@/theme/dimensions';
 
-import { BackHeader } from '../shared/BackHeader';
-import { useLocalizer, usePreference } from '../shared/runtimeHooks';
-import { useSavePreferences } from '../shared/useSavePreferences';
 import { AppearancePreview } from './AppearancePreview';
 
 export function AppearanceScreen(): ReactElement {

@@ -8,10 +8,9 @@ import { Footnote } from '@/components/layout/Footnote';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { type Language, LANGUAGE_CODES, LANGUAGES } from '@/i18n/languages';
 import { resolveLocale } from '@/i18n/resolveLocale';
-
-import { BackHeader } from '../shared/BackHeader';
-import { useLocalizer, usePreference, useRuntime } from '../shared/runtimeHooks';
-import { useSavePreferences } from '../shared/useSavePreferences';
+import { BackHeader } from '@/screens/shared/BackHeader';
+import { useLocalizer, usePreference, useRuntime } from '@/screens/shared/runtimeHooks';
+import { useSavePreferences } from '@/screens/shared/useSavePreferences';
 
 interface LanguageOption {
   language: Language | null;

@@ -4,11 +4,10 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { InlineMessage } from '@/components/core/InlineMessage';
 import { ListRow } from '@/components/core/ListRow';
+import { useRestorePurchases } from '@/screens/paywall/useRestorePurchases';
+import { useLocalizer } from '@/screens/shared/runtimeHooks';
 import { SPACING } from '@/theme/dimensions';
 import { useTheme } from '@/theme/useTheme';
-
-import { useRestorePurchases } from '../paywall/useRestorePurchases';
-import { useLocalizer } from '../shared/runtimeHooks';
 
 export function RestorePurchasesRow(): ReactElement {
   const { translate } = useLocalizer();

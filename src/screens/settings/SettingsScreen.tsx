@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 
 import { ListGroup } from '@/components/core/ListGroup';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
+import { HubCard } from '@/screens/hub/HubCard';
+import { BackHeader } from '@/screens/shared/BackHeader';
+import { NavigationRow } from '@/screens/shared/NavigationRow';
+import { useConnection, useLocalizer } from '@/screens/shared/runtimeHooks';
 
-import { HubCard } from '../hub/HubCard';
-import { BackHeader } from '../shared/BackHeader';
-import { NavigationRow } from '../shared/NavigationRow';
-import { useConnection, useLocalizer } from '../shared/runtimeHooks';
 import { AppSection } from './AppSection';
 import { DisconnectCard } from './DisconnectCard';
 import { ProRow } from './ProRow';

@@ -13,10 +13,10 @@ import { Banner } from '@/components/core/Banner';
 import { ListGroup } from '@/components/core/ListGroup';
 import { Footnote } from '@/components/layout/Footnote';
 import { Section } from '@/components/layout/Section';
+import { NavigationRow } from '@/screens/shared/NavigationRow';
+import { useIsAllowed, useLocalizer, usePreference } from '@/screens/shared/runtimeHooks';
+import { useBackgroundSync } from '@/screens/shared/useBackgroundSync';
 
-import { NavigationRow } from '../shared/NavigationRow';
-import { useIsAllowed, useLocalizer, usePreference } from '../shared/runtimeHooks';
-import { useBackgroundSync } from '../shared/useBackgroundSync';
 import { ToggleRow } from './ToggleRow';
 
 export function SyncSection(): ReactElement {

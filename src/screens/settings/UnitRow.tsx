@@ -8,10 +8,9 @@ import { WrappingRow } from '@/components/core/WrappingRow';
 import type { MetricKey } from '@/metrics/catalog';
 import type { UnitGroup } from '@/metrics/MetricProperties';
 import { UNIT_CHOICES } from '@/metrics/units';
+import { useLocalizer } from '@/screens/shared/runtimeHooks';
+import { useSavePreferences } from '@/screens/shared/useSavePreferences';
 import { SPACING } from '@/theme/dimensions';
-
-import { useLocalizer } from '../shared/runtimeHooks';
-import { useSavePreferences } from '../shared/useSavePreferences';
 
 /** Every row fits on one line at 393 pt, and every row wraps at 320 pt. */
 const MIN_TITLE_WIDTH = 114;

@@ -5,9 +5,9 @@ import { Banner } from '@/components/core/Banner';
 import { ListGroup } from '@/components/core/ListGroup';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { unitPreferencesSchema } from '@/metrics/units';
+import { BackHeader } from '@/screens/shared/BackHeader';
+import { useLocalizer } from '@/screens/shared/runtimeHooks';
 
-import { BackHeader } from '../shared/BackHeader';
-import { useLocalizer } from '../shared/runtimeHooks';
 import { UnitRow } from './UnitRow';
 
 const UNIT_GROUPS = unitPreferencesSchema.keyof().options;

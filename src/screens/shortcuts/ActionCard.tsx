@@ -8,9 +8,9 @@ import type { ShortcutAction } from '@/commands/shortcutActions';
 import { Card } from '@/components/core/Card';
 import { IconButton } from '@/components/core/IconButton';
 import { ListRow } from '@/components/core/ListRow';
+import { useLocalizer } from '@/screens/shared/runtimeHooks';
 import type { ColorName } from '@/theme/colors';
 
-import { useLocalizer } from '../shared/runtimeHooks';
 import { ReplyPanel } from './ReplyPanel';
 import { RunButton } from './RunButton';
 import { useShortcutAction } from './useShortcutAction';

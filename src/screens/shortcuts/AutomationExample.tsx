@@ -8,9 +8,8 @@ import { Card } from '@/components/core/Card';
 import { IconCaption } from '@/components/core/IconCaption';
 import { ListRow } from '@/components/core/ListRow';
 import { Section } from '@/components/layout/Section';
+import { useLocalizer } from '@/screens/shared/runtimeHooks';
 import { SPACING } from '@/theme/dimensions';
-
-import { useLocalizer } from '../shared/runtimeHooks';
 
 const STEP_NAMES = ['create', 'trigger', 'action'] as const;
 

@@ -10,8 +10,8 @@ import { ListRow } from '@/components/core/ListRow';
 import { MetricIcon } from '@/components/core/MetricIcon';
 import { SelectionMark } from '@/components/core/SelectionMark';
 import { getMetric } from '@/metrics/catalog';
+import { useLocalizer, useSyncContext } from '@/screens/shared/runtimeHooks';
 
-import { useLocalizer, useSyncContext } from '../shared/runtimeHooks';
 import { ActionCard } from './ActionCard';
 import { NoBindingsCard } from './NoBindingsCard';
 

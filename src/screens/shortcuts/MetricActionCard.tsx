@@ -5,10 +5,10 @@ import { createMetricAction, type MetricCommandName } from '@/commands/shortcutA
 import { BottomSheet } from '@/components/core/BottomSheet';
 import { METRIC_ICONS } from '@/components/core/metricIcons';
 import { getMetric, type MetricKey } from '@/metrics/catalog';
+import { MetricPickerList } from '@/screens/metrics/MetricPickerList';
+import { useLocalizer } from '@/screens/shared/runtimeHooks';
+import { useSupportedMetrics } from '@/screens/shared/useSupportedMetrics';
 
-import { MetricPickerList } from '../metrics/MetricPickerList';
-import { useLocalizer } from '../shared/runtimeHooks';
-import { useSupportedMetrics } from '../shared/useSupportedMetrics';
 import { ActionCard } from './ActionCard';
 
 interface MetricActionCardProps {

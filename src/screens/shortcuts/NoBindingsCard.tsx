@@ -8,10 +8,9 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/core/Card';
 import { IconButton } from '@/components/core/IconButton';
 import { ListRow } from '@/components/core/ListRow';
+import { useProGate } from '@/screens/shared/ProGateProvider';
+import { useIsAllowed, useLocalizer } from '@/screens/shared/runtimeHooks';
 import { SPACING } from '@/theme/dimensions';
-
-import { useProGate } from '../shared/ProGateProvider';
-import { useIsAllowed, useLocalizer } from '../shared/runtimeHooks';
 
 /** Replaces the "Pull binding" action until there is a binding to pull. */
 export function NoBindingsCard(): ReactElement {

@@ -3,9 +3,8 @@ import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/core/Button';
-
-import { useLocalizer } from '../shared/runtimeHooks';
-import { useShowToast } from '../shared/ToastProvider';
+import { useLocalizer } from '@/screens/shared/runtimeHooks';
+import { useShowToast } from '@/screens/shared/ToastProvider';
 
 const SHORTCUTS_APP_URL = 'shortcuts://';
 

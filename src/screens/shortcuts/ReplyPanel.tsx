@@ -12,9 +12,8 @@ import { useAnnouncement } from '@/components/core/useAnnouncement';
 import { ValueText } from '@/components/core/ValueText';
 import type { MetricDef } from '@/metrics/catalog';
 import { getPreferredUnit } from '@/metrics/units';
+import { useLocalizer } from '@/screens/shared/runtimeHooks';
 import { SPACING } from '@/theme/dimensions';
-
-import { useLocalizer } from '../shared/runtimeHooks';
 
 interface ReplyPanelProps {
   reply: Reply;

@@ -4,10 +4,9 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/core/IconButton';
+import { useLocalizer } from '@/screens/shared/runtimeHooks';
 import { SIZES, SPACING } from '@/theme/dimensions';
 import { useTheme } from '@/theme/useTheme';
-
-import { useLocalizer } from '../shared/runtimeHooks';
 
 interface RunButtonProps {
   actionTitle: string;

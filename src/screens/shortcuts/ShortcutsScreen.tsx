@@ -6,11 +6,11 @@ import { createSyncAction } from '@/commands/shortcutActions';
 import { AppText } from '@/components/core/AppText';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { Section } from '@/components/layout/Section';
+import { BackHeader } from '@/screens/shared/BackHeader';
+import { PLATFORM_NAME } from '@/screens/shared/platformName';
+import { useLocalizer } from '@/screens/shared/runtimeHooks';
 import { SPACING } from '@/theme/dimensions';
 
-import { BackHeader } from '../shared/BackHeader';
-import { PLATFORM_NAME } from '../shared/platformName';
-import { useLocalizer } from '../shared/runtimeHooks';
 import { ActionCard } from './ActionCard';
 import { AndroidTips } from './AndroidTips';
 import { AutomationExample } from './AutomationExample';

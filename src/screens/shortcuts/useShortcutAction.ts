@@ -1,11 +1,15 @@
 import type { Reply } from '@/commands/commandSchema';
 import { createLauncherShortcut, type ShortcutAction } from '@/commands/shortcutActions';
-
-import { useProGate } from '../shared/ProGateProvider';
-import { useIsAllowed, useLocalizer, useRuntime, useSyncContext } from '../shared/runtimeHooks';
-import { useShowToast } from '../shared/ToastProvider';
-import { useCommand } from '../shared/useCommand';
-import { useReportFailure } from '../shared/useReportFailure';
+import { useProGate } from '@/screens/shared/ProGateProvider';
+import {
+  useIsAllowed,
+  useLocalizer,
+  useRuntime,
+  useSyncContext,
+} from '@/screens/shared/runtimeHooks';
+import { useShowToast } from '@/screens/shared/ToastProvider';
+import { useCommand } from '@/screens/shared/useCommand';
+import { useReportFailure } from '@/screens/shared/useReportFailure';
 
 interface ShortcutActionControls {
   isLocked: boolean;

@@ -5,11 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { TextLink } from '@/components/core/TextLink';
 import { getHealthStoreErrorCode } from '@/health/HealthStoreError';
 import type { MetricDef } from '@/metrics/catalog';
+import { useLocalizer, useSyncContext } from '@/screens/shared/runtimeHooks';
+import { useReading } from '@/screens/shared/useReading';
+import { useReportFailure } from '@/screens/shared/useReportFailure';
 import { SPACING } from '@/theme/dimensions';
-
-import { useLocalizer, useSyncContext } from '../shared/runtimeHooks';
-import { useReading } from '../shared/useReading';
-import { useReportFailure } from '../shared/useReportFailure';
 
 /** Offers to grant read access while the health store refuses to read `metric`. */
 export function MissingAccessLink({ metric }: { metric: MetricDef }): ReactElement | null {

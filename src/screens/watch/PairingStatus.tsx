@@ -6,12 +6,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/core/AppText';
 import { Badge } from '@/components/core/Badge';
+import { PLATFORM_NAME } from '@/screens/shared/platformName';
+import { useLocalizer, useRuntime } from '@/screens/shared/runtimeHooks';
+import { useContextQuery } from '@/screens/shared/useContextQuery';
 import { SIZES, SPACING } from '@/theme/dimensions';
 import { SECOND_MS } from '@/time/durations';
-
-import { PLATFORM_NAME } from '../shared/platformName';
-import { useLocalizer, useRuntime } from '../shared/runtimeHooks';
-import { useContextQuery } from '../shared/useContextQuery';
 
 /** The bridge has no pairing event, and the user may be installing the watch app right now. */
 const POLL_INTERVAL_MS = 3 * SECOND_MS;

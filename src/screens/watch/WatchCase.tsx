@@ -1,11 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { useLocalizer } from '@/screens/shared/runtimeHooks';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { RADII, SPACING } from '@/theme/dimensions';
 import { ColorSchemeContext } from '@/theme/useTheme';
-
-import { useLocalizer } from '../shared/runtimeHooks';
 
 const CASE_WIDTH = 236;
 /** Fits three readings, so that removing one does not move the list below the watch. */

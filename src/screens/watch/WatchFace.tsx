@@ -5,10 +5,10 @@ import type { WatchSnapshot } from '@/commands/watchSnapshotSchema';
 import { Logo } from '@/components/brand/Logo';
 import { AppText } from '@/components/core/AppText';
 import { Card } from '@/components/core/Card';
+import { useLocalizer } from '@/screens/shared/runtimeHooks';
+import { useNow } from '@/screens/shared/useNow';
 import { SIZES, SPACING } from '@/theme/dimensions';
 
-import { useLocalizer } from '../shared/runtimeHooks';
-import { useNow } from '../shared/useNow';
 import { WatchCase } from './WatchCase';
 import { WatchPushStatus } from './WatchPushStatus';
 import { WatchReadingRow } from './WatchReadingRow';

@@ -4,10 +4,10 @@ import { type ReactElement, useState } from 'react';
 import { ListGroup } from '@/components/core/ListGroup';
 import { Section } from '@/components/layout/Section';
 import { FREE_METRICS, getMetric } from '@/metrics/catalog';
+import { useLocalizer, usePreference } from '@/screens/shared/runtimeHooks';
+import { useSupportedMetrics } from '@/screens/shared/useSupportedMetrics';
 import { MAX_WATCH_METRIC_COUNT } from '@/stores/preferenceStore';
 
-import { useLocalizer, usePreference } from '../shared/runtimeHooks';
-import { useSupportedMetrics } from '../shared/useSupportedMetrics';
 import { useToggleWatchMetric } from './useToggleWatchMetric';
 import { WatchMetricRow } from './WatchMetricRow';
 

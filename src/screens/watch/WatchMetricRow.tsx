@@ -6,8 +6,8 @@ import { ListRow } from '@/components/core/ListRow';
 import { MetricIcon } from '@/components/core/MetricIcon';
 import { SelectionMark } from '@/components/core/SelectionMark';
 import type { MetricDef } from '@/metrics/catalog';
+import { useIsAllowed, useLocalizer } from '@/screens/shared/runtimeHooks';
 
-import { useIsAllowed, useLocalizer } from '../shared/runtimeHooks';
 import { MissingAccessLink } from './MissingAccessLink';
 
 interface WatchMetricRowProps {

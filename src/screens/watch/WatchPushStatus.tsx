@@ -5,9 +5,8 @@ import { View } from 'react-native';
 import type { WatchSnapshot } from '@/commands/watchSnapshotSchema';
 import { AppText } from '@/components/core/AppText';
 import { IconCaption } from '@/components/core/IconCaption';
+import { useLocalizer, useRuntime } from '@/screens/shared/runtimeHooks';
 import { getDayStart } from '@/time/localDay';
-
-import { useLocalizer, useRuntime } from '../shared/runtimeHooks';
 
 interface WatchPushStatusProps {
   snapshot: WatchSnapshot;

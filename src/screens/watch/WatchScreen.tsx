@@ -1,12 +1,20 @@
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
+import { BackHeader } from '@/screens/shared/BackHeader';
+import { useLocalizer, useRuntime } from '@/screens/shared/runtimeHooks';
+import { useCommand } from '@/screens/shared/useCommand';
 
-import { BackHeader } from '../shared/BackHeader';
-import { useLocalizer } from '../shared/runtimeHooks';
 import { PairingStatus } from './PairingStatus';
+import { WatchFace } from './WatchFace';
 import { WatchMetricList } from './WatchMetricList';
-import { WatchPreview } from './WatchPreview';
+
+function WatchPreview(): ReactElement {
+  const snapshot = useStore(useRuntime().watchSnapshotStore);
+  const { mutate: runSync, isPending } = useCommand({ name: 'runSync' });
+  return <WatchFace snapshot={snapshot} isSyncing={isPending} onSync={() => runSync()} />;
+}
 
 export function WatchScreen(): ReactElement {
   const { translate } = useLocalizer();

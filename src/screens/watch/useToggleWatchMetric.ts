@@ -2,12 +2,11 @@ import { union } from 'd3-array';
 
 import { playErrorHaptic, playSelectionHaptic } from '@/components/core/haptics';
 import type { MetricDef } from '@/metrics/catalog';
+import { useProGate } from '@/screens/shared/ProGateProvider';
+import { useLocalizer, useRuntime, useSyncContext } from '@/screens/shared/runtimeHooks';
+import { useShowToast } from '@/screens/shared/ToastProvider';
+import { useReportFailure } from '@/screens/shared/useReportFailure';
 import { MAX_WATCH_METRIC_COUNT } from '@/stores/preferenceStore';
-
-import { useProGate } from '../shared/ProGateProvider';
-import { useLocalizer, useRuntime, useSyncContext } from '../shared/runtimeHooks';
-import { useShowToast } from '../shared/ToastProvider';
-import { useReportFailure } from '../shared/useReportFailure';
 
 /** Returns a function that removes a metric from the watch, or adds it after the others. */
 export function useToggleWatchMetric(): (metric: MetricDef) => void {

@@ -1,8 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { openURL } from 'expo-linking';
 import { Platform } from 'react-native';
 
 import { renderApp } from '../../support/renderApp';
 import { app } from '../../support/testAppFixture';
+
+jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn() }));
 
 const isAndroid = Platform.OS === 'android';
 
@@ -35,5 +38,21 @@ if (isAndroid) {
         },
       ]),
     );
+  });
+} else {
+  it('opens the Shortcuts app', () => {
+    jest.mocked(openURL).mockResolvedValue(true);
+
+    fireEvent.press(screen.getByText('Open Shortcuts'));
+
+    expect(openURL).toHaveBeenCalledWith('shortcuts://');
+  });
+
+  it('says where to get the Shortcuts app when it does not open', async () => {
+    jest.mocked(openURL).mockRejectedValue(new Error('Unable to open URL: shortcuts://'));
+
+    fireEvent.press(screen.getByText('Open Shortcuts'));
+
+    expect(await screen.findByText(/Install it from the App Store/)).toBeOnTheScreen();
   });
 }

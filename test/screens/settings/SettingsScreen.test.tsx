@@ -1,14 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { renderApp } from '../support/renderApp';
-import { app } from '../support/testAppFixture';
+import { renderApp } from '../../support/renderApp';
+import { app } from '../../support/testAppFixture';
 
 const isAndroid = Platform.OS === 'android';
 
+/** Waits for the hub's name, which is the last of the screen's queries to resolve. */
 async function renderSettings() {
   renderApp('/settings');
-  await screen.findByText('Connected');
+  await screen.findByText('Home');
 }
 
 beforeEach(() => app.connectHub(['steps']));
