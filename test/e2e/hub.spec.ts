@@ -29,6 +29,18 @@ test('a push waits away from home until a remote address is added', async ({ pag
   await expect.poll(() => hub.getEntity('sensor.health_steps')?.state).toBe('500');
 });
 
+test('removing the current home network shows Away from home', async ({ page, app, hub }) => {
+  await app.launchConnected({
+    path: '/settings/hub',
+    baseUrl: getLocalUrl(hub),
+    hasSamples: false,
+  });
+
+  await page.getByRole('button', { name: 'Remove 192.168.1.0/24' }).click();
+
+  await expect(page.getByText('Away from home', { exact: true })).toBeVisible();
+});
+
 test('Update token focuses the token field', async ({ page, app, hub }) => {
   await app.launchConnected({ path: '/settings/hub', metricKeys: ['steps'], hasSamples: false });
   hub.setForcedStatus(401);

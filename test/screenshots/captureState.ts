@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { createTranslate } from '@/i18n/createTranslate';
 import type { Language } from '@/i18n/languages';
@@ -28,6 +28,8 @@ export interface CaptureFixtures {
   hub: FakeHub;
   /** Translates into the project's language, for finding controls by name. */
   translate: Translate;
+  /** Scrolls to `locator` at each width, because a resize moves the content. */
+  setScrollTarget: (locator: Locator) => void;
 }
 
 async function saveScreenshot(page: Page, relativePath: string) {
@@ -35,6 +37,17 @@ async function saveScreenshot(page: Page, relativePath: string) {
   await page.screenshot({
     path: path.join(OUTPUT_DIRECTORY, relativePath),
     style: '[data-testid="dev-panel-handle"] { display: none; }',
+  });
+}
+
+/** Discards later timers of over a second, so that a toast or a held request outlasts a capture. */
+export async function disableTimeouts(page: Page) {
+  await page.evaluate(() => {
+    const startTimer = window.setTimeout.bind(window);
+    Object.assign(window, {
+      setTimeout: (handler: TimerHandler, delayMs = 0) =>
+        delayMs > 1000 ? 0 : startTimer(handler, delayMs),
+    });
   });
 }
 
@@ -48,10 +61,13 @@ export function captureState(
       new Intl.Locale(String(locale)).language as Language,
       (value) => value.toLocaleString(locale),
     );
-    await reachState({ page, app, hub, translate });
+    let scrollTarget: Locator | undefined;
+    const setScrollTarget = (locator: Locator) => (scrollTarget = locator);
+    await reachState({ page, app, hub, translate, setScrollTarget });
 
     for (const viewport of VIEWPORTS) {
       await page.setViewportSize(viewport);
+      await scrollTarget?.scrollIntoViewIfNeeded();
       for (const colorScheme of COLOR_SCHEMES) {
         await page.emulateMedia({ colorScheme });
         await saveScreenshot(

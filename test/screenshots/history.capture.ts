@@ -1,4 +1,4 @@
-import { type CaptureFixtures, captureState } from './captureState';
+import { type CaptureFixtures, captureState, disableTimeouts } from './captureState';
 
 const PATH = '/settings/history';
 
@@ -24,6 +24,7 @@ captureState('history-no-metrics', async ({ page, app, translate }) => {
 captureState('history-sending', async (fixtures) => {
   const { page, app, hub, translate } = fixtures;
   await app.launchConnected({ path: PATH, isPro: true });
+  await disableTimeouts(page);
   hub.setDelay(400);
   await startImport(fixtures);
   await page

@@ -19,6 +19,10 @@ captureHubState('hub-connected', ({ page, translate }) =>
   page.getByText(translate('hubSettings.addresses.inUse'), { exact: true }).waitFor(),
 );
 
+captureHubState('hub-dashboard-and-household', async ({ page, translate, setScrollTarget }) =>
+  setScrollTarget(page.getByText(translate('hubSettings.household.note'))),
+);
+
 captureHubState('hub-unauthorized', async ({ page, app, hub, translate }) => {
   hub.setForcedStatus(401);
   await app.addSample('steps', 500);

@@ -24,17 +24,15 @@ captureState(
   },
 );
 
-captureState('settings-nothing-to-restore', async ({ page, app, translate }) => {
+captureState('settings-nothing-to-restore', async ({ page, app, translate, setScrollTarget }) => {
   await app.launchConnected({ path });
   await page.getByRole('button', { name: translate('settings.restorePurchases') }).click();
-  await page.getByText(translate('paywall.notices.nothingToRestore.hint')).scrollIntoViewIfNeeded();
+  setScrollTarget(page.getByText(translate('paywall.notices.nothingToRestore.hint')));
 });
 
-captureState('settings-pro-owned', async ({ page, app, translate }) => {
+captureState('settings-pro-owned', async ({ page, app, translate, setScrollTarget }) => {
   await app.launchConnected({ path, isPro: true });
-  await page
-    .getByRole('button', { name: translate('settings.disconnect.action') })
-    .scrollIntoViewIfNeeded();
+  setScrollTarget(page.getByRole('button', { name: translate('settings.disconnect.action') }));
 });
 
 captureState('settings-disconnect-confirmation', async ({ page, app, translate }) => {

@@ -65,7 +65,7 @@ captureState('shortcuts-binding-picker', async (fixtures) => {
   await fixtures.page.getByRole('radio').first().waitFor();
 });
 
-captureState('shortcuts-automation', async ({ page, app, translate }) => {
+captureState('shortcuts-automation', async ({ page, app, translate, setScrollTarget }) => {
   await app.launchConnected({ path: PATH });
-  await page.getByText(translate('shortcuts.ios.lockedNote')).scrollIntoViewIfNeeded();
+  setScrollTarget(page.getByText(translate('shortcuts.ios.lockedNote')));
 });

@@ -1,6 +1,6 @@
 import type { WatchStatus } from '@/commands/CompanionBridge';
 
-import { type CaptureFixtures, captureState } from './captureState';
+import { type CaptureFixtures, captureState, disableTimeouts } from './captureState';
 
 const PATH = '/settings/watch';
 
@@ -34,6 +34,7 @@ captureState('watch-before-first-snapshot', async (fixtures) => {
 
 captureState('watch-syncing', async (fixtures) => {
   await openWatchScreen(fixtures);
+  await disableTimeouts(fixtures.page);
   fixtures.hub.holdRequests();
   await pressSyncNow(fixtures);
 });
@@ -49,6 +50,7 @@ captureState('watch-phone-unreachable', async (fixtures) => {
   await openWatchScreen(fixtures);
   await fixtures.page.getByTestId('dev-panel-handle').click();
   await fixtures.page.getByRole('switch', { name: 'Phone out of range' }).click();
+  fixtures.setScrollTarget(fixtures.page.getByLabel(fixtures.translate('watch.preview')).last());
 });
 
 captureState('watch-no-readings', async ({ page, app, translate }) => {
@@ -60,6 +62,7 @@ captureState('watch-no-readings', async ({ page, app, translate }) => {
 captureState('watch-selection-full', async (fixtures) => {
   const { page, translate } = fixtures;
   await openWatchScreen(fixtures);
+  await disableTimeouts(page);
   await page.getByRole('checkbox', { name: translate('metric.names.floors_climbed') }).click();
   await page.getByText(translate('watch.selectionFull')).waitFor();
 });

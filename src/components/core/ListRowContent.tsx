@@ -7,13 +7,14 @@ import type { ColorName } from '@/theme/colors';
 import { SPACING } from '@/theme/dimensions';
 import { useIsLargeText } from '@/theme/useIsLargeText';
 
+import { addLineBreakOpportunities } from './addLineBreakOpportunities';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { WrappingRow } from './WrappingRow';
 
 const MIN_TEXT_WIDTH = 96;
-/** Larger, because a URL or an entity ID has no spaces at which to wrap. */
+/** Larger, because a URL or an entity ID is hard to read on several lines. */
 const MIN_MONO_TEXT_WIDTH = 160;
 
 export interface ListRowContentProps {
@@ -28,6 +29,7 @@ export interface ListRowContentProps {
   iconColor?: ColorName;
   /** An alternative to `icon`, such as a `MetricIcon`. */
   leading?: ReactNode;
+  /** Moves below the title when the two do not fit on one line. */
   value?: string;
   /** A non-interactive trailing element, such as a `Badge` or a `SelectionMark`. */
   accessory?: ReactNode;
@@ -60,7 +62,10 @@ export function ListRowContent({
   return (
     <>
       {!isLargeText && leadingElement}
-      <WrappingRow minContentWidth={minTextWidth} trailing={trailing}>
+      <WrappingRow
+        minContentWidth={value === undefined ? minTextWidth : undefined}
+        trailing={trailing}
+      >
         <View style={styles.titleRow}>
           <AppText variant="row" color={titleColor} style={styles.title}>
             {title}
@@ -69,7 +74,7 @@ export function ListRowContent({
         </View>
         {typeof subtitle === 'string' ? (
           <AppText variant={isSubtitleMono ? 'mono' : 'caption'} color="textTertiary">
-            {subtitle}
+            {isSubtitleMono ? addLineBreakOpportunities(subtitle) : subtitle}
           </AppText>
         ) : (
           subtitle

@@ -4,8 +4,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '@/theme/dimensions';
 
 interface WrappingRowProps {
-  /** The width that `children` need at 100% text size. */
-  minContentWidth: number;
+  /** The width that `children` need at 100% text size. Defaults to their unwrapped width. */
+  minContentWidth?: number;
   children: ReactNode;
   trailing: ReactNode;
 }
@@ -17,9 +17,10 @@ export function WrappingRow({
   trailing,
 }: WrappingRowProps): ReactElement {
   const { fontScale } = useWindowDimensions();
+  const flexBasis = minContentWidth === undefined ? 'auto' : minContentWidth * fontScale;
   return (
     <View style={styles.row}>
-      <View style={[styles.content, { flexBasis: minContentWidth * fontScale }]}>{children}</View>
+      <View style={[styles.content, { flexBasis }]}>{children}</View>
       {trailing}
     </View>
   );

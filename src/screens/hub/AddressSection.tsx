@@ -4,6 +4,7 @@ import Cloud from 'lucide-react-native/icons/cloud';
 import Router from 'lucide-react-native/icons/router';
 import { type ReactElement, useState } from 'react';
 
+import { addLineBreakOpportunities } from '@/components/core/addLineBreakOpportunities';
 import { AppText } from '@/components/core/AppText';
 import { Badge } from '@/components/core/Badge';
 import { ListGroup } from '@/components/core/ListGroup';
@@ -16,11 +17,6 @@ import type { Connection } from '@/stores/connectionStore';
 import { RemoteAddressSheet } from './RemoteAddressSheet';
 import { useActiveRoute } from './useActiveRoute';
 import { useConnectionStatus } from './useConnectionStatus';
-
-/** Inserts a zero-width space before each dot, so that `url` wraps between its host's labels. */
-function addLineBreakOpportunities(url: string): string {
-  return url.replaceAll('.', '\u200B.');
-}
 
 function AddressRow({ kind, baseUrl, onPress }: HubRoute & { onPress: () => void }): ReactElement {
   const { translate } = useLocalizer();

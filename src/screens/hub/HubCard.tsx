@@ -9,6 +9,7 @@ import { useConnection, useLocalizer } from '@/screens/shared/runtimeHooks';
 
 import { ConnectionBadge } from './ConnectionBadge';
 import { useActiveRoute } from './useActiveRoute';
+import { useConnectionStatus } from './useConnectionStatus';
 import { useHubName } from './useHubName';
 
 /** Summarizes the connection and opens the Hub page. Without a connection it opens Connect. */
@@ -17,6 +18,8 @@ export function HubCard(): ReactElement {
   const connection = useConnection();
   const activeRoute = useActiveRoute();
   const hubName = useHubName();
+  const status = useConnectionStatus();
+  const hasProblem = status !== 'ok' && status !== 'unverified';
   const icon = <IconTile icon={House} color="hub" size="large" />;
 
   return (
@@ -33,7 +36,7 @@ export function HubCard(): ReactElement {
           }
           isSubtitleMono
           accessory={<ConnectionBadge />}
-          hasChevron={false}
+          hasChevron={hasProblem}
         />
       ) : (
         <NavigationRow

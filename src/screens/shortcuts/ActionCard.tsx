@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import Pin from 'lucide-react-native/icons/pin';
 import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import type { ShortcutAction } from '@/commands/shortcutActions';
 import { Card } from '@/components/core/Card';
@@ -10,6 +10,7 @@ import { IconButton } from '@/components/core/IconButton';
 import { ListRow } from '@/components/core/ListRow';
 import { useLocalizer } from '@/screens/shared/runtimeHooks';
 import type { ColorName } from '@/theme/colors';
+import { SPACING } from '@/theme/dimensions';
 
 import { ReplyPanel } from './ReplyPanel';
 import { RunButton } from './RunButton';
@@ -35,7 +36,7 @@ export function ActionCard({
   const { title, siriPhrase, metric } = action;
 
   return (
-    <Card isPadded={false}>
+    <Card isPadded={false} style={styles.card}>
       <ListRow
         title={title}
         subtitle={isAndroid ? undefined : translate('shortcuts.ios.phrase', { phrase: siriPhrase })}
@@ -66,3 +67,5 @@ export function ActionCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { paddingVertical: SPACING.tiny } });

@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
   panel: {
     gap: SPACING.tiny,
     marginHorizontal: SPACING.cardPadding,
-    marginBottom: SPACING.cardPadding,
+    marginBottom: SPACING.rowPadding,
   },
   messageRow: { flexDirection: 'row', gap: SPACING.small },
   icon: { paddingTop: SPACING.micro },

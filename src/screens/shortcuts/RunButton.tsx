@@ -47,6 +47,5 @@ const styles = StyleSheet.create({
     width: SIZES.touchTarget,
     height: SIZES.touchTarget,
     justifyContent: 'center',
-    marginVertical: SPACING.cardPadding,
   },
 });

@@ -1,14 +1,12 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { TextLink } from '@/components/core/TextLink';
+import { ListRowLink } from '@/components/core/ListRowLink';
 import { getHealthStoreErrorCode } from '@/health/HealthStoreError';
 import type { MetricDef } from '@/metrics/catalog';
 import { useLocalizer, useSyncContext } from '@/screens/shared/runtimeHooks';
 import { useReading } from '@/screens/shared/useReading';
 import { useReportFailure } from '@/screens/shared/useReportFailure';
-import { SPACING } from '@/theme/dimensions';
 
 /** Offers to grant read access while the health store refuses to read `metric`. */
 export function MissingAccessLink({ metric }: { metric: MetricDef }): ReactElement | null {
@@ -27,17 +25,11 @@ export function MissingAccessLink({ metric }: { metric: MetricDef }): ReactEleme
 
   if (getHealthStoreErrorCode(error) !== 'accessDenied') return null;
   return (
-    <View style={styles.link}>
-      <TextLink
-        label={translate('watch.allowAccess')}
-        aria-label={translate('watch.allowMetricAccess', { metric: translate(metric.labelKey) })}
-        trailingIcon={ChevronRight}
-        onPress={() => reportFailure(requestAccess())}
-      />
-    </View>
+    <ListRowLink
+      label={translate('watch.allowAccess')}
+      aria-label={translate('watch.allowMetricAccess', { metric: translate(metric.labelKey) })}
+      trailingIcon={ChevronRight}
+      onPress={() => reportFailure(requestAccess())}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  link: { marginTop: -SPACING.small, paddingHorizontal: SPACING.cardPadding },
-});
