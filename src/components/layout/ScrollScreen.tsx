@@ -70,5 +70,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
   section: { gap: SPACING.medium, paddingHorizontal: SPACING.screenMargin },
   content: { flexGrow: 1, paddingTop: SPACING.tiny, paddingBottom: SPACING.large },
   inlineFooter: { gap: SPACING.medium, marginTop: 'auto' },
-  pinnedFooter: { paddingTop: SPACING.medium, backgroundColor: colors.background },
+  pinnedFooter: {
+    paddingTop: SPACING.medium,
+    backgroundColor: colors.background,
+    // Fades out the content that scrolls under the footer.
+    boxShadow: `0 0 ${SPACING.large}px ${SPACING.medium}px ${colors.background}`,
+  },
 }));
