@@ -33,15 +33,22 @@ export function PaywallScreen(): ReactElement {
     );
   }
   return (
-    <ScrollScreen header={header} footer={<CheckoutFooter />}>
-      <View style={styles.hero}>
-        <Logo size={LOGO_SIZE} />
-        <PageTitle
-          align="center"
-          title={translate('paywall.title')}
-          description={translate('paywall.description')}
-        />
-      </View>
+    <ScrollScreen
+      header={
+        <View>
+          <View style={styles.logo}>
+            <Logo size={LOGO_SIZE} />
+          </View>
+          <View style={StyleSheet.absoluteFill}>{header}</View>
+        </View>
+      }
+      footer={<CheckoutFooter />}
+    >
+      <PageTitle
+        align="center"
+        title={translate('paywall.title')}
+        description={translate('paywall.description')}
+      />
       <BenefitList />
       <PriceCard />
     </ScrollScreen>
@@ -49,5 +56,6 @@ export function PaywallScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  hero: { alignItems: 'center', gap: SPACING.small, paddingTop: SPACING.small },
+  // The logo shares the close button's row, which leaves enough height for the price card.
+  logo: { alignItems: 'center', paddingTop: SPACING.large, paddingBottom: SPACING.tiny },
 });
