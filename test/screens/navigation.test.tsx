@@ -1,7 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import * as illustration from '@/screens/welcome/OrbitIllustration';
+
 import { renderApp } from '../support/renderApp';
+
+afterEach(() => jest.restoreAllMocks());
 
 it('explains an unknown route', async () => {
   renderApp('/');
@@ -10,6 +14,23 @@ it('explains an unknown route', async () => {
   act(() => router.navigate('/no-such-page'));
 
   expect(await screen.findByText('This page doesn’t exist')).toBeOnTheScreen();
+});
+
+it('renders a screen again on a retry after it threw', async () => {
+  // React logs the error that the boundary catches.
+  jest.spyOn(console, 'error').mockImplementation();
+  const renderIllustration = jest
+    .spyOn(illustration, 'OrbitIllustration')
+    .mockImplementation(() => {
+      throw new Error('Render failed');
+    });
+  renderApp('/');
+  await screen.findByText('Something went wrong');
+
+  renderIllustration.mockRestore();
+  fireEvent.press(screen.getByText('Try again'));
+
+  expect(await screen.findByText('Try demo')).toBeOnTheScreen();
 });
 
 it('opens the privacy policy from a deep link before onboarding', async () => {
