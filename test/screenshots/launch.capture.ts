@@ -15,12 +15,12 @@ captureState('launch-load-failed', async ({ page, app, translate }) => {
 });
 
 captureState('launch-render-failed', async ({ page, app, translate }) => {
-  await app.launchConnected({ path: '/bindings' });
+  await app.launchConnected({ path: '/log' });
   await page.evaluate(async () => {
-    const { bindingStore } = await devControls.runtime.waitForContext();
+    const { logStore } = await devControls.runtime.waitForContext();
     // React logs the caught error, which would fail the capture.
     console.error = () => {};
-    bindingStore.setState({ bindings: undefined });
+    logStore.setState({ entries: undefined });
   });
   await page.getByText(translate('navigation.renderFailed.title')).waitFor();
 });

@@ -18,16 +18,17 @@ interface ValueTextProps {
   parts: readonly ValuePart[];
   size?: keyof typeof VARIANTS_BY_SIZE;
   color?: ColorName;
+  align?: 'left' | 'right';
 }
 
 /** Large numbers with small units, as one text: "7 h 24 min". */
-export function ValueText({ parts, size = 'card', color }: ValueTextProps): ReactElement {
+export function ValueText({ parts, size = 'card', color, align }: ValueTextProps): ReactElement {
   const { colors } = useTheme();
   const { numberVariant, unitVariant } = VARIANTS_BY_SIZE[size];
   const { fontFamily, fontSize } = TYPOGRAPHY[unitVariant];
   const unitStyle = { fontFamily, fontSize, letterSpacing: 0, color: colors.textTertiary };
   return (
-    <AppText variant={numberVariant} color={color}>
+    <AppText variant={numberVariant} color={color} align={align}>
       {parts.map(({ number, unit }, index) => (
         <Fragment key={index}>
           {number}

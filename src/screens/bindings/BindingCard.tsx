@@ -35,11 +35,16 @@ interface LabeledValueProps {
 
 function LabeledValue({ label, parts, align, isMuted }: LabeledValueProps): ReactElement {
   return (
-    <View style={[styles.column, align === 'right' && styles.trailingColumn]}>
+    <View style={styles.column}>
       <AppText variant="caption" color="textTertiary" align={align}>
         {label}
       </AppText>
-      <ValueText parts={parts} size="row" color={isMuted ? 'textTertiary' : 'textPrimary'} />
+      <ValueText
+        parts={parts}
+        size="row"
+        align={align}
+        color={isMuted ? 'textTertiary' : 'textPrimary'}
+      />
     </View>
   );
 }
@@ -111,7 +116,6 @@ const styles = StyleSheet.create({
   stack: { gap: SPACING.medium },
   row: { flexDirection: 'row', alignItems: 'center' },
   column: { flex: 1, gap: SPACING.micro },
-  trailingColumn: { alignItems: 'flex-end' },
   header: { gap: SPACING.medium, paddingRight: SIZES.touchTarget + SPACING.medium },
   values: { gap: SPACING.tiny, paddingVertical: SPACING.rowPadding },
   toggle: { position: 'absolute', top: SPACING.cardPadding, right: SPACING.cardPadding },

@@ -77,6 +77,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    columnGap: SPACING.medium,
+    columnGap: SPACING.small,
   },
 });
