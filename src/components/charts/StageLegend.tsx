@@ -6,12 +6,14 @@ import { Card } from '@/components/core/Card';
 import type { Localizer } from '@/i18n/createLocalizer';
 import type { MetricDef } from '@/metrics/catalog';
 import { RADII, SPACING } from '@/theme/dimensions';
+import { useIsNarrowWindow } from '@/theme/useIsNarrowWindow';
 import { useTheme } from '@/theme/useTheme';
 
 import type { StackedSeries, TimelineSeries } from './layout/ChartLayout';
 import { getStageDurations, STAGE_COLORS } from './sleepStages';
 
 const SWATCH_SIZE = 8;
+const MAX_NARROW_COLUMN_COUNT = 3;
 
 interface StageLegendProps {
   metric: MetricDef;
@@ -32,6 +34,8 @@ export function StageLegend({
   const isStacked = series.kind === 'stackedBars';
   const selectedBucket =
     isStacked && selectedIndex !== null ? series.buckets[selectedIndex] : undefined;
+  const durations = getStageDurations(series, selectedBucket);
+  const hasTwoColumns = useIsNarrowWindow() && durations.length > MAX_NARROW_COLUMN_COUNT;
   return (
     <Card variant="inset" style={styles.legend}>
       {isStacked && (
@@ -42,8 +46,12 @@ export function StageLegend({
         </AppText>
       )}
       <View style={styles.entries}>
-        {getStageDurations(series, selectedBucket).map(({ stage, minutes }) => (
-          <View key={stage} accessible style={styles.entry}>
+        {durations.map(({ stage, minutes }) => (
+          <View
+            key={stage}
+            accessible
+            style={[styles.entry, hasTwoColumns && styles.halfWidthEntry]}
+          >
             <View style={styles.name}>
               <View style={[styles.swatch, { backgroundColor: colors[STAGE_COLORS[stage]] }]} />
               <AppText variant="footnote" color="textSecondary">
@@ -67,6 +75,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.tiny,
   },
   entry: { flexGrow: 1, gap: SPACING.micro },
+  halfWidthEntry: { flexBasis: '40%' },
   name: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny },
   swatch: { width: SWATCH_SIZE, height: SWATCH_SIZE, borderRadius: RADII.full },
 });

@@ -1,16 +1,17 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ColorName } from '@/theme/colors';
 import { SPACING } from '@/theme/dimensions';
+import { getMaxFontScale, TYPOGRAPHY } from '@/theme/typography';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 interface IconCaptionProps {
   icon: LucideIcon;
-  text: string;
+  text: string | ReactElement;
   iconColor?: ColorName;
   isCentered?: boolean;
 }
@@ -22,14 +23,20 @@ export function IconCaption({
   iconColor = 'textTertiary',
   isCentered = false,
 }: IconCaptionProps): ReactElement {
+  const fontScale = Math.min(useWindowDimensions().fontScale, getMaxFontScale('caption'));
+  const lineHeight = TYPOGRAPHY.caption.lineHeight * fontScale;
   return (
     <View style={[styles.row, isCentered && styles.centered]}>
-      <View style={styles.icon}>
+      <View style={[styles.icon, { height: lineHeight }]}>
         <Icon icon={icon} size="tiny" color={iconColor} />
       </View>
-      <AppText variant="caption" color="textTertiary" style={styles.text}>
-        {text}
-      </AppText>
+      {typeof text === 'string' ? (
+        <AppText variant="caption" color="textTertiary" style={styles.text}>
+          {text}
+        </AppText>
+      ) : (
+        text
+      )}
     </View>
   );
 }
@@ -37,6 +44,6 @@ export function IconCaption({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.tiny },
   centered: { justifyContent: 'center' },
-  icon: { paddingTop: SPACING.micro, paddingRight: SPACING.micro },
+  icon: { justifyContent: 'center', paddingRight: SPACING.micro },
   text: { flexShrink: 1 },
 });

@@ -72,3 +72,8 @@ export function getSyncOverview(context: ActiveContext, hasNetwork: boolean): Sy
     pendingCount: getQueuedPushes(context).length,
   };
 }
+
+/** Returns whether `status` means that readings reach the hub. */
+export function isHealthyStatus(status: OverallStatus): status is 'syncing' | 'demo' | 'upToDate' {
+  return status === 'syncing' || status === 'demo' || status === 'upToDate';
+}

@@ -4,8 +4,7 @@ import { type ReactElement, useState } from 'react';
 
 import { ConfirmDialog } from '@/components/core/ConfirmDialog';
 import { IconButton } from '@/components/core/IconButton';
-
-import { useLocalizer, useSyncContext } from '../shared/runtimeHooks';
+import { useLocalizer, useSyncContext } from '@/screens/shared/runtimeHooks';
 
 interface ClearLogButtonProps {
   isDisabled: boolean;

@@ -3,8 +3,8 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/core/EmptyState';
+import { useLocalizer } from '@/screens/shared/runtimeHooks';
 
-import { useLocalizer } from '../shared/runtimeHooks';
 import type { LogFilter } from './filterEntries';
 
 interface EmptyLogProps {

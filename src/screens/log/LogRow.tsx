@@ -12,10 +12,11 @@ import { Badge } from '@/components/core/Badge';
 import { IconCaption } from '@/components/core/IconCaption';
 import { ListRow } from '@/components/core/ListRow';
 import { MetricIcon } from '@/components/core/MetricIcon';
+import { useLocalizer } from '@/screens/shared/runtimeHooks';
 import type { SyncLogEntry } from '@/stores/logStore';
 import { SPACING } from '@/theme/dimensions';
+import { useIsNarrowWindow } from '@/theme/useIsNarrowWindow';
 
-import { useLocalizer } from '../shared/runtimeHooks';
 import { describeLogEntry } from './describeLogEntry';
 
 const DIRECTION_ICONS = { push: ArrowUp, pull: ArrowDown };
@@ -30,25 +31,41 @@ const RESULT_BADGES = {
 export const LogRow = memo(function LogRow({ entry }: { entry: SyncLogEntry }): ReactElement {
   const router = useRouter();
   const { title, message, result, time, summary } = describeLogEntry(entry, useLocalizer());
+  const isNarrow = useIsNarrowWindow();
+  const outcome = (
+    <View style={isNarrow ? styles.outcomeBelow : styles.outcomeBeside}>
+      <Badge label={result} {...RESULT_BADGES[entry.result]} />
+      <AppText variant="mono" color="textTertiary">
+        {time}
+      </AppText>
+    </View>
+  );
+
   return (
     <ListRow
       aria-label={summary}
       title={title}
-      subtitle={<IconCaption icon={DIRECTION_ICONS[entry.direction]} text={message} />}
-      leading={<MetricIcon metricKey={entry.metricKey} />}
-      accessory={
-        <View style={styles.outcome}>
-          <Badge label={result} {...RESULT_BADGES[entry.result]} />
-          <AppText variant="mono" color="textTertiary">
-            {time}
-          </AppText>
-        </View>
+      subtitle={
+        <>
+          <IconCaption icon={DIRECTION_ICONS[entry.direction]} text={message} />
+          {isNarrow && outcome}
+        </>
       }
+      leading={<MetricIcon metricKey={entry.metricKey} />}
+      accessory={!isNarrow && outcome}
       onPress={() => router.navigate(`/metric/${entry.metricKey}`)}
     />
   );
 });
 
 const styles = StyleSheet.create({
-  outcome: { alignItems: 'flex-end', gap: SPACING.tiny },
+  outcomeBeside: { alignItems: 'flex-end', gap: SPACING.tiny },
+  outcomeBelow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.tiny,
+    paddingTop: SPACING.tiny,
+  },
 });

@@ -3,10 +3,10 @@ import { useStore } from 'zustand';
 
 import { useTabContentInsets } from '@/components/layout/insets';
 import { Screen } from '@/components/layout/Screen';
+import { GroupedList } from '@/screens/shared/GroupedList';
+import { useLocalizer, useSyncContext } from '@/screens/shared/runtimeHooks';
+import { useNow } from '@/screens/shared/useNow';
 
-import { GroupedList } from '../shared/GroupedList';
-import { useLocalizer, useSyncContext } from '../shared/runtimeHooks';
-import { useNow } from '../shared/useNow';
 import { EmptyLog } from './EmptyLog';
 import { filterEntries, type LogFilter } from './filterEntries';
 import { groupEntriesByDay } from './groupEntriesByDay';

@@ -1,10 +1,8 @@
 import type { Localizer } from '@/i18n/createLocalizer';
 import { getMetric } from '@/metrics/catalog';
+import { formatLogMessage } from '@/screens/shared/formatLogMessage';
+import { preventLineBreaks } from '@/screens/shared/preventLineBreaks';
 import type { SyncLogEntry } from '@/stores/logStore';
-
-import { formatLogMessage } from '../shared/formatLogMessage';
-
-const NO_BREAK_SPACE = '\u00a0';
 
 interface LogEntryDescription {
   title: string;
@@ -19,8 +17,7 @@ function formatTitle(entry: SyncLogEntry, { translate, formatValue }: Localizer)
   const metric = getMetric(entry.metricKey);
   const name = translate(metric.labelKey);
   if (entry.value === null) return name;
-  // A title that wraps keeps the number and its unit on one line.
-  const value = formatValue(metric, entry.value).replaceAll(' ', NO_BREAK_SPACE);
+  const value = preventLineBreaks(formatValue(metric, entry.value));
   return translate('log.metricAndValue', { metric: name, value });
 }
 

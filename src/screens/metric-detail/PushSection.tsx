@@ -5,7 +5,6 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactElement, useState } from 'react';
 
 import { Badge } from '@/components/core/Badge';
-import { Icon } from '@/components/core/Icon';
 import { IconButton } from '@/components/core/IconButton';
 import { ListGroup } from '@/components/core/ListGroup';
 import { ListRow } from '@/components/core/ListRow';
@@ -16,6 +15,13 @@ import { useShowToast } from '@/screens/shared/ToastProvider';
 import { useReportFailure } from '@/screens/shared/useReportFailure';
 
 import { EntityIdSheet } from './EntityIdSheet';
+
+const ZERO_WIDTH_SPACE = '\u200b';
+
+/** Lets `entityId` wrap after an underscore instead of inside a word. */
+function addLineBreakOpportunities(entityId: string): string {
+  return entityId.replaceAll('_', `_${ZERO_WIDTH_SPACE}`);
+}
 
 /** The push toggle and the entity that receives the pushes. */
 export function PushSection({ metric }: { metric: MetricDef }): ReactElement {
@@ -43,10 +49,10 @@ export function PushSection({ metric }: { metric: MetricDef }): ReactElement {
         />
         <ListRow
           title={translate('metricDetail.entity.title')}
-          subtitle={entityId}
+          titleIcon={Pencil}
+          subtitle={addLineBreakOpportunities(entityId)}
           isSubtitleMono
           aria-label={translate('metricDetail.entity.edit', { entityId })}
-          accessory={<Icon icon={Pencil} />}
           onPress={() => setIsEditing(true)}
           control={
             <IconButton

@@ -3,8 +3,10 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/core/AppText';
 import { IconCaption } from '@/components/core/IconCaption';
 import type { MetricDef } from '@/metrics/catalog';
+import { preventLineBreaks } from '@/screens/shared/preventLineBreaks';
 import { useMetricSetting } from '@/screens/shared/runtimeHooks';
 import { useReading } from '@/screens/shared/useReading';
 import { SPACING } from '@/theme/dimensions';
@@ -13,6 +15,22 @@ import { describeSyncTimes } from './describeSyncTimes';
 import { describeWeekComparison } from './readingText';
 import { useSeries } from './useSeries';
 import { useTextContext } from './useTextContext';
+
+const STATEMENT_SEPARATOR = preventLineBreaks(' ·');
+
+/** Each statement is its own text element, so that lines break between statements. */
+function StatementList({ statements }: { statements: string[] }): ReactElement {
+  return (
+    <View accessible style={styles.statements}>
+      {statements.map((statement, index) => (
+        <AppText key={statement} variant="caption" color="textTertiary">
+          {statement}
+          {index < statements.length - 1 && STATEMENT_SEPARATOR}
+        </AppText>
+      ))}
+    </View>
+  );
+}
 
 /** How the reading compares with the past week, and when it was measured, checked and sent. */
 export function ReadingNotes({ metric }: { metric: MetricDef }): ReactElement | null {
@@ -24,13 +42,14 @@ export function ReadingNotes({ metric }: { metric: MetricDef }): ReactElement | 
 
   const comparison =
     weekSeries && describeWeekComparison(metric, reading.value, weekSeries, textContext.localizer);
+  const syncTimes = describeSyncTimes(reading, dataUpdatedAt, setting, textContext);
   return (
     <View style={styles.notes}>
       {comparison && <IconCaption icon={ChartLine} iconColor={metric.category} text={comparison} />}
       <IconCaption
         icon={Clock}
         iconColor={metric.category}
-        text={describeSyncTimes(reading, dataUpdatedAt, setting, textContext)}
+        text={<StatementList statements={syncTimes} />}
       />
     </View>
   );
@@ -42,4 +61,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.cardPadding,
     paddingVertical: SPACING.micro,
   },
+  statements: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.tiny },
 });

@@ -11,12 +11,12 @@ import { IconTile } from '@/components/core/IconTile';
 import type { MetricDef } from '@/metrics/catalog';
 import { useLocalizer, useSyncContext } from '@/screens/shared/runtimeHooks';
 import { useContextQuery } from '@/screens/shared/useContextQuery';
+import { useOpenHealthSettings } from '@/screens/shared/useOpenHealthSettings';
 import { useReading } from '@/screens/shared/useReading';
 import { useReportFailure } from '@/screens/shared/useReportFailure';
 import { getHealthQueryKey } from '@/sync/queryKeys';
 import type { Tone } from '@/theme/colors';
 
-import { useOpenHealthSettings } from '../shared/useOpenHealthSettings';
 import { getNoticeName, type NoticeName } from './getNoticeName';
 import { TrendSkeleton } from './TrendSkeleton';
 

@@ -1,17 +1,16 @@
 import type { Reading } from '@/metrics/Reading';
+import { preventLineBreaks } from '@/screens/shared/preventLineBreaks';
 import type { MetricSetting } from '@/stores/metricStore';
 import { getLocalDate } from '@/time/localDay';
 
 import type { TextContext } from './readingText';
 
-const NO_BREAK_SPACE = '\u00a0';
-
 type PushState = Pick<MetricSetting, 'pendingPush' | 'lastFailure' | 'lastDelivery'>;
 
-/** Returns the time, after its date unless it is today's. "6:40 PM" stays on one line. */
+/** Returns the time, after its date unless it is today's. */
 function formatTimestamp(timestamp: number, { localizer, now, timeZone }: TextContext): string {
   const { translate, formatTime } = localizer;
-  const time = formatTime(timestamp, 'time').replaceAll(' ', NO_BREAK_SPACE);
+  const time = preventLineBreaks(formatTime(timestamp, 'time'));
   if (getLocalDate(timestamp, timeZone) === getLocalDate(now, timeZone)) return time;
   return translate('format.dayAndTime', { day: formatTime(timestamp, 'shortDate'), time });
 }
@@ -45,13 +44,13 @@ function describePush(
   });
 }
 
-/** Returns "Measured 6:40 by Apple Watch · Checked 9:41 · Sent 6:41", without the parts that do not apply. */
+/** Returns those of "Measured 6:40 by Apple Watch", "Checked 9:41" and "Sent 6:41" that apply. */
 export function describeSyncTimes(
   reading: Reading,
   checkedAt: number,
   pushState: PushState,
   context: TextContext,
-): string {
+): string[] {
   const statements = [
     describeMeasurement(reading, context),
     context.localizer.translate('metricDetail.syncTimes.checked', {
@@ -59,5 +58,5 @@ export function describeSyncTimes(
     }),
     describePush(pushState, context),
   ];
-  return statements.filter((statement) => statement !== null).join(' · ');
+  return statements.filter((statement) => statement !== null);
 }

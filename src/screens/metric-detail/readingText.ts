@@ -3,6 +3,7 @@ import type { MetricDef } from '@/metrics/catalog';
 import type { Reading } from '@/metrics/Reading';
 import type { Series } from '@/metrics/Series';
 import { formatReadingTime } from '@/screens/shared/formatReadingTime';
+import { preventLineBreaks } from '@/screens/shared/preventLineBreaks';
 import { HOUR_MS, MINUTE_MS } from '@/time/durations';
 
 export interface TextContext {
@@ -37,8 +38,9 @@ export function describeWeekComparison(
 ): string | null {
   if (!('buckets' in weekSeries) || weekSeries.buckets.length < 2) return null;
 
-  const average = formatValueWithUnit(metric, weekSeries.summary.average);
-  if (formatValueWithUnit(metric, value) === average) {
+  const formattedAverage = formatValueWithUnit(metric, weekSeries.summary.average);
+  const average = preventLineBreaks(formattedAverage);
+  if (formatValueWithUnit(metric, value) === formattedAverage) {
     return translate('metricDetail.comparison.equal', { average });
   }
   if (value > weekSeries.summary.average) {

@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TextLink } from '@/components/core/TextLink';
+import { useLocalizer } from '@/screens/shared/runtimeHooks';
+import { useOpenHealthSettings } from '@/screens/shared/useOpenHealthSettings';
 import { SPACING } from '@/theme/dimensions';
 import { useIsLargeText } from '@/theme/useIsLargeText';
-
-import { useLocalizer } from '../shared/runtimeHooks';
-import { useOpenHealthSettings } from '../shared/useOpenHealthSettings';
 
 /** A row's icon and the gap after it. A row has no icon at large text sizes. */
 const ROW_ICON_COLUMN_WIDTH = 48;

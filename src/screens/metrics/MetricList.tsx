@@ -5,9 +5,9 @@ import type { ViewStyle } from 'react-native';
 
 import { EmptyState } from '@/components/core/EmptyState';
 import type { MetricDef } from '@/metrics/catalog';
+import { GroupedList } from '@/screens/shared/GroupedList';
+import { useLocalizer } from '@/screens/shared/runtimeHooks';
 
-import { GroupedList } from '../shared/GroupedList';
-import { useLocalizer } from '../shared/runtimeHooks';
 import { searchMetrics } from './searchMetrics';
 
 interface MetricListProps {

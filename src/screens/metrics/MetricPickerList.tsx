@@ -6,8 +6,8 @@ import { ListRow } from '@/components/core/ListRow';
 import { MetricIcon } from '@/components/core/MetricIcon';
 import { SelectionMark } from '@/components/core/SelectionMark';
 import type { MetricDef, MetricKey } from '@/metrics/catalog';
+import { useLocalizer } from '@/screens/shared/runtimeHooks';
 
-import { useLocalizer } from '../shared/runtimeHooks';
 import { MetricList } from './MetricList';
 import { MetricSearchField } from './MetricSearchField';
 

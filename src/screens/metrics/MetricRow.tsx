@@ -9,9 +9,9 @@ import { Icon } from '@/components/core/Icon';
 import { ListRow } from '@/components/core/ListRow';
 import { MetricIcon } from '@/components/core/MetricIcon';
 import type { MetricDef } from '@/metrics/catalog';
+import { PushToggle } from '@/screens/shared/PushToggle';
+import { useLocalizer } from '@/screens/shared/runtimeHooks';
 
-import { PushToggle } from '../shared/PushToggle';
-import { useLocalizer } from '../shared/runtimeHooks';
 import { describeMetricRow } from './describeMetricRow';
 import { HealthSettingsLink } from './HealthSettingsLink';
 import { useMetricRowState } from './useMetricRowState';

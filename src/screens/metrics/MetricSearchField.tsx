@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { SearchField } from '@/components/core/SearchField';
-
-import { useLocalizer } from '../shared/runtimeHooks';
+import { useLocalizer } from '@/screens/shared/runtimeHooks';
 
 interface MetricSearchFieldProps {
   value: string;

@@ -5,10 +5,10 @@ import { useStore } from 'zustand';
 import { isFeatureAllowed } from '@/billing/isFeatureAllowed';
 import { TabHeader } from '@/components/layout/TabHeader';
 import { METRIC_KEYS } from '@/metrics/catalog';
+import { useLocalizer, useRuntime, useSyncContext } from '@/screens/shared/runtimeHooks';
+import { SettingsButton } from '@/screens/shared/SettingsButton';
 import { SPACING } from '@/theme/dimensions';
 
-import { useLocalizer, useRuntime, useSyncContext } from '../shared/runtimeHooks';
-import { SettingsButton } from '../shared/SettingsButton';
 import { MetricSearchField } from './MetricSearchField';
 import { ProBanner } from './ProBanner';
 

@@ -2,10 +2,9 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/core/Banner';
-
-import { useProGate } from '../shared/ProGateProvider';
-import { useLocalizer } from '../shared/runtimeHooks';
-import { useSupportedMetrics } from '../shared/useSupportedMetrics';
+import { useProGate } from '@/screens/shared/ProGateProvider';
+import { useLocalizer } from '@/screens/shared/runtimeHooks';
+import { useSupportedMetrics } from '@/screens/shared/useSupportedMetrics';
 
 export function ProBanner(): ReactElement {
   const { translate } = useLocalizer();

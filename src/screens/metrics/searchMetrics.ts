@@ -1,7 +1,6 @@
 import type { Translate } from '@/i18n/Translate';
 import type { MetricDef } from '@/metrics/catalog';
-
-import { normalizeSearchText } from '../shared/normalizeSearchText';
+import { normalizeSearchText } from '@/screens/shared/normalizeSearchText';
 
 /** Returns the metrics whose translated name and category contain every word of `searchText`. */
 export function searchMetrics(

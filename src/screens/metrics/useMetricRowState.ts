@@ -1,8 +1,7 @@
 import { getHealthStoreErrorCode } from '@/health/HealthStoreError';
 import type { MetricDef } from '@/metrics/catalog';
-
-import { useIsAllowed, useMetricSetting, useSyncContext } from '../shared/runtimeHooks';
-import { useReading } from '../shared/useReading';
+import { useIsAllowed, useMetricSetting, useSyncContext } from '@/screens/shared/runtimeHooks';
+import { useReading } from '@/screens/shared/useReading';
 
 /** `unread`: the push is off, or the reading is loading or cannot be read for now. */
 export type MetricRowState =

@@ -41,10 +41,10 @@ describe('describeReadingAge', () => {
 
 describe('describeWeekComparison', () => {
   it.each([
-    ['weight', [70, 72], 'Above your 7-day average of 71 kg'],
-    ['weight', [72, 70], 'Below your 7-day average of 71 kg'],
-    ['weight', [71.002, 70.998], 'The same as your 7-day average of 71 kg'],
-    ['steps', [9000, 1000], 'Below your 7-day average of 5,000 steps so far'],
+    ['weight', [70, 72], 'Above your 7-day average of 71\u00a0kg'],
+    ['weight', [72, 70], 'Below your 7-day average of 71\u00a0kg'],
+    ['weight', [71.002, 70.998], 'The same as your 7-day average of 71\u00a0kg'],
+    ['steps', [9000, 1000], 'Below your 7-day average of 5,000\u00a0steps so far'],
     ['weight', [71], null],
   ] as const)('describes %s of %j as %p', async (metricKey, values, expectedText) => {
     const { healthStore, clock, addSample } = createHealthFixture();
@@ -63,8 +63,8 @@ describe('describeSyncTimes', () => {
     ['Waiting to send', { pendingPush: { ...PENDING_PUSH, nextAttemptAt: NOW } }],
     ['Not delivered', { lastFailure: { reading: HUB_READING, reason: 'rejected' } }],
   ] as const)('ends with the push state "%s"', (expectedText, pushState) => {
-    expect(describeSyncTimes(READING, NOW, { ...EMPTY_PUSH_STATE, ...pushState }, context)).toBe(
-      `Measured 06:40 by Apple Watch · Checked 09:41 · ${expectedText}`,
+    expect(describeSyncTimes(READING, NOW, { ...EMPTY_PUSH_STATE, ...pushState }, context)).toEqual(
+      ['Measured 06:40 by Apple Watch', 'Checked 09:41', expectedText],
     );
   });
 
@@ -72,21 +72,21 @@ describe('describeSyncTimes', () => {
     [
       'a pulled reading',
       { sourceName: 'Scale', isOwn: true },
-      'Measured 06:40 by your binding “Scale” · Checked 09:41',
+      ['Measured 06:40 by your binding “Scale”', 'Checked 09:41'],
     ],
     [
       'an earlier day',
       { sourceName: null, sampleEnd: parseTime('6 18:00') },
-      'Measured Jan 6, 18:00 · Checked 09:41',
+      ['Measured Jan 6, 18:00', 'Checked 09:41'],
     ],
     [
       'a total without samples',
       { value: 0, sampleEnd: parseTime('8 00:00'), period: parseInterval('8 00:00', '9 00:00') },
-      'Checked 09:41',
+      ['Checked 09:41'],
     ],
-  ])('describes the measurement of %s', (_, overrides, expectedText) => {
-    expect(describeSyncTimes({ ...READING, ...overrides }, NOW, EMPTY_PUSH_STATE, context)).toBe(
-      expectedText,
+  ])('describes the measurement of %s', (_, overrides, expectedStatements) => {
+    expect(describeSyncTimes({ ...READING, ...overrides }, NOW, EMPTY_PUSH_STATE, context)).toEqual(
+      expectedStatements,
     );
   });
 });

@@ -1,9 +1,14 @@
+import type {
+  BandPoint,
+  Bar,
+  LineSegment,
+  Point,
+  Rectangle,
+} from '@/components/charts/chartGeometry';
 import type { Localizer } from '@/i18n/createLocalizer';
 import type { MetricDef } from '@/metrics/catalog';
 import type { SleepStage } from '@/metrics/Sample';
 import type { Series } from '@/metrics/Series';
-
-import type { BandPoint, Bar, LineSegment, Point, Rectangle } from '../chartGeometry';
 
 export type ChartSeries = Exclude<Series, { kind: 'empty' }>;
 export type TimelineSeries = Extract<Series, { kind: 'timeline' }>;

@@ -1,11 +1,11 @@
-import type { Bucket } from '@/metrics/Sample';
-
 import {
   createBucketScale,
   createHorizontalLine,
   createValueScale,
   type Point,
-} from '../chartGeometry';
+} from '@/components/charts/chartGeometry';
+import type { Bucket } from '@/metrics/Sample';
+
 import type { AxisLabel, ChartLayout, GridSeries, LayoutOptions, ScrubTarget } from './ChartLayout';
 import { createGridMarks } from './createGridMarks';
 import { createGridLabels } from './timeAxis';

@@ -1,8 +1,14 @@
+import {
+  type Bar,
+  createBars,
+  type Point,
+  type Rectangle,
+  type Scale,
+} from '@/components/charts/chartGeometry';
+import { STACKED_STAGES } from '@/components/charts/sleepStages';
 import type { Bucket, SleepStage } from '@/metrics/Sample';
 import type { SleepBucket } from '@/metrics/Series';
 
-import { type Bar, createBars, type Point, type Rectangle, type Scale } from '../chartGeometry';
-import { STACKED_STAGES } from '../sleepStages';
 import type { ChartMarks, GridSeries } from './ChartLayout';
 
 interface GridGeometry {

@@ -1,12 +1,12 @@
 import { pairs } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 
+import { createHorizontalLine, type LineSegment } from '@/components/charts/chartGeometry';
+import { getTimelineStages } from '@/components/charts/sleepStages';
 import type { SleepSegment } from '@/metrics/createSleepTimeline';
 import type { SleepStage } from '@/metrics/Sample';
 import { getUnionMinutes } from '@/time/intervals';
 
-import { createHorizontalLine, type LineSegment } from '../chartGeometry';
-import { getTimelineStages } from '../sleepStages';
 import type {
   ChartLayout,
   LayoutOptions,

@@ -1,12 +1,12 @@
 import { TZDate } from '@date-fns/tz';
 
+import type { Scale } from '@/components/charts/chartGeometry';
 import type { TimeStyle } from '@/i18n/createTimeFormatter';
 import { createBucketIntervals } from '@/metrics/bucketSamples';
 import type { BucketGrid } from '@/metrics/Series';
 import type { Interval } from '@/time/intervals';
 import { getDayStart } from '@/time/localDay';
 
-import type { Scale } from '../chartGeometry';
 import type { AxisLabel, LayoutOptions } from './ChartLayout';
 
 /** The number of dates or hours that fit side by side on a 320 pt screen. */

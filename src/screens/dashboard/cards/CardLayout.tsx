@@ -2,11 +2,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/core/Card';
+import type { MetricDef } from '@/metrics/catalog';
 import { SPACING } from '@/theme/dimensions';
 
 import { CardTitle } from './CardTitle';
-import type { MetricCardProps } from './MetricCardProps';
-import { useIsNarrowWindow } from './useIsNarrowWindow';
+import { useIsNarrowCard } from './useIsNarrowCard';
+
+export interface MetricCardProps {
+  metric: MetricDef;
+  /** A wide card spans both columns and has its chart beside the value. */
+  isWide: boolean;
+}
 
 interface CardLayoutProps extends MetricCardProps {
   value: ReactElement;
@@ -25,7 +31,7 @@ export function CardLayout({
   chart,
   footer,
 }: CardLayoutProps): ReactElement {
-  const footerLayout = useIsNarrowWindow() ? styles.stackedFooter : styles.spreadFooter;
+  const footerLayout = useIsNarrowCard() ? styles.stackedFooter : styles.spreadFooter;
   return (
     <Card style={styles.card}>
       <View style={styles.column}>
@@ -34,14 +40,15 @@ export function CardLayout({
         {!isWide && chart}
         <View style={[styles.footer, !isWide && footerLayout]}>{footer}</View>
       </View>
-      {isWide && <View style={styles.column}>{chart}</View>}
+      {isWide && <View style={[styles.column, styles.chartColumn]}>{chart}</View>}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, flexDirection: 'row', gap: SPACING.small },
-  column: { flex: 1, justifyContent: 'center', gap: SPACING.tiny + SPACING.micro },
+  column: { flex: 1, gap: SPACING.tiny + SPACING.micro },
+  chartColumn: { justifyContent: 'flex-end' },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',

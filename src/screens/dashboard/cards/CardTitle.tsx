@@ -6,8 +6,9 @@ import { MetricIcon } from '@/components/core/MetricIcon';
 import type { MetricDef } from '@/metrics/catalog';
 import { useLocalizer } from '@/screens/shared/runtimeHooks';
 import { SPACING } from '@/theme/dimensions';
+import { TYPOGRAPHY } from '@/theme/typography';
 
-import { useIsNarrowWindow } from './useIsNarrowWindow';
+import { useIsNarrowCard } from './useIsNarrowCard';
 
 interface CardTitleProps {
   metric: MetricDef;
@@ -16,7 +17,7 @@ interface CardTitleProps {
 
 export function CardTitle({ metric, isMuted }: CardTitleProps): ReactElement {
   const { translate } = useLocalizer();
-  const isNarrow = useIsNarrowWindow();
+  const isNarrow = useIsNarrowCard();
 
   return (
     <View style={isNarrow ? styles.stacked : styles.inline}>
@@ -29,8 +30,15 @@ export function CardTitle({ metric, isMuted }: CardTitleProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // Growing keeps the values of a row aligned when only one of its names wraps.
-  inline: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
+  // Both layouts keep the values of a row aligned when only one of its names wraps.
+  inline: {
+    minHeight: 2 * TYPOGRAPHY.label.lineHeight,
+    marginVertical: -SPACING.tiny,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.small,
+  },
   stacked: { flexGrow: 1, gap: SPACING.tiny },
-  name: { flexShrink: 1 },
+  // A long word extends into the card's padding instead of breaking.
+  name: { flexShrink: 1, minWidth: 0, marginRight: -SPACING.small },
 });

@@ -4,8 +4,7 @@ import { Skeleton } from '@/components/core/Skeleton';
 import { useLocalizer } from '@/screens/shared/runtimeHooks';
 import { TYPOGRAPHY } from '@/theme/typography';
 
-import { CardLayout, getChartHeight } from './CardLayout';
-import type { MetricCardProps } from './MetricCardProps';
+import { CardLayout, getChartHeight, type MetricCardProps } from './CardLayout';
 import { MetricLink } from './MetricLink';
 
 /** The natural line height of `cardValue` text, so that the card keeps its size when it loads. */

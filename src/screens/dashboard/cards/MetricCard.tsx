@@ -4,8 +4,8 @@ import { Platform } from 'react-native';
 import { getHealthStoreErrorCode } from '@/health/HealthStoreError';
 import { useReading } from '@/screens/shared/useReading';
 
+import type { MetricCardProps } from './CardLayout';
 import { LoadingCard } from './LoadingCard';
-import type { MetricCardProps } from './MetricCardProps';
 import { NoticeCard, type NoticeName } from './NoticeCard';
 import { ReadingCard } from './ReadingCard';
 

@@ -8,9 +8,9 @@ import type { MetricDef } from '@/metrics/catalog';
 import { useLocalizer } from '@/screens/shared/runtimeHooks';
 import { SyncStatusBadge } from '@/screens/shared/SyncStatusBadge';
 import { useMetricSyncStatus } from '@/screens/shared/useMetricSyncStatus';
+import { useOpenHealthSettings } from '@/screens/shared/useOpenHealthSettings';
 import { SPACING } from '@/theme/dimensions';
 
-import { useOpenHealthSettings } from '../../shared/useOpenHealthSettings';
 import { CardTitle } from './CardTitle';
 import { MetricLink } from './MetricLink';
 

@@ -3,14 +3,13 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/core/AppText';
 import { ValueText } from '@/components/core/ValueText';
 import type { Reading } from '@/metrics/Reading';
+import { formatReadingTime } from '@/screens/shared/formatReadingTime';
 import { useIsAllowed, useLocalizer } from '@/screens/shared/runtimeHooks';
 import { SyncStatusBadge } from '@/screens/shared/SyncStatusBadge';
 import { useMetricSyncStatus } from '@/screens/shared/useMetricSyncStatus';
 import { useNow } from '@/screens/shared/useNow';
 
-import { formatReadingTime } from '../../shared/formatReadingTime';
-import { CardLayout } from './CardLayout';
-import type { MetricCardProps } from './MetricCardProps';
+import { CardLayout, type MetricCardProps } from './CardLayout';
 import { MetricLink } from './MetricLink';
 import { ProMark } from './ProMark';
 import { WeekChart } from './WeekChart';

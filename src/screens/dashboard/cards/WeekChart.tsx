@@ -10,8 +10,7 @@ import { useContextQuery } from '@/screens/shared/useContextQuery';
 import { useNow } from '@/screens/shared/useNow';
 import { getHealthQueryKey } from '@/sync/queryKeys';
 
-import { getChartHeight } from './CardLayout';
-import type { MetricCardProps } from './MetricCardProps';
+import { getChartHeight, type MetricCardProps } from './CardLayout';
 
 function WeekdayLabels(): ReactElement {
   const { formatTime } = useLocalizer();

@@ -5,11 +5,11 @@ import { AppText } from '@/components/core/AppText';
 import { Card } from '@/components/core/Card';
 import { PressableScale } from '@/components/core/PressableScale';
 import { WrappingRow } from '@/components/core/WrappingRow';
+import { isHealthyStatus } from '@/screens/dashboard/getSyncOverview';
 import { useSyncOverview } from '@/screens/dashboard/useSyncOverview';
 import { useLocalizer } from '@/screens/shared/runtimeHooks';
 import { SPACING } from '@/theme/dimensions';
 
-import { isHealthyStatus } from './isHealthyStatus';
 import { RecentRunsSheet } from './RecentRunsSheet';
 import { RouteBadge } from './RouteBadge';
 import { StatusCaption } from './StatusCaption';

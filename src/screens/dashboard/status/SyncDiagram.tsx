@@ -10,11 +10,10 @@ import Svg, { Line } from 'react-native-svg';
 
 import { Icon } from '@/components/core/Icon';
 import { IconTile } from '@/components/core/IconTile';
-import type { OverallStatus } from '@/screens/dashboard/getSyncOverview';
+import { isHealthyStatus, type OverallStatus } from '@/screens/dashboard/getSyncOverview';
 import { SIZES, SPACING } from '@/theme/dimensions';
 import { useTheme } from '@/theme/useTheme';
 
-import { isHealthyStatus } from './isHealthyStatus';
 import { PulseLine } from './PulseLine';
 
 const DASH_PATTERN = [2, 7];
