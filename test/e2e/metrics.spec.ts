@@ -50,3 +50,11 @@ test('locks a Pro metric when Pro is lost, and keeps its setting', async ({ page
   await app.buyPro();
   await expect(toggle).toBeChecked();
 });
+
+test('opens the detail screen from a row', async ({ page, app }) => {
+  await app.launchConnected({ path: '/metrics' });
+
+  await page.getByRole('button', { name: /^Steps\./ }).click();
+
+  await expect(page).toHaveURL('/metric/steps');
+});

@@ -49,6 +49,14 @@ captureDashboard('loading', 'dashboard.status.titles.syncing', async ({ page, ap
   });
 });
 
+captureDashboard('syncing', 'dashboard.status.titles.syncing', async ({ page, app }) => {
+  await app.launchConnected();
+  await page.evaluate(async () => {
+    const { activityStore } = await devControls.runtime.waitForContext();
+    activityStore.setState({ isSyncing: true });
+  });
+});
+
 captureDashboard('offline', 'syncStatus.pending', async ({ page, app }) => {
   await app.launchConnected({ metricKeys: ['steps', 'heart_rate', 'sleep_duration', 'weight'] });
   await page.evaluate(() => {
