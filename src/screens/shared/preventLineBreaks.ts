@@ -1,6 +1,7 @@
 const NO_BREAK_SPACE = '\u00a0';
+const WORD_JOINER = '\u2060';
 
-/** Returns `text` with no-break spaces, so that "7 h 15 min" or "6:40 PM" stays on one line. */
+/** Removes the line break opportunities from a value such as "7 h 15 min" or "0–100 %". */
 export function preventLineBreaks(text: string): string {
-  return text.replaceAll(' ', NO_BREAK_SPACE);
+  return text.replaceAll(' ', NO_BREAK_SPACE).replaceAll('–', `–${WORD_JOINER}`);
 }
