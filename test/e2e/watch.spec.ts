@@ -28,26 +28,29 @@ test('refuses a fourth watch metric', async ({ page, app }) => {
   await expect(page.getByRole('checkbox', { name: 'Weight' })).not.toBeChecked();
 });
 
-test('Allow access prompts for a metric that was never requested', async ({ page, app }) => {
-  await app.launchConnected({ path: PATH, metricKeys: [], hasSamples: false });
-  await page.evaluate(() => devControls.setAccessDenied('steps', true));
+test.describe('Allow access', () => {
+  test.beforeEach(async ({ page, app }) => {
+    await app.launchConnected({ path: '/settings', metricKeys: [], hasSamples: false });
+    await page.evaluate(() => devControls.setAccessDenied('steps', true));
+    await page.getByRole('button', { name: 'Watch' }).click();
+  });
 
-  await page.getByRole('button', { name: 'Allow access: Steps' }).click();
+  test('prompts for a metric that was never requested', async ({ page }) => {
+    await page.getByRole('button', { name: 'Allow access: Steps' }).click();
 
-  await expect
-    .poll(() => page.evaluate(() => devControls.services.healthStore.accessRequests))
-    .toMatchObject([{ read: [{ key: 'steps' }] }]);
-});
+    await expect
+      .poll(() => page.evaluate(() => devControls.services.healthStore.accessRequests))
+      .toMatchObject([{ read: [{ key: 'steps' }] }]);
+  });
 
-test('Allow access opens the health settings after a refused prompt', async ({ page, app }) => {
-  await app.launchConnected({ path: PATH, metricKeys: [], hasSamples: false });
-  await page.evaluate(() => devControls.setAccessDenied('steps', true));
-  const accessButton = page.getByRole('button', { name: 'Allow access: Steps' });
-  await accessButton.click();
+  test('opens the health settings after a refused prompt', async ({ page }) => {
+    const accessButton = page.getByRole('button', { name: 'Allow access: Steps' });
+    await accessButton.click();
 
-  await accessButton.click();
+    await accessButton.click();
 
-  await expect
-    .poll(() => page.evaluate(() => devControls.services.healthStore.openSettingsCount))
-    .toBe(1);
+    await expect
+      .poll(() => page.evaluate(() => devControls.services.healthStore.openSettingsCount))
+      .toBe(1);
+  });
 });

@@ -1,3 +1,4 @@
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/core/AppText';
@@ -55,7 +56,8 @@ export function RemoteAddressSheet({
       {/* A second footer button would hide the field on a small phone with the keyboard open. */}
       {remoteUrl !== null && (
         <Button
-          variant="destructive"
+          variant="text"
+          icon={Trash}
           label={translate('hubSettings.remote.remove')}
           isDisabled={form.isSaving}
           onPress={form.removeAddress}

@@ -5,7 +5,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/core/IconButton';
 import { useLocalizer } from '@/screens/shared/runtimeHooks';
-import { SIZES, SPACING } from '@/theme/dimensions';
+import { SIZES } from '@/theme/dimensions';
 import { useTheme } from '@/theme/useTheme';
 
 interface RunButtonProps {

@@ -24,6 +24,8 @@ export const test = baseTest.extend<{ hub: FakeHub; app: AppDriver }>({
       }
     });
     await provideFixture(new AppDriver(page, hub));
+    // A request that a route handler is still forwarding fails when the page closes.
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
     expect(errors).toEqual([]);
   },
 });
