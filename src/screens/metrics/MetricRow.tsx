@@ -1,4 +1,5 @@
 import { useRouter } from 'expo-router';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Ban from 'lucide-react-native/icons/ban';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
@@ -7,18 +8,20 @@ import { Platform } from 'react-native';
 import { Badge } from '@/components/core/Badge';
 import { Icon } from '@/components/core/Icon';
 import { ListRow } from '@/components/core/ListRow';
+import { ListRowLink } from '@/components/core/ListRowLink';
 import { MetricIcon } from '@/components/core/MetricIcon';
 import type { MetricDef } from '@/metrics/catalog';
 import { PushToggle } from '@/screens/shared/PushToggle';
 import { useLocalizer } from '@/screens/shared/runtimeHooks';
+import { useOpenHealthSettings } from '@/screens/shared/useOpenHealthSettings';
 
 import { describeMetricRow } from './describeMetricRow';
-import { HealthSettingsLink } from './HealthSettingsLink';
 import { useMetricRowState } from './useMetricRowState';
 
 export function MetricRow({ metric }: { metric: MetricDef }): ReactElement {
   const router = useRouter();
   const localizer = useLocalizer();
+  const openHealthSettings = useOpenHealthSettings();
   const state = useMetricRowState(metric);
   const name = localizer.translate(metric.labelKey);
   const caption = describeMetricRow(metric, state, localizer);
@@ -44,7 +47,13 @@ export function MetricRow({ metric }: { metric: MetricDef }): ReactElement {
         control={<PushToggle key={metric.key} metric={metric} />}
         onPress={() => router.navigate(`/metric/${metric.key}`)}
       />
-      {(isDenied || mayBeDenied) && <HealthSettingsLink />}
+      {(isDenied || mayBeDenied) && (
+        <ListRowLink
+          label={localizer.translate('common.openSettings')}
+          trailingIcon={ArrowUpRight}
+          onPress={openHealthSettings}
+        />
+      )}
     </>
   );
 }
