@@ -53,7 +53,7 @@ test('an existing entity is overwritten only after a confirmation', async ({ pag
   await expect.poll(() => hub.getEntity('sensor.kitchen')?.state).toBe('70.2');
 });
 
-test('an invalid entity ID is kept until the user resets it', async ({ page }) => {
+test('an invalid entity ID is kept on "Keep editing"', async ({ page }) => {
   await detail.openEntitySheet();
   await detail.submitEntityId('sensor.my__weight');
   await expect(detail.sheet.getByRole('alert')).toContainText('An underscore cannot be doubled');
@@ -61,8 +61,14 @@ test('an invalid entity ID is kept until the user resets it', async ({ page }) =
   await detail.sheet.getByRole('button', { name: 'Close' }).click();
   await page.getByRole('button', { name: 'Keep editing' }).click();
   await expect(page.getByRole('textbox')).toHaveValue('sensor.my__weight');
+});
+
+test('"Reset to default" restores the default entity ID', async ({ page }) => {
+  await detail.openEntitySheet();
+  await page.getByRole('textbox').fill('sensor.my_weight');
 
   await page.getByRole('button', { name: 'Reset to default' }).click();
+
   await expect(page.getByRole('textbox')).toHaveValue('sensor.health_weight');
 });
 
