@@ -4,7 +4,7 @@ import type { AppMode } from '@/runtime/createActiveContext';
 
 import { useSyncContext } from './runtimeHooks';
 
-export const START_PATHS = {
+const START_PATHS = {
   disconnected: '/welcome',
   setup: '/permissions',
   connected: '/',
