@@ -29,8 +29,6 @@ export const paywall = {
   buy: 'Buy for {{price}}',
   buying: 'Waiting for the store…',
   restore: 'Restore purchases',
-  terms: 'Terms',
-  privacy: 'Privacy',
   success: { title: 'Pro is unlocked', description: 'Thank you for supporting Vitalume.' },
   notices: {
     restored: { title: 'Purchase restored', hint: 'Pro is unlocked on this phone.' },
