@@ -49,6 +49,7 @@ export function TabBar<Value extends string>({
 
   return (
     <CenteredColumn style={[styles.container, { bottom }]}>
+      <View style={[styles.scrim, { height: bottom, bottom: -bottom }]} />
       <View style={styles.bar}>
         <BlurView tint={colorScheme} style={[StyleSheet.absoluteFill, styles.blur]} />
         <View role="tablist" style={styles.tabList}>
@@ -67,6 +68,15 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     paddingHorizontal: SPACING.medium,
     paddingTop: SPACING.small,
     pointerEvents: 'box-none',
+  },
+  // Fades out the content that scrolls between the bar and the window's edge.
+  scrim: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    pointerEvents: 'none',
+    backgroundColor: colors.background,
+    boxShadow: `0 0 ${SPACING.huge}px ${SPACING.huge}px ${colors.background}`,
   },
   bar: { borderRadius: RADII.full, boxShadow: shadows.floating },
   blur: { overflow: 'hidden', borderRadius: SIZES.tabBar / 2 },
