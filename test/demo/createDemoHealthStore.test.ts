@@ -46,7 +46,7 @@ describe('the demo health store', () => {
   });
 
   it.each([
-    [MINUTE_MS, '8 12:01'],
+    [5 * MINUTE_MS, '8 12:05'],
     [DAY_MS, '9 12:00'],
   ])(
     'has a new heart rate sample after the clock advances by %d ms',
