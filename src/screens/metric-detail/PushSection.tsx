@@ -16,13 +16,6 @@ import { useReportFailure } from '@/screens/shared/useReportFailure';
 
 import { EntityIdSheet } from './EntityIdSheet';
 
-const ZERO_WIDTH_SPACE = '\u200b';
-
-/** Lets `entityId` wrap after an underscore instead of inside a word. */
-function addLineBreakOpportunities(entityId: string): string {
-  return entityId.replaceAll('_', `_${ZERO_WIDTH_SPACE}`);
-}
-
 /** The push toggle and the entity that receives the pushes. */
 export function PushSection({ metric }: { metric: MetricDef }): ReactElement {
   const { translate } = useLocalizer();
@@ -50,7 +43,7 @@ export function PushSection({ metric }: { metric: MetricDef }): ReactElement {
         <ListRow
           title={translate('metricDetail.entity.title')}
           titleIcon={Pencil}
-          subtitle={addLineBreakOpportunities(entityId)}
+          subtitle={entityId}
           isSubtitleMono
           aria-label={translate('metricDetail.entity.edit', { entityId })}
           onPress={() => setIsEditing(true)}
