@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
-import { getHealthStoreErrorCode } from '@/health/HealthStoreError';
+import { classifyReadError, isDeferralCode } from '@/health/HealthStoreError';
 import { useReading } from '@/screens/shared/useReading';
 
 import type { MetricCardProps } from './CardLayout';
@@ -13,9 +13,8 @@ import { ReadingCard } from './ReadingCard';
 const NO_DATA_NOTICE = Platform.OS === 'android' ? 'noData' : 'noDataOrAccess';
 
 function getErrorNotice(error: Error): NoticeName {
-  const code = getHealthStoreErrorCode(error);
-  if (code === 'accessDenied') return 'noAccess';
-  return code === 'deviceLocked' || code === 'deferred' ? 'deferred' : 'readFailed';
+  const failure = classifyReadError(error);
+  return isDeferralCode(failure) ? 'deferred' : failure;
 }
 
 /** Subscribes only to its own metric. A deferred read, as on a locked phone, keeps the last value. */
