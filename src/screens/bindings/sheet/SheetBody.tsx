@@ -23,11 +23,7 @@ export function SheetBody({ editor, onClose }: SheetBodyProps): ReactElement {
   const { translate } = useLocalizer();
   const { healthStore } = useSyncContext();
   const { values, sensors, sensorQuery } = editor;
-  // The systolic metric's binding writes the diastolic value too.
-  const writableMetrics = METRICS.filter(
-    (metric) =>
-      metric.key !== 'blood_pressure_diastolic' && healthStore.supportsMetric(metric, 'write'),
-  );
+  const writableMetrics = METRICS.filter((metric) => healthStore.supportsMetric(metric, 'write'));
 
   function returnToForm(nextValues: BindingFormValues): void {
     editor.setValues(nextValues);
