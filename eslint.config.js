@@ -8,11 +8,13 @@ const typescriptEslint = require('typescript-eslint');
 const LAYERS = [
   ['app'],
   ['src/screens'],
-  ['src/platform'],
+  ['src/data', 'src/platform'],
   ['src/runtime'],
   ['src/commands', 'src/demo'],
   ['src/sync'],
-  ['src/health', 'src/hub', 'src/stores', 'src/billing'],
+  ['src/stores'],
+  ['src/bindings', 'src/automations'],
+  ['src/health', 'src/hub', 'src/billing'],
   ['src/components'],
   ['src/i18n', 'src/theme'],
   ['src/metrics'],
@@ -112,7 +114,7 @@ module.exports = defineConfig([
   },
   {
     files: [
-      'src/{runtime,commands,demo,sync,health,hub,stores,billing,i18n,metrics,time,scheduling}/**',
+      'src/{runtime,commands,demo,sync,bindings,automations,health,hub,stores,billing,i18n,metrics,time,scheduling}/**',
     ],
     ignores: ['src/health/{healthkit,health-connect}/**'],
     rules: {

@@ -1,5 +1,5 @@
 // These packages ship only ES modules, which Jest must transform.
-const ESM_PACKAGES = 'd3-|internmap|make-plural|p-map|yaml/browser';
+const ESM_PACKAGES = '@noble|@scure|d3-|internmap|make-plural|p-map|yaml/browser';
 const REACT_NATIVE_PACKAGES = '@?react-native|@?expo|@shopify|standard-navigation';
 
 function createTransform(caller) {

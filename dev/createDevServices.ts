@@ -5,7 +5,7 @@ import { appStateMonitor } from '@/platform/appStateMonitor';
 import { getSystemLocales } from '@/platform/getSystemLocales';
 import type { Services } from '@/runtime/Services';
 import { createEntitlementStore } from '@/stores/entitlementStore';
-import { systemClock } from '@/time/Clock';
+import { systemClock } from '@/time/clock';
 
 import { FakeBackgroundScheduler } from './fakes/FakeBackgroundScheduler';
 import { FakeBilling } from './fakes/FakeBilling';

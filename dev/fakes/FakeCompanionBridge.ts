@@ -1,7 +1,7 @@
 import type { CommandCatalog, LauncherShortcut, Reply } from '@/commands/commandSchema';
 import type { CommandHandler, CompanionBridge, WatchStatus } from '@/commands/CompanionBridge';
 import type { WatchSnapshot } from '@/commands/watchSnapshotSchema';
-import type { Clock } from '@/time/Clock';
+import type { Clock } from '@/time/clock';
 
 import { ChangeEmitter } from './ChangeEmitter';
 

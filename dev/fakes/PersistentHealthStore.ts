@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { generateSamples } from '@/demo/generateSamples';
 import type { AccessRequest, HealthStore } from '@/health/HealthStore';
-import { systemClock } from '@/time/Clock';
+import { systemClock } from '@/time/clock';
 
 import { FakeHealthStore, type SampleInput } from '../../test/support/FakeHealthStore';
 

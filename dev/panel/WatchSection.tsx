@@ -4,7 +4,7 @@ import type { WatchStatus } from '@/commands/CompanionBridge';
 import { ListGroup } from '@/components/core/ListGroup';
 import { SegmentedControl } from '@/components/core/SegmentedControl';
 import { Section } from '@/components/layout/Section';
-import { RuntimeProvider } from '@/screens/shared/runtimeHooks';
+import { RuntimeReactContext } from '@/data/runtime';
 import { WatchFace } from '@/screens/watch/WatchFace';
 
 import { ToggleRow } from './ToggleRow';
@@ -44,9 +44,9 @@ export function WatchSection(): ReactElement {
 
   return (
     <Section title="Watch">
-      <RuntimeProvider value={runtime}>
+      <RuntimeReactContext value={runtime}>
         <WatchFace snapshot={shownSnapshot} isSyncing={isSyncing} onSync={runSync} />
-      </RuntimeProvider>
+      </RuntimeReactContext>
       <SegmentedControl
         label="Pairing"
         options={STATUS_OPTIONS}

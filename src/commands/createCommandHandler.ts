@@ -1,5 +1,5 @@
 import type { Localizer } from '@/i18n/createLocalizer';
-import type { Clock } from '@/time/Clock';
+import type { Clock } from '@/time/clock';
 import { SECOND_MS } from '@/time/durations';
 
 import { runAction } from './actions/runAction';

@@ -3,8 +3,8 @@ import { isCountUnit, MINUTES_PER_HOUR } from '@/i18n/createValueFormatter';
 import type { replies } from '@/i18n/locales/en/replies';
 import type { MetricDef } from '@/metrics/catalog';
 import type { Quantity, Unit } from '@/metrics/units';
-import { getAge } from '@/time/getAge';
-import { getDayStart } from '@/time/localDay';
+import { getDayStart } from '@/time/days';
+import { getAge } from '@/time/durations';
 
 import type { CommandContext } from './CommandContext';
 

@@ -1,4 +1,4 @@
-import { isFeatureAllowed } from '@/billing/isFeatureAllowed';
+import { isFeatureAllowed } from '@/billing/features';
 import { getMetric, type MetricDef, type MetricKey } from '@/metrics/catalog';
 import type { Reading } from '@/metrics/Reading';
 

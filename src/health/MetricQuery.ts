@@ -1,5 +1,5 @@
 import type { MetricDef } from '@/metrics/catalog';
-import type { Clock } from '@/time/Clock';
+import type { Clock } from '@/time/clock';
 
 import type { HealthStore, SampleFilter } from './HealthStore';
 

@@ -3,9 +3,9 @@ import { clampToRange } from '@/metrics/clampToRange';
 import type { Aggregation } from '@/metrics/MetricProperties';
 import type { Reading } from '@/metrics/Reading';
 import { getSleepMinutes, type SleepPeriod } from '@/metrics/sleepPeriods';
-import type { Clock } from '@/time/Clock';
+import type { Clock } from '@/time/clock';
+import { getTrailingDays } from '@/time/days';
 import { DAY_MS } from '@/time/durations';
-import { getTrailingDays } from '@/time/getTrailingDays';
 import type { Interval } from '@/time/intervals';
 
 import type { HealthStore, SampleFilter } from './HealthStore';

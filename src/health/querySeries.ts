@@ -4,7 +4,7 @@ import type { Bucket } from '@/metrics/Sample';
 import type { BucketGrid, Series, SeriesRange, SleepBucket } from '@/metrics/Series';
 import { sanitizeBuckets, summarizeBuckets } from '@/metrics/seriesBuckets';
 import { createSleepBuckets, createTimelineSeries } from '@/metrics/sleepSeries';
-import type { Clock } from '@/time/Clock';
+import type { Clock } from '@/time/clock';
 
 import type { HealthStore, StatisticsQuery } from './HealthStore';
 import { createMetricQuery, type MetricQuery } from './MetricQuery';

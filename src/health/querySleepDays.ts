@@ -1,7 +1,7 @@
 import { createBucketIntervals } from '@/metrics/bucketSamples';
 import { findSleepDays, type SleepDay, type SleepPeriod } from '@/metrics/sleepPeriods';
+import { getTrailingDays } from '@/time/days';
 import { DAY_MS } from '@/time/durations';
-import { getTrailingDays } from '@/time/getTrailingDays';
 import type { Interval } from '@/time/intervals';
 
 import type { MetricQuery } from './MetricQuery';

@@ -1,7 +1,7 @@
-import type { Connection } from '@/stores/connectionStore';
-import type { Clock } from '@/time/Clock';
+import type { Clock } from '@/time/clock';
 import { MINUTE_MS } from '@/time/durations';
 
+import type { Connection } from './connection';
 import { createHttpHubClient } from './createHttpHubClient';
 import type { ConnectionKind } from './hubAddress';
 import type { HubClient } from './HubClient';

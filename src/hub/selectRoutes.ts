@@ -1,7 +1,6 @@
 import ipaddr from 'ipaddr.js';
 
-import type { Connection } from '@/stores/connectionStore';
-
+import type { Connection } from './connection';
 import type { ConnectionKind } from './hubAddress';
 import type { NetworkState } from './NetworkMonitor';
 

@@ -1,5 +1,5 @@
-import { getAge } from '@/time/getAge';
-import { getDayStart, getLocalDate } from '@/time/localDay';
+import { getDayStart, getLocalDate } from '@/time/days';
+import { getAge } from '@/time/durations';
 
 import type { AppLocale } from './resolveLocale';
 import type { Translate } from './Translate';

@@ -1,7 +1,7 @@
 import { bisector, extent, sum } from 'd3-array';
 
+import { getCachedDayStart } from '@/time/days';
 import { HOUR_MS, MINUTE_MS } from '@/time/durations';
-import { getCachedDayStart } from '@/time/getCachedDayStart';
 import { type Interval, mergeIntervals } from '@/time/intervals';
 
 import type { Bucket } from './Sample';

@@ -1,7 +1,6 @@
+import { getDayStart, getTrailingDays } from '@/time/days';
 import { DAY_MS, HOUR_MS } from '@/time/durations';
-import { getTrailingDays } from '@/time/getTrailingDays';
 import type { Interval } from '@/time/intervals';
-import { getDayStart } from '@/time/localDay';
 
 import { createBucketIntervals } from './bucketSamples';
 import type { BucketGrid, SeriesRange } from './Series';

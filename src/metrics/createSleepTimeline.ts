@@ -1,7 +1,6 @@
 import { group } from 'd3-array';
 
-import type { Interval } from '@/time/intervals';
-import { splitAtBoundaries } from '@/time/splitAtBoundaries';
+import { type Interval, splitAtBoundaries } from '@/time/intervals';
 
 import type { Sample, SleepStage } from './Sample';
 

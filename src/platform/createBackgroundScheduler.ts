@@ -2,7 +2,7 @@ import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'ex
 import { defineTask } from 'expo-task-manager';
 
 import type { BackgroundScheduler } from '@/runtime/Services';
-import { createSerialQueue } from '@/scheduling/createSerialQueue';
+import { createSerialQueue } from '@/scheduling/serialQueue';
 
 const TASK_NAME = 'vitalume-sync';
 

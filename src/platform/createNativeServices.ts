@@ -7,13 +7,13 @@ import { createHealthConnectStore } from '@/health/health-connect/createHealthCo
 import { createHealthKitStore } from '@/health/healthkit/createHealthKitStore';
 import type { HealthStore } from '@/health/HealthStore';
 import type { Services } from '@/runtime/Services';
-import { systemClock } from '@/time/Clock';
+import { systemClock } from '@/time/clock';
 
 import { appStateMonitor } from './appStateMonitor';
 import { createBackgroundScheduler } from './createBackgroundScheduler';
 import { createCompanionBridge } from './createCompanionBridge';
-import { createStoreBilling } from './createStoreBilling';
 import { getSystemLocales } from './getSystemLocales';
+import { createInAppBilling } from './inAppBilling';
 import { keychainStorage } from './keychainStorage';
 import { networkMonitor } from './networkMonitor';
 
@@ -28,7 +28,7 @@ function createHealthStore(): HealthStore {
 export function createNativeServices(): Services {
   return {
     healthStore: createHealthStore(),
-    billing: createStoreBilling(),
+    billing: createInAppBilling(),
     secureStorage: keychainStorage,
     keyValueStorage: AsyncStorage,
     networkMonitor,

@@ -5,7 +5,7 @@ import type { NetworkMonitor } from '@/hub/NetworkMonitor';
 import type { SystemLocale } from '@/i18n/resolveLocale';
 import type { AppStateMonitor } from '@/scheduling/AppStateMonitor';
 import type { KeyValueStorage } from '@/stores/KeyValueStorage';
-import type { Clock } from '@/time/Clock';
+import type { Clock } from '@/time/clock';
 
 export interface BackgroundScheduler {
   /** Sets the function that the OS runs periodically. It must be called at module scope. */

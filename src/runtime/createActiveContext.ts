@@ -1,4 +1,4 @@
-import { isFeatureAllowed } from '@/billing/isFeatureAllowed';
+import { isFeatureAllowed } from '@/billing/features';
 import { createDemoContext } from '@/demo/createDemoContext';
 import { createRoutedHubClient } from '@/hub/createRoutedHubClient';
 import { createSyncContext, type SyncContext } from '@/sync/createSyncContext';

@@ -1,13 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { createSerialQueue } from '@/scheduling/createSerialQueue';
+import { createSerialQueue } from '@/scheduling/serialQueue';
+import { combineStopFunctions, type StopFunction } from '@/scheduling/subscriptions';
 
 import { type ActiveContext, createActiveContext } from './createActiveContext';
 import { loadRuntimeStores } from './loadRuntimeStores';
 import type { RuntimeDependencies } from './runtimeStores';
 import { startBackgroundRegistration } from './triggers/startBackgroundRegistration';
 import { startSyncTriggers } from './triggers/startSyncTriggers';
-import { combineStopFunctions, type StopFunction } from './triggers/StopFunction';
 
 interface ContextState {
   /** Null until the stores have loaded. */

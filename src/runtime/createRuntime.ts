@@ -1,8 +1,7 @@
-import { createPurchaseActions, type PurchaseActions } from '@/billing/createPurchaseActions';
-
 import { type Companion, startCompanion } from './companion/startCompanion';
-import { type ConnectionActions, createConnectionActions } from './createConnectionActions';
+import { type ConnectionActions, createConnectionActions } from './connectionActions';
 import { type ContextManager, createContextManager } from './createContextManager';
+import { createPurchaseActions, type PurchaseActions } from './purchases';
 import { createRuntimeStores, refreshNetworkState, type RuntimeStores } from './runtimeStores';
 import type { Services } from './Services';
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { createSerialQueue } from '@/scheduling/createSerialQueue';
+import { createSerialQueue } from '@/scheduling/serialQueue';
 
 import type { KeyValueStorage } from './KeyValueStorage';
 

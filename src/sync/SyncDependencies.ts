@@ -1,11 +1,11 @@
 import type { QueryClient } from '@tanstack/query-core';
 
-import type { Feature } from '@/billing/isFeatureAllowed';
+import type { Feature } from '@/billing/features';
 import type { HealthStore } from '@/health/HealthStore';
 import type { HubClient } from '@/hub/HubClient';
 import type { Localizer } from '@/i18n/createLocalizer';
 import type { AppStateMonitor } from '@/scheduling/AppStateMonitor';
-import type { Clock } from '@/time/Clock';
+import type { Clock } from '@/time/clock';
 
 import type { SyncStores } from './syncStores';
 

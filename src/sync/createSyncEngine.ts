@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { createSerialQueue } from '@/scheduling/createSerialQueue';
+import { createSerialQueue } from '@/scheduling/serialQueue';
 import type { SyncTrigger } from '@/stores/statusStore';
 
 import { executeSyncRun, type SyncRequest } from './executeSyncRun';

@@ -1,4 +1,4 @@
-import { sort, sum } from 'd3-array';
+import { pairs, sort, sum } from 'd3-array';
 
 import { MINUTE_MS } from './durations';
 
@@ -27,4 +27,11 @@ export function getUnionMinutes(intervals: readonly Interval[]): number {
   return (
     sum(mergeIntervals(intervals), ({ startTime, endTime }) => endTime - startTime) / MINUTE_MS
   );
+}
+
+/** Returns the consecutive intervals between all distinct start and end times of `intervals`. */
+export function splitAtBoundaries(intervals: readonly Interval[]): Interval[] {
+  const boundaries = new Set<number>();
+  for (const { startTime, endTime } of intervals) boundaries.add(startTime).add(endTime);
+  return pairs(sort(boundaries), (startTime, endTime) => ({ startTime, endTime }));
 }

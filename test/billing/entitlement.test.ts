@@ -1,4 +1,4 @@
-import { isFeatureAllowed } from '@/billing/isFeatureAllowed';
+import { isFeatureAllowed } from '@/billing/features';
 import { METRIC_KEYS } from '@/metrics/catalog';
 
 import { app } from '../support/testAppFixture';

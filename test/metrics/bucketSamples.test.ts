@@ -5,8 +5,8 @@ import {
   sumSessionMinutes,
 } from '@/metrics/bucketSamples';
 import type { Bucket } from '@/metrics/Sample';
+import { getTrailingDays } from '@/time/days';
 import { HOUR_MS } from '@/time/durations';
-import { getTrailingDays } from '@/time/getTrailingDays';
 
 import { parseInterval } from '../support/januaryTimes';
 

@@ -27,8 +27,8 @@ describe('module definitions', () => {
 it.each([
   ['onCommand', '*/CompanionBridgeModule.swift', 'src/*/createCompanionBridge.ts'],
   ['CompanionCommand', '*/CommandRunner.kt', 'src/*/createCompanionBridge.ts'],
-  ['onOwnershipChange', '*/StoreBillingModule.swift', 'src/*/createStoreBilling.ts'],
-  ['onOwnershipChange', '*/StoreBillingModule.kt', 'src/*/createStoreBilling.ts'],
+  ['onOwnershipChange', '*/StoreBillingModule.swift', 'src/*/createInAppBilling.ts'],
+  ['onOwnershipChange', '*/StoreBillingModule.kt', 'src/*/createInAppBilling.ts'],
   ['snapshotJson', '*/WatchConnection.swift', '*/PhoneConnection.swift'],
   ['/vitalume/snapshot', '*/WatchConnection.kt', '*/PhoneConnection.kt'],
   ['/vitalume/command', '*/PhoneConnection.kt', 'modules/*/AndroidManifest.xml'],

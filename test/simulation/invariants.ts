@@ -1,7 +1,7 @@
 import { greatest, sum } from 'd3-array';
 
 import type { MetricKey } from '@/metrics/catalog';
-import { getLocalDate } from '@/time/localDay';
+import { getLocalDate } from '@/time/days';
 
 import { ADMIN_TOKEN } from '../../dev/hub/tokens';
 import type { SimulationEvent } from './eventArbitrary';

@@ -1,6 +1,6 @@
 import { least } from 'd3-array';
 
-import type { Clock } from '@/time/Clock';
+import type { Clock } from '@/time/clock';
 
 interface Timer {
   dueAt: number;

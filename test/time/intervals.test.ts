@@ -1,5 +1,4 @@
-import { getUnionMinutes, mergeIntervals } from '@/time/intervals';
-import { splitAtBoundaries } from '@/time/splitAtBoundaries';
+import { getUnionMinutes, mergeIntervals, splitAtBoundaries } from '@/time/intervals';
 
 import { parseInterval } from '../support/januaryTimes';
 

@@ -1,4 +1,4 @@
-import { isFeatureAllowed } from '@/billing/isFeatureAllowed';
+import { isFeatureAllowed } from '@/billing/features';
 import { METRICS } from '@/metrics/catalog';
 
 import type { CommandContext } from '../CommandContext';

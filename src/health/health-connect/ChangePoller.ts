@@ -1,7 +1,7 @@
 import { getChanges, type RecordType } from 'react-native-health-connect';
 
 import type { AppStateMonitor } from '@/scheduling/AppStateMonitor';
-import type { Clock } from '@/time/Clock';
+import type { Clock } from '@/time/clock';
 import { SECOND_MS } from '@/time/durations';
 
 import type { AccessManager } from './AccessManager';

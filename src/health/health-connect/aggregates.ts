@@ -11,9 +11,9 @@ import {
 
 import { createBucketIntervals, sumSamples } from '@/metrics/bucketSamples';
 import type { Bucket } from '@/metrics/Sample';
+import { getLocalDate } from '@/time/days';
 import { DAY_MS, MINUTE_MS } from '@/time/durations';
 import type { Interval } from '@/time/intervals';
-import { getLocalDate } from '@/time/localDay';
 
 import type { AggregateMapping } from './RecordMapping';
 import { createTimeRangeFilter } from './timeRanges';

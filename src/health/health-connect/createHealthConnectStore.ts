@@ -2,7 +2,7 @@ import { initialize } from 'react-native-health-connect';
 
 import type { HealthStore } from '@/health/HealthStore';
 import type { AppStateMonitor } from '@/scheduling/AppStateMonitor';
-import type { Clock } from '@/time/Clock';
+import type { Clock } from '@/time/clock';
 
 import { AccessManager } from './AccessManager';
 import { getAvailability, openSettings } from './availability';

@@ -3,7 +3,7 @@ import { readRecords } from 'react-native-health-connect';
 import type { StatisticsQuery } from '@/health/HealthStore';
 import { averageSamples, createBucketIntervals, sumSessionMinutes } from '@/metrics/bucketSamples';
 import type { Bucket } from '@/metrics/Sample';
-import type { Clock } from '@/time/Clock';
+import type { Clock } from '@/time/clock';
 
 import { aggregateDays, aggregateHours, type AggregateQuery, aggregateRange } from './aggregates';
 import { isZeroLengthRecordError } from './errors';

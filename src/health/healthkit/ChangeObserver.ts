@@ -1,6 +1,6 @@
 import { type SampleTypeIdentifier, subscribeToChanges } from '@kingstinct/react-native-healthkit';
 
-import { createSerialQueue } from '@/scheduling/createSerialQueue';
+import { createSerialQueue } from '@/scheduling/serialQueue';
 
 import { storeBackgroundTypes, updateDelivery } from './backgroundDelivery';
 

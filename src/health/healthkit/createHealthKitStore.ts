@@ -2,7 +2,7 @@ import { isHealthDataAvailable } from '@kingstinct/react-native-healthkit';
 import { openURL } from 'expo-linking';
 
 import type { HealthStore } from '@/health/HealthStore';
-import type { Clock } from '@/time/Clock';
+import type { Clock } from '@/time/clock';
 
 import { getAccessStatus, requestAccess, supportsMetric } from './access';
 import { ChangeObserver } from './ChangeObserver';

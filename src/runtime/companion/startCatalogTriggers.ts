@@ -1,7 +1,7 @@
+import { combineStopFunctions, type StopFunction } from '@/scheduling/subscriptions';
 import type { SyncContext } from '@/sync/createSyncContext';
 
 import type { RuntimeStores } from '../runtimeStores';
-import { combineStopFunctions, type StopFunction } from '../triggers/StopFunction';
 
 /** Calls `refreshCatalog` now, and whenever an input of the command catalog changes. */
 export function startCatalogTriggers(

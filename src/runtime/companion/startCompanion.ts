@@ -3,11 +3,11 @@ import type { CommandHandler } from '@/commands/CompanionBridge';
 import { createCommandCatalog } from '@/commands/createCommandCatalog';
 import { createCommandHandler } from '@/commands/createCommandHandler';
 import type { Localizer } from '@/i18n/createLocalizer';
+import { combineStopFunctions, type StopFunction } from '@/scheduling/subscriptions';
 
 import type { ActiveContext } from '../createActiveContext';
 import type { ContextManager } from '../createContextManager';
 import type { RuntimeDependencies } from '../runtimeStores';
-import { combineStopFunctions, type StopFunction } from '../triggers/StopFunction';
 import { createCommandContext } from './createCommandContext';
 import { createDistinctPublisher } from './createDistinctPublisher';
 import { createWatchPublisher, type WatchPublisher } from './createWatchPublisher';

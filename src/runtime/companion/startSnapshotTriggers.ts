@@ -1,11 +1,11 @@
 import { difference } from 'd3-array';
 
 import { getMetric, type MetricDef } from '@/metrics/catalog';
+import { combineStopFunctions, type StopFunction } from '@/scheduling/subscriptions';
 import { getSyncedMetrics } from '@/sync/syncSelectors';
 
 import type { ActiveContext } from '../createActiveContext';
 import type { RuntimeDependencies } from '../runtimeStores';
-import { combineStopFunctions, type StopFunction } from '../triggers/StopFunction';
 import { subscribeToMetricChanges } from '../triggers/subscribeToMetricChanges';
 
 /** Calls `refreshSnapshot` now, and whenever an input of the watch snapshot changes. */

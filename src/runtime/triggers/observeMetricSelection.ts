@@ -1,10 +1,10 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { MetricDef } from '@/metrics/catalog';
+import { combineStopFunctions, type StopFunction } from '@/scheduling/subscriptions';
 import type { SyncContext } from '@/sync/createSyncContext';
 
 import type { RuntimeDependencies } from '../runtimeStores';
-import { combineStopFunctions, type StopFunction } from './StopFunction';
 
 /** Calls `callback` with the result of `selectMetrics`, at once and whenever that result changes. */
 export function observeMetricSelection(

@@ -1,10 +1,10 @@
 import type { MetricDef } from '@/metrics/catalog';
+import { combineStopFunctions, type StopFunction } from '@/scheduling/subscriptions';
 import type { SyncContext } from '@/sync/createSyncContext';
 import { getSyncedMetrics } from '@/sync/syncSelectors';
 
 import type { RuntimeDependencies } from '../runtimeStores';
 import { observeMetricSelection } from './observeMetricSelection';
-import { combineStopFunctions, type StopFunction } from './StopFunction';
 
 /** Keeps the OS's background delivery and periodic task registered for the synced metrics. */
 export function startBackgroundRegistration(

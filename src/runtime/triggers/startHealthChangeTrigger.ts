@@ -1,10 +1,10 @@
 import type { MetricKey } from '@/metrics/catalog';
+import type { StopFunction } from '@/scheduling/subscriptions';
 import type { SyncContext } from '@/sync/createSyncContext';
 import { getHealthQueryKey } from '@/sync/queryKeys';
 import { getSyncedMetrics } from '@/sync/syncSelectors';
 
 import type { RuntimeDependencies } from '../runtimeStores';
-import type { StopFunction } from './StopFunction';
 import { subscribeToMetricChanges } from './subscribeToMetricChanges';
 
 /** A watch delivers several sample types at once; one run sends them all. */

@@ -1,7 +1,6 @@
+import type { StopFunction } from '@/scheduling/subscriptions';
 import type { SyncContext } from '@/sync/createSyncContext';
-import { getDayStart } from '@/time/localDay';
-
-import type { StopFunction } from './StopFunction';
+import { getDayStart } from '@/time/days';
 
 /** Syncs at local midnight, when daily totals return to zero without a change notification. */
 export function startMidnightTrigger({

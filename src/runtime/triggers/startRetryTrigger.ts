@@ -1,11 +1,10 @@
 import { min } from 'd3-array';
 
+import type { StopFunction } from '@/scheduling/subscriptions';
 import type { SyncInterruption } from '@/stores/statusStore';
 import type { SyncContext } from '@/sync/createSyncContext';
 import { getRetryDelayMs } from '@/sync/push/retrySchedule';
 import { getQueuedPushes } from '@/sync/syncSelectors';
-
-import type { StopFunction } from './StopFunction';
 
 /** These end with a network change or a user action, each of which starts its own run. */
 const INTERRUPTIONS_WITHOUT_RETRY: (SyncInterruption | null)[] = [

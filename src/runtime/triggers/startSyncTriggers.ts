@@ -1,3 +1,4 @@
+import { combineStopFunctions, type StopFunction } from '@/scheduling/subscriptions';
 import type { SyncTrigger } from '@/stores/statusStore';
 import type { SyncContext } from '@/sync/createSyncContext';
 
@@ -5,7 +6,6 @@ import type { RuntimeDependencies } from '../runtimeStores';
 import { startHealthChangeTrigger } from './startHealthChangeTrigger';
 import { startMidnightTrigger } from './startMidnightTrigger';
 import { startRetryTrigger } from './startRetryTrigger';
-import { combineStopFunctions, type StopFunction } from './StopFunction';
 
 /** Syncs `context` now, and on every trigger that occurs while the process is running. */
 export function startSyncTriggers(

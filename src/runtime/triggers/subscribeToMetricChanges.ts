@@ -1,9 +1,9 @@
 import type { MetricDef, MetricKey } from '@/metrics/catalog';
+import { combineStopFunctions, type StopFunction } from '@/scheduling/subscriptions';
 import type { SyncContext } from '@/sync/createSyncContext';
 
 import type { RuntimeDependencies } from '../runtimeStores';
 import { observeMetricSelection } from './observeMetricSelection';
-import { combineStopFunctions, type StopFunction } from './StopFunction';
 
 /** Calls `callback` when the samples of a metric in the current result of `selectMetrics` change. */
 export function subscribeToMetricChanges(

@@ -9,9 +9,9 @@ import { MetricIcon } from '@/components/core/MetricIcon';
 import { PressableScale } from '@/components/core/PressableScale';
 import { Toggle } from '@/components/core/Toggle';
 import { ValueText } from '@/components/core/ValueText';
+import { useLocalizer } from '@/data/runtime';
 import type { ValuePart } from '@/i18n/createValueFormatter';
 import { getMetric } from '@/metrics/catalog';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
 import { type Binding, getBoundEntityIds } from '@/stores/bindingStore';
 import { SIZES, SPACING } from '@/theme/dimensions';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/core/EmptyState';
 import { Entrance } from '@/components/core/Entrance';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
+import { useLocalizer } from '@/data/runtime';
 import type { Binding } from '@/stores/bindingStore';
 import { SPACING } from '@/theme/dimensions';
 

@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { TextLink } from '@/components/core/TextLink';
 import { WrappingRow } from '@/components/core/WrappingRow';
-import { useLocalizer, useSyncContext } from '@/screens/shared/runtimeHooks';
-import { useNow } from '@/screens/shared/useNow';
+import { useLocalizer, useNow, useSyncContext } from '@/data/runtime';
 import type { Binding } from '@/stores/bindingStore';
 
 import { useOpenHealthSettings } from '../shared/useOpenHealthSettings';

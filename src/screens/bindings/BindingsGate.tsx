@@ -2,8 +2,8 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/core/EmptyState';
+import { useLocalizer } from '@/data/runtime';
 import { useProGate } from '@/screens/shared/ProGateProvider';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
 
 import { BindingIllustration } from './BindingIllustration';
 

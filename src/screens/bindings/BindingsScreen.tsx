@@ -7,7 +7,8 @@ import { IconButton } from '@/components/core/IconButton';
 import { useTabContentInsets } from '@/components/layout/insets';
 import { Screen } from '@/components/layout/Screen';
 import { TabHeader } from '@/components/layout/TabHeader';
-import { useIsAllowed, useLocalizer, useSyncContext } from '@/screens/shared/runtimeHooks';
+import { useIsEntitled } from '@/data/entitlement';
+import { useLocalizer, useSyncContext } from '@/data/runtime';
 import type { Binding } from '@/stores/bindingStore';
 
 import { PLATFORM_NAME } from '../shared/platformName';
@@ -27,7 +28,7 @@ export function BindingsScreen(): ReactElement {
   const { translate } = useLocalizer();
   const { bindingStore, createUuid } = useSyncContext();
   const bindings = useStore(bindingStore, (state) => state.bindings);
-  const isAllowed = useIsAllowed('bindings');
+  const isAllowed = useIsEntitled('bindings');
   const contentInsets = useTabContentInsets();
   const [sheet, setSheet] = useState<SheetState | null>(null);
 

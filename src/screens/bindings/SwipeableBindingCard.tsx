@@ -6,7 +6,7 @@ import { AppText } from '@/components/core/AppText';
 import { playImpactHaptic } from '@/components/core/haptics';
 import { Icon } from '@/components/core/Icon';
 import { PressableScale } from '@/components/core/PressableScale';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
+import { useLocalizer } from '@/data/runtime';
 import { getTint } from '@/theme/colors';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { RADII, SPACING } from '@/theme/dimensions';

@@ -1,7 +1,7 @@
 import type { Localizer } from '@/i18n/createLocalizer';
 import { getMetric } from '@/metrics/catalog';
 import type { Binding } from '@/stores/bindingStore';
-import { getDayStart } from '@/time/localDay';
+import { getDayStart } from '@/time/days';
 
 export interface BindingStatus {
   kind: 'saved' | 'skipped' | 'failed' | 'waiting' | 'disabled';

@@ -1,7 +1,7 @@
 import { playErrorHaptic, playImpactHaptic } from '@/components/core/haptics';
-import { useLocalizer, useSyncContext } from '@/screens/shared/runtimeHooks';
+import { useLocalizer, useSyncContext } from '@/data/runtime';
 import { useShowToast } from '@/screens/shared/ToastProvider';
-import { useReportFailure } from '@/screens/shared/useReportFailure';
+import { useErrorToast } from '@/screens/shared/useErrorToast';
 import type { Binding } from '@/stores/bindingStore';
 import type { BindingConflict } from '@/sync/entityRules';
 
@@ -17,7 +17,7 @@ export function useBindingListActions(): BindingListActions {
   const { translate } = useLocalizer();
   const { bindingStore, saveBinding, deleteBinding, restoreBinding } = useSyncContext();
   const showToast = useShowToast();
-  const reportFailure = useReportFailure();
+  const showErrorOnFailure = useErrorToast();
 
   function showConflict(conflict: BindingConflict | null): void {
     if (!conflict) return;
@@ -37,14 +37,14 @@ export function useBindingListActions(): BindingListActions {
       message: translate('bindings.card.deleted', { name: binding.name }),
       action: {
         label: translate('bindings.card.undo'),
-        onPress: () => reportFailure(restoreBinding(binding, index).then(showConflict)),
+        onPress: () => showErrorOnFailure(restoreBinding(binding, index).then(showConflict)),
       },
     });
   }
 
   return {
     setEnabled: (binding, enabled) =>
-      reportFailure(saveBinding({ ...binding, enabled }).then(showConflict)),
-    deleteWithUndo: (bindingId) => reportFailure(deleteAndOfferUndo(bindingId)),
+      showErrorOnFailure(saveBinding({ ...binding, enabled }).then(showConflict)),
+    deleteWithUndo: (bindingId) => showErrorOnFailure(deleteAndOfferUndo(bindingId)),
   };
 }

@@ -5,9 +5,9 @@ import { useController } from 'react-hook-form';
 
 import { SegmentedControl } from '@/components/core/SegmentedControl';
 import { TextField } from '@/components/core/TextField';
+import { useLocalizer } from '@/data/runtime';
 import type { ConnectionKind } from '@/hub/hubAddress';
 
-import { useLocalizer } from '../shared/runtimeHooks';
 import type { ConnectFieldProps } from './ConnectFieldProps';
 
 const EXAMPLE_URLS: Record<ConnectionKind, string> = {

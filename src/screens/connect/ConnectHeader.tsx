@@ -1,8 +1,9 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { useSyncContext } from '@/data/runtime';
+
 import { BackHeader } from '../shared/BackHeader';
-import { useSyncContext } from '../shared/runtimeHooks';
 import { SetupHeader } from '../shared/SetupHeader';
 import { useGoBack } from '../shared/useGoBack';
 

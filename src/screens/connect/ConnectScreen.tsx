@@ -6,8 +6,9 @@ import { Button } from '@/components/core/Button';
 import { IconCaption } from '@/components/core/IconCaption';
 import { PageTitle } from '@/components/layout/PageTitle';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
+import { useConnection } from '@/data/connection';
+import { useLocalizer, useRuntime } from '@/data/runtime';
 
-import { useConnection, useLocalizer, useRuntime } from '../shared/runtimeHooks';
 import { useGoBack } from '../shared/useGoBack';
 import { AddressFields } from './AddressFields';
 import { ConnectHeader } from './ConnectHeader';

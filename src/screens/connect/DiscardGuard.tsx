@@ -3,8 +3,7 @@ import { type NavigationAction, usePreventRemove } from 'expo-router/react-navig
 import { type ReactElement, useState } from 'react';
 
 import { ConfirmDialog } from '@/components/core/ConfirmDialog';
-
-import { useLocalizer } from '../shared/runtimeHooks';
+import { useLocalizer } from '@/data/runtime';
 
 /** Asks before the back button, a swipe or Android's back removes a screen with unsaved input. */
 export function DiscardGuard({ hasUnsavedInput }: { hasUnsavedInput: boolean }): ReactElement {

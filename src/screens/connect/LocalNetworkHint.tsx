@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { Banner } from '@/components/core/Banner';
+import { useLocalizer } from '@/data/runtime';
 import type { ConnectionKind } from '@/hub/hubAddress';
 import { HubError } from '@/hub/HubError';
 
-import { useLocalizer } from '../shared/runtimeHooks';
-import { useReportFailure } from '../shared/useReportFailure';
+import { useErrorToast } from '../shared/useErrorToast';
 
 interface LocalNetworkHintProps {
   kind: ConnectionKind;
@@ -23,7 +23,7 @@ export function LocalNetworkHint({
   onRetry,
 }: LocalNetworkHintProps): ReactElement | null {
   const { translate } = useLocalizer();
-  const reportFailure = useReportFailure();
+  const showErrorOnFailure = useErrorToast();
   const isUnreachable = testError instanceof HubError && testError.code === 'unreachable';
   if (Platform.OS === 'android' || kind !== 'local' || !isUnreachable) return null;
 
@@ -36,7 +36,7 @@ export function LocalNetworkHint({
       action={{ label: translate('common.tryAgain'), onPress: onRetry }}
       secondaryAction={{
         label: translate('common.openSettings'),
-        onPress: () => reportFailure(openSettings()),
+        onPress: () => showErrorOnFailure(openSettings()),
       }}
     />
   );

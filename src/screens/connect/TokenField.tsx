@@ -9,10 +9,10 @@ import { Badge } from '@/components/core/Badge';
 import { IconButton } from '@/components/core/IconButton';
 import { PressableScale } from '@/components/core/PressableScale';
 import { TextField } from '@/components/core/TextField';
+import { useLocalizer } from '@/data/runtime';
 
-import { useLocalizer } from '../shared/runtimeHooks';
 import { useShowToast } from '../shared/ToastProvider';
-import { useReportFailure } from '../shared/useReportFailure';
+import { useErrorToast } from '../shared/useErrorToast';
 import type { ConnectFieldProps } from './ConnectFieldProps';
 
 interface TokenFieldProps extends ConnectFieldProps {
@@ -22,7 +22,7 @@ interface TokenFieldProps extends ConnectFieldProps {
 export function TokenField({ form, ...fieldProps }: TokenFieldProps): ReactElement {
   const { translate } = useLocalizer();
   const showToast = useShowToast();
-  const reportFailure = useReportFailure();
+  const showErrorOnFailure = useErrorToast();
   const { ref, value, onChange } = useController({ control: form.control, name: 'token' }).field;
   const [isRevealed, setIsRevealed] = useState(false);
 
@@ -55,7 +55,7 @@ export function TokenField({ form, ...fieldProps }: TokenFieldProps): ReactEleme
           />
           <PressableScale
             disabled={fieldProps.readOnly}
-            onPress={() => reportFailure(pasteToken())}
+            onPress={() => showErrorOnFailure(pasteToken())}
           >
             <Badge tone="accent" icon={Clipboard} label={translate('connect.paste')} />
           </PressableScale>

@@ -7,26 +7,26 @@ import { View } from 'react-native';
 import { AppText } from '@/components/core/AppText';
 import { Card } from '@/components/core/Card';
 import { TextLink } from '@/components/core/TextLink';
+import { useLocalizer } from '@/data/runtime';
 import { createHubUrlSchema } from '@/hub/hubAddress';
-import type { HubCredentials } from '@/runtime/createConnectionActions';
+import type { HubCredentials } from '@/runtime/connectionActions';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { RADII, SIZES, SPACING } from '@/theme/dimensions';
 
-import { useLocalizer } from '../shared/runtimeHooks';
-import { useReportFailure } from '../shared/useReportFailure';
+import { useErrorToast } from '../shared/useErrorToast';
 
 const STEP_NAMES = ['openProfile', 'chooseSecurity', 'createToken'] as const;
 
 /** Explains how to create a token, and links to that page on the hub whose URL is in `form`. */
 export function TokenHelp({ form }: { form: UseFormReturn<HubCredentials> }): ReactElement {
   const { translate } = useLocalizer();
-  const reportFailure = useReportFailure();
+  const showErrorOnFailure = useErrorToast();
   const styles = useStyles();
 
   function openSecurityPage(): void {
     const { kind, baseUrl } = form.getValues();
     const origin = createHubUrlSchema(kind).safeParse(baseUrl).data;
-    if (origin) reportFailure(openURL(`${origin}/profile/security`));
+    if (origin) showErrorOnFailure(openURL(`${origin}/profile/security`));
     else void form.trigger('baseUrl', { shouldFocus: true });
   }
 

@@ -5,7 +5,7 @@ import type { AccessTokenIssueCode } from '@/hub/accessToken';
 import type { HubUrlIssueCode } from '@/hub/hubAddress';
 import { HubError, type HubErrorCode } from '@/hub/HubError';
 import type { Translate } from '@/i18n/Translate';
-import type { HubCredentials } from '@/runtime/createConnectionActions';
+import type { HubCredentials } from '@/runtime/connectionActions';
 
 import { describeHubError } from '../shared/describeHubError';
 

@@ -6,11 +6,11 @@ import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
 import { playErrorHaptic, playSuccessHaptic } from '@/components/core/haptics';
+import { useConnection } from '@/data/connection';
+import { useRuntime } from '@/data/runtime';
 import { accessTokenSchema } from '@/hub/accessToken';
 import { createHubUrlSchema } from '@/hub/hubAddress';
-import type { HubCredentials } from '@/runtime/createConnectionActions';
-
-import { useConnection, useRuntime } from '../shared/runtimeHooks';
+import type { HubCredentials } from '@/runtime/connectionActions';
 
 const formSchema = z.discriminatedUnion('kind', [
   z.object({

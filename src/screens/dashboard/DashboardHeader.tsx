@@ -3,9 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { Entrance } from '@/components/core/Entrance';
 import { TabHeader } from '@/components/layout/TabHeader';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
+import { useLocalizer, useNow } from '@/data/runtime';
 import { SettingsButton } from '@/screens/shared/SettingsButton';
-import { useNow } from '@/screens/shared/useNow';
 import { SPACING } from '@/theme/dimensions';
 
 import { BlockerBanner } from './banners/BlockerBanner';

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SectionLabel } from '@/components/layout/SectionLabel';
+import { useLocalizer, useSyncContext } from '@/data/runtime';
 import type { PlainTranslationKey } from '@/i18n/Translate';
-import { useLocalizer, useSyncContext } from '@/screens/shared/runtimeHooks';
 import { SPACING } from '@/theme/dimensions';
 
 interface GroupHeadingProps {

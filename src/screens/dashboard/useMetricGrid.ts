@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { useRuntime } from '@/data/runtime';
 import type { MetricCategory } from '@/metrics/MetricProperties';
-import { useRuntime } from '@/screens/shared/runtimeHooks';
 import { getSyncedMetrics } from '@/sync/syncSelectors';
 import { useIsLargeText } from '@/theme/useIsLargeText';
 

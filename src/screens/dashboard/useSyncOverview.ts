@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import { useRuntime } from '@/screens/shared/runtimeHooks';
+import { useRuntime } from '@/data/runtime';
 
 import { getSyncOverview, type SyncOverview } from './getSyncOverview';
 import { useSyncSelector } from './useSyncSelector';

@@ -1,9 +1,9 @@
 import { useCallback, useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
+import { useRuntime, useSyncContext } from '@/data/runtime';
 import type { ActiveContext } from '@/runtime/createActiveContext';
-import { combineStopFunctions } from '@/runtime/triggers/StopFunction';
-import { useRuntime, useSyncContext } from '@/screens/shared/runtimeHooks';
+import { combineStopFunctions } from '@/scheduling/subscriptions';
 
 /** Selects from several stores at once, and renders again only when the result changes shallowly. */
 export function useSyncSelector<Value>(selectValue: (context: ActiveContext) => Value): Value {

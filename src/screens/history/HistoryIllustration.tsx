@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Sparkline } from '@/components/charts/Sparkline';
 import { Card } from '@/components/core/Card';
 import { IconCaption } from '@/components/core/IconCaption';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
+import { useLocalizer } from '@/data/runtime';
 import { SPACING } from '@/theme/dimensions';
 
 const CHART_HEIGHT = 56;

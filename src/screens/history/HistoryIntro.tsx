@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/core/AppText';
 import { Badge } from '@/components/core/Badge';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
+import { useLocalizer } from '@/data/runtime';
 import { SPACING } from '@/theme/dimensions';
 
 import { HistoryIllustration } from './HistoryIllustration';

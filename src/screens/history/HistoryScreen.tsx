@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { useIsAllowed, useSyncContext } from '@/screens/shared/runtimeHooks';
+import { useIsEntitled } from '@/data/entitlement';
+import { useSyncContext } from '@/data/runtime';
 import { getActiveRange } from '@/stores/statisticsStore';
 
 import { ImportOverview } from './ImportOverview';
@@ -9,6 +10,6 @@ import { ImportSetup } from './ImportSetup';
 
 export function HistoryScreen(): ReactElement {
   const activeRange = useStore(useSyncContext().statisticsStore, getActiveRange);
-  const isAllowed = useIsAllowed('statistics');
+  const isAllowed = useIsEntitled('statistics');
   return isAllowed && activeRange ? <ImportOverview activeRange={activeRange} /> : <ImportSetup />;
 }

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/core/AppText';
 import { Card } from '@/components/core/Card';
 import { Section } from '@/components/layout/Section';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
+import { useLocalizer } from '@/data/runtime';
 import { SPACING } from '@/theme/dimensions';
 
 /** Says where Home Assistant shows the statistics, with `statisticId` as the example. */

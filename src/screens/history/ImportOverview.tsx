@@ -4,8 +4,8 @@ import { useStore } from 'zustand';
 import { ListGroup } from '@/components/core/ListGroup';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { Section } from '@/components/layout/Section';
+import { useLocalizer, useSyncContext } from '@/data/runtime';
 import { BackHeader } from '@/screens/shared/BackHeader';
-import { useLocalizer, useSyncContext } from '@/screens/shared/runtimeHooks';
 import type { ImportRange } from '@/stores/statisticsStore';
 
 import { isFailure, type MetricImportStatus } from './getMetricImportStatus';

@@ -5,8 +5,9 @@ import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/core/Button';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { Section } from '@/components/layout/Section';
+import { useIsEntitled } from '@/data/entitlement';
+import { useLocalizer } from '@/data/runtime';
 import { BackHeader } from '@/screens/shared/BackHeader';
-import { useIsAllowed, useLocalizer } from '@/screens/shared/runtimeHooks';
 import type { ImportRange } from '@/stores/statisticsStore';
 
 import { useImportedMetricKeys, useImportStart } from './historyHooks';
@@ -17,7 +18,7 @@ import { RangePicker } from './RangePicker';
 /** The screen while the import is off. */
 export function ImportSetup(): ReactElement {
   const { translate } = useLocalizer();
-  const isAllowed = useIsAllowed('statistics');
+  const isAllowed = useIsEntitled('statistics');
   const hasMetrics = useImportedMetricKeys().length > 0;
   const { startImport, isStarting } = useImportStart();
   const [range, setRange] = useState<ImportRange>('month');

@@ -8,8 +8,8 @@ import { ActivityIndicator } from 'react-native';
 import { Icon } from '@/components/core/Icon';
 import { ListRow } from '@/components/core/ListRow';
 import { MetricIcon } from '@/components/core/MetricIcon';
+import { useLocalizer } from '@/data/runtime';
 import { getMetric } from '@/metrics/catalog';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
 import { useTheme } from '@/theme/useTheme';
 
 import type { MetricImportStatus } from './getMetricImportStatus';

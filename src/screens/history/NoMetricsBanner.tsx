@@ -3,7 +3,7 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/core/Banner';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
+import { useLocalizer } from '@/data/runtime';
 
 export function NoMetricsBanner(): ReactElement {
   const { translate } = useLocalizer();

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import { IconCaption } from '@/components/core/IconCaption';
 import { ProgressBar } from '@/components/core/ProgressBar';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
+import { useLocalizer } from '@/data/runtime';
 import type { ImportProgress } from '@/sync/statistics/executeImportAttempt';
 
 import { SummaryCard } from './SummaryCard';

@@ -5,7 +5,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 
 import { IconCaption } from '@/components/core/IconCaption';
 import { SegmentedControl } from '@/components/core/SegmentedControl';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
+import { useLocalizer } from '@/data/runtime';
 import { IMPORT_RANGES, type ImportRange } from '@/stores/statisticsStore';
 import { SPACING } from '@/theme/dimensions';
 

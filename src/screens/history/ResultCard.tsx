@@ -9,11 +9,10 @@ import { useStore } from 'zustand';
 import { Button } from '@/components/core/Button';
 import { IconCaption } from '@/components/core/IconCaption';
 import { InlineMessage, type Message } from '@/components/core/InlineMessage';
+import { useLocalizer, useNow, useSyncContext } from '@/data/runtime';
 import { HubError } from '@/hub/HubError';
 import type { Translate } from '@/i18n/Translate';
 import { describeHubError } from '@/screens/shared/describeHubError';
-import { useLocalizer, useSyncContext } from '@/screens/shared/runtimeHooks';
-import { useNow } from '@/screens/shared/useNow';
 import type { ImportInterruption } from '@/stores/statisticsStore';
 
 import type { MetricImportStatus } from './getMetricImportStatus';

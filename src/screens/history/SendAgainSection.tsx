@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/core/Button';
 import { Section } from '@/components/layout/Section';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
+import { useLocalizer } from '@/data/runtime';
 import type { ImportRange } from '@/stores/statisticsStore';
 
 import { useImportStart } from './historyHooks';

@@ -2,15 +2,15 @@ import Power from 'lucide-react-native/icons/power';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/core/Button';
-import { useLocalizer, useSyncContext } from '@/screens/shared/runtimeHooks';
+import { useLocalizer, useSyncContext } from '@/data/runtime';
 import { useShowToast } from '@/screens/shared/ToastProvider';
-import { useReportFailure } from '@/screens/shared/useReportFailure';
+import { useErrorToast } from '@/screens/shared/useErrorToast';
 
 /** Cancels the import while it is sending, and otherwise turns the updates off. */
 export function StopButton({ isSending }: { isSending: boolean }): ReactElement {
   const { translate } = useLocalizer();
   const { cancelImport, disableImport } = useSyncContext().statisticsImporter;
-  const reportFailure = useReportFailure();
+  const showErrorOnFailure = useErrorToast();
   const showToast = useShowToast();
 
   async function stopImport(): Promise<void> {
@@ -18,7 +18,7 @@ export function StopButton({ isSending }: { isSending: boolean }): ReactElement 
     showToast({ message: translate('history.stopped') });
   }
 
-  const handlePress = (): void => reportFailure(stopImport());
+  const handlePress = (): void => showErrorOnFailure(stopImport());
   return isSending ? (
     <Button variant="secondary" label={translate('common.cancel')} onPress={handlePress} />
   ) : (

@@ -2,10 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
+import { useSyncContext } from '@/data/runtime';
 import type { MetricKey } from '@/metrics/catalog';
 import { useProGate } from '@/screens/shared/ProGateProvider';
-import { useSyncContext } from '@/screens/shared/runtimeHooks';
-import { useReportFailure } from '@/screens/shared/useReportFailure';
+import { useErrorToast } from '@/screens/shared/useErrorToast';
 import type { ImportRange } from '@/stores/statisticsStore';
 import type { ImportProgress } from '@/sync/statistics/executeImportAttempt';
 import { getPushedMetrics } from '@/sync/syncSelectors';
@@ -22,10 +22,11 @@ interface ImportStart {
 export function useImportStart(): ImportStart {
   const { statisticsImporter } = useSyncContext();
   const { runWithFeature } = useProGate();
-  const reportFailure = useReportFailure();
+  const showErrorOnFailure = useErrorToast();
   const { mutateAsync, isPending } = useMutation({ mutationFn: statisticsImporter.startImport });
   return {
-    startImport: (range) => runWithFeature('statistics', () => reportFailure(mutateAsync(range))),
+    startImport: (range) =>
+      runWithFeature('statistics', () => showErrorOnFailure(mutateAsync(range))),
     isStarting: isPending,
   };
 }

@@ -4,10 +4,9 @@ import { ListGroup } from '@/components/core/ListGroup';
 import { ListRow } from '@/components/core/ListRow';
 import { MetricIcon } from '@/components/core/MetricIcon';
 import { Section } from '@/components/layout/Section';
+import { useLocalizer } from '@/data/runtime';
 import { getDefaultEntityId, personNameSchema } from '@/hub/entityId';
 import { getMetric } from '@/metrics/catalog';
-
-import { useLocalizer } from '../shared/runtimeHooks';
 
 const EXAMPLE_METRIC = getMetric('steps');
 

@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/core/AppText';
 import { Card } from '@/components/core/Card';
+import { useLocalizer } from '@/data/runtime';
 import { SPACING } from '@/theme/dimensions';
 
 import { InsetText } from '../shared/InsetText';
-import { useLocalizer } from '../shared/runtimeHooks';
 
 const MAX_LISTED_COUNT = 5;
 

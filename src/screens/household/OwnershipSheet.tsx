@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 
 import { BottomSheet } from '@/components/core/BottomSheet';
 import { Button } from '@/components/core/Button';
+import { useLocalizer } from '@/data/runtime';
 
-import { useLocalizer } from '../shared/runtimeHooks';
 import { ExistingEntities } from './ExistingEntities';
 import { PersonNameButtons } from './PersonNameButtons';
 import { PersonNameFields } from './PersonNameFields';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/core/Button';
+import { useLocalizer } from '@/data/runtime';
 
-import { useLocalizer } from '../shared/runtimeHooks';
 import type { PersonNameForm } from './usePersonNameForm';
 
 export function PersonNameButtons({ form }: { form: PersonNameForm }): ReactElement {

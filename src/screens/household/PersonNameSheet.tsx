@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { BottomSheet } from '@/components/core/BottomSheet';
+import { useLocalizer } from '@/data/runtime';
 
-import { useLocalizer } from '../shared/runtimeHooks';
 import { PersonNameButtons } from './PersonNameButtons';
 import { PersonNameFields } from './PersonNameFields';
 import { usePersonNameForm } from './usePersonNameForm';

@@ -5,13 +5,13 @@ import { z } from 'zod';
 import { useStore } from 'zustand';
 
 import type { Message } from '@/components/core/InlineMessage';
+import { useLocalizer, useSyncContext } from '@/data/runtime';
 import { type PersonNameIssueCode, personNameSchema } from '@/hub/entityId';
 import type { Translate } from '@/i18n/Translate';
 import type { PushConflict } from '@/sync/entityRules';
 
 import { describeHubError } from '../shared/describeHubError';
 import { describePushConflict } from '../shared/describePushConflict';
-import { useLocalizer, useSyncContext } from '../shared/runtimeHooks';
 
 const formSchema = z.object({ name: personNameSchema });
 

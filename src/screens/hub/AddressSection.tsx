@@ -10,9 +10,9 @@ import { Badge } from '@/components/core/Badge';
 import { ListGroup } from '@/components/core/ListGroup';
 import { ListRow } from '@/components/core/ListRow';
 import { Section } from '@/components/layout/Section';
+import { useLocalizer } from '@/data/runtime';
+import type { Connection } from '@/hub/connection';
 import type { HubRoute } from '@/hub/selectRoutes';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
-import type { Connection } from '@/stores/connectionStore';
 
 import { RemoteAddressSheet } from './RemoteAddressSheet';
 import { useActiveRoute } from './useActiveRoute';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Badge } from '@/components/core/Badge';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
+import { useLocalizer } from '@/data/runtime';
 import type { Tone } from '@/theme/colors';
 
 import { type ConnectionStatus, useConnectionStatus } from './useConnectionStatus';

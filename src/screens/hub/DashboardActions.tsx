@@ -6,10 +6,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { playSuccessHaptic } from '@/components/core/haptics';
 import { TextLink } from '@/components/core/TextLink';
+import { useLocalizer, useSyncContext } from '@/data/runtime';
 import { createDashboardYaml } from '@/hub/createDashboardYaml';
-import { useLocalizer, useSyncContext } from '@/screens/shared/runtimeHooks';
 import { useShowToast } from '@/screens/shared/ToastProvider';
-import { useReportFailure } from '@/screens/shared/useReportFailure';
+import { useErrorToast } from '@/screens/shared/useErrorToast';
 import { getPushedMetrics } from '@/sync/syncSelectors';
 import { SPACING } from '@/theme/dimensions';
 
@@ -22,7 +22,7 @@ export function DashboardActions(): ReactElement {
   const context = useSyncContext();
   const openHub = useOpenHub();
   const showToast = useShowToast();
-  const reportFailure = useReportFailure();
+  const showErrorOnFailure = useErrorToast();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   async function copyDashboard(): Promise<void> {
@@ -45,7 +45,7 @@ export function DashboardActions(): ReactElement {
       <TextLink
         label={translate('hubSettings.dashboard.copy')}
         trailingIcon={Copy}
-        onPress={() => reportFailure(copyDashboard())}
+        onPress={() => showErrorOnFailure(copyDashboard())}
       />
       <TextLink
         role="link"

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { ListGroup } from '@/components/core/ListGroup';
 import { ListRow } from '@/components/core/ListRow';
 import { Section } from '@/components/layout/Section';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
+import { useLocalizer } from '@/data/runtime';
 
 import { DashboardActions } from './DashboardActions';
 

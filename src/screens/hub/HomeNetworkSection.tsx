@@ -10,10 +10,10 @@ import { ListGroup } from '@/components/core/ListGroup';
 import { ListRow } from '@/components/core/ListRow';
 import { Footnote } from '@/components/layout/Footnote';
 import { Section } from '@/components/layout/Section';
+import { useLocalizer, useRuntime } from '@/data/runtime';
+import type { Connection } from '@/hub/connection';
 import { getWifiSubnet, requiresHomeNetwork } from '@/hub/selectRoutes';
-import { useLocalizer, useRuntime } from '@/screens/shared/runtimeHooks';
-import { useReportFailure } from '@/screens/shared/useReportFailure';
-import type { Connection } from '@/stores/connectionStore';
+import { useErrorToast } from '@/screens/shared/useErrorToast';
 
 /** Renders nothing for a connection whose only address is used on every network. */
 export function HomeNetworkSection({
@@ -24,7 +24,7 @@ export function HomeNetworkSection({
   const { translate } = useLocalizer();
   const { networkStore, addHomeNetwork, removeHomeNetwork } = useRuntime();
   const currentSubnet = useStore(networkStore, getWifiSubnet);
-  const reportFailure = useReportFailure();
+  const showErrorOnFailure = useErrorToast();
   const { baseUrl, remoteUrl, homeSubnets } = connection;
   const isUnencrypted = requiresHomeNetwork(baseUrl);
   if (!isUnencrypted && remoteUrl === null) return null;
@@ -47,7 +47,7 @@ export function HomeNetworkSection({
                 variant="plain"
                 icon={Trash}
                 label={translate('hubSettings.networks.remove', { subnet })}
-                onPress={() => reportFailure(removeHomeNetwork(subnet))}
+                onPress={() => showErrorOnFailure(removeHomeNetwork(subnet))}
               />
             }
           />
@@ -60,7 +60,7 @@ export function HomeNetworkSection({
             titleColor="accent"
             subtitle={currentSubnet}
             isSubtitleMono
-            onPress={() => reportFailure(addHomeNetwork())}
+            onPress={() => showErrorOnFailure(addHomeNetwork())}
           />
         )}
         {currentSubnet === null && homeSubnets.length === 0 && (

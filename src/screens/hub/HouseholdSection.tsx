@@ -6,8 +6,8 @@ import { Card } from '@/components/core/Card';
 import { ListRow } from '@/components/core/ListRow';
 import { Footnote } from '@/components/layout/Footnote';
 import { Section } from '@/components/layout/Section';
+import { useLocalizer, useSyncContext } from '@/data/runtime';
 import { PersonNameSheet } from '@/screens/household/PersonNameSheet';
-import { useLocalizer, useSyncContext } from '@/screens/shared/runtimeHooks';
 
 export function HouseholdSection(): ReactElement {
   const { translate } = useLocalizer();

@@ -4,8 +4,9 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/core/AppText';
 import { Card } from '@/components/core/Card';
 import { IconTile } from '@/components/core/IconTile';
+import { useConnection } from '@/data/connection';
+import { useLocalizer } from '@/data/runtime';
 import { NavigationRow } from '@/screens/shared/NavigationRow';
-import { useConnection, useLocalizer } from '@/screens/shared/runtimeHooks';
 
 import { ConnectionBadge } from './ConnectionBadge';
 import { useActiveRoute } from './useActiveRoute';

@@ -6,7 +6,8 @@ import { useStore } from 'zustand';
 import { IconButton } from '@/components/core/IconButton';
 import { ListGroup } from '@/components/core/ListGroup';
 import { ListRow } from '@/components/core/ListRow';
-import { useLocalizer, usePreference, useSyncContext } from '@/screens/shared/runtimeHooks';
+import { usePreference } from '@/data/preferences';
+import { useLocalizer, useSyncContext } from '@/data/runtime';
 import { useSavePreferences } from '@/screens/shared/useSavePreferences';
 import { getPushedMetrics } from '@/sync/syncSelectors';
 

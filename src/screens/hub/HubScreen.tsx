@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
+import { useConnection } from '@/data/connection';
+import { useLocalizer, useSyncContext } from '@/data/runtime';
 import { BackHeader } from '@/screens/shared/BackHeader';
-import { useConnection, useLocalizer, useSyncContext } from '@/screens/shared/runtimeHooks';
 
 import { AddressSection } from './AddressSection';
 import { DashboardSection } from './DashboardSection';

@@ -8,8 +8,8 @@ import { Button } from '@/components/core/Button';
 import { Card } from '@/components/core/Card';
 import { IconTile } from '@/components/core/IconTile';
 import { ListRow } from '@/components/core/ListRow';
+import { useLocalizer, useSyncContext } from '@/data/runtime';
 import type { PlainTranslationKey } from '@/i18n/Translate';
-import { useLocalizer, useSyncContext } from '@/screens/shared/runtimeHooks';
 import { SPACING } from '@/theme/dimensions';
 
 import { ConnectionBadge } from './ConnectionBadge';

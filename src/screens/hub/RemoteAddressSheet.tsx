@@ -5,7 +5,7 @@ import { AppText } from '@/components/core/AppText';
 import { BottomSheet } from '@/components/core/BottomSheet';
 import { Button } from '@/components/core/Button';
 import { TextField } from '@/components/core/TextField';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
+import { useLocalizer } from '@/data/runtime';
 
 import { useRemoteAddressForm } from './useRemoteAddressForm';
 

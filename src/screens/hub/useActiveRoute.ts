@@ -1,7 +1,8 @@
 import { useStore } from 'zustand';
 
+import { useConnection } from '@/data/connection';
+import { useRuntime } from '@/data/runtime';
 import { type HubRoute, selectRoutes } from '@/hub/selectRoutes';
-import { useConnection, useRuntime } from '@/screens/shared/runtimeHooks';
 
 /** Returns the hub address for the current network, or null when none may be used on it. */
 export function useActiveRoute(): HubRoute | null {

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import { useRuntime, useSyncContext } from '@/screens/shared/runtimeHooks';
+import { useRuntime, useSyncContext } from '@/data/runtime';
 import { type HubStatus, isSyncPaused } from '@/stores/statusStore';
 
 import { useActiveRoute } from './useActiveRoute';

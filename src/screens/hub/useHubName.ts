@@ -1,5 +1,4 @@
-import { useLocalizer, useSyncContext } from '@/screens/shared/runtimeHooks';
-import { useContextQuery } from '@/screens/shared/useContextQuery';
+import { useContextQuery, useLocalizer, useSyncContext } from '@/data/runtime';
 
 import { useConnectionStatus } from './useConnectionStatus';
 

@@ -1,8 +1,8 @@
 import { openURL } from 'expo-linking';
 
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
+import { useLocalizer } from '@/data/runtime';
 import { useShowToast } from '@/screens/shared/ToastProvider';
-import { useReportFailure } from '@/screens/shared/useReportFailure';
+import { useErrorToast } from '@/screens/shared/useErrorToast';
 
 import { useActiveRoute } from './useActiveRoute';
 
@@ -14,10 +14,10 @@ export function useOpenHub(): () => void {
   const { translate } = useLocalizer();
   const route = useActiveRoute();
   const showToast = useShowToast();
-  const reportFailure = useReportFailure();
+  const showErrorOnFailure = useErrorToast();
 
   return () => {
-    if (route) reportFailure(openURL(route.baseUrl));
+    if (route) showErrorOnFailure(openURL(route.baseUrl));
     else showToast({ message: translate('hubError.awayFromHome.hint') });
   };
 }

@@ -5,10 +5,10 @@ import { z } from 'zod';
 
 import { playErrorHaptic } from '@/components/core/haptics';
 import type { Message } from '@/components/core/InlineMessage';
+import { useLocalizer, useRuntime } from '@/data/runtime';
 import { createHubUrlSchema, type HubUrlIssueCode } from '@/hub/hubAddress';
 import { HubError } from '@/hub/HubError';
 import { describeHubError } from '@/screens/shared/describeHubError';
-import { useLocalizer, useRuntime } from '@/screens/shared/runtimeHooks';
 
 const formSchema = z.object({ url: createHubUrlSchema('remote') });
 

@@ -13,9 +13,9 @@ import { Footnote } from '@/components/layout/Footnote';
 import { PageTitle } from '@/components/layout/PageTitle';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { Section } from '@/components/layout/Section';
+import { useLocalizer } from '@/data/runtime';
 import { BackHeader } from '@/screens/shared/BackHeader';
 import { NavigationRow } from '@/screens/shared/NavigationRow';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
 import { SPACING } from '@/theme/dimensions';
 
 const LOGO_SIZE = 72;

@@ -7,7 +7,7 @@ import Watch from 'lucide-react-native/icons/watch';
 import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactElement } from 'react';
 
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
+import { useLocalizer } from '@/data/runtime';
 
 import { LegalDocument } from './LegalDocument';
 

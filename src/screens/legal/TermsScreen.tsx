@@ -8,7 +8,7 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
+import { useLocalizer } from '@/data/runtime';
 
 import { LegalDocument } from './LegalDocument';
 

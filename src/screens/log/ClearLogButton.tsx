@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 
 import { ConfirmDialog } from '@/components/core/ConfirmDialog';
 import { IconButton } from '@/components/core/IconButton';
-import { useLocalizer, useSyncContext } from '@/screens/shared/runtimeHooks';
+import { useLocalizer, useSyncContext } from '@/data/runtime';
 
 interface ClearLogButtonProps {
   isDisabled: boolean;

@@ -3,7 +3,7 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/core/EmptyState';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
+import { useLocalizer } from '@/data/runtime';
 
 import type { LogFilter } from './filterEntries';
 

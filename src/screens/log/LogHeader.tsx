@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { SegmentedControl } from '@/components/core/SegmentedControl';
 import { TabHeader } from '@/components/layout/TabHeader';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
+import { useLocalizer } from '@/data/runtime';
 
 import { ClearLogButton } from './ClearLogButton';
 import type { LogFilter } from './filterEntries';

@@ -12,7 +12,7 @@ import { Badge } from '@/components/core/Badge';
 import { IconCaption } from '@/components/core/IconCaption';
 import { ListRow } from '@/components/core/ListRow';
 import { MetricIcon } from '@/components/core/MetricIcon';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
+import { useLocalizer } from '@/data/runtime';
 import type { SyncLogEntry } from '@/stores/logStore';
 import { SPACING } from '@/theme/dimensions';
 import { useIsNarrowWindow } from '@/theme/useIsNarrowWindow';

@@ -3,9 +3,8 @@ import { useStore } from 'zustand';
 
 import { useTabContentInsets } from '@/components/layout/insets';
 import { Screen } from '@/components/layout/Screen';
+import { useLocalizer, useNow, useSyncContext } from '@/data/runtime';
 import { GroupedList } from '@/screens/shared/GroupedList';
-import { useLocalizer, useSyncContext } from '@/screens/shared/runtimeHooks';
-import { useNow } from '@/screens/shared/useNow';
 
 import { EmptyLog } from './EmptyLog';
 import { filterEntries, type LogFilter } from './filterEntries';

@@ -1,7 +1,7 @@
 import { group } from 'd3-array';
 
 import type { SyncLogEntry } from '@/stores/logStore';
-import { getTrailingDays } from '@/time/getTrailingDays';
+import { getTrailingDays } from '@/time/days';
 import type { Interval } from '@/time/intervals';
 
 /** Groups `entries` by the start of their local day, and keeps their order. */

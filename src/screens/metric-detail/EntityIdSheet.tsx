@@ -5,8 +5,8 @@ import { BottomSheet } from '@/components/core/BottomSheet';
 import { Button } from '@/components/core/Button';
 import { InlineMessage } from '@/components/core/InlineMessage';
 import { TextField } from '@/components/core/TextField';
+import { useLocalizer } from '@/data/runtime';
 import type { MetricKey } from '@/metrics/catalog';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
 
 import { useEntityIdForm } from './useEntityIdForm';
 

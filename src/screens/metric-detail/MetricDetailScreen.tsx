@@ -2,10 +2,10 @@ import { Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
+import { useLocalizer } from '@/data/runtime';
 import { getMetric, metricKeySchema } from '@/metrics/catalog';
 import { NotFoundScreen } from '@/screens/navigation/NotFoundScreen';
 import { BackHeader } from '@/screens/shared/BackHeader';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
 
 import { MetricSections } from './MetricSections';
 

@@ -4,9 +4,10 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/core/Card';
 import { EmptyState } from '@/components/core/EmptyState';
 import { MetricIcon } from '@/components/core/MetricIcon';
+import { useIsEntitled } from '@/data/entitlement';
+import { useLocalizer, useSyncContext } from '@/data/runtime';
 import type { MetricDef } from '@/metrics/catalog';
 import { useProGate } from '@/screens/shared/ProGateProvider';
-import { useIsAllowed, useLocalizer, useSyncContext } from '@/screens/shared/runtimeHooks';
 
 import { PushSection } from './PushSection';
 import { ReadingHeader } from './ReadingHeader';
@@ -18,7 +19,7 @@ export function MetricSections({ metric }: { metric: MetricDef }): ReactElement 
   const { translate } = useLocalizer();
   const { healthStore, mode } = useSyncContext();
   const { openPaywall } = useProGate();
-  const canShowData = useIsAllowed(metric.key) || mode === 'demo';
+  const canShowData = useIsEntitled(metric.key) || mode === 'demo';
 
   if (!healthStore.supportsMetric(metric, 'read')) {
     return (

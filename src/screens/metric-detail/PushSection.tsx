@@ -8,11 +8,13 @@ import { Badge } from '@/components/core/Badge';
 import { IconButton } from '@/components/core/IconButton';
 import { ListGroup } from '@/components/core/ListGroup';
 import { ListRow } from '@/components/core/ListRow';
+import { useIsEntitled } from '@/data/entitlement';
+import { useMetricSetting } from '@/data/metrics';
+import { useLocalizer } from '@/data/runtime';
 import type { MetricDef } from '@/metrics/catalog';
 import { PushToggle } from '@/screens/shared/PushToggle';
-import { useIsAllowed, useLocalizer, useMetricSetting } from '@/screens/shared/runtimeHooks';
 import { useShowToast } from '@/screens/shared/ToastProvider';
-import { useReportFailure } from '@/screens/shared/useReportFailure';
+import { useErrorToast } from '@/screens/shared/useErrorToast';
 
 import { EntityIdSheet } from './EntityIdSheet';
 
@@ -20,9 +22,9 @@ import { EntityIdSheet } from './EntityIdSheet';
 export function PushSection({ metric }: { metric: MetricDef }): ReactElement {
   const { translate } = useLocalizer();
   const { entityId } = useMetricSetting(metric.key);
-  const isAllowed = useIsAllowed(metric.key);
+  const isAllowed = useIsEntitled(metric.key);
   const showToast = useShowToast();
-  const reportFailure = useReportFailure();
+  const showErrorOnFailure = useErrorToast();
   const [isEditing, setIsEditing] = useState(false);
 
   async function copyEntityId(): Promise<void> {
@@ -52,7 +54,7 @@ export function PushSection({ metric }: { metric: MetricDef }): ReactElement {
               variant="plain"
               icon={Copy}
               label={translate('metricDetail.entity.copy')}
-              onPress={() => reportFailure(copyEntityId())}
+              onPress={() => showErrorOnFailure(copyEntityId())}
             />
           }
         />

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/core/AppText';
 import { MetricIcon } from '@/components/core/MetricIcon';
 import { ValueText } from '@/components/core/ValueText';
+import { useReading } from '@/data/readings';
 import type { MetricDef } from '@/metrics/catalog';
 import { SyncStatusBadge } from '@/screens/shared/SyncStatusBadge';
 import { useMetricSyncStatus } from '@/screens/shared/useMetricSyncStatus';
-import { useReading } from '@/screens/shared/useReading';
 import { SPACING } from '@/theme/dimensions';
 
 import { describeReadingAge } from './readingText';

@@ -5,15 +5,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/core/AppText';
 import { IconCaption } from '@/components/core/IconCaption';
+import { useMetricSetting } from '@/data/metrics';
+import { useReading, useSeries } from '@/data/readings';
 import type { MetricDef } from '@/metrics/catalog';
 import { preventLineBreaks } from '@/screens/shared/preventLineBreaks';
-import { useMetricSetting } from '@/screens/shared/runtimeHooks';
-import { useReading } from '@/screens/shared/useReading';
 import { SPACING } from '@/theme/dimensions';
 
 import { describeSyncTimes } from './describeSyncTimes';
 import { describeWeekComparison } from './readingText';
-import { useSeries } from './useSeries';
 import { useTextContext } from './useTextContext';
 
 const STATEMENT_SEPARATOR = preventLineBreaks(' ·');

@@ -10,7 +10,7 @@ import { ListRow } from '@/components/core/ListRow';
 import { getMetric } from '@/metrics/catalog';
 import { formatLogMessage } from '@/screens/shared/formatLogMessage';
 import type { SyncLogEntry } from '@/stores/logStore';
-import { getCachedDayStart } from '@/time/getCachedDayStart';
+import { getCachedDayStart } from '@/time/days';
 
 import type { TextContext } from './readingText';
 

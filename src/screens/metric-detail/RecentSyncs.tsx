@@ -6,8 +6,8 @@ import { useShallow } from 'zustand/react/shallow';
 import { ListGroup } from '@/components/core/ListGroup';
 import { ListRow } from '@/components/core/ListRow';
 import { Section } from '@/components/layout/Section';
+import { useSyncContext } from '@/data/runtime';
 import type { MetricDef } from '@/metrics/catalog';
-import { useSyncContext } from '@/screens/shared/runtimeHooks';
 
 import { RecentSyncRow } from './RecentSyncRow';
 import { useTextContext } from './useTextContext';

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import type { ChartSeries } from '@/components/charts/layout/ChartLayout';
 import { AppText } from '@/components/core/AppText';
 import { ValueText } from '@/components/core/ValueText';
+import { useLocalizer } from '@/data/runtime';
 import type { Localizer } from '@/i18n/createLocalizer';
 import type { ValuePart } from '@/i18n/createValueFormatter';
 import type { metricDetail } from '@/i18n/locales/en/metricDetail';
 import type { MetricDef } from '@/metrics/catalog';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
 import { SPACING } from '@/theme/dimensions';
 
 const SUMMARY_NAMES = ['min', 'average', 'max'] as const;

@@ -8,12 +8,11 @@ import type { ReactElement } from 'react';
 import type { Action } from '@/components/core/Action';
 import { EmptyState } from '@/components/core/EmptyState';
 import { IconTile } from '@/components/core/IconTile';
+import { useReading } from '@/data/readings';
+import { useContextQuery, useLocalizer, useSyncContext } from '@/data/runtime';
 import type { MetricDef } from '@/metrics/catalog';
-import { useLocalizer, useSyncContext } from '@/screens/shared/runtimeHooks';
-import { useContextQuery } from '@/screens/shared/useContextQuery';
+import { useErrorToast } from '@/screens/shared/useErrorToast';
 import { useOpenHealthSettings } from '@/screens/shared/useOpenHealthSettings';
-import { useReading } from '@/screens/shared/useReading';
-import { useReportFailure } from '@/screens/shared/useReportFailure';
 import { getHealthQueryKey } from '@/sync/queryKeys';
 import type { Tone } from '@/theme/colors';
 
@@ -35,14 +34,14 @@ const NOTICES: Record<NoticeName, { icon: LucideIcon; tone: Tone; actionName?: A
 function useNoticeActions(metric: MetricDef): Record<ActionName, Action> {
   const { translate } = useLocalizer();
   const { healthStore, invalidateQueries } = useSyncContext();
-  const reportFailure = useReportFailure();
+  const showErrorOnFailure = useErrorToast();
   const openHealthSettings = useOpenHealthSettings();
   const reloadMetric = (): void => invalidateQueries(getHealthQueryKey(metric.key));
   return {
     requestAccess: {
       label: translate('metricDetail.allowAccess'),
       onPress: () =>
-        reportFailure(healthStore.requestAccess({ read: [metric] }).then(reloadMetric)),
+        showErrorOnFailure(healthStore.requestAccess({ read: [metric] }).then(reloadMetric)),
     },
     openSettings: {
       label: translate('common.openSettings'),

@@ -6,15 +6,15 @@ import { Card } from '@/components/core/Card';
 import { Divider } from '@/components/core/Divider';
 import { Entrance } from '@/components/core/Entrance';
 import { SegmentedControl } from '@/components/core/SegmentedControl';
+import { useSeries } from '@/data/readings';
+import { useLocalizer, useSyncContext } from '@/data/runtime';
 import type { MetricDef } from '@/metrics/catalog';
 import { SERIES_RANGES, type SeriesRange } from '@/metrics/Series';
-import { useLocalizer, useSyncContext } from '@/screens/shared/runtimeHooks';
 import { SPACING } from '@/theme/dimensions';
 
 import { SeriesStatistics } from './SeriesStatistics';
 import { TrendNotice } from './TrendNotice';
 import { TrendSkeleton } from './TrendSkeleton';
-import { useSeries } from './useSeries';
 
 /** The card's height with a chart, so that the sections below it do not move between states. */
 const MIN_CARD_HEIGHT = 335;

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { CANVAS_HEIGHT } from '@/components/charts/TrendCanvas';
 import { Skeleton } from '@/components/core/Skeleton';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
+import { useLocalizer } from '@/data/runtime';
 
 const TEXT_BLOCK_HEIGHT = 36;
 

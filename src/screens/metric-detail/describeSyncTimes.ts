@@ -1,7 +1,7 @@
 import type { Reading } from '@/metrics/Reading';
 import { preventLineBreaks } from '@/screens/shared/preventLineBreaks';
 import type { MetricSetting } from '@/stores/metricStore';
-import { getLocalDate } from '@/time/localDay';
+import { getLocalDate } from '@/time/days';
 
 import type { TextContext } from './readingText';
 

@@ -6,10 +6,11 @@ import { z } from 'zod';
 import { useStore } from 'zustand';
 
 import type { Message } from '@/components/core/InlineMessage';
+import { useMetricSetting } from '@/data/metrics';
+import { useLocalizer, useSyncContext } from '@/data/runtime';
 import { type EntityIdIssueCode, entityIdSchema, getDefaultEntityId } from '@/hub/entityId';
 import type { MetricKey } from '@/metrics/catalog';
 import { describePushConflict } from '@/screens/shared/describePushConflict';
-import { useLocalizer, useMetricSetting, useSyncContext } from '@/screens/shared/runtimeHooks';
 
 import { type EntityIdSubmission, type OverwriteRisk, submitEntityId } from './submitEntityId';
 

@@ -1,5 +1,4 @@
-import { useLocalizer, useSyncContext } from '@/screens/shared/runtimeHooks';
-import { useNow } from '@/screens/shared/useNow';
+import { useLocalizer, useNow, useSyncContext } from '@/data/runtime';
 
 import type { TextContext } from './readingText';
 

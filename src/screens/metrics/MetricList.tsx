@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import type { ViewStyle } from 'react-native';
 
 import { EmptyState } from '@/components/core/EmptyState';
+import { useLocalizer } from '@/data/runtime';
 import type { MetricDef } from '@/metrics/catalog';
 import { GroupedList } from '@/screens/shared/GroupedList';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
 
 import { searchMetrics } from './searchMetrics';
 

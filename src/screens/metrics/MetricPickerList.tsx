@@ -5,8 +5,8 @@ import { playSelectionHaptic } from '@/components/core/haptics';
 import { ListRow } from '@/components/core/ListRow';
 import { MetricIcon } from '@/components/core/MetricIcon';
 import { SelectionMark } from '@/components/core/SelectionMark';
+import { useLocalizer } from '@/data/runtime';
 import type { MetricDef, MetricKey } from '@/metrics/catalog';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
 
 import { MetricList } from './MetricList';
 import { MetricSearchField } from './MetricSearchField';

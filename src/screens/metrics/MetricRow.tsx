@@ -10,9 +10,9 @@ import { Icon } from '@/components/core/Icon';
 import { ListRow } from '@/components/core/ListRow';
 import { ListRowLink } from '@/components/core/ListRowLink';
 import { MetricIcon } from '@/components/core/MetricIcon';
+import { useLocalizer } from '@/data/runtime';
 import type { MetricDef } from '@/metrics/catalog';
 import { PushToggle } from '@/screens/shared/PushToggle';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
 import { useOpenHealthSettings } from '@/screens/shared/useOpenHealthSettings';
 
 import { describeMetricRow } from './describeMetricRow';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { SearchField } from '@/components/core/SearchField';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
+import { useLocalizer } from '@/data/runtime';
 
 interface MetricSearchFieldProps {
   value: string;

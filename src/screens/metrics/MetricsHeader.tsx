@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { isFeatureAllowed } from '@/billing/isFeatureAllowed';
+import { isFeatureAllowed } from '@/billing/features';
 import { TabHeader } from '@/components/layout/TabHeader';
+import { useLocalizer, useRuntime, useSyncContext } from '@/data/runtime';
 import { METRIC_KEYS } from '@/metrics/catalog';
-import { useLocalizer, useRuntime, useSyncContext } from '@/screens/shared/runtimeHooks';
 import { SettingsButton } from '@/screens/shared/SettingsButton';
 import { SPACING } from '@/theme/dimensions';
 

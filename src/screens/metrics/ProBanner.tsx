@@ -2,9 +2,9 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/core/Banner';
+import { useSupportedMetrics } from '@/data/metrics';
+import { useLocalizer } from '@/data/runtime';
 import { useProGate } from '@/screens/shared/ProGateProvider';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
-import { useSupportedMetrics } from '@/screens/shared/useSupportedMetrics';
 
 export function ProBanner(): ReactElement {
   const { translate } = useLocalizer();

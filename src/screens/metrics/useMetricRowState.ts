@@ -1,7 +1,9 @@
+import { useIsEntitled } from '@/data/entitlement';
+import { useMetricSetting } from '@/data/metrics';
+import { useReading } from '@/data/readings';
+import { useSyncContext } from '@/data/runtime';
 import { getHealthStoreErrorCode } from '@/health/HealthStoreError';
 import type { MetricDef } from '@/metrics/catalog';
-import { useIsAllowed, useMetricSetting, useSyncContext } from '@/screens/shared/runtimeHooks';
-import { useReading } from '@/screens/shared/useReading';
 
 /** `unread`: the push is off, or the reading is loading or cannot be read for now. */
 export type MetricRowState =
@@ -10,7 +12,7 @@ export type MetricRowState =
 
 export function useMetricRowState(metric: MetricDef): MetricRowState {
   const isSupported = useSyncContext().healthStore.supportsMetric(metric, 'read');
-  const isAllowed = useIsAllowed(metric.key);
+  const isAllowed = useIsEntitled(metric.key);
   const { pushEnabled } = useMetricSetting(metric.key);
   const { data: reading, error } = useReading(metric, isSupported && isAllowed && pushEnabled);
 

@@ -3,9 +3,9 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { RuntimeReactContext } from '@/data/runtime';
 import type { Runtime } from '@/runtime/createRuntime';
 
-import { RuntimeProvider } from '../shared/runtimeHooks';
 import { AppearanceProvider } from './AppearanceProvider';
 import { LaunchGate } from './LaunchGate';
 
@@ -17,7 +17,7 @@ interface AppProvidersProps {
 /** Everything that screens need around the router. */
 export function AppProviders({ runtime, children }: AppProvidersProps): ReactElement {
   return (
-    <RuntimeProvider value={runtime}>
+    <RuntimeReactContext value={runtime}>
       <GestureHandlerRootView>
         <SafeAreaProvider>
           <KeyboardProvider>
@@ -27,6 +27,6 @@ export function AppProviders({ runtime, children }: AppProvidersProps): ReactEle
           </KeyboardProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>
-    </RuntimeProvider>
+    </RuntimeReactContext>
   );
 }

@@ -3,10 +3,9 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { Appearance, useColorScheme } from 'react-native';
 
+import { usePreference } from '@/data/preferences';
 import { COLORS } from '@/theme/colors';
 import { ColorSchemeContext } from '@/theme/useTheme';
-
-import { usePreference } from '../shared/runtimeHooks';
 
 /** Applies the chosen appearance to the app, and to the keyboard and status bar around it. */
 export function AppearanceProvider({ children }: { children: ReactNode }): ReactElement {

@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/core/EmptyState';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
-
-import { useLocalizer } from '../shared/runtimeHooks';
+import { useLocalizer } from '@/data/runtime';
 
 interface FailureScreenProps {
   failure: 'loadFailed' | 'renderFailed';

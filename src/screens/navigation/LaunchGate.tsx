@@ -4,9 +4,9 @@ import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-scre
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useStore } from 'zustand';
 
+import { SyncReactContext, useRuntime } from '@/data/runtime';
 import { FONTS } from '@/theme/fonts';
 
-import { SyncContextProvider, useRuntime } from '../shared/runtimeHooks';
 import { FailureScreen } from './FailureScreen';
 
 void preventAutoHideAsync();
@@ -32,8 +32,8 @@ export function LaunchGate({ children }: { children: ReactNode }): ReactElement 
     );
   }
   return (
-    <SyncContextProvider value={context}>
+    <SyncReactContext value={context}>
       <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
-    </SyncContextProvider>
+    </SyncReactContext>
   );
 }

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/core/EmptyState';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
+import { useLocalizer } from '@/data/runtime';
 
-import { useLocalizer } from '../shared/runtimeHooks';
 import { useGoBack } from '../shared/useGoBack';
 
 export function NotFoundScreen(): ReactElement {

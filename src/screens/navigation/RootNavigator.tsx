@@ -1,10 +1,10 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { useSyncContext } from '@/data/runtime';
 import { useTheme } from '@/theme/useTheme';
 
 import { ProGateProvider } from '../shared/ProGateProvider';
-import { useSyncContext } from '../shared/runtimeHooks';
 import { ToastProvider } from '../shared/ToastProvider';
 
 /** When the mode changes, the router leaves guarded screens for the first one that is allowed. */

@@ -7,9 +7,9 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { TabBar } from '@/components/layout/TabBar';
+import { useLocalizer, useSyncContext } from '@/data/runtime';
 
 import { useProGate } from '../shared/ProGateProvider';
-import { useLocalizer, useSyncContext } from '../shared/runtimeHooks';
 import { useManualSync } from '../shared/useManualSync';
 
 const TABS = [

@@ -7,10 +7,10 @@ import type { ReactElement } from 'react';
 
 import { ListGroup } from '@/components/core/ListGroup';
 import { ListRow } from '@/components/core/ListRow';
+import { useSupportedMetrics } from '@/data/metrics';
+import { useLocalizer } from '@/data/runtime';
 
 import { PLATFORM_NAME } from '../shared/platformName';
-import { useLocalizer } from '../shared/runtimeHooks';
-import { useSupportedMetrics } from '../shared/useSupportedMetrics';
 
 /** What Pro unlocks on this phone. Android has fewer metrics and no voice commands. */
 export function BenefitList(): ReactElement {

@@ -2,8 +2,8 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/core/Button';
+import { useLocalizer } from '@/data/runtime';
 
-import { useLocalizer } from '../shared/runtimeHooks';
 import { useProduct } from './useProduct';
 
 interface BuyButtonProps {

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/core/Button';
 import { InlineMessage } from '@/components/core/InlineMessage';
+import { useLocalizer } from '@/data/runtime';
 
 import { LegalLinks } from '../shared/LegalLinks';
-import { useLocalizer } from '../shared/runtimeHooks';
 import { BuyButton } from './BuyButton';
 import { useCheckout } from './useCheckout';
 

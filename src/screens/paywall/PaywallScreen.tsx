@@ -6,9 +6,9 @@ import { Logo } from '@/components/brand/Logo';
 import { PageTitle } from '@/components/layout/PageTitle';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { StackHeader } from '@/components/layout/StackHeader';
+import { useLocalizer, useRuntime } from '@/data/runtime';
 import { SPACING } from '@/theme/dimensions';
 
-import { useLocalizer, useRuntime } from '../shared/runtimeHooks';
 import { useGoBack } from '../shared/useGoBack';
 import { BenefitList } from './BenefitList';
 import { CheckoutFooter } from './CheckoutFooter';

@@ -4,9 +4,9 @@ import { AppText } from '@/components/core/AppText';
 import { Card } from '@/components/core/Card';
 import { ListRow } from '@/components/core/ListRow';
 import { Skeleton } from '@/components/core/Skeleton';
+import { useLocalizer } from '@/data/runtime';
 import { TYPOGRAPHY } from '@/theme/typography';
 
-import { useLocalizer } from '../shared/runtimeHooks';
 import { useProduct } from './useProduct';
 
 const SKELETON_WIDTH = 68;

@@ -6,10 +6,10 @@ import { Entrance } from '@/components/core/Entrance';
 import { playSuccessHaptic } from '@/components/core/haptics';
 import { useAnnouncement } from '@/components/core/useAnnouncement';
 import { PageTitle } from '@/components/layout/PageTitle';
+import { useLocalizer, useRuntime } from '@/data/runtime';
 import { SPACING } from '@/theme/dimensions';
 
 import { useProGate } from '../shared/ProGateProvider';
-import { useLocalizer, useRuntime } from '../shared/runtimeHooks';
 import { useGoBack } from '../shared/useGoBack';
 import { UnlockedLogo } from './UnlockedLogo';
 

@@ -3,8 +3,8 @@ import { useStore } from 'zustand';
 
 import type { PurchaseOutcome } from '@/billing/Billing';
 import { playErrorHaptic } from '@/components/core/haptics';
+import { useLocalizer, useRuntime } from '@/data/runtime';
 
-import { useLocalizer, useRuntime } from '../shared/runtimeHooks';
 import { useGoBack } from '../shared/useGoBack';
 import { describePurchaseNotice, type PurchaseNotice } from './describePurchaseNotice';
 import { useProduct } from './useProduct';

@@ -2,8 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 
 import type { Ownership } from '@/billing/Billing';
 import { playErrorHaptic } from '@/components/core/haptics';
+import { useLocalizer, useRuntime } from '@/data/runtime';
 
-import { useLocalizer, useRuntime } from '../shared/runtimeHooks';
 import {
   describePurchaseNotice,
   type PurchaseNotice,

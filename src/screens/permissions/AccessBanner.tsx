@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { Banner } from '@/components/core/Banner';
+import { useLocalizer } from '@/data/runtime';
 
-import { useLocalizer } from '../shared/runtimeHooks';
 import type { AccessPrompt } from './useAccessPrompt';
 
 const MESSAGE_NAMES = {

@@ -7,9 +7,9 @@ import { Badge } from '@/components/core/Badge';
 import { ListRow } from '@/components/core/ListRow';
 import { MetricIcon } from '@/components/core/MetricIcon';
 import { Toggle } from '@/components/core/Toggle';
+import { useLocalizer } from '@/data/runtime';
 import type { MetricDef } from '@/metrics/catalog';
 
-import { useLocalizer } from '../shared/runtimeHooks';
 import type { AccessPrompt } from './useAccessPrompt';
 
 const BADGE_STYLES = {

@@ -8,9 +8,9 @@ import { ListRow } from '@/components/core/ListRow';
 import { PageTitle } from '@/components/layout/PageTitle';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { Section } from '@/components/layout/Section';
+import { useLocalizer } from '@/data/runtime';
 
 import { OwnershipSheet } from '../household/OwnershipSheet';
-import { useLocalizer } from '../shared/runtimeHooks';
 import { SetupHeader } from '../shared/SetupHeader';
 import { AccessBanner } from './AccessBanner';
 import { describeSetupFailure } from './describeSetupFailure';

@@ -5,9 +5,9 @@ import type { ReactElement } from 'react';
 import { IconCaption } from '@/components/core/IconCaption';
 import { ListGroup } from '@/components/core/ListGroup';
 import { Section } from '@/components/layout/Section';
+import { useLocalizer } from '@/data/runtime';
 import { FREE_METRICS } from '@/metrics/catalog';
 
-import { useLocalizer } from '../shared/runtimeHooks';
 import { MetricAccessRow } from './MetricAccessRow';
 import type { AccessPrompt } from './useAccessPrompt';
 

@@ -1,11 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
+import { useContextQuery, useSyncContext } from '@/data/runtime';
 import { FREE_METRICS, getMetric, type MetricKey } from '@/metrics/catalog';
 import type { MetricState } from '@/stores/metricStore';
 
-import { useSyncContext } from '../shared/runtimeHooks';
-import { useContextQuery } from '../shared/useContextQuery';
 import { useOpenHealthSettings } from '../shared/useOpenHealthSettings';
 import { type HealthAccess, queryHealthAccess } from './queryHealthAccess';
 

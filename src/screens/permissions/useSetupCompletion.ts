@@ -4,9 +4,8 @@ import { CommonActions, useRoute } from 'expo-router/react-navigation';
 import { useState } from 'react';
 
 import { playErrorHaptic } from '@/components/core/haptics';
+import { useRuntime, useSyncContext } from '@/data/runtime';
 import type { MetricKey } from '@/metrics/catalog';
-
-import { useRuntime, useSyncContext } from '../shared/runtimeHooks';
 
 export interface SetupCompletion {
   isPending: boolean;

@@ -6,10 +6,11 @@ import type { ReactElement } from 'react';
 
 import { ListGroup } from '@/components/core/ListGroup';
 import { Section } from '@/components/layout/Section';
+import { usePreference } from '@/data/preferences';
+import { useLocalizer, useRuntime } from '@/data/runtime';
 import { LANGUAGES } from '@/i18n/languages';
 import { NavigationRow } from '@/screens/shared/NavigationRow';
-import { useLocalizer, usePreference, useRuntime } from '@/screens/shared/runtimeHooks';
-import { useReportFailure } from '@/screens/shared/useReportFailure';
+import { useErrorToast } from '@/screens/shared/useErrorToast';
 
 import { ToggleRow } from './ToggleRow';
 
@@ -19,7 +20,7 @@ export function AppSection(): ReactElement {
   const language = usePreference('language');
   const appearance = usePreference('appearance');
   const demoMode = usePreference('demoMode');
-  const reportFailure = useReportFailure();
+  const showErrorOnFailure = useErrorToast();
 
   return (
     <Section title={translate('settings.sections.app')}>
@@ -50,7 +51,7 @@ export function AppSection(): ReactElement {
           iconColor="info"
           title={translate('settings.demoMode')}
           isOn={demoMode}
-          onChange={(isOn) => reportFailure(setDemoMode(isOn))}
+          onChange={(isOn) => showErrorOnFailure(setDemoMode(isOn))}
         />
       </ListGroup>
     </Section>

@@ -5,7 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { Card } from '@/components/core/Card';
 import { ConfirmDialog } from '@/components/core/ConfirmDialog';
 import { ListRow } from '@/components/core/ListRow';
-import { useLocalizer, useRuntime } from '@/screens/shared/runtimeHooks';
+import { useLocalizer, useRuntime } from '@/data/runtime';
 
 /** A successful disconnect unmounts this card and its dialog, because the router leaves Settings. */
 export function DisconnectCard(): ReactElement {

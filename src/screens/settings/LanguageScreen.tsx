@@ -6,10 +6,11 @@ import { ListRow } from '@/components/core/ListRow';
 import { SelectionMark } from '@/components/core/SelectionMark';
 import { Footnote } from '@/components/layout/Footnote';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
+import { usePreference } from '@/data/preferences';
+import { useLocalizer, useRuntime } from '@/data/runtime';
 import { type Language, LANGUAGE_CODES, LANGUAGES } from '@/i18n/languages';
 import { resolveLocale } from '@/i18n/resolveLocale';
 import { BackHeader } from '@/screens/shared/BackHeader';
-import { useLocalizer, usePreference, useRuntime } from '@/screens/shared/runtimeHooks';
 import { useSavePreferences } from '@/screens/shared/useSavePreferences';
 
 interface LanguageOption {

@@ -5,8 +5,8 @@ import { useStore } from 'zustand';
 
 import { Badge } from '@/components/core/Badge';
 import { ListRow } from '@/components/core/ListRow';
+import { useLocalizer, useRuntime } from '@/data/runtime';
 import { useProGate } from '@/screens/shared/ProGateProvider';
-import { useLocalizer, useRuntime } from '@/screens/shared/runtimeHooks';
 
 export function ProRow(): ReactElement {
   const { translate } = useLocalizer();

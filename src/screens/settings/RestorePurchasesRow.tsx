@@ -4,8 +4,8 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { InlineMessage } from '@/components/core/InlineMessage';
 import { ListRow } from '@/components/core/ListRow';
+import { useLocalizer } from '@/data/runtime';
 import { useRestorePurchases } from '@/screens/paywall/useRestorePurchases';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
 import { SPACING } from '@/theme/dimensions';
 import { useTheme } from '@/theme/useTheme';
 

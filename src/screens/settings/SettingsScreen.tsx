@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 
 import { ListGroup } from '@/components/core/ListGroup';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
+import { useConnection } from '@/data/connection';
+import { useLocalizer } from '@/data/runtime';
 import { HubCard } from '@/screens/hub/HubCard';
 import { BackHeader } from '@/screens/shared/BackHeader';
 import { NavigationRow } from '@/screens/shared/NavigationRow';
-import { useConnection, useLocalizer } from '@/screens/shared/runtimeHooks';
 
 import { AppSection } from './AppSection';
 import { DisconnectCard } from './DisconnectCard';

@@ -13,8 +13,10 @@ import { Banner } from '@/components/core/Banner';
 import { ListGroup } from '@/components/core/ListGroup';
 import { Footnote } from '@/components/layout/Footnote';
 import { Section } from '@/components/layout/Section';
+import { useIsEntitled } from '@/data/entitlement';
+import { usePreference } from '@/data/preferences';
+import { useLocalizer } from '@/data/runtime';
 import { NavigationRow } from '@/screens/shared/NavigationRow';
-import { useIsAllowed, useLocalizer, usePreference } from '@/screens/shared/runtimeHooks';
 import { useBackgroundSync } from '@/screens/shared/useBackgroundSync';
 
 import { ToggleRow } from './ToggleRow';
@@ -23,7 +25,7 @@ export function SyncSection(): ReactElement {
   const { translate } = useLocalizer();
   const backgroundSync = useBackgroundSync();
   const watchMetrics = usePreference('watchMetrics');
-  const canSendHistory = useIsAllowed('statistics');
+  const canSendHistory = useIsEntitled('statistics');
   const isAndroid = Platform.OS === 'android';
 
   return (

@@ -5,10 +5,10 @@ import { AppText } from '@/components/core/AppText';
 import { Chip } from '@/components/core/Chip';
 import { MetricIcon } from '@/components/core/MetricIcon';
 import { WrappingRow } from '@/components/core/WrappingRow';
+import { useLocalizer } from '@/data/runtime';
 import type { MetricKey } from '@/metrics/catalog';
 import type { UnitGroup } from '@/metrics/MetricProperties';
 import { UNIT_CHOICES } from '@/metrics/units';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
 import { useSavePreferences } from '@/screens/shared/useSavePreferences';
 import { SPACING } from '@/theme/dimensions';
 

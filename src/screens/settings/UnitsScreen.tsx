@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/core/Banner';
 import { ListGroup } from '@/components/core/ListGroup';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
+import { useLocalizer } from '@/data/runtime';
 import { unitPreferencesSchema } from '@/metrics/units';
 import { BackHeader } from '@/screens/shared/BackHeader';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
 
 import { UnitRow } from './UnitRow';
 

@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactElement } from 'react';
 
 import { StackHeader } from '@/components/layout/StackHeader';
+import { useLocalizer } from '@/data/runtime';
 
-import { useLocalizer } from './runtimeHooks';
 import { useGoBack } from './useGoBack';
 
 /** A stack header whose back button returns to the previous screen. */

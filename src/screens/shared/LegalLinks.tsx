@@ -4,9 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/core/AppText';
 import { PressableScale } from '@/components/core/PressableScale';
+import { useLocalizer } from '@/data/runtime';
 import { SPACING } from '@/theme/dimensions';
-
-import { useLocalizer } from './runtimeHooks';
 
 interface LegalLinkProps {
   page: 'terms' | 'privacy';

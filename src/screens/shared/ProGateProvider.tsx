@@ -1,9 +1,8 @@
 import { useRouter } from 'expo-router';
 import { createContext, type ReactElement, type ReactNode, use, useMemo, useRef } from 'react';
 
-import { type Feature, isFeatureAllowed } from '@/billing/isFeatureAllowed';
-
-import { useRuntime } from './runtimeHooks';
+import { type Feature, isFeatureAllowed } from '@/billing/features';
+import { useRuntime } from '@/data/runtime';
 
 interface ProGate {
   /** Opens the Paywall. `onUnlock` runs if the user gets Pro there. */

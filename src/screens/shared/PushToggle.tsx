@@ -1,23 +1,25 @@
 import type { ReactElement } from 'react';
 
 import { Toggle } from '@/components/core/Toggle';
+import { useIsEntitled } from '@/data/entitlement';
+import { useMetricSetting } from '@/data/metrics';
+import { useLocalizer, useSyncContext } from '@/data/runtime';
 import type { MetricDef } from '@/metrics/catalog';
 
 import { describePushConflict } from './describePushConflict';
 import { useProGate } from './ProGateProvider';
-import { useIsAllowed, useLocalizer, useMetricSetting, useSyncContext } from './runtimeHooks';
 import { useShowToast } from './ToastProvider';
-import { useReportFailure } from './useReportFailure';
+import { useErrorToast } from './useErrorToast';
 
 /** Turns a metric's push on or off. A metric that needs Pro is shown as off and opens the Paywall. */
 export function PushToggle({ metric }: { metric: MetricDef }): ReactElement {
   const { translate } = useLocalizer();
   const { enablePush, disablePush, healthStore } = useSyncContext();
   const { pushEnabled } = useMetricSetting(metric.key);
-  const isAllowed = useIsAllowed(metric.key);
+  const isAllowed = useIsEntitled(metric.key);
   const { runWithFeature } = useProGate();
   const showToast = useShowToast();
-  const reportFailure = useReportFailure();
+  const showErrorOnFailure = useErrorToast();
 
   async function enableOrShowConflict(): Promise<void> {
     const conflict = await enablePush(metric.key);
@@ -25,8 +27,8 @@ export function PushToggle({ metric }: { metric: MetricDef }): ReactElement {
   }
 
   function handleChange(isOn: boolean): void {
-    if (isOn) runWithFeature(metric.key, () => reportFailure(enableOrShowConflict()));
-    else reportFailure(disablePush(metric.key));
+    if (isOn) runWithFeature(metric.key, () => showErrorOnFailure(enableOrShowConflict()));
+    else showErrorOnFailure(disablePush(metric.key));
   }
 
   return (

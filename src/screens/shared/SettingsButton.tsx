@@ -3,8 +3,7 @@ import SettingsIcon from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 
 import { IconButton } from '@/components/core/IconButton';
-
-import { useLocalizer } from './runtimeHooks';
+import { useLocalizer } from '@/data/runtime';
 
 export function SettingsButton(): ReactElement {
   const { translate } = useLocalizer();

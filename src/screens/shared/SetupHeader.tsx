@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { StackHeader } from '@/components/layout/StackHeader';
-
-import { useLocalizer } from './runtimeHooks';
+import { useLocalizer } from '@/data/runtime';
 
 const SETUP_STEP_COUNT = 2;
 

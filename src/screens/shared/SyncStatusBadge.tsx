@@ -4,9 +4,9 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import type { ReactElement } from 'react';
 
 import { Badge } from '@/components/core/Badge';
+import { useLocalizer } from '@/data/runtime';
 import type { Tone } from '@/theme/colors';
 
-import { useLocalizer } from './runtimeHooks';
 import type { MetricSyncStatus } from './useMetricSyncStatus';
 
 const ICONS = { push: ArrowUp, pull: ArrowDown, both: ArrowUpDown };

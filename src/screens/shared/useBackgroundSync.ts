@@ -1,9 +1,9 @@
+import { usePreference } from '@/data/preferences';
+import { useContextQuery, useRuntime, useSyncContext } from '@/data/runtime';
 import { HEALTH_QUERY_KEY } from '@/sync/queryKeys';
 
-import { usePreference, useRuntime, useSyncContext } from './runtimeHooks';
-import { useContextQuery } from './useContextQuery';
+import { useErrorToast } from './useErrorToast';
 import { useOpenHealthSettings } from './useOpenHealthSettings';
-import { useReportFailure } from './useReportFailure';
 
 const ACCESS_QUERY_KEY = [...HEALTH_QUERY_KEY, 'backgroundAccess'];
 
@@ -20,7 +20,7 @@ export function useBackgroundSync(): BackgroundSync {
   const { preferenceStore } = useRuntime();
   const { healthStore, invalidateQueries } = useSyncContext();
   const isEnabled = usePreference('backgroundEnabled');
-  const reportFailure = useReportFailure();
+  const showErrorOnFailure = useErrorToast();
   const openHealthSettings = useOpenHealthSettings();
   const { data: hasAccess = true } = useContextQuery({
     queryKey: ACCESS_QUERY_KEY,
@@ -38,7 +38,7 @@ export function useBackgroundSync(): BackgroundSync {
   return {
     isEnabled,
     isAccessMissing: isEnabled && !hasAccess,
-    setEnabled: (backgroundEnabled) => reportFailure(saveEnabled(backgroundEnabled)),
+    setEnabled: (backgroundEnabled) => showErrorOnFailure(saveEnabled(backgroundEnabled)),
     openAccessSettings: openHealthSettings,
   };
 }

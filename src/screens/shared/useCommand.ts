@@ -2,8 +2,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import type { Command, Reply } from '@/commands/commandSchema';
 import { playErrorHaptic, playSuccessHaptic } from '@/components/core/haptics';
-
-import { useRuntime } from './runtimeHooks';
+import { useRuntime } from '@/data/runtime';
 
 /** Runs `command` through the handler that serves Siri and the watch, with haptic feedback. */
 export function useCommand(command: Command): UseMutationResult<Reply, Error, void> {

@@ -1,8 +1,7 @@
 import { useRouter } from 'expo-router';
 
+import { useSyncContext } from '@/data/runtime';
 import type { AppMode } from '@/runtime/createActiveContext';
-
-import { useSyncContext } from './runtimeHooks';
 
 const START_PATHS = {
   disconnected: '/welcome',

@@ -1,6 +1,5 @@
 import { playErrorHaptic, playSuccessHaptic } from '@/components/core/haptics';
-
-import { useSyncContext } from './runtimeHooks';
+import { useSyncContext } from '@/data/runtime';
 
 /** Returns the action of the sync button and of pull-to-refresh, with haptic feedback. */
 export function useManualSync(): () => Promise<void> {

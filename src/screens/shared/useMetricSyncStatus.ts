@@ -1,10 +1,10 @@
 import { useStore } from 'zustand';
 
+import { useIsEntitled } from '@/data/entitlement';
+import { useSyncContext } from '@/data/runtime';
 import type { MetricKey } from '@/metrics/catalog';
 import { type Binding, getBoundMetricKeys } from '@/stores/bindingStore';
 import { getPushStatus } from '@/stores/metricStore';
-
-import { useIsAllowed, useSyncContext } from './runtimeHooks';
 
 export interface MetricSyncStatus {
   direction: 'push' | 'pull' | 'both';
@@ -34,8 +34,8 @@ function getPullStatusName(
 /** Returns null for a metric that is neither pushed nor pulled. */
 export function useMetricSyncStatus(metricKey: MetricKey): MetricSyncStatus | null {
   const { metricStore, bindingStore, mode } = useSyncContext();
-  const canPush = useIsAllowed(metricKey) || mode === 'demo';
-  const canPull = useIsAllowed('bindings');
+  const canPush = useIsEntitled(metricKey) || mode === 'demo';
+  const canPull = useIsEntitled('bindings');
   const pushName = useStore(metricStore, ({ settings }) =>
     canPush && settings[metricKey].pushEnabled
       ? PUSH_STATUS_NAMES[getPushStatus(settings[metricKey])]

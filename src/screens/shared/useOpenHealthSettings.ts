@@ -1,8 +1,9 @@
-import { useSyncContext } from './runtimeHooks';
-import { useReportFailure } from './useReportFailure';
+import { useSyncContext } from '@/data/runtime';
+
+import { useErrorToast } from './useErrorToast';
 
 export function useOpenHealthSettings(): () => void {
   const { healthStore } = useSyncContext();
-  const reportFailure = useReportFailure();
-  return () => reportFailure(healthStore.openSettings());
+  const showErrorOnFailure = useErrorToast();
+  return () => showErrorOnFailure(healthStore.openSettings());
 }

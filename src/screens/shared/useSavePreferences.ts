@@ -1,11 +1,11 @@
+import { useRuntime } from '@/data/runtime';
 import type { Preferences } from '@/stores/preferenceStore';
 
-import { useRuntime } from './runtimeHooks';
-import { useReportFailure } from './useReportFailure';
+import { useErrorToast } from './useErrorToast';
 
 /** Returns a function that stores `change`, and shows a toast when the write fails. */
 export function useSavePreferences(): (change: Partial<Preferences>) => void {
   const { preferenceStore } = useRuntime();
-  const reportFailure = useReportFailure();
-  return (change) => reportFailure(preferenceStore.commitChange(() => change));
+  const showErrorOnFailure = useErrorToast();
+  return (change) => showErrorOnFailure(preferenceStore.commitChange(() => change));
 }

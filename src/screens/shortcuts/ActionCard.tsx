@@ -8,7 +8,7 @@ import type { ShortcutAction } from '@/commands/shortcutActions';
 import { Card } from '@/components/core/Card';
 import { IconButton } from '@/components/core/IconButton';
 import { ListRow } from '@/components/core/ListRow';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
+import { useLocalizer } from '@/data/runtime';
 import type { ColorName } from '@/theme/colors';
 import { SPACING } from '@/theme/dimensions';
 

@@ -8,7 +8,7 @@ import { Card } from '@/components/core/Card';
 import { IconCaption } from '@/components/core/IconCaption';
 import { ListRow } from '@/components/core/ListRow';
 import { Section } from '@/components/layout/Section';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
+import { useLocalizer } from '@/data/runtime';
 import { SPACING } from '@/theme/dimensions';
 
 const STEP_NAMES = ['create', 'trigger', 'action'] as const;

@@ -9,8 +9,8 @@ import { ListGroup } from '@/components/core/ListGroup';
 import { ListRow } from '@/components/core/ListRow';
 import { MetricIcon } from '@/components/core/MetricIcon';
 import { SelectionMark } from '@/components/core/SelectionMark';
+import { useLocalizer, useSyncContext } from '@/data/runtime';
 import { getMetric } from '@/metrics/catalog';
-import { useLocalizer, useSyncContext } from '@/screens/shared/runtimeHooks';
 
 import { ActionCard } from './ActionCard';
 import { NoBindingsCard } from './NoBindingsCard';

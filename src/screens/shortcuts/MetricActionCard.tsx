@@ -4,10 +4,10 @@ import { type ReactElement, useState } from 'react';
 import { createMetricAction, type MetricCommandName } from '@/commands/shortcutActions';
 import { BottomSheet } from '@/components/core/BottomSheet';
 import { METRIC_ICONS } from '@/components/core/metricIcons';
+import { useSupportedMetrics } from '@/data/metrics';
+import { useLocalizer } from '@/data/runtime';
 import { getMetric, type MetricKey } from '@/metrics/catalog';
 import { MetricPickerList } from '@/screens/metrics/MetricPickerList';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
-import { useSupportedMetrics } from '@/screens/shared/useSupportedMetrics';
 
 import { ActionCard } from './ActionCard';
 

@@ -8,8 +8,9 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/core/Card';
 import { IconButton } from '@/components/core/IconButton';
 import { ListRow } from '@/components/core/ListRow';
+import { useIsEntitled } from '@/data/entitlement';
+import { useLocalizer } from '@/data/runtime';
 import { useProGate } from '@/screens/shared/ProGateProvider';
-import { useIsAllowed, useLocalizer } from '@/screens/shared/runtimeHooks';
 import { SPACING } from '@/theme/dimensions';
 
 /** Replaces the "Pull binding" action until there is a binding to pull. */
@@ -17,7 +18,7 @@ export function NoBindingsCard(): ReactElement {
   const { translate } = useLocalizer();
   const router = useRouter();
   const { openPaywall } = useProGate();
-  const isAllowed = useIsAllowed('bindings');
+  const isAllowed = useIsEntitled('bindings');
   const title = translate('native.pullBinding.title');
 
   const control = isAllowed ? (

@@ -3,7 +3,7 @@ import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/core/Button';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
+import { useLocalizer } from '@/data/runtime';
 import { useShowToast } from '@/screens/shared/ToastProvider';
 
 const SHORTCUTS_APP_URL = 'shortcuts://';

@@ -10,9 +10,9 @@ import { Entrance } from '@/components/core/Entrance';
 import { Icon } from '@/components/core/Icon';
 import { useAnnouncement } from '@/components/core/useAnnouncement';
 import { ValueText } from '@/components/core/ValueText';
+import { useLocalizer } from '@/data/runtime';
 import type { MetricDef } from '@/metrics/catalog';
 import { getPreferredUnit } from '@/metrics/units';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
 import { SPACING } from '@/theme/dimensions';
 
 interface ReplyPanelProps {

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/core/IconButton';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
+import { useLocalizer } from '@/data/runtime';
 import { SIZES } from '@/theme/dimensions';
 import { useTheme } from '@/theme/useTheme';
 

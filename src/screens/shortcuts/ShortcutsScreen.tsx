@@ -6,9 +6,9 @@ import { createSyncAction } from '@/commands/shortcutActions';
 import { AppText } from '@/components/core/AppText';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { Section } from '@/components/layout/Section';
+import { useLocalizer } from '@/data/runtime';
 import { BackHeader } from '@/screens/shared/BackHeader';
 import { PLATFORM_NAME } from '@/screens/shared/platformName';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
 import { SPACING } from '@/theme/dimensions';
 
 import { ActionCard } from './ActionCard';

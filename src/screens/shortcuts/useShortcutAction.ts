@@ -1,15 +1,11 @@
 import type { Reply } from '@/commands/commandSchema';
 import { createLauncherShortcut, type ShortcutAction } from '@/commands/shortcutActions';
+import { useIsEntitled } from '@/data/entitlement';
+import { useLocalizer, useRuntime, useSyncContext } from '@/data/runtime';
 import { useProGate } from '@/screens/shared/ProGateProvider';
-import {
-  useIsAllowed,
-  useLocalizer,
-  useRuntime,
-  useSyncContext,
-} from '@/screens/shared/runtimeHooks';
 import { useShowToast } from '@/screens/shared/ToastProvider';
 import { useCommand } from '@/screens/shared/useCommand';
-import { useReportFailure } from '@/screens/shared/useReportFailure';
+import { useErrorToast } from '@/screens/shared/useErrorToast';
 
 interface ShortcutActionControls {
   isLocked: boolean;
@@ -25,9 +21,9 @@ export function useShortcutAction(action: ShortcutAction): ShortcutActionControl
   const { healthStore } = useSyncContext();
   const { openPaywall } = useProGate();
   const showToast = useShowToast();
-  const reportFailure = useReportFailure();
+  const showErrorOnFailure = useErrorToast();
   const { mutateAsync: runCommand, data: reply, isPending } = useCommand(action.command);
-  const isLocked = !useIsAllowed('shortcuts') && action.command.name !== 'runSync';
+  const isLocked = !useIsEntitled('shortcuts') && action.command.name !== 'runSync';
 
   /** A command that runs outside the app cannot show the system's prompt. */
   async function requestMissingAccess(): Promise<void> {
@@ -45,7 +41,7 @@ export function useShortcutAction(action: ShortcutAction): ShortcutActionControl
   }
 
   function runWhenPermitted(task: () => Promise<unknown>): void {
-    const startTask = (): void => reportFailure(requestMissingAccess().then(task));
+    const startTask = (): void => showErrorOnFailure(requestMissingAccess().then(task));
     if (isLocked) openPaywall(startTask);
     else startTask();
   }

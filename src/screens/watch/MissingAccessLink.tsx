@@ -2,18 +2,18 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 
 import { ListRowLink } from '@/components/core/ListRowLink';
+import { useReading } from '@/data/readings';
+import { useLocalizer, useSyncContext } from '@/data/runtime';
 import { getHealthStoreErrorCode } from '@/health/HealthStoreError';
 import type { MetricDef } from '@/metrics/catalog';
-import { useLocalizer, useSyncContext } from '@/screens/shared/runtimeHooks';
-import { useReading } from '@/screens/shared/useReading';
-import { useReportFailure } from '@/screens/shared/useReportFailure';
+import { useErrorToast } from '@/screens/shared/useErrorToast';
 
 /** Offers to grant read access while the health store refuses to read `metric`. */
 export function MissingAccessLink({ metric }: { metric: MetricDef }): ReactElement | null {
   const { translate } = useLocalizer();
   const { healthStore, runSync } = useSyncContext();
   const { error } = useReading(metric);
-  const reportFailure = useReportFailure();
+  const showErrorOnFailure = useErrorToast();
 
   /** The system shows its prompt once. A preselected metric may not have been in one yet. */
   async function requestAccess(): Promise<void> {
@@ -29,7 +29,7 @@ export function MissingAccessLink({ metric }: { metric: MetricDef }): ReactEleme
       label={translate('watch.allowAccess')}
       aria-label={translate('watch.allowMetricAccess', { metric: translate(metric.labelKey) })}
       trailingIcon={ChevronRight}
-      onPress={() => reportFailure(requestAccess())}
+      onPress={() => showErrorOnFailure(requestAccess())}
     />
   );
 }

@@ -6,9 +6,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/core/AppText';
 import { Badge } from '@/components/core/Badge';
+import { useContextQuery, useLocalizer, useRuntime } from '@/data/runtime';
 import { PLATFORM_NAME } from '@/screens/shared/platformName';
-import { useLocalizer, useRuntime } from '@/screens/shared/runtimeHooks';
-import { useContextQuery } from '@/screens/shared/useContextQuery';
 import { SIZES, SPACING } from '@/theme/dimensions';
 import { SECOND_MS } from '@/time/durations';
 

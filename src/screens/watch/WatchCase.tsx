@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
+import { useLocalizer } from '@/data/runtime';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { RADII, SPACING } from '@/theme/dimensions';
 import { ColorSchemeContext } from '@/theme/useTheme';

@@ -5,8 +5,7 @@ import type { WatchSnapshot } from '@/commands/watchSnapshotSchema';
 import { Logo } from '@/components/brand/Logo';
 import { AppText } from '@/components/core/AppText';
 import { Card } from '@/components/core/Card';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
-import { useNow } from '@/screens/shared/useNow';
+import { useLocalizer, useNow } from '@/data/runtime';
 import { SIZES, SPACING } from '@/theme/dimensions';
 
 import { WatchCase } from './WatchCase';

@@ -3,9 +3,10 @@ import { type ReactElement, useState } from 'react';
 
 import { ListGroup } from '@/components/core/ListGroup';
 import { Section } from '@/components/layout/Section';
+import { useSupportedMetrics } from '@/data/metrics';
+import { usePreference } from '@/data/preferences';
+import { useLocalizer } from '@/data/runtime';
 import { FREE_METRICS, getMetric } from '@/metrics/catalog';
-import { useLocalizer, usePreference } from '@/screens/shared/runtimeHooks';
-import { useSupportedMetrics } from '@/screens/shared/useSupportedMetrics';
 import { MAX_WATCH_METRIC_COUNT } from '@/stores/preferenceStore';
 
 import { useToggleWatchMetric } from './useToggleWatchMetric';

@@ -5,8 +5,9 @@ import { Icon } from '@/components/core/Icon';
 import { ListRow } from '@/components/core/ListRow';
 import { MetricIcon } from '@/components/core/MetricIcon';
 import { SelectionMark } from '@/components/core/SelectionMark';
+import { useIsEntitled } from '@/data/entitlement';
+import { useLocalizer } from '@/data/runtime';
 import type { MetricDef } from '@/metrics/catalog';
-import { useIsAllowed, useLocalizer } from '@/screens/shared/runtimeHooks';
 
 import { MissingAccessLink } from './MissingAccessLink';
 
@@ -19,7 +20,7 @@ interface WatchMetricRowProps {
 
 export function WatchMetricRow({ metric, position, onPress }: WatchMetricRowProps): ReactElement {
   const { translate } = useLocalizer();
-  const isAllowed = useIsAllowed(metric.key);
+  const isAllowed = useIsEntitled(metric.key);
   const isSelected = position > 0;
   const name = translate(metric.labelKey);
 

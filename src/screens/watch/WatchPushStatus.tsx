@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import type { WatchSnapshot } from '@/commands/watchSnapshotSchema';
 import { AppText } from '@/components/core/AppText';
 import { IconCaption } from '@/components/core/IconCaption';
-import { useLocalizer, useRuntime } from '@/screens/shared/runtimeHooks';
-import { getDayStart } from '@/time/localDay';
+import { useLocalizer, useRuntime } from '@/data/runtime';
+import { getDayStart } from '@/time/days';
 
 interface WatchPushStatusProps {
   snapshot: WatchSnapshot;

@@ -7,9 +7,9 @@ import { Card } from '@/components/core/Card';
 import { Icon } from '@/components/core/Icon';
 import { METRIC_ICONS } from '@/components/core/metricIcons';
 import { ValueText } from '@/components/core/ValueText';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
+import { useLocalizer } from '@/data/runtime';
 import { SPACING } from '@/theme/dimensions';
-import { getAge } from '@/time/getAge';
+import { getAge } from '@/time/durations';
 
 const ROW_MIN_HEIGHT = 50;
 

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
+import { useLocalizer, useRuntime } from '@/data/runtime';
 import { BackHeader } from '@/screens/shared/BackHeader';
-import { useLocalizer, useRuntime } from '@/screens/shared/runtimeHooks';
 import { useCommand } from '@/screens/shared/useCommand';
 
 import { PairingStatus } from './PairingStatus';

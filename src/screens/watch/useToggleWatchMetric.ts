@@ -1,11 +1,11 @@
 import { union } from 'd3-array';
 
 import { playErrorHaptic, playSelectionHaptic } from '@/components/core/haptics';
+import { useLocalizer, useRuntime, useSyncContext } from '@/data/runtime';
 import type { MetricDef } from '@/metrics/catalog';
 import { useProGate } from '@/screens/shared/ProGateProvider';
-import { useLocalizer, useRuntime, useSyncContext } from '@/screens/shared/runtimeHooks';
 import { useShowToast } from '@/screens/shared/ToastProvider';
-import { useReportFailure } from '@/screens/shared/useReportFailure';
+import { useErrorToast } from '@/screens/shared/useErrorToast';
 import { MAX_WATCH_METRIC_COUNT } from '@/stores/preferenceStore';
 
 /** Returns a function that removes a metric from the watch, or adds it after the others. */
@@ -15,7 +15,7 @@ export function useToggleWatchMetric(): (metric: MetricDef) => void {
   const { healthStore } = useSyncContext();
   const { runWithFeature } = useProGate();
   const showToast = useShowToast();
-  const reportFailure = useReportFailure();
+  const showErrorOnFailure = useErrorToast();
 
   async function addMetric(metric: MetricDef): Promise<void> {
     playSelectionHaptic();
@@ -35,9 +35,9 @@ export function useToggleWatchMetric(): (metric: MetricDef) => void {
   return (metric) => {
     const { watchMetrics } = preferenceStore.getState();
     if (watchMetrics.includes(metric.key)) {
-      reportFailure(removeMetric(metric));
+      showErrorOnFailure(removeMetric(metric));
     } else if (watchMetrics.length < MAX_WATCH_METRIC_COUNT) {
-      runWithFeature(metric.key, () => reportFailure(addMetric(metric)));
+      runWithFeature(metric.key, () => showErrorOnFailure(addMetric(metric)));
     } else {
       playErrorHaptic();
       showToast({ message: translate('watch.selectionFull') });

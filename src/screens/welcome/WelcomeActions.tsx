@@ -5,9 +5,10 @@ import { Button } from '@/components/core/Button';
 import { Checkbox } from '@/components/core/Checkbox';
 import { playErrorHaptic } from '@/components/core/haptics';
 import { InlineMessage } from '@/components/core/InlineMessage';
+import { usePreference } from '@/data/preferences';
+import { useLocalizer, useRuntime } from '@/data/runtime';
 
-import { useLocalizer, usePreference, useRuntime } from '../shared/runtimeHooks';
-import { useReportFailure } from '../shared/useReportFailure';
+import { useErrorToast } from '../shared/useErrorToast';
 import { useSavePreferences } from '../shared/useSavePreferences';
 
 /** The disclaimer, and the two buttons that require it. */
@@ -15,7 +16,7 @@ export function WelcomeActions(): ReactElement {
   const { translate } = useLocalizer();
   const { setDemoMode, services } = useRuntime();
   const router = useRouter();
-  const reportFailure = useReportFailure();
+  const showErrorOnFailure = useErrorToast();
   const savePreferences = useSavePreferences();
   const isAccepted = usePreference('disclaimerAcceptedAt') !== null;
   const [isReminderShown, setIsReminderShown] = useState(false);
@@ -49,7 +50,7 @@ export function WelcomeActions(): ReactElement {
       <Button
         variant="secondary"
         label={translate('welcome.tryDemo')}
-        onPress={isAccepted ? () => reportFailure(setDemoMode(true)) : showReminder}
+        onPress={isAccepted ? () => showErrorOnFailure(setDemoMode(true)) : showReminder}
       />
     </>
   );

@@ -4,10 +4,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/core/AppText';
 import { Entrance } from '@/components/core/Entrance';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
+import { useLocalizer } from '@/data/runtime';
 import { SPACING } from '@/theme/dimensions';
 
 import { LegalLinks } from '../shared/LegalLinks';
-import { useLocalizer } from '../shared/runtimeHooks';
 import { OrbitIllustration } from './OrbitIllustration';
 import { WelcomeActions } from './WelcomeActions';
 

@@ -1,7 +1,7 @@
 import { groups } from 'd3-array';
 
 import type { BindingSettings, PullCandidate } from '@/stores/bindingStore';
-import { getLocalDate } from '@/time/localDay';
+import { getLocalDate } from '@/time/days';
 
 import { convertCandidate } from './convertCandidate';
 

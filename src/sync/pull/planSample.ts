@@ -1,8 +1,8 @@
 import type { Measurement } from '@/health/HealthStore';
 import type { MetricDef } from '@/metrics/catalog';
 import type { LastSample } from '@/stores/bindingStore';
+import { getDayStart } from '@/time/days';
 import { MINUTE_MS, SECOND_MS } from '@/time/durations';
-import { getDayStart } from '@/time/localDay';
 
 /** A scale reports several values while it settles. */
 const SETTLING_WINDOW_MS = MINUTE_MS;

@@ -3,7 +3,7 @@ import { HubError } from '@/hub/HubError';
 import { getMetric } from '@/metrics/catalog';
 import type { Binding } from '@/stores/bindingStore';
 import type { LogMessage } from '@/stores/logStore';
-import { isSupportedTimeZone } from '@/time/localDay';
+import { isSupportedTimeZone } from '@/time/days';
 
 import { createHubFailureMessage, getInterruption, isWithheldRequest } from '../hubFailures';
 import { sendConcurrently } from '../sendConcurrently';

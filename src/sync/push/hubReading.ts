@@ -2,7 +2,7 @@ import type { MetricDef } from '@/metrics/catalog';
 import type { Reading } from '@/metrics/Reading';
 import { createQuantity, type UnitPreferences } from '@/metrics/units';
 import type { HubReading, MetricSetting } from '@/stores/metricStore';
-import { getLocalDate } from '@/time/localDay';
+import { getLocalDate } from '@/time/days';
 
 export function createHubReading(
   metric: MetricDef,

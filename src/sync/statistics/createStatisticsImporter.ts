@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { METRIC_KEYS } from '@/metrics/catalog';
-import { createSerialQueue } from '@/scheduling/createSerialQueue';
+import { createSerialQueue } from '@/scheduling/serialQueue';
 import { getActiveRange, type ImportRange, type StatisticsState } from '@/stores/statisticsStore';
 
 import type { SyncEngine } from '../createSyncEngine';

@@ -1,8 +1,8 @@
 import type { StatisticsSession } from '@/hub/StatisticsSession';
 import type { MetricKey } from '@/metrics/catalog';
 import type { ImportCheckpoint, ImportRange } from '@/stores/statisticsStore';
+import { getTrailingDays } from '@/time/days';
 import { HOUR_MS } from '@/time/durations';
-import { getTrailingDays } from '@/time/getTrailingDays';
 import type { Interval } from '@/time/intervals';
 
 import type { ImportAttempt } from './ImportAttempt';

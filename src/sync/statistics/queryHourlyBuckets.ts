@@ -4,8 +4,8 @@ import { createBucketIntervals, sumSamples } from '@/metrics/bucketSamples';
 import { isInRange, type MetricDef } from '@/metrics/catalog';
 import type { Bucket } from '@/metrics/Sample';
 import { getSleepMinutes } from '@/metrics/sleepPeriods';
+import { getDayStart } from '@/time/days';
 import type { Interval } from '@/time/intervals';
-import { getDayStart } from '@/time/localDay';
 
 import type { SyncDependencies } from '../SyncDependencies';
 

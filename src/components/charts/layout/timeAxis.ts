@@ -4,8 +4,8 @@ import type { Scale } from '@/components/charts/chartGeometry';
 import type { TimeStyle } from '@/i18n/createTimeFormatter';
 import { createBucketIntervals } from '@/metrics/bucketSamples';
 import type { BucketGrid } from '@/metrics/Series';
+import { getDayStart } from '@/time/days';
 import type { Interval } from '@/time/intervals';
-import { getDayStart } from '@/time/localDay';
 
 import type { AxisLabel, LayoutOptions } from './ChartLayout';
 

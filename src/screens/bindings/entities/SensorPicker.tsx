@@ -8,9 +8,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/core/EmptyState';
 import { SearchField } from '@/components/core/SearchField';
 import { Skeleton } from '@/components/core/Skeleton';
+import { useLocalizer } from '@/data/runtime';
 import { describeHubError } from '@/screens/shared/describeHubError';
 import { GroupedList } from '@/screens/shared/GroupedList';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
 import { SIZES, SPACING } from '@/theme/dimensions';
 
 import { type HubSensor, searchSensors } from './hubSensors';

@@ -6,7 +6,7 @@ import { playSelectionHaptic } from '@/components/core/haptics';
 import { IconTile } from '@/components/core/IconTile';
 import { ListRow } from '@/components/core/ListRow';
 import { MetricIcon } from '@/components/core/MetricIcon';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
+import { useLocalizer } from '@/data/runtime';
 
 import { EntityIdText } from '../EntityIdText';
 import { formatHubValue } from '../formatBindingValues';

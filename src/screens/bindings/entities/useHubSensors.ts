@@ -1,7 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { useSyncContext } from '@/screens/shared/runtimeHooks';
-import { useContextQuery } from '@/screens/shared/useContextQuery';
+import { useContextQuery, useSyncContext } from '@/data/runtime';
 
 import { type HubSensor, rankSensors } from './hubSensors';
 

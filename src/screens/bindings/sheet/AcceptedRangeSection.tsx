@@ -6,10 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { ListGroup } from '@/components/core/ListGroup';
 import { ListRow } from '@/components/core/ListRow';
 import { Toggle } from '@/components/core/Toggle';
+import { useLocalizer } from '@/data/runtime';
 import type { MetricDef } from '@/metrics/catalog';
 import { getPreferredUnit } from '@/metrics/units';
 import { InsetText } from '@/screens/shared/InsetText';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
 import { SPACING } from '@/theme/dimensions';
 
 import { getAcceptedValue } from '../form/createPreview';

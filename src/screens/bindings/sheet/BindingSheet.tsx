@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { BottomSheet } from '@/components/core/BottomSheet';
 import { Button } from '@/components/core/Button';
 import { InlineMessage } from '@/components/core/InlineMessage';
+import { useLocalizer } from '@/data/runtime';
 import type { PlainTranslationKey } from '@/i18n/Translate';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
 import type { Binding } from '@/stores/bindingStore';
 
 import { SheetBody } from './SheetBody';

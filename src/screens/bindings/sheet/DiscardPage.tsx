@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/core/Button';
+import { useLocalizer } from '@/data/runtime';
 import { InsetText } from '@/screens/shared/InsetText';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
 
 interface DiscardPageProps {
   onDiscard: () => void;

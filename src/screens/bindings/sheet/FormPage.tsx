@@ -2,8 +2,8 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/core/Button';
+import { useLocalizer } from '@/data/runtime';
 import { getMetric } from '@/metrics/catalog';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
 
 import { formatBoundMetric } from '../formatBindingValues';
 import { useBindingListActions } from '../useBindingListActions';

@@ -6,10 +6,10 @@ import { AppText } from '@/components/core/AppText';
 import { Card } from '@/components/core/Card';
 import { Icon } from '@/components/core/Icon';
 import { ValueText } from '@/components/core/ValueText';
+import { useLocalizer } from '@/data/runtime';
 import type { Translate } from '@/i18n/Translate';
 import { getMetric } from '@/metrics/catalog';
 import { describeHubError } from '@/screens/shared/describeHubError';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
 import { SPACING } from '@/theme/dimensions';
 
 import type { BindingStatus } from '../describeBindingStatus';

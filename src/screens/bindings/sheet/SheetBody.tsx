@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { useLocalizer, useSyncContext } from '@/data/runtime';
 import { METRICS } from '@/metrics/catalog';
 import { MetricPickerList } from '@/screens/metrics/MetricPickerList';
-import { useLocalizer, useSyncContext } from '@/screens/shared/runtimeHooks';
 
 import { SensorPicker } from '../entities/SensorPicker';
 import type { BindingFormValues } from '../form/createBindingFormSchema';

@@ -8,8 +8,8 @@ import { InlineMessage } from '@/components/core/InlineMessage';
 import { ListGroup } from '@/components/core/ListGroup';
 import { ListRow } from '@/components/core/ListRow';
 import { MetricIcon } from '@/components/core/MetricIcon';
+import { useLocalizer } from '@/data/runtime';
 import { getMetric } from '@/metrics/catalog';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
 
 import { PLATFORM_NAME } from '../../shared/platformName';
 import { findSensor } from '../entities/hubSensors';

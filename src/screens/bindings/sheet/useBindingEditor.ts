@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { type Control, type FieldErrors, useForm, useWatch } from 'react-hook-form';
 
 import { playErrorHaptic, playSuccessHaptic } from '@/components/core/haptics';
-import { useLocalizer, useSyncContext } from '@/screens/shared/runtimeHooks';
+import { useLocalizer, useSyncContext } from '@/data/runtime';
 import type { Binding } from '@/stores/bindingStore';
 
 import { describeBindingConflict } from '../describeBindingConflict';

@@ -8,10 +8,10 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/core/Banner';
+import { useLocalizer } from '@/data/runtime';
 import type { TranslationKey } from '@/i18n/Translate';
 import type { SyncBlocker } from '@/screens/dashboard/getSyncOverview';
 import { useSyncOverview } from '@/screens/dashboard/useSyncOverview';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
 import type { Tone } from '@/theme/colors';
 
 import { type RecoveryActionName, useRecoveryActions } from './useRecoveryActions';

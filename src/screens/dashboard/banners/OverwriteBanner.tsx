@@ -3,8 +3,8 @@ import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { Banner } from '@/components/core/Banner';
+import { useLocalizer, useSyncContext } from '@/data/runtime';
 import { PersonNameSheet } from '@/screens/household/PersonNameSheet';
-import { useLocalizer, useSyncContext } from '@/screens/shared/runtimeHooks';
 
 /** Warns that another phone pushes to the same entities. */
 export function OverwriteBanner(): ReactElement {

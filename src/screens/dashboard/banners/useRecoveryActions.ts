@@ -1,10 +1,10 @@
 import { useRouter } from 'expo-router';
 
 import type { Action } from '@/components/core/Action';
-import { useLocalizer, useRuntime, useSyncContext } from '@/screens/shared/runtimeHooks';
+import { useLocalizer, useRuntime, useSyncContext } from '@/data/runtime';
 import { useShowToast } from '@/screens/shared/ToastProvider';
+import { useErrorToast } from '@/screens/shared/useErrorToast';
 import { useManualSync } from '@/screens/shared/useManualSync';
-import { useReportFailure } from '@/screens/shared/useReportFailure';
 
 export type RecoveryActionName = 'retrySync' | 'resumeSync' | 'updateToken' | 'addHomeNetwork';
 
@@ -15,7 +15,7 @@ export function useRecoveryActions(): Record<RecoveryActionName, Action> {
   const { resumeSync } = useSyncContext();
   const router = useRouter();
   const runManualSync = useManualSync();
-  const reportFailure = useReportFailure();
+  const showErrorOnFailure = useErrorToast();
   const showToast = useShowToast();
 
   async function addHomeNetworkOrShowReason(): Promise<void> {
@@ -32,7 +32,7 @@ export function useRecoveryActions(): Record<RecoveryActionName, Action> {
     },
     addHomeNetwork: {
       label: translate('dashboard.banners.awayFromHome.action'),
-      onPress: () => reportFailure(addHomeNetworkOrShowReason()),
+      onPress: () => showErrorOnFailure(addHomeNetworkOrShowReason()),
     },
   };
 }

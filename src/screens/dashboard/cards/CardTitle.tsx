@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/core/AppText';
 import { MetricIcon } from '@/components/core/MetricIcon';
+import { useLocalizer } from '@/data/runtime';
 import type { MetricDef } from '@/metrics/catalog';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
 import { SPACING } from '@/theme/dimensions';
 import { TYPOGRAPHY } from '@/theme/typography';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Skeleton } from '@/components/core/Skeleton';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
+import { useLocalizer } from '@/data/runtime';
 import { TYPOGRAPHY } from '@/theme/typography';
 
 import { CardLayout, getChartHeight, type MetricCardProps } from './CardLayout';

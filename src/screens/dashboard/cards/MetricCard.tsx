@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
+import { useReading } from '@/data/readings';
 import { classifyReadError, isDeferralCode } from '@/health/HealthStoreError';
-import { useReading } from '@/screens/shared/useReading';
 
 import type { MetricCardProps } from './CardLayout';
 import { LoadingCard } from './LoadingCard';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { BrandFill } from '@/components/brand/BrandFill';
 import { AppText } from '@/components/core/AppText';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
+import { useLocalizer } from '@/data/runtime';
 import { RADII, SPACING } from '@/theme/dimensions';
 
 /** Overlaps the top border of a card, so that it takes no width from the metric's name. */

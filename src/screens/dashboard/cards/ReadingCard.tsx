@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/core/AppText';
 import { ValueText } from '@/components/core/ValueText';
+import { useIsEntitled } from '@/data/entitlement';
+import { useLocalizer, useNow } from '@/data/runtime';
 import type { Reading } from '@/metrics/Reading';
 import { formatReadingTime } from '@/screens/shared/formatReadingTime';
-import { useIsAllowed, useLocalizer } from '@/screens/shared/runtimeHooks';
 import { SyncStatusBadge } from '@/screens/shared/SyncStatusBadge';
 import { useMetricSyncStatus } from '@/screens/shared/useMetricSyncStatus';
-import { useNow } from '@/screens/shared/useNow';
 
 import { CardLayout, type MetricCardProps } from './CardLayout';
 import { MetricLink } from './MetricLink';
@@ -22,7 +22,7 @@ export function ReadingCard({ metric, isWide, reading }: ReadingCardProps): Reac
   const localizer = useLocalizer();
   const { translate, formatValue, formatValueParts } = localizer;
   const status = useMetricSyncStatus(metric.key);
-  const needsPro = !useIsAllowed(metric.key);
+  const needsPro = !useIsEntitled(metric.key);
   const time = formatReadingTime(metric, reading, useNow(), localizer);
   const summary = translate(needsPro ? 'dashboard.card.proSummary' : 'dashboard.card.summary', {
     metric: translate(metric.labelKey),

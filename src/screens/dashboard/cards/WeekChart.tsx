@@ -3,11 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Sparkline } from '@/components/charts/Sparkline';
 import { AppText } from '@/components/core/AppText';
+import { useContextQuery, useLocalizer, useNow, useSyncContext } from '@/data/runtime';
 import { queryDailyValues } from '@/health/querySeries';
 import { createBucketGrid } from '@/metrics/createBucketGrid';
-import { useLocalizer, useSyncContext } from '@/screens/shared/runtimeHooks';
-import { useContextQuery } from '@/screens/shared/useContextQuery';
-import { useNow } from '@/screens/shared/useNow';
 import { getHealthQueryKey } from '@/sync/queryKeys';
 
 import { getChartHeight, type MetricCardProps } from './CardLayout';

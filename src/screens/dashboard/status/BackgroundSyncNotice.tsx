@@ -2,7 +2,7 @@ import RefreshCwOff from 'lucide-react-native/icons/refresh-cw-off';
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/core/Banner';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
+import { useLocalizer } from '@/data/runtime';
 import { useBackgroundSync } from '@/screens/shared/useBackgroundSync';
 
 interface BackgroundSyncNoticeProps {

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import { BottomSheet } from '@/components/core/BottomSheet';
 import { Button } from '@/components/core/Button';
-import { useLocalizer, useSyncContext } from '@/screens/shared/runtimeHooks';
+import { useLocalizer, useSyncContext } from '@/data/runtime';
 
 import { BackgroundSyncNotice } from './BackgroundSyncNotice';
 import { RunList } from './RunList';

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { Badge } from '@/components/core/Badge';
-import { useLocalizer, useRuntime, useSyncContext } from '@/screens/shared/runtimeHooks';
+import { useLocalizer, useRuntime, useSyncContext } from '@/data/runtime';
 
 const BADGE_PROPS = {
   local: { icon: Wifi, tone: 'success' },

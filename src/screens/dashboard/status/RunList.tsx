@@ -7,8 +7,7 @@ import { useStore } from 'zustand';
 import { AppText } from '@/components/core/AppText';
 import { ListGroup } from '@/components/core/ListGroup';
 import { ListRow } from '@/components/core/ListRow';
-import { useLocalizer, useSyncContext } from '@/screens/shared/runtimeHooks';
-import { useNow } from '@/screens/shared/useNow';
+import { useLocalizer, useNow, useSyncContext } from '@/data/runtime';
 
 import { describeRun } from './describeRun';
 

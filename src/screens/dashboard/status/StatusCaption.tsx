@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { AppText } from '@/components/core/AppText';
+import { useLocalizer, useNow, useSyncContext } from '@/data/runtime';
 import { isHealthyStatus, type OverallStatus } from '@/screens/dashboard/getSyncOverview';
-import { useLocalizer, useSyncContext } from '@/screens/shared/runtimeHooks';
-import { useNow } from '@/screens/shared/useNow';
 
 import { formatLastSync, LAST_SYNC_RESOLUTION_MS } from './formatLastSync';
 

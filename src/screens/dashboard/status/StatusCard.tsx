@@ -5,9 +5,9 @@ import { AppText } from '@/components/core/AppText';
 import { Card } from '@/components/core/Card';
 import { PressableScale } from '@/components/core/PressableScale';
 import { WrappingRow } from '@/components/core/WrappingRow';
+import { useLocalizer } from '@/data/runtime';
 import { isHealthyStatus } from '@/screens/dashboard/getSyncOverview';
 import { useSyncOverview } from '@/screens/dashboard/useSyncOverview';
-import { useLocalizer } from '@/screens/shared/runtimeHooks';
 import { SPACING } from '@/theme/dimensions';
 
 import { RecentRunsSheet } from './RecentRunsSheet';

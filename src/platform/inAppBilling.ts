@@ -5,7 +5,7 @@ import { type Billing, PRO_PRODUCT_ID } from '@/billing/Billing';
 import type { StoreBillingModule } from '../../modules/store-billing/StoreBillingModule';
 
 /** Sells Pro through StoreKit 2 on iOS and Play Billing on Android. */
-export function createStoreBilling(): Billing {
+export function createInAppBilling(): Billing {
   const nativeModule = requireNativeModule<StoreBillingModule>('StoreBilling');
 
   return {

@@ -1,10 +1,10 @@
 import { union } from 'd3-array';
 
+import type { Connection } from '@/hub/connection';
 import { HubError } from '@/hub/HubError';
 import { getWifiSubnet } from '@/hub/selectRoutes';
 import { testConnection } from '@/hub/testConnection';
 import type { MetricKey } from '@/metrics/catalog';
-import type { Connection } from '@/stores/connectionStore';
 import { createSyncStores } from '@/sync/syncStores';
 
 import type { ContextManager } from './createContextManager';

@@ -1,12 +1,12 @@
 import { requireNativeModule } from 'expo';
 
-import { createStoreBilling } from '@/platform/createStoreBilling';
+import { createInAppBilling } from '@/platform/inAppBilling';
 
 jest.mock('expo', () => ({ requireNativeModule: jest.fn() }));
 
 function createBilling(nativeModule: object) {
   jest.mocked(requireNativeModule).mockReturnValue(nativeModule);
-  return createStoreBilling();
+  return createInAppBilling();
 }
 
 it('returns the price that the store formatted for the Pro product', async () => {

@@ -1,10 +1,10 @@
 import { playErrorHaptic } from '@/components/core/haptics';
+import { useLocalizer } from '@/data/runtime';
 
-import { useLocalizer } from './runtimeHooks';
 import { useShowToast } from './ToastProvider';
 
 /** Returns a function that shows a toast when the user's `action` rejects. */
-export function useReportFailure(): (action: Promise<unknown>) => void {
+export function useErrorToast(): (action: Promise<unknown>) => void {
   const { translate } = useLocalizer();
   const showToast = useShowToast();
   return (action) => {

@@ -1,8 +1,7 @@
+import type { Billing, Ownership, PurchaseOutcome } from '@/billing/Billing';
 import type { NetworkMonitor } from '@/hub/NetworkMonitor';
 import type { EntitlementStore } from '@/stores/entitlementStore';
-import type { Clock } from '@/time/Clock';
-
-import type { Billing, Ownership, PurchaseOutcome } from './Billing';
+import type { Clock } from '@/time/clock';
 
 /** Each action rejects when the app store fails, and then leaves the entitlement unchanged. */
 export interface PurchaseActions {

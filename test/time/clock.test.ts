@@ -1,4 +1,4 @@
-import { systemClock } from '@/time/Clock';
+import { systemClock } from '@/time/clock';
 
 describe('systemClock', () => {
   beforeEach(() => jest.useFakeTimers({ now: 5000 }));

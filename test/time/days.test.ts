@@ -1,7 +1,5 @@
+import { getCachedDayStart, getDayStart, getLocalDate, getTrailingDays } from '@/time/days';
 import { HOUR_MS } from '@/time/durations';
-import { getCachedDayStart } from '@/time/getCachedDayStart';
-import { getTrailingDays } from '@/time/getTrailingDays';
-import { getDayStart, getLocalDate } from '@/time/localDay';
 
 import { parseInterval, parseTime } from '../support/januaryTimes';
 
