@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { randomUUID } from 'expo-crypto';
+import { getRandomValues, randomUUID } from 'expo-crypto';
 
 import { appStateMonitor } from '@/platform/appStateMonitor';
 import { getSystemLocales } from '@/platform/getSystemLocales';
@@ -10,8 +10,11 @@ import { systemClock } from '@/time/clock';
 import { FakeBackgroundScheduler } from './fakes/FakeBackgroundScheduler';
 import { FakeBilling } from './fakes/FakeBilling';
 import { FakeCompanionBridge } from './fakes/FakeCompanionBridge';
+import { FAKE_DEVICE_INFO } from './fakes/fakeDeviceInfo';
 import { fakeKeychain } from './fakes/fakeKeychain';
 import { FakeNetworkMonitor } from './fakes/FakeNetworkMonitor';
+import { FakeNotifier } from './fakes/FakeNotifier';
+import { FakePowerRestrictions } from './fakes/FakePowerRestrictions';
 import { PersistentHealthStore } from './fakes/PersistentHealthStore';
 
 export interface DevServices extends Services {
@@ -19,6 +22,8 @@ export interface DevServices extends Services {
   billing: FakeBilling;
   networkMonitor: FakeNetworkMonitor;
   backgroundScheduler: FakeBackgroundScheduler;
+  powerRestrictions: FakePowerRestrictions;
+  notifier: FakeNotifier;
   companionBridge: FakeCompanionBridge;
 }
 
@@ -42,9 +47,13 @@ export async function createDevServices(): Promise<DevServices> {
     networkMonitor: new FakeNetworkMonitor(),
     appState: appStateMonitor,
     backgroundScheduler: new FakeBackgroundScheduler(),
+    powerRestrictions: new FakePowerRestrictions(),
+    notifier: new FakeNotifier(systemClock),
     companionBridge: new FakeCompanionBridge(systemClock),
+    deviceInfo: FAKE_DEVICE_INFO,
     clock: systemClock,
     getLocales: getSystemLocales,
     createUuid: randomUUID,
+    getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
   };
 }

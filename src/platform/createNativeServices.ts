@@ -1,12 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
-import { randomUUID } from 'expo-crypto';
+import { getRandomValues, randomUUID } from 'expo-crypto';
+import * as Device from 'expo-device';
 import { Platform } from 'react-native';
 
 import { createHealthConnectStore } from '@/health/health-connect/createHealthConnectStore';
 import { createHealthKitStore } from '@/health/healthkit/createHealthKitStore';
 import type { HealthStore } from '@/health/HealthStore';
-import type { Services } from '@/runtime/Services';
+import type { DeviceInfo, Services } from '@/runtime/Services';
 import { systemClock } from '@/time/clock';
 
 import { appStateMonitor } from './appStateMonitor';
@@ -15,14 +16,34 @@ import { createCompanionBridge } from './createCompanionBridge';
 import { getSystemLocales } from './getSystemLocales';
 import { createInAppBilling } from './inAppBilling';
 import { keychainStorage } from './keychainStorage';
+import { localNotifier } from './localNotifier';
 import { networkMonitor } from './networkMonitor';
+import { createAndroidPowerRestrictions, iosPowerRestrictions } from './powerRestrictions';
+
+function getPackageName(): string {
+  const packageName = Constants.expoConfig?.android?.package;
+  if (!packageName) throw new Error('expoConfig.android.package is undefined');
+  return packageName;
+}
 
 function createHealthStore(): HealthStore {
   if (Platform.OS === 'ios') return createHealthKitStore({ clock: systemClock });
+  return createHealthConnectStore({
+    clock: systemClock,
+    appState: appStateMonitor,
+    packageName: getPackageName(),
+  });
+}
 
-  const packageName = Constants.expoConfig?.android?.package;
-  if (!packageName) throw new Error('expoConfig.android.package is undefined');
-  return createHealthConnectStore({ clock: systemClock, appState: appStateMonitor, packageName });
+function getDeviceInfo(): DeviceInfo {
+  return {
+    manufacturer: Device.manufacturer ?? 'Unknown',
+    model: Device.modelName ?? 'Unknown',
+    // Device.osName is a build fingerprint on some Android phones.
+    osName: Platform.OS === 'ios' ? 'iOS' : 'Android',
+    osVersion: Device.osVersion ?? String(Platform.Version),
+    appVersion: Constants.expoConfig?.version ?? 'Unknown',
+  };
 }
 
 export function createNativeServices(): Services {
@@ -34,9 +55,17 @@ export function createNativeServices(): Services {
     networkMonitor,
     appState: appStateMonitor,
     backgroundScheduler: createBackgroundScheduler(),
+    powerRestrictions:
+      Platform.OS === 'ios'
+        ? iosPowerRestrictions
+        : createAndroidPowerRestrictions(getPackageName()),
+    notifier: localNotifier,
     companionBridge: createCompanionBridge(),
+    deviceInfo: getDeviceInfo(),
     clock: systemClock,
     getLocales: getSystemLocales,
     createUuid: randomUUID,
+    // expo-crypto's getRandomBytes can use Math.random in a debug build.
+    getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
   };
 }

@@ -101,10 +101,9 @@ export class FakeHealthStore extends InMemoryHealthStore {
     this.repository.notifySubscribers([metricKey]);
   }
 
-  /** As on an iPhone, reads fail while locked, writes succeed, and unlocking notifies. */
+  /** As on an iPhone, reads fail while locked, writes succeed, and unlocking notifies nobody. */
   setDeviceLocked(isLocked: boolean): void {
     this.isDeviceLocked = isLocked;
-    if (!isLocked) this.repository.notifySubscribers(METRIC_KEYS);
   }
 
   setReadError(metricKey: MetricKey, code: HealthStoreErrorCode | null): void {
