@@ -1,5 +1,6 @@
-import type { MetricDef } from '@/metrics/catalog';
+import type { MetricDef, MetricKey } from '@/metrics/catalog';
 import type { Bucket, Sample } from '@/metrics/Sample';
+import type { Workout } from '@/metrics/workouts';
 import type { Interval } from '@/time/intervals';
 
 export type HealthStoreAvailability = 'available' | 'missing' | 'outdated';
@@ -21,6 +22,11 @@ export interface AccessRequest {
 export interface SampleFilter {
   /** Leaves out the samples that this app wrote. Every query that feeds the hub sets it. */
   excludesOwnSamples?: boolean;
+}
+
+export interface SampleQuery extends SampleFilter {
+  /** Leaves out the samples that start after this time. */
+  maxStartTime?: number;
 }
 
 export interface StatisticsQuery extends Interval, SampleFilter {
@@ -48,6 +54,11 @@ export interface SampleMetadata {
   syncVersion: number;
 }
 
+export interface SampleWrite {
+  measurement: Measurement;
+  metadata: SampleMetadata;
+}
+
 /** The phone's health store. Values are in catalog units. Methods reject with `HealthStoreError`. */
 export interface HealthStore {
   getAvailability(): Promise<HealthStoreAvailability>;
@@ -64,15 +75,27 @@ export interface HealthStore {
    * Returns the samples that end after `since`, by ascending end time. All sleep metrics share one
    * sample type, so each returns the samples of every stage.
    */
-  querySamples(metric: MetricDef, since: number, filter?: SampleFilter): Promise<Sample[]>;
-  /** Returns the sample with the newest end time, however old. */
-  queryLatestSample(metric: MetricDef, filter?: SampleFilter): Promise<Sample | null>;
+  querySamples(metric: MetricDef, since: number, query?: SampleQuery): Promise<Sample[]>;
+  /** Returns the sample with the latest start time, however old. */
+  queryLatestSample(metric: MetricDef, query?: SampleQuery): Promise<Sample | null>;
   /**
    * Returns the buckets that have data, in ascending order. Sums are de-duplicated across sources
    * by the platform. Not defined for sleep metrics.
    */
   queryStatistics(metric: MetricDef, query: StatisticsQuery): Promise<Bucket[]>;
+  /**
+   * Returns every source's workouts that end after `since`, by ascending end time. Their access and
+   * change notifications belong to the metric `exercise_time`.
+   */
+  queryWorkouts(since: number): Promise<Workout[]>;
+  /**
+   * Returns an opaque value for each metric that stays equal while its samples and access are
+   * unchanged. A metric is absent where the platform cannot tell.
+   */
+  getRevisions(metrics: readonly MetricDef[]): Promise<Partial<Record<MetricKey, string>>>;
   writeSample(metric: MetricDef, measurement: Measurement, metadata: SampleMetadata): Promise<void>;
+  /** Validates every write first, and stores none when one is an `invalidSample`. */
+  writeSamples(metric: MetricDef, writes: readonly SampleWrite[]): Promise<void>;
 
   /** Calls `callback` when the metric's samples change. Returns a function that unsubscribes. */
   subscribeToChanges(metric: MetricDef, callback: () => void): () => void;

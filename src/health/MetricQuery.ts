@@ -1,5 +1,6 @@
 import type { MetricDef } from '@/metrics/catalog';
 import type { Clock } from '@/time/clock';
+import { MINUTE_MS } from '@/time/durations';
 
 import type { HealthStore, SampleFilter } from './HealthStore';
 
@@ -20,3 +21,6 @@ export function createMetricQuery(
 ): MetricQuery {
   return { healthStore, metric, filter, now: clock.getTime(), timeZone: clock.getTimeZone() };
 }
+
+/** How far the clock of a recording device may run ahead. A later sample is ignored until then. */
+export const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;

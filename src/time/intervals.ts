@@ -35,3 +35,9 @@ export function splitAtBoundaries(intervals: readonly Interval[]): Interval[] {
   for (const { startTime, endTime } of intervals) boundaries.add(startTime).add(endTime);
   return pairs(sort(boundaries), (startTime, endTime) => ({ startTime, endTime }));
 }
+
+/** Returns the length of the time that both intervals cover. */
+export function getOverlapMs(first: Interval, second: Interval): number {
+  const startTime = Math.max(first.startTime, second.startTime);
+  return Math.max(0, Math.min(first.endTime, second.endTime) - startTime);
+}
