@@ -24,6 +24,7 @@ export class EntityStore {
   private readonly entities = new Map<string, Entity>();
   private readonly restCreatedIds = new Set<string>();
   private readonly historyRows: HistoryRow[] = [];
+  private savedEntities: Entity[] = [];
 
   getEntity(entityId: string): Entity | undefined {
     return this.entities.get(entityId);
@@ -75,6 +76,17 @@ export class EntityStore {
   deleteRestCreatedEntities(): void {
     for (const entityId of this.restCreatedIds) this.entities.delete(entityId);
     this.restCreatedIds.clear();
+  }
+
+  saveStates(): void {
+    this.savedEntities = this.listEntities();
+  }
+
+  restoreSavedStates(): void {
+    this.deleteRestCreatedEntities();
+    for (const { entity_id: entityId, state, attributes } of this.savedEntities) {
+      if (this.entities.has(entityId)) this.setEntity(entityId, state, attributes);
+    }
   }
 
   /**

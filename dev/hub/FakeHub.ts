@@ -11,6 +11,8 @@ export interface FakeHub {
   /** Empties `requests` and resets the maximum concurrent request count. */
   clearRequests(): void;
   getMaxConcurrentRequestCount(): number;
+  /** Counts each rejected token and each request that its user is not allowed to make. */
+  getFailedLoginCount(): number;
 
   getEntity(entityId: string): Entity | undefined;
   listEntities(): Entity[];
@@ -24,11 +26,17 @@ export interface FakeHub {
   clearStatistic(statisticId: string): void;
   /** Drops sockets and deletes entities created over REST. History and statistics stay. */
   restart(): void;
+  /** Saves the states that `crash` restores, as the hub does every 15 minutes. */
+  saveStates(): void;
+  /** Like `restart`, but the remaining entities return to their states at the last `saveStates`. */
+  crash(): void;
   /** Without the recorder, the history route and the statistics commands do not exist. */
   setRecorderEnabled(isEnabled: boolean): void;
 
   /** Responds to every request with `status` and a text body such as "400: Bad Request". */
   setForcedStatus(status: number | null): void;
+  /** Responds to every request with `status` and an HTML body, as a reverse proxy does. */
+  setProxyStatus(status: number | null): void;
   /** Delays each request and each WebSocket command. */
   setDelay(delayMs: number): void;
   /** Drops each connection before its request is handled. */

@@ -7,6 +7,7 @@ import { getStatusText } from './statusText';
 /** `FakeHub` describes each setting. */
 export const faultSettingsSchema = z.object({
   forcedStatus: z.int().min(200).max(599).nullable(),
+  proxyStatus: z.int().min(200).max(599).nullable(),
   delayMs: z.number().nonnegative(),
   isConnectionDropped: z.boolean(),
   isResponseDropped: z.boolean(),
@@ -32,6 +33,7 @@ const LOGIN_PAGE: ForcedResponse = {
 export class FaultInjector {
   settings: FaultSettings = {
     forcedStatus: null,
+    proxyStatus: null,
     delayMs: 0,
     isConnectionDropped: false,
     isResponseDropped: false,
@@ -62,7 +64,11 @@ export class FaultInjector {
 
   /** Returns the response that replaces the API's own, if any. */
   getForcedResponse(): ForcedResponse | null {
-    const { forcedStatus: status, isLoginPageShown } = this.settings;
+    const { forcedStatus: status, proxyStatus, isLoginPageShown } = this.settings;
+    if (proxyStatus !== null) {
+      const body = `<html><body><h1>Proxy error ${proxyStatus}</h1></body></html>`;
+      return { status: proxyStatus, contentType: 'text/html', body };
+    }
     if (status !== null) return { status, contentType: 'text/plain', body: getStatusText(status) };
     return isLoginPageShown ? LOGIN_PAGE : null;
   }

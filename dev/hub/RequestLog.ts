@@ -11,6 +11,7 @@ export interface RecordedRequest {
 export class RequestLog {
   readonly requests: RecordedRequest[] = [];
   maxConcurrentCount = 0;
+  failedLoginCount = 0;
   private concurrentCount = 0;
 
   /** Counts a request as in flight until `response` ends or its connection closes. */

@@ -66,6 +66,13 @@ export async function startFakeHub({
     getStatistics: (statisticId) => statisticsStore.getStatistic(statisticId),
     clearStatistic: (statisticId) => statisticsStore.clearStatistic(statisticId),
     restart: restartHub,
+    saveStates: () => entityStore.saveStates(),
+    crash: () => {
+      dropSockets();
+      entityStore.restoreSavedStates();
+    },
+    getFailedLoginCount: () => requestLog.failedLoginCount,
+    setProxyStatus: (proxyStatus) => faults.updateSettings({ proxyStatus }),
     setRecorderEnabled: (isEnabled) => faults.updateSettings({ isRecorderDisabled: !isEnabled }),
     setForcedStatus: (forcedStatus) => faults.updateSettings({ forcedStatus }),
     setDelay: (delayMs) => faults.updateSettings({ delayMs }),

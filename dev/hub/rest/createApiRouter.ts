@@ -3,18 +3,25 @@ import { z } from 'zod';
 
 import { HUB_CONFIG } from '../hubConfig';
 import type { HubState } from '../HubState';
-import { requireAdministrator, requireUser } from './authorization';
+import { createTokenCheck } from './authorization';
+import { TemplateRenderer } from '../templates/TemplateRenderer';
+import { ADMIN_TOKEN, NON_ADMIN_TOKEN } from '../tokens';
 import { createCorsMiddleware } from './createCorsMiddleware';
 import { createFaultMiddleware } from './createFaultMiddleware';
 import { createHistoryHandler } from './createHistoryHandler';
 import { createRecordingMiddleware } from './createRecordingMiddleware';
 import { createGetStateHandler, createPostStateHandler } from './stateHandlers';
 
-const templateRequestSchema = z.object({ template: z.string() });
+const templateRequestSchema = z.object({
+  template: z.string(),
+  variables: z.looseObject({}).optional(),
+});
 
 /** The routes of Home Assistant's REST API that the app uses. */
 export function createApiRouter(hubState: HubState, allowedOrigins: string[]): Router {
   const { entityStore, requestLog, faults } = hubState;
+  const requireUser = createTokenCheck(requestLog, [ADMIN_TOKEN, NON_ADMIN_TOKEN]);
+  const requireAdministrator = createTokenCheck(requestLog, [ADMIN_TOKEN]);
   // On the hub a trailing slash makes a different route.
   const router = Router({ strict: true });
 
@@ -38,9 +45,14 @@ export function createApiRouter(hubState: HubState, allowedOrigins: string[]): R
   router.get('/api/states/:entityId', requireUser, createGetStateHandler(entityStore));
   router.post('/api/states/:entityId', requireAdministrator, createPostStateHandler(entityStore));
   router.get('/api/history/period/:startTime', requireUser, createHistoryHandler(hubState));
-  // The app's only template has no expression, so it renders as itself.
   router.post('/api/template', requireAdministrator, (request, response) => {
-    response.type('text').send(templateRequestSchema.parse(request.body).template);
+    const { template, variables } = templateRequestSchema.parse(request.body);
+    try {
+      const text = new TemplateRenderer(entityStore).renderTemplate(template, variables);
+      response.type('text').send(text);
+    } catch (error) {
+      response.status(400).json({ message: `Error rendering template: ${String(error)}` });
+    }
   });
 
   return router;

@@ -24,6 +24,7 @@ export function serveSocket(socket: WebSocket, hubState: HubState): void {
       socket.send(JSON.stringify({ type: 'auth_ok', ha_version: HUB_CONFIG.version }));
       serveCommands(socket, hubState, login.access_token === ADMIN_TOKEN);
     } else {
+      hubState.requestLog.failedLoginCount += 1;
       const message = 'Invalid access token or password';
       socket.send(JSON.stringify({ type: 'auth_invalid', message }));
       socket.close();
