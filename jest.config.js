@@ -11,6 +11,7 @@ const nodeProject = {
   displayName: 'node',
   testEnvironment: 'node',
   testMatch: ['<rootDir>/test/**/*.test.ts'],
+  testPathIgnorePatterns: ['<rootDir>/test/real-hub/'],
   transform: createTransform(),
   transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES}|expo/virtual))`],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
