@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import type { KeyValueStorage } from '@/stores/KeyValueStorage';
+import type { KeyValueStorage } from '@/stores/storage';
 
 const KEY_PREFIX = 'dev.keychain.';
 

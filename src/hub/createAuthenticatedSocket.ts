@@ -4,7 +4,6 @@ import {
   MSG_TYPE_AUTH_OK,
   MSG_TYPE_AUTH_REQUIRED,
 } from 'home-assistant-js-websocket';
-import { WebSocket } from 'ws';
 import { z } from 'zod';
 
 import type { HubEndpoint } from './HubEndpoint';

@@ -1,6 +1,6 @@
 import * as SecureStore from 'expo-secure-store';
 
-import type { KeyValueStorage } from '@/stores/KeyValueStorage';
+import type { KeyValueStorage } from '@/stores/storage';
 
 /** Readable by a background sync on a locked phone, and never part of a backup. */
 const OPTIONS: SecureStore.SecureStoreOptions = {

@@ -4,7 +4,7 @@ import type { HealthStore } from '@/health/HealthStore';
 import type { NetworkMonitor } from '@/hub/NetworkMonitor';
 import type { SystemLocale } from '@/i18n/resolveLocale';
 import type { AppStateMonitor } from '@/scheduling/AppStateMonitor';
-import type { KeyValueStorage } from '@/stores/KeyValueStorage';
+import type { KeyValueStorage } from '@/stores/storage';
 import type { Clock } from '@/time/clock';
 
 export interface BackgroundScheduler {

@@ -2,9 +2,8 @@ import { z } from 'zod';
 
 import { type MetricKey, metricKeySchema } from '@/metrics/catalog';
 
-import { createListSchema } from './createListSchema';
-import { createPersistedStore, type PersistedStore } from './createPersistedStore';
-import type { KeyValueStorage } from './KeyValueStorage';
+import { createListSchema, createPersistedStore, type PersistedStore } from './persistedStore';
+import type { KeyValueStorage } from './storage';
 
 export const bindingSettingsSchema = z.object({
   id: z.string(),
@@ -88,7 +87,7 @@ export type BindingState = z.infer<typeof schema>;
 export type BindingStore = PersistedStore<BindingState>;
 
 export function createBindingStore(storage: KeyValueStorage): BindingStore {
-  return createPersistedStore({ storage, key: 'vitalume.bindings', version: 1, schema });
+  return createPersistedStore({ storage, key: 'vitalume.bindings', schema });
 }
 
 /** Returns a state updater that applies `change` to the binding with the ID `bindingId`. */

@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import { connectionSchema } from '@/hub/connection';
 
-import { createPersistedStore, type PersistedStore } from './createPersistedStore';
-import type { KeyValueStorage } from './KeyValueStorage';
+import { createPersistedStore, type PersistedStore } from './persistedStore';
+import type { KeyValueStorage } from './storage';
 
 const schema = z.object({ connection: connectionSchema.nullable().default(null) });
 
@@ -14,7 +14,7 @@ export function createConnectionStore(secureStorage: KeyValueStorage): Connectio
   return createPersistedStore({
     storage: secureStorage,
     key: 'vitalume.connection',
-    version: 1,
+
     schema,
   });
 }

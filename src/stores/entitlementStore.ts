@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import { PRO_PRODUCT_ID } from '@/billing/Billing';
 
-import { createPersistedStore, type PersistedStore } from './createPersistedStore';
-import type { KeyValueStorage } from './KeyValueStorage';
+import { createPersistedStore, type PersistedStore } from './persistedStore';
+import type { KeyValueStorage } from './storage';
 
 const schema = z.object({
   pro: z.boolean().catch(false),
@@ -18,5 +18,5 @@ const schema = z.object({
 export type EntitlementStore = PersistedStore<z.infer<typeof schema>>;
 
 export function createEntitlementStore(storage: KeyValueStorage): EntitlementStore {
-  return createPersistedStore({ storage, key: 'vitalume.entitlement', version: 1, schema });
+  return createPersistedStore({ storage, key: 'vitalume.entitlement', schema });
 }

@@ -3,9 +3,8 @@ import { z } from 'zod';
 import { logMessage } from '@/i18n/locales/en/logMessage';
 import { metricKeySchema } from '@/metrics/catalog';
 
-import { createListSchema } from './createListSchema';
-import { createPersistedStore, type PersistedStore } from './createPersistedStore';
-import type { KeyValueStorage } from './KeyValueStorage';
+import { createListSchema, createPersistedStore, type PersistedStore } from './persistedStore';
+import type { KeyValueStorage } from './storage';
 
 export const MAX_LOG_ENTRY_COUNT = 2000;
 
@@ -43,7 +42,7 @@ export type SyncLogEntry = z.infer<typeof entrySchema>;
 export type LogStore = PersistedStore<z.infer<typeof schema>>;
 
 export function createLogStore(storage: KeyValueStorage): LogStore {
-  return createPersistedStore({ storage, key: 'vitalume.log', version: 1, schema });
+  return createPersistedStore({ storage, key: 'vitalume.log', schema });
 }
 
 /** A skip, or a failure with no value, describes a condition that every sync run finds again. */

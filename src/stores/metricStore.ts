@@ -3,9 +3,8 @@ import { z } from 'zod';
 import { getDefaultEntityId } from '@/hub/entityId';
 import { createMetricRecord, type MetricKey } from '@/metrics/catalog';
 
-import { createListSchema } from './createListSchema';
-import { createPersistedStore, type PersistedStore } from './createPersistedStore';
-import type { KeyValueStorage } from './KeyValueStorage';
+import { createListSchema, createPersistedStore, type PersistedStore } from './persistedStore';
+import type { KeyValueStorage } from './storage';
 
 const hubReadingSchema = z.object({
   /** In the metric's catalog unit. */
@@ -81,7 +80,7 @@ export type MetricStore = PersistedStore<MetricState>;
 
 /** Holds the settings and the push queue together, so that one write records a delivery. */
 export function createMetricStore(storage: KeyValueStorage): MetricStore {
-  return createPersistedStore({ storage, key: 'vitalume.metrics', version: 1, schema });
+  return createPersistedStore({ storage, key: 'vitalume.metrics', schema });
 }
 
 /** Returns a state updater that applies `change` to the setting of the metric `key`. */

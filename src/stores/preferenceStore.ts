@@ -4,8 +4,8 @@ import { type Language, LANGUAGE_CODES } from '@/i18n/languages';
 import { type MetricKey, metricKeySchema } from '@/metrics/catalog';
 import { type UnitPreferences, unitPreferencesSchema } from '@/metrics/units';
 
-import { createPersistedStore, type PersistedStore } from './createPersistedStore';
-import type { KeyValueStorage } from './KeyValueStorage';
+import { createPersistedStore, type PersistedStore } from './persistedStore';
+import type { KeyValueStorage } from './storage';
 
 export const MAX_WATCH_METRIC_COUNT = 3;
 
@@ -42,5 +42,5 @@ export function createPreferenceStore(
     appearance: z.enum(APPEARANCES).catch('system'),
     isHubDashboardCardDismissed: z.boolean().catch(false),
   });
-  return createPersistedStore({ storage, key: 'vitalume.preferences', version: 1, schema });
+  return createPersistedStore({ storage, key: 'vitalume.preferences', schema });
 }

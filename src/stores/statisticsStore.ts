@@ -3,9 +3,8 @@ import { z } from 'zod';
 import { HUB_ERROR_CODES } from '@/hub/HubError';
 import { metricKeySchema } from '@/metrics/catalog';
 
-import { createListSchema } from './createListSchema';
-import { createPersistedStore, type PersistedStore } from './createPersistedStore';
-import type { KeyValueStorage } from './KeyValueStorage';
+import { createListSchema, createPersistedStore, type PersistedStore } from './persistedStore';
+import type { KeyValueStorage } from './storage';
 
 export const IMPORT_RANGES = ['month', 'year'] as const;
 
@@ -70,7 +69,7 @@ export type StatisticsState = z.infer<typeof schema>;
 export type StatisticsStore = PersistedStore<StatisticsState>;
 
 export function createStatisticsStore(storage: KeyValueStorage): StatisticsStore {
-  return createPersistedStore({ storage, key: 'vitalume.statistics', version: 1, schema });
+  return createPersistedStore({ storage, key: 'vitalume.statistics', schema });
 }
 
 /** Returns null while the import is off. */

@@ -3,9 +3,8 @@ import { z } from 'zod';
 import { DEFERRAL_CODES } from '@/health/HealthStoreError';
 import { metricKeySchema } from '@/metrics/catalog';
 
-import { createListSchema } from './createListSchema';
-import { createPersistedStore, type PersistedStore } from './createPersistedStore';
-import type { KeyValueStorage } from './KeyValueStorage';
+import { createListSchema, createPersistedStore, type PersistedStore } from './persistedStore';
+import type { KeyValueStorage } from './storage';
 
 const triggerSchema = z.enum([
   'healthChange',
@@ -73,7 +72,7 @@ export type HubStatus = z.infer<typeof hubStatusSchema>;
 export type StatusStore = PersistedStore<z.infer<typeof schema>>;
 
 export function createStatusStore(storage: KeyValueStorage): StatusStore {
-  return createPersistedStore({ storage, key: 'vitalume.status', version: 1, schema });
+  return createPersistedStore({ storage, key: 'vitalume.status', schema });
 }
 
 /** While sync is paused no request is sent, because each 401 counts toward the hub's IP ban. */

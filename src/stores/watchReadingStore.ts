@@ -2,9 +2,8 @@ import { z } from 'zod';
 
 import { metricKeySchema } from '@/metrics/catalog';
 
-import { createListSchema } from './createListSchema';
-import { createPersistedStore, type PersistedStore } from './createPersistedStore';
-import type { KeyValueStorage } from './KeyValueStorage';
+import { createListSchema, createPersistedStore, type PersistedStore } from './persistedStore';
+import type { KeyValueStorage } from './storage';
 
 const readingSchema = z.object({
   metricKey: metricKeySchema,
@@ -19,5 +18,5 @@ export type WatchReadingStore = PersistedStore<z.infer<typeof schema>>;
 
 /** Holds the readings on the watch, which often launches the app while the phone is locked. */
 export function createWatchReadingStore(storage: KeyValueStorage): WatchReadingStore {
-  return createPersistedStore({ storage, key: 'vitalume.watchReadings', version: 1, schema });
+  return createPersistedStore({ storage, key: 'vitalume.watchReadings', schema });
 }

@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '@/stores/KeyValueStorage';
+import type { KeyValueStorage } from '@/stores/storage';
 
 import { type BindingActions, createBindingActions } from './createBindingActions';
 import { createHouseholdActions, type HouseholdActions } from './createHouseholdActions';

@@ -1,9 +1,9 @@
 import { type BindingStore, createBindingStore } from '@/stores/bindingStore';
-import type { KeyValueStorage } from '@/stores/KeyValueStorage';
 import { createLogStore, type LogStore } from '@/stores/logStore';
 import { createMetricStore, type MetricStore } from '@/stores/metricStore';
 import { createStatisticsStore, type StatisticsStore } from '@/stores/statisticsStore';
 import { createStatusStore, type StatusStore } from '@/stores/statusStore';
+import type { KeyValueStorage } from '@/stores/storage';
 import { createWatchReadingStore, type WatchReadingStore } from '@/stores/watchReadingStore';
 
 /** The data that belongs to one connection. Disconnect deletes all of it. */

@@ -1,5 +1,5 @@
-import { createMemoryStorage } from '@/stores/createMemoryStorage';
 import { appendLogEntry, createLogStore, type SyncLogEntry } from '@/stores/logStore';
+import { createMemoryStorage } from '@/stores/storage';
 
 const SENT: SyncLogEntry = {
   id: '1',

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
-import { createListSchema } from '@/stores/createListSchema';
-import { createPersistedStore } from '@/stores/createPersistedStore';
+import { createListSchema, createPersistedStore, type Migration } from '@/stores/persistedStore';
 
 import { FakeStorage } from '../support/FakeStorage';
 
@@ -12,9 +11,9 @@ const schema = z.object({
   counts: createListSchema(z.number()),
 });
 
-function createStoreOver(text: string) {
+function createStoreOver(text: string, migrations?: Migration[]) {
   const storage = new FakeStorage([['example', text]]);
-  return { storage, store: createPersistedStore({ storage, key: 'example', version: 1, schema }) };
+  return { storage, store: createPersistedStore({ storage, key: 'example', schema, migrations }) };
 }
 
 async function loadStoreOver(text: string) {
@@ -43,6 +42,38 @@ it.each(['{"version":1,"sta', 'null', '{"version":2,"state":{}}'])(
     expect(storage.items.get('example.unreadable')).toBe(text);
   },
 );
+
+it.each([
+  ['an invalid field', '{"version":1,"state":{"title":7}}', 'unreadable'],
+  ['an invalid list item', '{"version":1,"state":{"counts":[1,"two"]}}', 'unreadable'],
+  ['an unknown field', '{"version":1,"state":{"heading":"stored"}}', 'unreadable'],
+  ['truncated text', '{"version":1,"sta', 'unreadable'],
+  ['a missing field', '{"version":1,"state":{"title":"stored"}}', 'intact'],
+])('classifies %s', async (_description, text, expected) => {
+  const { store } = createStoreOver(text);
+
+  expect(await store.loadState()).toBe(expected);
+});
+
+it.each([
+  [1, 'stored, second, third'],
+  [2, 'stored, third'],
+  [3, 'stored'],
+])('migrates version %i to the current one', async (version, title) => {
+  const { storage, store } = createStoreOver(
+    JSON.stringify({ version, state: { title: 'stored', counts: [] } }),
+    ['second', 'third'].map((name) => (state) => ({
+      title: `${schema.parse(state).title}, ${name}`,
+    })),
+  );
+
+  await store.loadState();
+
+  expect(JSON.parse(storage.items.get('example')!)).toEqual({
+    version: 3,
+    state: { title, counts: [] },
+  });
+});
 
 it('does not write defaults over the data after a failed read', async () => {
   const { storage, store } = createStoreOver(STORED_TEXT);

@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '@/stores/KeyValueStorage';
+import type { KeyValueStorage } from '@/stores/storage';
 
 /** In-memory storage whose reads and writes can fail. */
 export class FakeStorage implements KeyValueStorage {

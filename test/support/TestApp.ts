@@ -1,3 +1,5 @@
+import { randomBytes } from 'node:crypto';
+
 import type { SystemLocale } from '@/i18n/resolveLocale';
 import { type MetricKey, METRICS } from '@/metrics/catalog';
 import { createRuntime, type Runtime } from '@/runtime/createRuntime';
@@ -8,7 +10,10 @@ import { HOUR_MS, MINUTE_MS } from '@/time/durations';
 import { FakeBackgroundScheduler } from '../../dev/fakes/FakeBackgroundScheduler';
 import { FakeBilling } from '../../dev/fakes/FakeBilling';
 import { FakeCompanionBridge } from '../../dev/fakes/FakeCompanionBridge';
+import { FAKE_DEVICE_INFO } from '../../dev/fakes/fakeDeviceInfo';
 import { FakeNetworkMonitor } from '../../dev/fakes/FakeNetworkMonitor';
+import { FakeNotifier } from '../../dev/fakes/FakeNotifier';
+import { FakePowerRestrictions } from '../../dev/fakes/FakePowerRestrictions';
 import type { FakeHub } from '../../dev/hub/FakeHub';
 import { ADMIN_TOKEN } from '../../dev/hub/tokens';
 import { FakeAppState } from './FakeAppState';
@@ -47,6 +52,8 @@ export class TestApp {
   readonly appState = new FakeAppState();
   readonly backgroundScheduler = new FakeBackgroundScheduler();
   readonly companionBridge = new FakeCompanionBridge(this.clock);
+  readonly notifier = new FakeNotifier(this.clock);
+  readonly powerRestrictions = new FakePowerRestrictions();
   secureStorage = new FakeStorage();
   keyValueStorage = new FakeStorage();
   locales = [METRIC_LOCALE];
@@ -195,6 +202,10 @@ export class TestApp {
       appState: this.appState,
       backgroundScheduler: this.backgroundScheduler,
       companionBridge: this.companionBridge,
+      notifier: this.notifier,
+      powerRestrictions: this.powerRestrictions,
+      deviceInfo: FAKE_DEVICE_INFO,
+      getRandomBytes: (byteCount) => new Uint8Array(randomBytes(byteCount)),
       clock: this.clock,
       getLocales: () => this.locales,
       createUuid: () => `uuid-${++this.uuidCount}`,

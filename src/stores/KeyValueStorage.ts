@@ -1,6 +1,0 @@
-/** String storage: AsyncStorage for settings, and the keychain for credentials. */
-export interface KeyValueStorage {
-  getItem(key: string): Promise<string | null>;
-  setItem(key: string, value: string): Promise<void>;
-  removeItem(key: string): Promise<void>;
-}
