@@ -20,12 +20,12 @@ export interface AccessRequest {
 }
 
 export interface SampleFilter {
-  /** Leaves out the samples that this app wrote. Every query that feeds the hub sets it. */
+  /** Excludes the samples that this app wrote. Set in every query whose result goes to the hub. */
   excludesOwnSamples?: boolean;
 }
 
 export interface SampleQuery extends SampleFilter {
-  /** Leaves out the samples that start after this time. */
+  /** Excludes the samples that start after this time. */
   maxStartTime?: number;
 }
 
@@ -65,6 +65,8 @@ export interface HealthStore {
   /** Returns whether this platform can read, or write, the metric at all. */
   supportsMetric(metric: MetricDef, accessType: AccessType): boolean;
   getAccessStatus(metric: MetricDef, accessType: AccessType): Promise<AccessStatus>;
+  /** Returns false where the platform lacks background reads, so that no setting grants them. */
+  supportsBackgroundAccess(): boolean;
   hasBackgroundAccess(): Promise<boolean>;
   /** Opens the system prompt. Resolves when it closes, whatever the user chose. */
   requestAccess(request: AccessRequest): Promise<void>;
@@ -93,6 +95,8 @@ export interface HealthStore {
    * unchanged. A metric is absent where the platform cannot tell.
    */
   getRevisions(metrics: readonly MetricDef[]): Promise<Partial<Record<MetricKey, string>>>;
+  /** Deletes what `getRevisions` has stored. */
+  clearRevisions(): Promise<void>;
   writeSample(metric: MetricDef, measurement: Measurement, metadata: SampleMetadata): Promise<void>;
   /** Validates every write first, and stores none when one is an `invalidSample`. */
   writeSamples(metric: MetricDef, writes: readonly SampleWrite[]): Promise<void>;

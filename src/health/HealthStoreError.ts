@@ -3,12 +3,14 @@ export type HealthStoreErrorCode =
   | 'accessDenied'
   /** HealthKit cannot be read until the phone is unlocked. */
   | 'deviceLocked'
-  /** Health Connect refuses for now: its quota is exhausted, or it allows no background read. */
+  /** Health Connect refuses temporarily: its quota is exhausted, or it allows no background read. */
   | 'deferred'
   /** The health store is missing or outdated, or lacks the metric. */
   | 'unavailable'
   /** The platform does not accept the sample. A retry gives the same result. */
   | 'invalidSample'
+  /** Health Connect has records but totals none, because their app is not among its data sources. */
+  | 'noDataSource'
   | 'unknown';
 
 export class HealthStoreError extends Error {

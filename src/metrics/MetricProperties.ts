@@ -10,7 +10,7 @@ export const METRIC_CATEGORIES = [
 
 export type MetricCategory = (typeof METRIC_CATEGORIES)[number];
 
-/** How samples become a reading: the newest one, the local day's total, or a sleep period. */
+/** How samples become a reading: the latest one, the local day's total, or the last sleep. */
 export type Aggregation = 'latest' | 'daily_sum' | 'sleep_session';
 
 /** The units in which health stores, stores and the log exchange values. */
@@ -53,7 +53,7 @@ export interface MetricProperties {
   /** The number of fraction digits kept for a value in `unit`. */
   decimals: number;
   unitGroup?: UnitGroup;
-  /** A value outside this range, in `unit`, is neither pushed nor written. */
+  /** A value outside this range, in `unit`, is not pushed, written or charted. */
   plausibleRange: ValueRange;
   /** The lowest value that a chart's axis maximum can have. */
   scaleMax?: number;

@@ -11,6 +11,8 @@ export interface Sample extends Interval {
   sleepStage?: SleepStage;
   /** The device or app that recorded the sample; for an own sample, the binding's name. */
   sourceName: string | null;
+  /** The recording app's package or bundle ID, which separates sources that have no name. */
+  sourceId?: string;
   /** Whether this app wrote the sample during a pull. */
   isOwn: boolean;
 }
@@ -23,4 +25,9 @@ export interface Bucket extends Interval {
   min: number;
   /** The highest sample of a `latest` metric; equal to `value` for a sum. */
   max: number;
+}
+
+/** Returns a value that is equal for the samples of one device and app. */
+export function getSourceKey({ sourceId, sourceName }: Sample): string {
+  return `${sourceName} ${sourceId}`;
 }

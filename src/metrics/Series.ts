@@ -1,13 +1,16 @@
+import { getHourStart, getTrailingDays } from '@/time/days';
+import { DAY_MS, HOUR_MS } from '@/time/durations';
 import type { Interval } from '@/time/intervals';
 
-import type { SleepSegment } from './createSleepTimeline';
+import { createBucketIntervals } from './buckets';
 import type { Bucket } from './Sample';
+import type { SleepSegment } from './sleepTimeline';
 
 export const SERIES_RANGES = ['24h', '7d', '30d'] as const;
 
 export type SeriesRange = (typeof SERIES_RANGES)[number];
 
-/** Describes the samples of a `latest` metric, and the buckets that have data for the others. */
+/** Describes the samples of a `latest` metric, and the hours or days of the others. */
 export interface SeriesSummary {
   min: number;
   max: number;
@@ -21,9 +24,12 @@ export interface BucketGrid extends Interval {
   intervals: Interval[];
 }
 
+/** `asleep` is the sleep for which no source recorded a stage. */
+export type StageMinutes = Record<'deep' | 'light' | 'rem' | 'asleep', number>;
+
 export interface SleepBucket extends Bucket {
-  /** Adds up to `value`. `asleep` is the sleep for which no source recorded a stage. */
-  stageMinutes: Record<'deep' | 'light' | 'rem' | 'asleep', number>;
+  /** Adds up to `value`. */
+  stageMinutes: StageMinutes;
 }
 
 /** `line` for a `latest` metric, with a band where `min < max`; `bars` for a total. */
@@ -38,6 +44,8 @@ interface BucketSeries extends BucketGrid {
 interface StackedSeries extends BucketGrid {
   kind: 'stackedBars';
   buckets: SleepBucket[];
+  /** Averages the nights that have stages, or all nights when none has. */
+  averageStageMinutes: StageMinutes;
   summary: SeriesSummary;
 }
 
@@ -53,3 +61,18 @@ interface TimelineSeries extends Interval {
 
 /** A chart's data, in the metric's catalog unit. */
 export type Series = BucketSeries | StackedSeries | TimelineSeries | { kind: 'empty' };
+
+const DAY_COUNTS = { '7d': 7, '30d': 30 };
+
+function getRangeInterval(range: SeriesRange, now: number, timeZone: string): Interval {
+  if (range !== '24h') return getTrailingDays(now, DAY_COUNTS[range], timeZone);
+  const endTime = getHourStart(now, timeZone) + HOUR_MS;
+  return { startTime: endTime - DAY_MS, endTime };
+}
+
+export function createBucketGrid(range: SeriesRange, now: number, timeZone: string): BucketGrid {
+  const bucketSize = range === '24h' ? 'hour' : 'day';
+  const interval = getRangeInterval(range, now, timeZone);
+  const intervals = createBucketIntervals(interval, bucketSize, timeZone);
+  return { ...interval, bucketSize, intervals };
+}

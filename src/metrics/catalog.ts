@@ -39,3 +39,11 @@ export function getMetric(key: MetricKey): MetricDef {
 export function isInRange(value: number, { min, max }: ValueRange): boolean {
   return value >= min && value <= max;
 }
+
+export function clampToRange(value: number, { min, max }: ValueRange): number {
+  return Math.min(Math.max(value, min), max);
+}
+
+export function isPlausible(metric: MetricDef, value: number): boolean {
+  return isInRange(value, metric.plausibleRange);
+}

@@ -1,9 +1,10 @@
 import { TZDate, tzOffset } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 import { formatISO } from 'date-fns/formatISO';
+import { setHours } from 'date-fns/setHours';
 import { startOfDay } from 'date-fns/startOfDay';
 
-import { MINUTE_MS } from './durations';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from './durations';
 import type { Interval } from './intervals';
 
 /** Returns the start of the local day that is `dayOffset` calendar days after the one of `time`. */
@@ -40,4 +41,17 @@ export function getTrailingDays(time: number, dayCount: number, timeZone: string
     startTime: getCachedDayStart(time, timeZone, 1 - dayCount),
     endTime: getCachedDayStart(time, timeZone, 1),
   };
+}
+
+/** Returns the start of the local hour. Some zones are a fraction of an hour from UTC. */
+export function getHourStart(time: number, timeZone: string): number {
+  return time - ((time - getCachedDayStart(time, timeZone, 0)) % HOUR_MS);
+}
+
+/** Returns the time at which clocks show `hour` o'clock on the local `day`. */
+export function getTimeAtHour(day: Interval, hour: number, timeZone: string): number {
+  const hasOffsetChange = day.endTime - day.startTime !== DAY_MS;
+  return hasOffsetChange
+    ? setHours(new TZDate(day.startTime, timeZone), hour).getTime()
+    : day.startTime + hour * HOUR_MS;
 }

@@ -41,3 +41,11 @@ export function getOverlapMs(first: Interval, second: Interval): number {
   const startTime = Math.max(first.startTime, second.startTime);
   return Math.max(0, Math.min(first.endTime, second.endTime) - startTime);
 }
+
+/** Returns the interval from the first start to the last end of the ascending `intervals`. */
+export function getSpan(intervals: readonly Interval[]): Interval | null {
+  const firstInterval = intervals.at(0);
+  const lastInterval = intervals.at(-1);
+  if (!firstInterval || !lastInterval) return null;
+  return { startTime: firstInterval.startTime, endTime: lastInterval.endTime };
+}

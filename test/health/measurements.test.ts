@@ -1,4 +1,4 @@
-import { validateMeasurement } from '@/health/validateMeasurement';
+import { validateMeasurement } from '@/health/measurements';
 import { getMetric } from '@/metrics/catalog';
 
 import { createMeasurement, NOON, SAMPLE_METADATA } from './sampleFixtures';

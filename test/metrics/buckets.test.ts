@@ -3,7 +3,7 @@ import {
   createBucketIntervals,
   sumSamples,
   sumSessionMinutes,
-} from '@/metrics/bucketSamples';
+} from '@/metrics/buckets';
 import type { Bucket } from '@/metrics/Sample';
 import { getTrailingDays } from '@/time/days';
 import { HOUR_MS } from '@/time/durations';

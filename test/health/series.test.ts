@@ -1,7 +1,7 @@
 import { range } from 'd3-array';
 import fc from 'fast-check';
 
-import { queryDailyValues, querySeries } from '@/health/querySeries';
+import { queryDailyValues, querySeries } from '@/health/series';
 import { getMetric, type MetricKey } from '@/metrics/catalog';
 import { type Series, SERIES_RANGES, type SeriesRange } from '@/metrics/Series';
 import { HOUR_MS, MINUTE_MS } from '@/time/durations';
@@ -103,6 +103,13 @@ describe('the series of a latest metric', () => {
     });
   });
 
+  it('gives the bucket of today the whole day', async () => {
+    expect(await getSeries('heart_rate', '7d')).toHaveProperty(
+      'buckets.1.endTime',
+      parseTime('9 00:00'),
+    );
+  });
+
   it('summarizes samples, not buckets', async () => {
     expect(await getSeries('heart_rate', '7d')).toHaveProperty('summary', {
       min: 50,
@@ -118,16 +125,59 @@ describe('the series of a latest metric', () => {
   });
 });
 
+describe.each(SERIES_RANGES)('the summary of the %s series', (seriesRange) => {
+  it('excludes an implausible sample', async () => {
+    addSpacedSamples('blood_oxygen', [127, 98, 100, 94, 91], MINUTE_MS);
+
+    expect(await getSeries('blood_oxygen', seriesRange)).toHaveProperty('summary', {
+      min: 91,
+      max: 100,
+      average: 95.75,
+    });
+  });
+
+  it('excludes a measurement that is dated later in the current hour', async () => {
+    fixture.addSample('blood_glucose', 95, '8 12:00');
+    fixture.addSample('blood_glucose', 180, '8 12:30');
+
+    expect(await getSeries('blood_glucose', seriesRange)).toHaveProperty('summary.max', 95);
+  });
+
+  it('excludes an implausible step count that covers many hours', async () => {
+    fixture.addSample('steps', 4000, '8 08:00', '8 08:30', 'Watch');
+    fixture.addSample('steps', 1_000_000, '8 00:00', '8 12:00', 'App');
+
+    expect(await getSeries('steps', seriesRange)).toHaveProperty('summary.max', 4000);
+  });
+});
+
 describe('the series of a total', () => {
   it.each([
-    ['7d', 'days', { min: 4000, max: 9000, average: 6500 }],
-    ['24h', 'hours', { min: 1000, max: 3000, average: 2000 }],
-  ] as const)('for %s summarizes the %s that have data', async (seriesRange, _unit, summary) => {
+    [1000, { min: 7000, max: 9000, average: 8000 }],
+    [12_000, { min: 7000, max: 12_000, average: 8000 }],
+  ])('counts an unfinished total of %d only toward the maximum', async (todayTotal, summary) => {
     fixture.addSample('steps', 9000, '5 10:00', '5 12:00');
+    fixture.addSample('steps', 7000, '7 10:00', '7 12:00');
+    fixture.addSample('steps', todayTotal, '8 08:00', '8 10:00');
+
+    expect(await getSeries('steps', '7d')).toMatchObject({ kind: 'bars', summary });
+  });
+
+  it('summarizes today when no earlier day has data', async () => {
     fixture.addSample('steps', 1000, '8 08:00', '8 08:10');
+
+    expect(await getSeries('steps', '7d')).toHaveProperty('summary.average', 1000);
+  });
+
+  it('counts an hour without steps as zero', async () => {
+    fixture.addSample('steps', 1800, '8 08:00', '8 08:10');
     fixture.addSample('steps', 3000, '8 10:00', '8 10:30');
 
-    expect(await getSeries('steps', seriesRange)).toMatchObject({ kind: 'bars', summary });
+    expect(await getSeries('steps', '24h')).toHaveProperty('summary', {
+      min: 0,
+      max: 3000,
+      average: 200,
+    });
   });
 });
 
@@ -149,6 +199,25 @@ describe('the series of a sleep metric', () => {
       ],
       summary: { min: 400, max: 480, average: 440 },
     });
+  });
+
+  it('averages the stages over the nights that have them', async () => {
+    expect(await getSeries('sleep_duration', '7d')).toHaveProperty('averageStageMinutes', {
+      deep: 100,
+      light: 300,
+      rem: 0,
+      asleep: 0,
+    });
+  });
+
+  it.each([
+    [23, 'timeline'],
+    [24, 'empty'],
+    [33, 'empty'],
+  ])('for 24 hours, %d hours after the night ended, is of kind %s', async (hourCount, kind) => {
+    fixture.clock.advanceTime((hourCount - 6) * HOUR_MS);
+
+    expect(await getSeries('sleep_duration', '24h')).toHaveProperty('kind', kind);
   });
 
   it('has no stage bar for a night without stages', async () => {
