@@ -100,6 +100,8 @@ export interface HealthStore {
   writeSample(metric: MetricDef, measurement: Measurement, metadata: SampleMetadata): Promise<void>;
   /** Validates every write first, and stores none when one is an `invalidSample`. */
   writeSamples(metric: MetricDef, writes: readonly SampleWrite[]): Promise<void>;
+  /** Deletes the app's own samples. An identifier without a sample is ignored. */
+  deleteSamples(metric: MetricDef, syncIdentifiers: readonly string[]): Promise<void>;
 
   /** Calls `callback` when the metric's samples change. Returns a function that unsubscribes. */
   subscribeToChanges(metric: MetricDef, callback: () => void): () => void;

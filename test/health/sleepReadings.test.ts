@@ -1,10 +1,9 @@
-import { parseInterval } from '@/health/health-connect/parseRecords';
 import { queryReading } from '@/health/readings';
 import { getMetric, type MetricKey } from '@/metrics/catalog';
 import { DAY_MS, HOUR_MS } from '@/time/durations';
 
 import { createHealthFixture, type HealthFixture } from '../support/createHealthFixture';
-import { parseTime } from '../support/januaryTimes';
+import { parseInterval, parseTime } from '../support/januaryTimes';
 
 let fixture: HealthFixture;
 

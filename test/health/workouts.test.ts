@@ -1,10 +1,10 @@
-import { parseInterval } from '@/health/health-connect/parseRecords';
 import { queryLastWorkout, queryWorkouts } from '@/health/workouts';
 import type { Workout } from '@/metrics/workouts';
 import { DAY_MS } from '@/time/durations';
 import { getUnionMinutes } from '@/time/intervals';
 
 import { createHealthFixture, type HealthFixture } from '../support/createHealthFixture';
+import { parseInterval } from '../support/januaryTimes';
 
 let fixture: HealthFixture;
 

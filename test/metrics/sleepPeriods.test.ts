@@ -1,7 +1,6 @@
 import { pairs, sort, sum } from 'd3-array';
 import fc from 'fast-check';
 
-import { parseInterval } from '@/health/health-connect/parseRecords';
 import { getMetric, type MetricKey } from '@/metrics/catalog';
 import type { Sample } from '@/metrics/Sample';
 import { findSleepDays, getSleepMinutes, type SleepPeriod } from '@/metrics/sleepPeriods';
@@ -10,6 +9,7 @@ import { MINUTE_MS } from '@/time/durations';
 import { getUnionMinutes, type Interval } from '@/time/intervals';
 
 import { createInterval } from '../health/sampleFixtures';
+import { parseInterval } from '../support/januaryTimes';
 
 const TIME_ZONE = 'Europe/Berlin';
 const RANGE = parseInterval('6 00:00', '10 00:00');
