@@ -7,7 +7,7 @@ import { version } from './package.json';
 import { HEALTH_CONNECT_PERMISSIONS } from './src/health/health-connect/manifestPermissions';
 import { getLanguageTag, LANGUAGE_CODES } from './src/i18n/languages';
 import { native } from './src/i18n/locales/en/native';
-import { COLORS } from './src/theme/colors';
+import { COLORS } from './src/theme/tokens';
 
 const APP_ID = 'app.vitalume';
 const buildNumber = process.env.BUILD_NUMBER ?? '1';

@@ -4,8 +4,7 @@ import path from 'node:path';
 import { chromium } from '@playwright/test';
 
 import { LOGO_GEOMETRY } from '@/components/brand/logoGeometry';
-import { BRAND_GRADIENT } from '@/theme/brandGradient';
-import { COLORS } from '@/theme/colors';
+import { BRAND_GRADIENT, COLORS } from '@/theme/tokens';
 
 import { findChromium } from './findChromium';
 

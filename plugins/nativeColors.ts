@@ -1,6 +1,5 @@
 import { METRIC_CATEGORIES } from '../src/metrics/MetricProperties';
-import { BRAND_GRADIENT } from '../src/theme/brandGradient';
-import { type ColorName, COLORS } from '../src/theme/colors';
+import { BRAND_GRADIENT, type ColorName, COLORS } from '../src/theme/tokens';
 
 const COLOR_NAMES: ColorName[] = [
   ...METRIC_CATEGORIES,

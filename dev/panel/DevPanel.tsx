@@ -3,8 +3,7 @@ import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
-import { COLORS } from '@/theme/colors';
-import { RADII, SIZES, SPACING } from '@/theme/dimensions';
+import { COLORS, RADII, SIZES, SPACING } from '@/theme/tokens';
 
 import { HealthSection } from './HealthSection';
 import { HubSection } from './HubSection';

@@ -1,4 +1,4 @@
-import type { Localizer } from '@/i18n/createLocalizer';
+import type { Localizer } from '@/i18n/localizer';
 import type { SyncContext } from '@/sync/createSyncContext';
 
 /** The state of the app for one command, catalog or watch snapshot. */

@@ -1,4 +1,4 @@
-import type { Localizer } from '@/i18n/createLocalizer';
+import type { Localizer } from '@/i18n/localizer';
 import type { Clock } from '@/time/clock';
 import { SECOND_MS } from '@/time/durations';
 

@@ -1,8 +1,8 @@
 import { max } from 'd3-array';
 
 import { isDeferralCode } from '@/health/HealthStoreError';
-import type { Localizer } from '@/i18n/createLocalizer';
-import type { PlainTranslationKey } from '@/i18n/Translate';
+import type { Localizer } from '@/i18n/localizer';
+import type { PlainTranslationKey } from '@/i18n/translation';
 import { isSyncPaused } from '@/stores/statusStore';
 
 import type { CommandContext } from './CommandContext';

@@ -1,6 +1,6 @@
 import { type DeferralCode, isDeferralCode } from '@/health/HealthStoreError';
 import type { replies } from '@/i18n/locales/en/replies';
-import type { Translate } from '@/i18n/Translate';
+import type { Translate } from '@/i18n/translation';
 import type { MetricDef } from '@/metrics/catalog';
 import type { SyncInterruption, SyncRunSummary } from '@/stores/statusStore';
 

@@ -1,6 +1,6 @@
-import type { Localizer } from '@/i18n/createLocalizer';
-import { isCountUnit, MINUTES_PER_HOUR } from '@/i18n/createValueFormatter';
 import type { replies } from '@/i18n/locales/en/replies';
+import type { Localizer } from '@/i18n/localizer';
+import { isCountUnit, MINUTES_PER_HOUR } from '@/i18n/valueFormatter';
 import type { MetricDef } from '@/metrics/catalog';
 import type { Quantity, Unit } from '@/metrics/units';
 import { getDayStart } from '@/time/days';

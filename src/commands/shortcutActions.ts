@@ -1,4 +1,4 @@
-import type { Translate } from '@/i18n/Translate';
+import type { Translate } from '@/i18n/translation';
 import { getMetric, type MetricDef, type MetricKey } from '@/metrics/catalog';
 import type { Binding } from '@/stores/bindingStore';
 

@@ -2,7 +2,7 @@ import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/r
 import { createContext, use, useEffect, useReducer } from 'react';
 import { useStore } from 'zustand';
 
-import type { Localizer } from '@/i18n/createLocalizer';
+import type { Localizer } from '@/i18n/localizer';
 import type { ActiveContext } from '@/runtime/createActiveContext';
 import type { Runtime } from '@/runtime/createRuntime';
 import { SECOND_MS } from '@/time/durations';

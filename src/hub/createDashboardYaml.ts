@@ -1,6 +1,6 @@
 import { stringify } from 'yaml';
 
-import type { Translate } from '@/i18n/Translate';
+import type { Translate } from '@/i18n/translation';
 import type { MetricDef } from '@/metrics/catalog';
 import {
   type Aggregation,

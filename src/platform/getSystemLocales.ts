@@ -1,6 +1,6 @@
 import { getCalendars, getLocales } from 'expo-localization';
 
-import type { SystemLocale } from '@/i18n/resolveLocale';
+import type { SystemLocale } from '@/i18n/languages';
 
 export function getSystemLocales(): SystemLocale[] {
   const [{ uses24hourClock }] = getCalendars();

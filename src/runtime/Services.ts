@@ -2,7 +2,7 @@ import type { Billing } from '@/billing/Billing';
 import type { CompanionBridge } from '@/commands/CompanionBridge';
 import type { HealthStore } from '@/health/HealthStore';
 import type { NetworkMonitor } from '@/hub/NetworkMonitor';
-import type { SystemLocale } from '@/i18n/resolveLocale';
+import type { SystemLocale } from '@/i18n/languages';
 import type { AppStateMonitor } from '@/scheduling/AppStateMonitor';
 import type { KeyValueStorage } from '@/stores/storage';
 import type { Clock } from '@/time/clock';

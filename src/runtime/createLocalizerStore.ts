@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { createLocalizer, type Localizer } from '@/i18n/createLocalizer';
-import { resolveLocale } from '@/i18n/resolveLocale';
+import { resolveLocale } from '@/i18n/languages';
+import { createLocalizer, type Localizer } from '@/i18n/localizer';
 import type { PreferenceStore } from '@/stores/preferenceStore';
 
 import type { Services } from './Services';

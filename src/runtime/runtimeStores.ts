@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ConnectionKind } from '@/hub/hubAddress';
 import type { NetworkState } from '@/hub/NetworkMonitor';
-import type { Localizer } from '@/i18n/createLocalizer';
+import type { Localizer } from '@/i18n/localizer';
 import { DEFAULT_UNITS } from '@/metrics/units';
 import { type ConnectionStore, createConnectionStore } from '@/stores/connectionStore';
 import { createEntitlementStore, type EntitlementStore } from '@/stores/entitlementStore';

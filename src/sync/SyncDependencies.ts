@@ -3,7 +3,7 @@ import type { QueryClient } from '@tanstack/query-core';
 import type { Feature } from '@/billing/features';
 import type { HealthStore } from '@/health/HealthStore';
 import type { HubClient } from '@/hub/HubClient';
-import type { Localizer } from '@/i18n/createLocalizer';
+import type { Localizer } from '@/i18n/localizer';
 import type { AppStateMonitor } from '@/scheduling/AppStateMonitor';
 import type { Clock } from '@/time/clock';
 

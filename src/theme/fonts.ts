@@ -3,7 +3,12 @@ import { Sora_400Regular } from '@expo-google-fonts/sora/400Regular';
 import { Sora_600SemiBold } from '@expo-google-fonts/sora/600SemiBold';
 import { Sora_700Bold } from '@expo-google-fonts/sora/700Bold';
 
-/** The bundled fonts by family name, for expo-font's `useFonts`. */
-export const FONTS = { Sora_400Regular, Sora_600SemiBold, Sora_700Bold, JetBrainsMono_400Regular };
+import type { FontFamily } from './tokens';
 
-export type FontFamily = keyof typeof FONTS;
+/** The bundled fonts by family name, for expo-font's `useFonts`. */
+export const FONTS: Record<FontFamily, number> = {
+  Sora_400Regular,
+  Sora_600SemiBold,
+  Sora_700Bold,
+  JetBrainsMono_400Regular,
+};

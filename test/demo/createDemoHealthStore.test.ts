@@ -1,6 +1,6 @@
 import { createDemoHealthStore } from '@/demo/createDemoHealthStore';
 import { queryReading } from '@/health/queryReading';
-import { querySeries } from '@/health/querySeries';
+import { querySeries } from '@/health/series';
 import { createMetricRecord, getMetric, isInRange, METRICS } from '@/metrics/catalog';
 import { DAY_MS, MINUTE_MS } from '@/time/durations';
 

@@ -1,7 +1,7 @@
 import { parse } from 'yaml';
 
 import { createDashboardYaml } from '@/hub/createDashboardYaml';
-import { createTranslate } from '@/i18n/createTranslate';
+import { createTranslate } from '@/i18n/translation';
 import { getMetric, METRIC_KEYS, type MetricKey } from '@/metrics/catalog';
 
 function createYaml(metricKeys: MetricKey[], personName: string | null = null) {

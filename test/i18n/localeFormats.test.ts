@@ -1,5 +1,5 @@
-import { createLocalizer } from '@/i18n/createLocalizer';
 import type { Language } from '@/i18n/languages';
+import { createLocalizer } from '@/i18n/localizer';
 import { getMetric } from '@/metrics/catalog';
 import { DEFAULT_UNITS } from '@/metrics/units';
 

@@ -1,4 +1,4 @@
-import { resolveLocale, type SystemLocale } from '@/i18n/resolveLocale';
+import { resolveLocale, type SystemLocale } from '@/i18n/languages';
 
 function createSystemLocale(languageTag: string): SystemLocale {
   const { language, region } = new Intl.Locale(languageTag);

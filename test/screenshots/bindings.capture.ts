@@ -1,4 +1,4 @@
-import type { PlainTranslationKey } from '@/i18n/Translate';
+import type { PlainTranslationKey } from '@/i18n/translation';
 import { DAY_MS } from '@/time/durations';
 
 import { addBinding, swipeCard } from '../e2e/support/bindingSteps';

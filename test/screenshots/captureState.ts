@@ -2,9 +2,8 @@ import path from 'node:path';
 
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { createTranslate } from '@/i18n/createTranslate';
 import type { Language } from '@/i18n/languages';
-import type { Translate } from '@/i18n/Translate';
+import { createTranslate, type Translate } from '@/i18n/translation';
 
 import type { FakeHub } from '../../dev/hub/FakeHub';
 import type { AppDriver } from '../e2e/support/AppDriver';

@@ -1,4 +1,4 @@
-import type { PlainTranslationKey } from '@/i18n/Translate';
+import type { PlainTranslationKey } from '@/i18n/translation';
 
 import { getLocalUrl } from '../e2e/support/hubAddresses';
 import { SCALE_BINDING } from '../support/TestApp';

@@ -1,4 +1,4 @@
-import type { PlainTranslationKey } from '@/i18n/Translate';
+import type { PlainTranslationKey } from '@/i18n/translation';
 import { FREE_METRICS } from '@/metrics/catalog';
 
 import { OnboardingDriver } from '../e2e/support/OnboardingDriver';

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
-import type { SystemLocale } from '@/i18n/resolveLocale';
+import type { SystemLocale } from '@/i18n/languages';
 import { type MetricKey, METRICS } from '@/metrics/catalog';
 import { createRuntime, type Runtime } from '@/runtime/createRuntime';
 import type { BindingSettings } from '@/stores/bindingStore';

@@ -1,8 +1,6 @@
 import { METRIC_CATEGORIES } from '@/metrics/MetricProperties';
-import { BACKGROUND_GLOWS } from '@/theme/backgroundGlows';
-import { BRAND_GRADIENT } from '@/theme/brandGradient';
-import { applyOpacity, blendColors, COLORS, getTint } from '@/theme/colors';
-import { OPACITIES } from '@/theme/opacities';
+import { applyOpacity, blendColors, getTint } from '@/theme/colors';
+import { BACKGROUND_GLOWS, BRAND_GRADIENT, COLORS, OPACITIES } from '@/theme/tokens';
 
 const TONES = ['accent', 'success', 'warning', 'error', 'info', 'neutral'] as const;
 const TEXT_COLORS = ['textPrimary', 'textSecondary', 'textTertiary'] as const;

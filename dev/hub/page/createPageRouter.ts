@@ -3,7 +3,7 @@ import path from 'node:path';
 import express, { Router } from 'express';
 import { z } from 'zod';
 
-import { type ColorName, COLORS } from '@/theme/colors';
+import { type ColorName, COLORS } from '@/theme/tokens';
 
 import { faultSettingsSchema } from '../FaultInjector';
 import type { HubState } from '../HubState';

@@ -1,4 +1,4 @@
-import type { Translate } from '@/i18n/Translate';
+import type { Translate } from '@/i18n/translation';
 import type { Binding } from '@/stores/bindingStore';
 import type { PullOutcome } from '@/sync/SyncRun';
 

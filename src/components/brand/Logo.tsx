@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { useTheme } from '@/theme/useTheme';
+import { useTheme } from '@/theme/theme';
 
 import { BrandFill } from './BrandFill';
 import { LOGO_GEOMETRY } from './logoGeometry';

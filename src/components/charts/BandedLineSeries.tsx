@@ -1,7 +1,7 @@
 import { Circle, Group, Path } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 
-import { OPACITIES } from '@/theme/opacities';
+import { OPACITIES } from '@/theme/tokens';
 
 import { type BandPoint, createBandPath, type Point } from './chartGeometry';
 import { END_DOT_RADIUS, LineSeries } from './LineSeries';

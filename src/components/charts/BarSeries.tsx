@@ -1,7 +1,7 @@
 import { Group, RoundedRect } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 
-import { OPACITIES } from '@/theme/opacities';
+import { OPACITIES } from '@/theme/tokens';
 
 import type { Bar } from './chartGeometry';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/core/AppText';
-import { SPACING } from '@/theme/dimensions';
+import { SPACING } from '@/theme/tokens';
 
 import { ChartTooltip } from './ChartTooltip';
 import type { ScrubTarget } from './layout/ChartLayout';

@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/core/AppText';
-import { createThemedStyles } from '@/theme/createThemedStyles';
-import { RADII, SPACING } from '@/theme/dimensions';
+import { createThemedStyles } from '@/theme/theme';
+import { RADII, SPACING } from '@/theme/tokens';
 
 import type { ScrubTarget } from './layout/ChartLayout';
 

@@ -2,7 +2,7 @@ import { Circle, Group, LinearGradient, Path } from '@shopify/react-native-skia'
 import type { ReactElement } from 'react';
 
 import { applyOpacity } from '@/theme/colors';
-import { OPACITIES } from '@/theme/opacities';
+import { OPACITIES } from '@/theme/tokens';
 
 import { createAreaPath, createLinePath, type Point } from './chartGeometry';
 

@@ -2,8 +2,8 @@ import { Canvas } from '@shopify/react-native-skia';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import type { ColorName } from '@/theme/colors';
-import { useTheme } from '@/theme/useTheme';
+import { useTheme } from '@/theme/theme';
+import type { ColorName } from '@/theme/tokens';
 
 import { BarSeries } from './BarSeries';
 import {

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/core/AppText';
 import { Card } from '@/components/core/Card';
-import type { Localizer } from '@/i18n/createLocalizer';
+import type { Localizer } from '@/i18n/localizer';
 import type { MetricDef } from '@/metrics/catalog';
-import { RADII, SPACING } from '@/theme/dimensions';
-import { useIsNarrowWindow } from '@/theme/useIsNarrowWindow';
-import { useTheme } from '@/theme/useTheme';
+import { useIsNarrowWindow } from '@/theme/textScale';
+import { useTheme } from '@/theme/theme';
+import { RADII, SPACING } from '@/theme/tokens';
 
 import type { StackedSeries, TimelineSeries } from './layout/ChartLayout';
 import { getStageDurations, STAGE_COLORS } from './sleepStages';

@@ -1,9 +1,7 @@
 import { Group, Line, RoundedRect } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 
-import type { Colors } from '@/theme/colors';
-import { SIZES } from '@/theme/dimensions';
-import { OPACITIES } from '@/theme/opacities';
+import { type Colors, OPACITIES, SIZES } from '@/theme/tokens';
 
 import type { LineSegment } from './chartGeometry';
 import type { StageBlock } from './layout/ChartLayout';

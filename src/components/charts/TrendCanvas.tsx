@@ -2,8 +2,8 @@ import { Canvas, Circle, DashPathEffect, Group, Line } from '@shopify/react-nati
 import type { ReactElement } from 'react';
 
 import type { MetricDef } from '@/metrics/catalog';
-import { SIZES } from '@/theme/dimensions';
-import { useTheme } from '@/theme/useTheme';
+import { useTheme } from '@/theme/theme';
+import { SIZES } from '@/theme/tokens';
 
 import type { Point, Rectangle } from './chartGeometry';
 import type { ChartLayout } from './layout/ChartLayout';

@@ -2,7 +2,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import type { Localizer } from '@/i18n/createLocalizer';
+import type { Localizer } from '@/i18n/localizer';
 import type { MetricDef } from '@/metrics/catalog';
 
 import { TimeAxisLabels, ValueAxisLabels } from './AxisLabels';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { MetricDef } from '@/metrics/catalog';
 import { STAGE_BY_METRIC } from '@/metrics/sleepPeriods';
-import type { Colors } from '@/theme/colors';
+import type { Colors } from '@/theme/tokens';
 
 import { BandedLineSeries } from './BandedLineSeries';
 import { BarSeries } from './BarSeries';

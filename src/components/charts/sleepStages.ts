@@ -2,7 +2,7 @@ import { sum } from 'd3-array';
 
 import type { SleepStage } from '@/metrics/Sample';
 import type { SleepBucket } from '@/metrics/Series';
-import type { ColorName } from '@/theme/colors';
+import type { ColorName } from '@/theme/tokens';
 import { getUnionMinutes } from '@/time/intervals';
 
 import type { StackedSeries, TimelineSeries } from './layout/ChartLayout';

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { type ComposedGesture, Gesture, type PanGesture } from 'react-native-gesture-handler';
 
-import { playSelectionHaptic } from '@/components/core/haptics';
+import { playSelectionHaptic } from '@/components/core/feedback';
 
 import type { ScrubTarget } from './layout/ChartLayout';
 import { findTargetIndex } from './layout/findTargetIndex';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
-import type { ColorName } from '@/theme/colors';
-import { getMaxFontScale, type TextVariant, TYPOGRAPHY } from '@/theme/typography';
-import { useTheme } from '@/theme/useTheme';
+import { getMaxFontScale } from '@/theme/textScale';
+import { useTheme } from '@/theme/theme';
+import { type ColorName, type TextVariant, TYPOGRAPHY } from '@/theme/tokens';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;

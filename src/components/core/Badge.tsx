@@ -2,9 +2,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getTint, type Tone } from '@/theme/colors';
-import { RADII, SPACING } from '@/theme/dimensions';
-import { useTheme } from '@/theme/useTheme';
+import { getTint } from '@/theme/colors';
+import { useTheme } from '@/theme/theme';
+import { RADII, SPACING, type Tone } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';

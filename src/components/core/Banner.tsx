@@ -2,13 +2,12 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Tone } from '@/theme/colors';
-import { RADII, SIZES, SPACING } from '@/theme/dimensions';
+import { RADII, SIZES, SPACING, type Tone } from '@/theme/tokens';
 
-import type { Action } from './Action';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon } from './Icon';
+import type { Action } from './PressableScale';
 import { TextLink } from './TextLink';
 import { WrappingRow } from './WrappingRow';
 

@@ -3,15 +3,13 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { BrandFill } from '@/components/brand/BrandFill';
-import { type ColorName, getTint } from '@/theme/colors';
-import { createThemedStyles } from '@/theme/createThemedStyles';
-import { RADII, SIZES, SPACING } from '@/theme/dimensions';
-import { useTheme } from '@/theme/useTheme';
+import { getTint } from '@/theme/colors';
+import { createThemedStyles, useTheme } from '@/theme/theme';
+import { type ColorName, RADII, SIZES, SPACING } from '@/theme/tokens';
 
-import type { Action } from './Action';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { PressableScale } from './PressableScale';
+import { type Action, PressableScale } from './PressableScale';
 
 const CONTENT_COLORS = {
   brand: 'textOnBrand',

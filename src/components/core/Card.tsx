@@ -2,11 +2,9 @@ import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { BrandFill } from '@/components/brand/BrandFill';
-import { applyOpacity, type ColorName, getTint } from '@/theme/colors';
-import { createThemedStyles } from '@/theme/createThemedStyles';
-import { RADII, SIZES, SPACING } from '@/theme/dimensions';
-import { OPACITIES } from '@/theme/opacities';
-import { useTheme } from '@/theme/useTheme';
+import { applyOpacity, getTint } from '@/theme/colors';
+import { createThemedStyles, useTheme } from '@/theme/theme';
+import { type ColorName, OPACITIES, RADII, SIZES, SPACING } from '@/theme/tokens';
 
 interface CardProps extends ViewProps {
   /** "gradient" has a brand gradient border; "inset" is a panel inside another card. */

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { SPACING } from '@/theme/dimensions';
+import { SPACING } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { Card } from './Card';
-import { playSelectionHaptic } from './haptics';
+import { playSelectionHaptic } from './feedback';
 import { PressableScale } from './PressableScale';
 import { SelectionMark } from './SelectionMark';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useBottomPadding } from '@/components/layout/insets';
-import { RADII, SIZES, SPACING } from '@/theme/dimensions';
+import { RADII, SIZES, SPACING } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { Button } from './Button';

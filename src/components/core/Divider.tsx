@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { createThemedStyles } from '@/theme/createThemedStyles';
-import { SIZES, SPACING } from '@/theme/dimensions';
+import { createThemedStyles } from '@/theme/theme';
+import { SIZES, SPACING } from '@/theme/tokens';
 
 /** A horizontal rule. `isInset` indents both ends by the card padding. */
 export function Divider({ isInset = false }: { isInset?: boolean }): ReactElement {

@@ -2,15 +2,14 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ColorName } from '@/theme/colors';
-import { RADII, SPACING } from '@/theme/dimensions';
+import { type ColorName, RADII, SPACING } from '@/theme/tokens';
 
-import type { Action } from './Action';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Entrance } from './Entrance';
 import { IconTile } from './IconTile';
+import type { Action } from './PressableScale';
 
 interface EmptyStateProps {
   icon?: LucideIcon;

@@ -8,8 +8,8 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { SPACING } from '@/theme/dimensions';
 import { TIMINGS } from '@/theme/motion';
+import { SPACING } from '@/theme/tokens';
 
 const STAGGER_DELAY_MS = 50;
 const MAX_DELAY_MS = 300;

@@ -2,9 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { ColorName } from '@/theme/colors';
-import { ICON_SIZES } from '@/theme/dimensions';
-import { useTheme } from '@/theme/useTheme';
+import { useTheme } from '@/theme/theme';
+import { type ColorName, ICON_SIZES } from '@/theme/tokens';
 
 interface IconProps {
   icon: LucideIcon;

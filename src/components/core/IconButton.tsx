@@ -1,13 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 
-import type { ColorName } from '@/theme/colors';
-import { createThemedStyles } from '@/theme/createThemedStyles';
-import { RADII, SIZES } from '@/theme/dimensions';
+import { createThemedStyles } from '@/theme/theme';
+import { type ColorName, RADII, SIZES } from '@/theme/tokens';
 
-import type { Action } from './Action';
 import { Icon } from './Icon';
-import { PressableScale } from './PressableScale';
+import { type Action, PressableScale } from './PressableScale';
 
 interface IconButtonProps extends Action {
   icon: LucideIcon;

@@ -2,9 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { ColorName } from '@/theme/colors';
-import { SPACING } from '@/theme/dimensions';
-import { getMaxFontScale, TYPOGRAPHY } from '@/theme/typography';
+import { getMaxFontScale } from '@/theme/textScale';
+import { type ColorName, SPACING, TYPOGRAPHY } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';

@@ -2,9 +2,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { applyOpacity, type ColorName } from '@/theme/colors';
-import { OPACITIES } from '@/theme/opacities';
-import { useTheme } from '@/theme/useTheme';
+import { applyOpacity } from '@/theme/colors';
+import { useTheme } from '@/theme/theme';
+import { type ColorName, OPACITIES } from '@/theme/tokens';
 
 import { Icon } from './Icon';
 

@@ -6,11 +6,11 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@/theme/dimensions';
+import { SPACING } from '@/theme/tokens';
 
 import { AppText } from './AppText';
+import { useAnnouncement } from './feedback';
 import { Icon } from './Icon';
-import { useAnnouncement } from './useAnnouncement';
 
 const ICONS_BY_TONE = {
   error: CircleAlert,

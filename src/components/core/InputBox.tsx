@@ -1,10 +1,9 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
 
-import { createThemedStyles } from '@/theme/createThemedStyles';
-import { RADII, SIZES, SPACING } from '@/theme/dimensions';
-import { getMaxFontScale, TYPOGRAPHY } from '@/theme/typography';
-import { useTheme } from '@/theme/useTheme';
+import { getMaxFontScale } from '@/theme/textScale';
+import { createThemedStyles, useTheme } from '@/theme/theme';
+import { RADII, SIZES, SPACING, TYPOGRAPHY } from '@/theme/tokens';
 
 /** Stops the keyboard from changing what the user types. */
 export const VERBATIM_INPUT_PROPS = {
@@ -91,5 +90,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     fontSize: TYPOGRAPHY.body.fontSize,
     color: colors.textPrimary,
   },
-  mono: { fontFamily: TYPOGRAPHY.mono.fontFamily, fontVariant: TYPOGRAPHY.mono.fontVariant },
+  mono: { fontFamily: TYPOGRAPHY.mono.fontFamily },
 }));

@@ -4,7 +4,7 @@ import type { ViewProps } from 'react-native';
 import { Card } from './Card';
 import { Divider } from './Divider';
 
-/** A card with a divider between its direct children. In a FlashList, use `GroupedRow`. */
+/** A card with a divider between its direct children. For a long list, use `GroupedList`. */
 export function ListGroup({ children, ...viewProps }: ViewProps): ReactElement {
   const rows = Children.toArray(children).filter(isValidElement);
   return (

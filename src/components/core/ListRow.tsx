@@ -1,10 +1,90 @@
-import type { ReactElement } from 'react';
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SIZES, SPACING } from '@/theme/dimensions';
+import { addLineBreakOpportunities } from '@/i18n/text';
+import { useIsLargeText } from '@/theme/textScale';
+import { type ColorName, SIZES, SPACING } from '@/theme/tokens';
 
-import { ListRowContent, type ListRowContentProps } from './ListRowContent';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { IconTile } from './IconTile';
 import { PressableScale } from './PressableScale';
+import { TextLink } from './TextLink';
+import { WrappingRow } from './WrappingRow';
+
+const MIN_TEXT_WIDTH = 96;
+/** Larger, because a URL or an entity ID is hard to read on several lines. */
+const MIN_MONO_TEXT_WIDTH = 160;
+
+export interface ListRowContentProps {
+  title: string;
+  titleColor?: ColorName;
+  /** Follows the title, such as the indicator of a picker. */
+  titleIcon?: LucideIcon;
+  /** A caption, or a non-interactive element such as an `IconCaption`. */
+  subtitle?: string | ReactElement;
+  isSubtitleMono?: boolean;
+  icon?: LucideIcon;
+  iconColor?: ColorName;
+  /** An alternative to `icon`, such as a `MetricIcon`. */
+  leading?: ReactNode;
+  /** Moves below the title when the two do not fit on one line. */
+  value?: string;
+  /** A non-interactive trailing element, such as a `Badge` or a `SelectionMark`. */
+  accessory?: ReactNode;
+  hasChevron?: boolean;
+}
+
+/** The non-interactive parts of a `ListRow`. At large text sizes the text takes the icon's width. */
+function ListRowContent({
+  title,
+  titleColor,
+  titleIcon,
+  subtitle,
+  isSubtitleMono = false,
+  icon,
+  iconColor = 'neutral',
+  leading,
+  value,
+  accessory,
+  hasChevron = false,
+}: ListRowContentProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const leadingElement = icon ? <IconTile icon={icon} color={iconColor} /> : leading;
+  const minTextWidth = isSubtitleMono ? MIN_MONO_TEXT_WIDTH : MIN_TEXT_WIDTH;
+  const trailing = (
+    <>
+      {value !== undefined && <AppText color="textSecondary">{value}</AppText>}
+      {accessory}
+    </>
+  );
+  return (
+    <>
+      {!isLargeText && leadingElement}
+      <WrappingRow
+        minContentWidth={value === undefined ? minTextWidth : undefined}
+        trailing={trailing}
+      >
+        <View style={styles.titleRow}>
+          <AppText variant="row" color={titleColor} style={styles.title}>
+            {title}
+          </AppText>
+          {titleIcon && <Icon icon={titleIcon} size="small" color="textTertiary" />}
+        </View>
+        {typeof subtitle === 'string' ? (
+          <AppText variant={isSubtitleMono ? 'mono' : 'caption'} color="textTertiary">
+            {isSubtitleMono ? addLineBreakOpportunities(subtitle) : subtitle}
+          </AppText>
+        ) : (
+          subtitle
+        )}
+      </WrappingRow>
+      {hasChevron && <Icon icon={ChevronRight} color="textTertiary" />}
+    </>
+  );
+}
 
 interface ListRowProps extends ListRowContentProps {
   /** An interactive trailing element, such as a `Toggle`. It is a sibling of the pressable area. */
@@ -18,7 +98,7 @@ interface ListRowProps extends ListRowContentProps {
   'aria-label'?: string;
 }
 
-/** A row for a `ListGroup`, a `GroupedRow` or an unpadded `Card`. */
+/** A row for a `ListGroup`, a `GroupedList` or an unpadded `Card`. */
 export function ListRow({
   control,
   onPress,
@@ -53,7 +133,22 @@ export function ListRow({
   );
 }
 
+/** A row's icon and the gap after it. A row has no icon at large text sizes. */
+const ICON_COLUMN_WIDTH = 48;
+
+/** A `TextLink` that follows a `ListRow` with an icon, aligned with the row's text. */
+export function ListRowLink(linkProps: ComponentProps<typeof TextLink>): ReactElement {
+  const isLargeText = useIsLargeText();
+  return (
+    <View style={[styles.link, !isLargeText && styles.indentedLink]}>
+      <TextLink {...linkProps} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny },
+  title: { flexShrink: 1, minWidth: 0 },
   row: { flexDirection: 'row' },
   content: {
     flex: 1,
@@ -66,4 +161,10 @@ const styles = StyleSheet.create({
   },
   contentBeforeControl: { paddingRight: SPACING.small },
   control: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.cardPadding },
+  link: {
+    alignSelf: 'flex-start',
+    marginTop: -SPACING.large,
+    paddingHorizontal: SPACING.cardPadding,
+  },
+  indentedLink: { marginLeft: ICON_COLUMN_WIDTH },
 });

@@ -5,8 +5,8 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useKeyboardOverlap } from '@/components/layout/insets';
-import { createThemedStyles } from '@/theme/createThemedStyles';
-import { SPACING } from '@/theme/dimensions';
+import { createThemedStyles } from '@/theme/theme';
+import { SPACING } from '@/theme/tokens';
 
 interface ModalOverlayProps {
   /** The dialog's accessible name. */

@@ -13,9 +13,13 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { SIZES } from '@/theme/dimensions';
 import { TIMINGS } from '@/theme/motion';
-import { OPACITIES } from '@/theme/opacities';
+import { OPACITIES, SIZES } from '@/theme/tokens';
+
+export interface Action {
+  label: string;
+  onPress: () => void;
+}
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 

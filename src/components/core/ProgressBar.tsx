@@ -2,12 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import type { ColorName } from '@/theme/colors';
-import { createThemedStyles } from '@/theme/createThemedStyles';
-import { RADII, SIZES } from '@/theme/dimensions';
-import { useTheme } from '@/theme/useTheme';
-
-import { useAnimatedNumber } from './useAnimatedNumber';
+import { useAnimatedNumber } from '@/theme/motion';
+import { createThemedStyles, useTheme } from '@/theme/theme';
+import { type ColorName, RADII, SIZES } from '@/theme/tokens';
 
 interface ProgressBarProps {
   /** The accessible name; it is not drawn. */

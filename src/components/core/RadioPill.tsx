@@ -2,13 +2,27 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import type { ColorName } from '@/theme/colors';
-import { RADII, SPACING } from '@/theme/dimensions';
+import { type ColorName, RADII, SPACING } from '@/theme/tokens';
 
 import { AppText } from './AppText';
-import { playSelectionHaptic } from './haptics';
+import { playSelectionHaptic } from './feedback';
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
+
+export interface SelectionOption<Value extends string> {
+  value: Value;
+  label: string;
+  icon?: LucideIcon;
+}
+
+/** The props of a control that selects exactly one of `options`. */
+export interface SelectionProps<Value extends string> {
+  /** The group's accessible name. */
+  label: string;
+  options: readonly SelectionOption<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
 
 const PILL_HEIGHT = 38;
 

@@ -2,8 +2,8 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 
-import { createThemedStyles } from '@/theme/createThemedStyles';
-import { SIZES, SPACING } from '@/theme/dimensions';
+import { createThemedStyles } from '@/theme/theme';
+import { SIZES, SPACING } from '@/theme/tokens';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';

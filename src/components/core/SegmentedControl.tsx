@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { createThemedStyles } from '@/theme/createThemedStyles';
-import { RADII, SPACING } from '@/theme/dimensions';
+import { createThemedStyles } from '@/theme/theme';
+import { RADII, SPACING } from '@/theme/tokens';
 
 import { Card } from './Card';
-import { RadioPill } from './RadioPill';
-import type { SelectionProps } from './SelectionProps';
+import { RadioPill, type SelectionProps } from './RadioPill';
 
 /** Two to four exclusive options. Segments wrap onto another line instead of truncating. */
 export function SegmentedControl<Value extends string>({

@@ -2,8 +2,8 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { createThemedStyles } from '@/theme/createThemedStyles';
-import { RADII, SIZES } from '@/theme/dimensions';
+import { createThemedStyles } from '@/theme/theme';
+import { RADII, SIZES } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';

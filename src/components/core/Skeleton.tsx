@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import type { DimensionValue } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 
-import { RADII } from '@/theme/dimensions';
-import { useTheme } from '@/theme/useTheme';
-
-import { useLoopProgress } from './useLoopProgress';
+import { useLoopProgress } from '@/theme/motion';
+import { useTheme } from '@/theme/theme';
+import { RADII } from '@/theme/tokens';
 
 const PULSE_PERIOD_MS = 1400;
 const PULSE_OPACITIES = [0.55, 0.25, 0.55];

@@ -2,13 +2,11 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { ColorName } from '@/theme/colors';
-import { SPACING } from '@/theme/dimensions';
+import { type ColorName, SPACING } from '@/theme/tokens';
 
-import type { Action } from './Action';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { PressableScale } from './PressableScale';
+import { type Action, PressableScale } from './PressableScale';
 
 interface TextLinkProps extends Action {
   color?: ColorName;

@@ -1,14 +1,23 @@
-import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { useSegments } from 'expo-router';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  use,
+  useEffect,
+  useEffectEvent,
+  useState,
+} from 'react';
 
 import { useBottomPadding, useTabBarClearance } from '@/components/layout/insets';
-import { createThemedStyles } from '@/theme/createThemedStyles';
-import { RADII, SIZES, SPACING } from '@/theme/dimensions';
+import { createThemedStyles } from '@/theme/theme';
+import { RADII, SIZES, SPACING } from '@/theme/tokens';
 
-import type { Action } from './Action';
 import { AppText } from './AppText';
 import { Entrance } from './Entrance';
+import { useAnnouncement } from './feedback';
+import type { Action } from './PressableScale';
 import { TextLink } from './TextLink';
-import { useAnnouncement } from './useAnnouncement';
 import { WrappingRow } from './WrappingRow';
 
 const TIMEOUT_MS = 4000;
@@ -57,6 +66,47 @@ export function Toast({
       </WrappingRow>
     </Entrance>
   );
+}
+
+interface ToastContent {
+  message: string;
+  action?: Action;
+}
+
+type ShowToast = (content: ToastContent) => void;
+
+const ShowToastContext = createContext<ShowToast | null>(null);
+
+/** Shows one toast at a time over every screen. A modal sheet or dialog covers it. */
+export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+  const [content, setContent] = useState<ToastContent | null>(null);
+  const [firstSegment] = useSegments();
+  const action = content?.action;
+
+  function handleActionPress(): void {
+    setContent(null);
+    action?.onPress();
+  }
+
+  return (
+    <ShowToastContext value={setContent}>
+      {children}
+      {content && (
+        <Toast
+          message={content.message}
+          action={action && { label: action.label, onPress: handleActionPress }}
+          onDismiss={() => setContent(null)}
+          isAboveTabBar={firstSegment === '(tabs)'}
+        />
+      )}
+    </ShowToastContext>
+  );
+}
+
+export function useShowToast(): ShowToast {
+  const showToast = use(ShowToastContext);
+  if (!showToast) throw new Error('useShowToast was called outside ToastProvider');
+  return showToast;
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({

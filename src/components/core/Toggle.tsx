@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import Animated, { interpolateColor, useAnimatedStyle } from 'react-native-reanimated';
 
-import { createThemedStyles } from '@/theme/createThemedStyles';
-import { RADII } from '@/theme/dimensions';
-import { useTheme } from '@/theme/useTheme';
+import { useAnimatedNumber } from '@/theme/motion';
+import { createThemedStyles, useTheme } from '@/theme/theme';
+import { RADII } from '@/theme/tokens';
 
-import { playImpactHaptic } from './haptics';
+import { playImpactHaptic } from './feedback';
 import { PressableScale } from './PressableScale';
-import { useAnimatedNumber } from './useAnimatedNumber';
 
 const TRACK_WIDTH = 48;
 const TRACK_PADDING = 3;

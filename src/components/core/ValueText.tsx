@@ -1,10 +1,9 @@
 import { Fragment, type ReactElement } from 'react';
 import { Text } from 'react-native';
 
-import type { ValuePart } from '@/i18n/createValueFormatter';
-import type { ColorName } from '@/theme/colors';
-import { type TextVariant, TYPOGRAPHY } from '@/theme/typography';
-import { useTheme } from '@/theme/useTheme';
+import type { ValuePart } from '@/i18n/valueFormatter';
+import { useTheme } from '@/theme/theme';
+import { type ColorName, type TextVariant, TYPOGRAPHY } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 

@@ -1,12 +1,46 @@
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { Fragment, type ReactElement, type ReactNode, useId } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Svg, { Defs, Ellipse, RadialGradient, Stop } from 'react-native-svg';
 
-import { createThemedStyles } from '@/theme/createThemedStyles';
-import { SPACING } from '@/theme/dimensions';
+import { createThemedStyles } from '@/theme/theme';
+import { BACKGROUND_GLOWS, SIZES, SPACING } from '@/theme/tokens';
 
-import { BackgroundGlows } from './BackgroundGlows';
-import { CenteredColumn } from './CenteredColumn';
+const GLOW_HEIGHT = 340;
+
+/** Draws the glows in the top corners of its parent. */
+function BackgroundGlows(): ReactElement {
+  const idPrefix = useId();
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <Svg width="100%" height={GLOW_HEIGHT}>
+        {BACKGROUND_GLOWS.map(({ centerX, color, opacity }, index) => (
+          <Fragment key={centerX}>
+            <Defs>
+              <RadialGradient id={`${idPrefix}${index}`}>
+                <Stop offset={0} stopColor={color} stopOpacity={opacity} />
+                <Stop offset={1} stopColor={color} stopOpacity={0} />
+              </RadialGradient>
+            </Defs>
+            <Ellipse
+              cx={centerX}
+              cy={0}
+              rx="90%"
+              ry={GLOW_HEIGHT}
+              fill={`url(#${idPrefix}${index})`}
+            />
+          </Fragment>
+        ))}
+      </Svg>
+    </View>
+  );
+}
+
+/** Fills the width of a phone, and is a centered column on a tablet. */
+export function CenteredColumn({ style, ...viewProps }: ViewProps): ReactElement {
+  const styles = useStyles();
+  return <View {...viewProps} style={[styles.centered, style]} />;
+}
 
 /**
  * The root of a screen: the background, and a centered column below the status bar. It adds no
@@ -26,6 +60,7 @@ export function Screen({ children }: { children: ReactNode }): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  centered: { alignSelf: 'center', width: '100%', maxWidth: SIZES.maxContentWidth },
   screen: { flex: 1, backgroundColor: colors.background },
   column: { flex: 1 },
 }));

@@ -2,9 +2,9 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 
-import { createThemedStyles } from '@/theme/createThemedStyles';
-import { SPACING } from '@/theme/dimensions';
-import { useIsLargeText } from '@/theme/useIsLargeText';
+import { useIsLargeText } from '@/theme/textScale';
+import { createThemedStyles } from '@/theme/theme';
+import { SPACING } from '@/theme/tokens';
 
 import { useBottomPadding, useKeyboardOverlap } from './insets';
 import { Screen } from './Screen';

@@ -1,14 +1,36 @@
+import { range } from 'd3-array';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import type { Action } from '@/components/core/Action';
 import { AppText } from '@/components/core/AppText';
 import { IconButton } from '@/components/core/IconButton';
-import { SIZES, SPACING } from '@/theme/dimensions';
+import type { Action } from '@/components/core/PressableScale';
+import { createThemedStyles } from '@/theme/theme';
+import { RADII, SIZES, SPACING } from '@/theme/tokens';
 
-import { StepIndicator, type StepIndicatorProps } from './StepIndicator';
+const STEP_WIDTH = 34;
+
+interface StepIndicatorProps {
+  /** The accessible name, such as "Step 1 of 2". */
+  label: string;
+  /** From 1 to `stepCount`. */
+  currentStep: number;
+  stepCount: number;
+}
+
+/** One bar per step of a flow, filled up to the current step. */
+function StepIndicator({ label, currentStep, stepCount }: StepIndicatorProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View accessible role="img" aria-label={label} style={styles.row}>
+      {range(stepCount).map((index) => (
+        <View key={index} style={[styles.step, index < currentStep && styles.filled]} />
+      ))}
+    </View>
+  );
+}
 
 interface StackHeaderProps {
   backAction?: Action;
@@ -29,6 +51,7 @@ export function StackHeader({
   steps,
   trailing,
 }: StackHeaderProps): ReactElement {
+  const styles = useStyles();
   return (
     <View style={styles.header}>
       <View style={styles.side}>
@@ -54,7 +77,7 @@ export function StackHeader({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -64,4 +87,12 @@ const styles = StyleSheet.create({
   },
   side: { minWidth: SIZES.touchTarget, minHeight: SIZES.touchTarget },
   center: { flex: 1 },
-});
+  row: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.small },
+  step: {
+    width: STEP_WIDTH,
+    height: SIZES.track,
+    borderRadius: RADII.full,
+    backgroundColor: colors.track,
+  },
+  filled: { backgroundColor: colors.accent },
+}));

@@ -1,19 +1,86 @@
 import { BlurView } from 'expo-blur';
+import type { LucideIcon } from 'lucide-react-native';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import type { Action } from '@/components/core/Action';
-import type { SelectionOption } from '@/components/core/SelectionProps';
+import { BrandFill } from '@/components/brand/BrandFill';
+import { AppText } from '@/components/core/AppText';
+import { Icon } from '@/components/core/Icon';
+import { type Action, PressableScale } from '@/components/core/PressableScale';
+import type { SelectionOption } from '@/components/core/RadioPill';
 import { applyOpacity } from '@/theme/colors';
-import { createThemedStyles } from '@/theme/createThemedStyles';
-import { RADII, SIZES, SPACING } from '@/theme/dimensions';
-import { OPACITIES } from '@/theme/opacities';
-import { useTheme } from '@/theme/useTheme';
+import { useLoopProgress } from '@/theme/motion';
+import { createThemedStyles, useTheme } from '@/theme/theme';
+import { OPACITIES, RADII, SIZES, SPACING } from '@/theme/tokens';
 
-import { CenteredColumn } from './CenteredColumn';
 import { useBottomPadding } from './insets';
-import { SyncButton } from './SyncButton';
-import { TabBarItem } from './TabBarItem';
+import { CenteredColumn } from './Screen';
+
+const ROTATION_PERIOD_MS = 900;
+const BUTTON_RADIUS = SIZES.syncButton / 2;
+
+interface SyncButtonProps extends Action {
+  isSyncing: boolean;
+}
+
+/** The raised button in the center of the tab bar. Its icon rotates while `isSyncing`. */
+function SyncButton({ label, onPress, isSyncing }: SyncButtonProps): ReactElement {
+  const styles = useStyles();
+  const progress = useLoopProgress(isSyncing, ROTATION_PERIOD_MS);
+  const rotationStyle = useAnimatedStyle(() => ({
+    transform: [{ rotate: `${progress.get() * 360}deg` }],
+  }));
+  return (
+    <PressableScale
+      aria-label={label}
+      aria-busy={isSyncing}
+      onPress={onPress}
+      style={styles.button}
+    >
+      <BrandFill borderRadius={BUTTON_RADIUS} />
+      <Animated.View style={rotationStyle}>
+        <Icon icon={RefreshCw} size="large" color="textOnBrand" isBold />
+      </Animated.View>
+    </PressableScale>
+  );
+}
+
+/** The bar's height is fixed. On iOS a long press shows the label in the large content viewer. */
+const MAX_LABEL_SCALE = 1.2;
+
+interface TabBarItemProps extends Action {
+  icon: LucideIcon;
+  isSelected: boolean;
+}
+
+/** One tab of the `TabBar`. A longer label takes width from the adjacent tab. */
+function TabBarItem({ label, icon, isSelected, onPress }: TabBarItemProps): ReactElement {
+  const styles = useStyles();
+  const color = isSelected ? 'accent' : 'textTertiary';
+  return (
+    <PressableScale
+      role="tab"
+      aria-selected={isSelected}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <Icon icon={icon} size="large" color={color} />
+      <AppText
+        variant="tabLabel"
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+      >
+        {label}
+      </AppText>
+    </PressableScale>
+  );
+}
 
 type Tab<Value extends string> = Required<SelectionOption<Value>>;
 
@@ -63,6 +130,17 @@ export function TabBar<Value extends string>({
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: SPACING.micro },
+  button: {
+    position: 'absolute',
+    top: 0,
+    alignSelf: 'center',
+    width: SIZES.syncButton,
+    height: SIZES.syncButton,
+    alignItems: 'center',
+    borderRadius: BUTTON_RADIUS,
+    boxShadow: shadows.brandGlow,
+  },
   container: {
     position: 'absolute',
     paddingHorizontal: SPACING.medium,

@@ -1,7 +1,7 @@
 import type { ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SIZES, SPACING } from '@/theme/dimensions';
+import { SIZES, SPACING } from '@/theme/tokens';
 
 /** Returns the distance from the window's bottom edge that clears the system navigation area. */
 export function useBottomPadding(): number {

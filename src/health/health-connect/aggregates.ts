@@ -9,7 +9,7 @@ import {
   type AggregationGroupResult,
 } from 'react-native-health-connect';
 
-import { createBucketIntervals, sumSamples } from '@/metrics/bucketSamples';
+import { createBucketIntervals, sumSamples } from '@/metrics/buckets';
 import type { Bucket } from '@/metrics/Sample';
 import { getLocalDate } from '@/time/days';
 import { DAY_MS, MINUTE_MS } from '@/time/durations';

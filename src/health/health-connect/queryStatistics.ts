@@ -1,7 +1,7 @@
 import { readRecords } from 'react-native-health-connect';
 
 import type { StatisticsQuery } from '@/health/HealthStore';
-import { averageSamples, createBucketIntervals, sumSessionMinutes } from '@/metrics/bucketSamples';
+import { averageSamples, createBucketIntervals, sumSessionMinutes } from '@/metrics/buckets';
 import type { Bucket } from '@/metrics/Sample';
 import type { Clock } from '@/time/clock';
 

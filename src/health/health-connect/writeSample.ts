@@ -2,9 +2,9 @@ import { insertRecords, type Metadata, RecordingMethod } from 'react-native-heal
 
 import type { Measurement, SampleMetadata } from '@/health/HealthStore';
 import { HealthStoreError } from '@/health/HealthStoreError';
-import { validateMeasurement } from '@/health/validateMeasurement';
 import type { MetricDef } from '@/metrics/catalog';
 
+import { validateMeasurement } from '../measurements';
 import { getMapping } from './getMapping';
 import { formatInstant } from './timeRanges';
 

@@ -6,7 +6,7 @@ import {
 } from '@kingstinct/react-native-healthkit';
 
 import type { StatisticsQuery } from '@/health/HealthStore';
-import { createBucketIntervals, sumSessionMinutes } from '@/metrics/bucketSamples';
+import { createBucketIntervals, sumSessionMinutes } from '@/metrics/buckets';
 import type { MetricDef } from '@/metrics/catalog';
 import type { Bucket } from '@/metrics/Sample';
 import { MINUTE_MS } from '@/time/durations';

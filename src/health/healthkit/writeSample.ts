@@ -7,9 +7,9 @@ import {
 
 import type { Measurement, SampleMetadata } from '@/health/HealthStore';
 import { HealthStoreError } from '@/health/HealthStoreError';
-import { validateMeasurement } from '@/health/validateMeasurement';
 import type { MetricDef } from '@/metrics/catalog';
 
+import { validateMeasurement } from '../measurements';
 import { DIASTOLIC_MAPPING, getUnitFactor, MAPPING_TABLE, SYSTOLIC_MAPPING } from './mappingTable';
 
 function convertMetadata(

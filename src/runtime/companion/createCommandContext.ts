@@ -1,5 +1,5 @@
 import type { CommandContext } from '@/commands/CommandContext';
-import type { Localizer } from '@/i18n/createLocalizer';
+import type { Localizer } from '@/i18n/localizer';
 
 import type { ActiveContext } from '../createActiveContext';
 import type { RuntimeStores } from '../runtimeStores';

@@ -1,5 +1,5 @@
-import { createLocalizer, type Localizer } from '@/i18n/createLocalizer';
-import { resolveLocale } from '@/i18n/resolveLocale';
+import { resolveLocale } from '@/i18n/languages';
+import { createLocalizer, type Localizer } from '@/i18n/localizer';
 
 import type { RuntimeDependencies } from '../runtimeStores';
 

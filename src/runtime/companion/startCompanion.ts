@@ -2,7 +2,7 @@ import type { Command, CommandCatalog, Reply } from '@/commands/commandSchema';
 import type { CommandHandler } from '@/commands/CompanionBridge';
 import { createCommandCatalog } from '@/commands/createCommandCatalog';
 import { createCommandHandler } from '@/commands/createCommandHandler';
-import type { Localizer } from '@/i18n/createLocalizer';
+import type { Localizer } from '@/i18n/localizer';
 import { combineStopFunctions, type StopFunction } from '@/scheduling/subscriptions';
 
 import type { ActiveContext } from '../createActiveContext';

@@ -10,10 +10,10 @@ import { PressableScale } from '@/components/core/PressableScale';
 import { Toggle } from '@/components/core/Toggle';
 import { ValueText } from '@/components/core/ValueText';
 import { useLocalizer } from '@/data/runtime';
-import type { ValuePart } from '@/i18n/createValueFormatter';
+import type { ValuePart } from '@/i18n/valueFormatter';
 import { getMetric } from '@/metrics/catalog';
 import { type Binding, getBoundEntityIds } from '@/stores/bindingStore';
-import { SIZES, SPACING } from '@/theme/dimensions';
+import { SIZES, SPACING } from '@/theme/tokens';
 
 import { BindingStatusRow } from './BindingStatusRow';
 import { EntityIdText } from './EntityIdText';

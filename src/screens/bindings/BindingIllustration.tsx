@@ -7,7 +7,7 @@ import { Card } from '@/components/core/Card';
 import { Icon } from '@/components/core/Icon';
 import { IconTile } from '@/components/core/IconTile';
 import { MetricIcon } from '@/components/core/MetricIcon';
-import { RADII, SPACING } from '@/theme/dimensions';
+import { RADII, SPACING } from '@/theme/tokens';
 
 /** The hub, with an arrow to the metrics that its sensors most often feed. */
 export function BindingIllustration(): ReactElement {

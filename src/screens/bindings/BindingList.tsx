@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/core/EmptyState';
 import { Entrance } from '@/components/core/Entrance';
 import { useLocalizer } from '@/data/runtime';
 import type { Binding } from '@/stores/bindingStore';
-import { SPACING } from '@/theme/dimensions';
+import { SPACING } from '@/theme/tokens';
 
 import { BindingIllustration } from './BindingIllustration';
 import { SwipeableBindingCard } from './SwipeableBindingCard';

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { TextLink } from '@/components/core/TextLink';
 import { WrappingRow } from '@/components/core/WrappingRow';
 import { useLocalizer, useNow, useSyncContext } from '@/data/runtime';
+import { useOpenHealthSettings } from '@/screens/shared/userActions';
 import type { Binding } from '@/stores/bindingStore';
 
-import { useOpenHealthSettings } from '../shared/useOpenHealthSettings';
 import { describeBindingStatus } from './describeBindingStatus';
 import { StatusCaption } from './StatusCaption';
 

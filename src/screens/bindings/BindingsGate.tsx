@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/core/EmptyState';
 import { useLocalizer } from '@/data/runtime';
-import { useProGate } from '@/screens/shared/ProGateProvider';
+import { useProGate } from '@/screens/shared/proGate';
 
 import { BindingIllustration } from './BindingIllustration';
 

@@ -6,9 +6,9 @@ import { useStore } from 'zustand';
 import { IconButton } from '@/components/core/IconButton';
 import { useTabContentInsets } from '@/components/layout/insets';
 import { Screen } from '@/components/layout/Screen';
-import { TabHeader } from '@/components/layout/TabHeader';
 import { useIsEntitled } from '@/data/entitlement';
 import { useLocalizer, useSyncContext } from '@/data/runtime';
+import { TabHeader } from '@/screens/shared/headers';
 import type { Binding } from '@/stores/bindingStore';
 
 import { PLATFORM_NAME } from '../shared/platformName';

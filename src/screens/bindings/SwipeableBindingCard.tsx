@@ -3,13 +3,13 @@ import { type ReactElement, useState } from 'react';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { AppText } from '@/components/core/AppText';
-import { playImpactHaptic } from '@/components/core/haptics';
+import { playImpactHaptic } from '@/components/core/feedback';
 import { Icon } from '@/components/core/Icon';
 import { PressableScale } from '@/components/core/PressableScale';
 import { useLocalizer } from '@/data/runtime';
 import { getTint } from '@/theme/colors';
-import { createThemedStyles } from '@/theme/createThemedStyles';
-import { RADII, SPACING } from '@/theme/dimensions';
+import { createThemedStyles } from '@/theme/theme';
+import { RADII, SPACING } from '@/theme/tokens';
 
 import { BindingCard, type BindingCardProps } from './BindingCard';
 

@@ -1,4 +1,4 @@
-import type { Translate } from '@/i18n/Translate';
+import type { Translate } from '@/i18n/translation';
 import { getMetric } from '@/metrics/catalog';
 import type { BindingConflict } from '@/sync/entityRules';
 

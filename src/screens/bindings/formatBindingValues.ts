@@ -1,6 +1,6 @@
-import type { Localizer } from '@/i18n/createLocalizer';
-import type { ValuePart } from '@/i18n/createValueFormatter';
-import type { Translate } from '@/i18n/Translate';
+import type { Localizer } from '@/i18n/localizer';
+import type { Translate } from '@/i18n/translation';
+import type { ValuePart } from '@/i18n/valueFormatter';
 import { getMetric, type MetricKey } from '@/metrics/catalog';
 import { roundToDecimals } from '@/metrics/units';
 import type { PullCandidate } from '@/stores/bindingStore';

@@ -1,7 +1,7 @@
-import { playErrorHaptic, playImpactHaptic } from '@/components/core/haptics';
+import { playErrorHaptic, playImpactHaptic } from '@/components/core/feedback';
+import { useShowToast } from '@/components/core/Toast';
 import { useLocalizer, useSyncContext } from '@/data/runtime';
-import { useShowToast } from '@/screens/shared/ToastProvider';
-import { useErrorToast } from '@/screens/shared/useErrorToast';
+import { useErrorToast } from '@/screens/shared/userActions';
 import type { Binding } from '@/stores/bindingStore';
 import type { BindingConflict } from '@/sync/entityRules';
 

@@ -2,10 +2,8 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useSyncContext } from '@/data/runtime';
-
-import { BackHeader } from '../shared/BackHeader';
-import { SetupHeader } from '../shared/SetupHeader';
-import { useGoBack } from '../shared/useGoBack';
+import { BackHeader, SetupHeader } from '@/screens/shared/headers';
+import { useGoBack } from '@/screens/shared/navigation';
 
 export function ConnectHeader({ isEditing }: { isEditing: boolean }): ReactElement {
   const { mode } = useSyncContext();

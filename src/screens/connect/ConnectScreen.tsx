@@ -8,8 +8,8 @@ import { PageTitle } from '@/components/layout/PageTitle';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { useConnection } from '@/data/connection';
 import { useLocalizer, useRuntime } from '@/data/runtime';
+import { useGoBack } from '@/screens/shared/navigation';
 
-import { useGoBack } from '../shared/useGoBack';
 import { AddressFields } from './AddressFields';
 import { ConnectHeader } from './ConnectHeader';
 import { describeFieldErrors } from './describeFieldErrors';

@@ -7,8 +7,7 @@ import { Banner } from '@/components/core/Banner';
 import { useLocalizer } from '@/data/runtime';
 import type { ConnectionKind } from '@/hub/hubAddress';
 import { HubError } from '@/hub/HubError';
-
-import { useErrorToast } from '../shared/useErrorToast';
+import { useErrorToast } from '@/screens/shared/userActions';
 
 interface LocalNetworkHintProps {
   kind: ConnectionKind;

@@ -9,10 +9,10 @@ import { Badge } from '@/components/core/Badge';
 import { IconButton } from '@/components/core/IconButton';
 import { PressableScale } from '@/components/core/PressableScale';
 import { TextField } from '@/components/core/TextField';
+import { useShowToast } from '@/components/core/Toast';
 import { useLocalizer } from '@/data/runtime';
+import { useErrorToast } from '@/screens/shared/userActions';
 
-import { useShowToast } from '../shared/ToastProvider';
-import { useErrorToast } from '../shared/useErrorToast';
 import type { ConnectFieldProps } from './ConnectFieldProps';
 
 interface TokenFieldProps extends ConnectFieldProps {

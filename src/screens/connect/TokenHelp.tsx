@@ -10,10 +10,9 @@ import { TextLink } from '@/components/core/TextLink';
 import { useLocalizer } from '@/data/runtime';
 import { createHubUrlSchema } from '@/hub/hubAddress';
 import type { HubCredentials } from '@/runtime/connectionActions';
-import { createThemedStyles } from '@/theme/createThemedStyles';
-import { RADII, SIZES, SPACING } from '@/theme/dimensions';
-
-import { useErrorToast } from '../shared/useErrorToast';
+import { useErrorToast } from '@/screens/shared/userActions';
+import { createThemedStyles } from '@/theme/theme';
+import { RADII, SIZES, SPACING } from '@/theme/tokens';
 
 const STEP_NAMES = ['openProfile', 'chooseSecurity', 'createToken'] as const;
 

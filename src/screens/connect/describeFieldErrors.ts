@@ -4,7 +4,7 @@ import type { Message } from '@/components/core/InlineMessage';
 import type { AccessTokenIssueCode } from '@/hub/accessToken';
 import type { HubUrlIssueCode } from '@/hub/hubAddress';
 import { HubError, type HubErrorCode } from '@/hub/HubError';
-import type { Translate } from '@/i18n/Translate';
+import type { Translate } from '@/i18n/translation';
 import type { HubCredentials } from '@/runtime/connectionActions';
 
 import { describeHubError } from '../shared/describeHubError';

@@ -5,7 +5,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
-import { playErrorHaptic, playSuccessHaptic } from '@/components/core/haptics';
+import { playErrorHaptic, playSuccessHaptic } from '@/components/core/feedback';
 import { useConnection } from '@/data/connection';
 import { useRuntime } from '@/data/runtime';
 import { accessTokenSchema } from '@/hub/accessToken';

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/core/Card';
 import { MetricIcon } from '@/components/core/MetricIcon';
-import { createThemedStyles } from '@/theme/createThemedStyles';
-import { RADII, SPACING } from '@/theme/dimensions';
+import { createThemedStyles } from '@/theme/theme';
+import { RADII, SPACING } from '@/theme/tokens';
 
 const CARDS = [
   { metricKey: 'steps', position: 'left' },

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ChipRow } from '@/components/core/ChipRow';
+import { ChipRow } from '@/components/core/Chip';
 import { useLocalizer } from '@/data/runtime';
-import { SPACING } from '@/theme/dimensions';
+import { SPACING } from '@/theme/tokens';
 
 import type { MetricGrid } from './useMetricGrid';
 

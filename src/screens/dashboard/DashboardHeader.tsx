@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Entrance } from '@/components/core/Entrance';
-import { TabHeader } from '@/components/layout/TabHeader';
 import { useLocalizer, useNow } from '@/data/runtime';
-import { SettingsButton } from '@/screens/shared/SettingsButton';
-import { SPACING } from '@/theme/dimensions';
+import { SettingsButton, TabHeader } from '@/screens/shared/headers';
+import { SPACING } from '@/theme/tokens';
 
 import { BlockerBanner } from './banners/BlockerBanner';
 import { DemoBanner } from './banners/DemoBanner';

@@ -2,10 +2,10 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SectionLabel } from '@/components/layout/SectionLabel';
+import { SectionLabel } from '@/components/layout/Section';
 import { useLocalizer, useSyncContext } from '@/data/runtime';
-import type { PlainTranslationKey } from '@/i18n/Translate';
-import { SPACING } from '@/theme/dimensions';
+import type { PlainTranslationKey } from '@/i18n/translation';
+import { SPACING } from '@/theme/tokens';
 
 interface GroupHeadingProps {
   titleKey: PlainTranslationKey;

@@ -1,6 +1,6 @@
 import { difference, intersection, range } from 'd3-array';
 
-import type { PlainTranslationKey } from '@/i18n/Translate';
+import type { PlainTranslationKey } from '@/i18n/translation';
 import { getMetric, type MetricDef } from '@/metrics/catalog';
 import { METRIC_CATEGORIES, type MetricCategory } from '@/metrics/MetricProperties';
 

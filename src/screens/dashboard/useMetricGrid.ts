@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useRuntime } from '@/data/runtime';
 import type { MetricCategory } from '@/metrics/MetricProperties';
 import { getSyncedMetrics } from '@/sync/syncSelectors';
-import { useIsLargeText } from '@/theme/useIsLargeText';
+import { useIsLargeText } from '@/theme/textScale';
 
 import {
   type CategoryFilter,

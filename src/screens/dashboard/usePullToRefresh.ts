@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { RefreshControlProps } from 'react-native';
 
 import { useManualSync } from '@/screens/shared/useManualSync';
-import { useTheme } from '@/theme/useTheme';
+import { useTheme } from '@/theme/theme';
 
 /** Returns the props of a `RefreshControl` that spins only for the sync run that it started. */
 export function usePullToRefresh(): RefreshControlProps {

@@ -7,7 +7,7 @@ import { Sparkline } from '@/components/charts/Sparkline';
 import { Card } from '@/components/core/Card';
 import { IconCaption } from '@/components/core/IconCaption';
 import { useLocalizer } from '@/data/runtime';
-import { SPACING } from '@/theme/dimensions';
+import { SPACING } from '@/theme/tokens';
 
 const CHART_HEIGHT = 56;
 const PUSHED_HEART_RATES = [72, 68, 64, 64, 64, 64, 64, 64, 64, 64, 64, 64, 64, 76];

@@ -5,7 +5,7 @@ import { AppText } from '@/components/core/AppText';
 import { Card } from '@/components/core/Card';
 import { Section } from '@/components/layout/Section';
 import { useLocalizer } from '@/data/runtime';
-import { SPACING } from '@/theme/dimensions';
+import { SPACING } from '@/theme/tokens';
 
 /** Says where Home Assistant shows the statistics, with `statisticId` as the example. */
 export function HubLocationSection({ statisticId }: { statisticId: string }): ReactElement {

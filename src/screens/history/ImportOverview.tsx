@@ -5,7 +5,7 @@ import { ListGroup } from '@/components/core/ListGroup';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { Section } from '@/components/layout/Section';
 import { useLocalizer, useSyncContext } from '@/data/runtime';
-import { BackHeader } from '@/screens/shared/BackHeader';
+import { BackHeader } from '@/screens/shared/headers';
 import type { ImportRange } from '@/stores/statisticsStore';
 
 import { isFailure, type MetricImportStatus } from './getMetricImportStatus';

@@ -7,7 +7,7 @@ import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { Section } from '@/components/layout/Section';
 import { useIsEntitled } from '@/data/entitlement';
 import { useLocalizer } from '@/data/runtime';
-import { BackHeader } from '@/screens/shared/BackHeader';
+import { BackHeader } from '@/screens/shared/headers';
 import type { ImportRange } from '@/stores/statisticsStore';
 
 import { useImportedMetricKeys, useImportStart } from './historyHooks';

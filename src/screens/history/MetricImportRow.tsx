@@ -10,7 +10,7 @@ import { ListRow } from '@/components/core/ListRow';
 import { MetricIcon } from '@/components/core/MetricIcon';
 import { useLocalizer } from '@/data/runtime';
 import { getMetric } from '@/metrics/catalog';
-import { useTheme } from '@/theme/useTheme';
+import { useTheme } from '@/theme/theme';
 
 import type { MetricImportStatus } from './getMetricImportStatus';
 

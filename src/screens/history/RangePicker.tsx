@@ -7,7 +7,7 @@ import { IconCaption } from '@/components/core/IconCaption';
 import { SegmentedControl } from '@/components/core/SegmentedControl';
 import { useLocalizer } from '@/data/runtime';
 import { IMPORT_RANGES, type ImportRange } from '@/stores/statisticsStore';
-import { SPACING } from '@/theme/dimensions';
+import { SPACING } from '@/theme/tokens';
 
 import { useImportedMetricKeys } from './historyHooks';
 

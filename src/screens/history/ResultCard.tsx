@@ -11,7 +11,7 @@ import { IconCaption } from '@/components/core/IconCaption';
 import { InlineMessage, type Message } from '@/components/core/InlineMessage';
 import { useLocalizer, useNow, useSyncContext } from '@/data/runtime';
 import { HubError } from '@/hub/HubError';
-import type { Translate } from '@/i18n/Translate';
+import type { Translate } from '@/i18n/translation';
 import { describeHubError } from '@/screens/shared/describeHubError';
 import type { ImportInterruption } from '@/stores/statisticsStore';
 

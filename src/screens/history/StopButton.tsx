@@ -2,9 +2,9 @@ import Power from 'lucide-react-native/icons/power';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/core/Button';
+import { useShowToast } from '@/components/core/Toast';
 import { useLocalizer, useSyncContext } from '@/data/runtime';
-import { useShowToast } from '@/screens/shared/ToastProvider';
-import { useErrorToast } from '@/screens/shared/useErrorToast';
+import { useErrorToast } from '@/screens/shared/userActions';
 
 /** Cancels the import while it is sending, and otherwise turns the updates off. */
 export function StopButton({ isSending }: { isSending: boolean }): ReactElement {

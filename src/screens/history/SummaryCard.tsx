@@ -4,10 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/core/AppText';
 import { Card } from '@/components/core/Card';
+import { useAnnouncement } from '@/components/core/feedback';
 import { IconTile } from '@/components/core/IconTile';
-import { useAnnouncement } from '@/components/core/useAnnouncement';
-import type { Tone } from '@/theme/colors';
-import { SPACING } from '@/theme/dimensions';
+import { SPACING, type Tone } from '@/theme/tokens';
 
 export interface Summary {
   icon: LucideIcon;

@@ -4,8 +4,8 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { useSyncContext } from '@/data/runtime';
 import type { MetricKey } from '@/metrics/catalog';
-import { useProGate } from '@/screens/shared/ProGateProvider';
-import { useErrorToast } from '@/screens/shared/useErrorToast';
+import { useProGate } from '@/screens/shared/proGate';
+import { useErrorToast } from '@/screens/shared/userActions';
 import type { ImportRange } from '@/stores/statisticsStore';
 import type { ImportProgress } from '@/sync/statistics/executeImportAttempt';
 import { getPushedMetrics } from '@/sync/syncSelectors';

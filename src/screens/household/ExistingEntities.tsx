@@ -3,10 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/core/AppText';
 import { Card } from '@/components/core/Card';
+import { InsetText } from '@/components/layout/Section';
 import { useLocalizer } from '@/data/runtime';
-import { SPACING } from '@/theme/dimensions';
-
-import { InsetText } from '../shared/InsetText';
+import { SPACING } from '@/theme/tokens';
 
 const MAX_LISTED_COUNT = 5;
 

@@ -4,9 +4,9 @@ import { useController } from 'react-hook-form';
 
 import { IconCaption } from '@/components/core/IconCaption';
 import { TextField } from '@/components/core/TextField';
+import { InsetText } from '@/components/layout/Section';
 import { useLocalizer, useSyncContext } from '@/data/runtime';
 
-import { InsetText } from '../shared/InsetText';
 import { EntityPreview } from './EntityPreview';
 import type { PersonNameForm } from './usePersonNameForm';
 

@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 import type { Message } from '@/components/core/InlineMessage';
 import { useLocalizer, useSyncContext } from '@/data/runtime';
 import { type PersonNameIssueCode, personNameSchema } from '@/hub/entityId';
-import type { Translate } from '@/i18n/Translate';
+import type { Translate } from '@/i18n/translation';
 import type { PushConflict } from '@/sync/entityRules';
 
 import { describeHubError } from '../shared/describeHubError';

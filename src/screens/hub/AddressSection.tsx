@@ -4,7 +4,6 @@ import Cloud from 'lucide-react-native/icons/cloud';
 import Router from 'lucide-react-native/icons/router';
 import { type ReactElement, useState } from 'react';
 
-import { addLineBreakOpportunities } from '@/components/core/addLineBreakOpportunities';
 import { AppText } from '@/components/core/AppText';
 import { Badge } from '@/components/core/Badge';
 import { ListGroup } from '@/components/core/ListGroup';
@@ -13,6 +12,7 @@ import { Section } from '@/components/layout/Section';
 import { useLocalizer } from '@/data/runtime';
 import type { Connection } from '@/hub/connection';
 import type { HubRoute } from '@/hub/selectRoutes';
+import { addLineBreakOpportunities } from '@/i18n/text';
 
 import { RemoteAddressSheet } from './RemoteAddressSheet';
 import { useActiveRoute } from './useActiveRoute';

@@ -4,14 +4,14 @@ import Copy from 'lucide-react-native/icons/copy';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { playSuccessHaptic } from '@/components/core/haptics';
+import { playSuccessHaptic } from '@/components/core/feedback';
 import { TextLink } from '@/components/core/TextLink';
+import { useShowToast } from '@/components/core/Toast';
 import { useLocalizer, useSyncContext } from '@/data/runtime';
 import { createDashboardYaml } from '@/hub/createDashboardYaml';
-import { useShowToast } from '@/screens/shared/ToastProvider';
-import { useErrorToast } from '@/screens/shared/useErrorToast';
+import { useErrorToast } from '@/screens/shared/userActions';
 import { getPushedMetrics } from '@/sync/syncSelectors';
-import { SPACING } from '@/theme/dimensions';
+import { SPACING } from '@/theme/tokens';
 
 import { DashboardCopiedSheet } from './DashboardCopiedSheet';
 import { useOpenHub } from './useOpenHub';

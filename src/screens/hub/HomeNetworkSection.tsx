@@ -8,12 +8,11 @@ import { useStore } from 'zustand';
 import { IconButton } from '@/components/core/IconButton';
 import { ListGroup } from '@/components/core/ListGroup';
 import { ListRow } from '@/components/core/ListRow';
-import { Footnote } from '@/components/layout/Footnote';
-import { Section } from '@/components/layout/Section';
+import { Footnote, Section } from '@/components/layout/Section';
 import { useLocalizer, useRuntime } from '@/data/runtime';
 import type { Connection } from '@/hub/connection';
 import { getWifiSubnet, requiresHomeNetwork } from '@/hub/selectRoutes';
-import { useErrorToast } from '@/screens/shared/useErrorToast';
+import { useErrorToast } from '@/screens/shared/userActions';
 
 /** Renders nothing for a connection whose only address is used on every network. */
 export function HomeNetworkSection({

@@ -4,8 +4,7 @@ import { useStore } from 'zustand';
 
 import { Card } from '@/components/core/Card';
 import { ListRow } from '@/components/core/ListRow';
-import { Footnote } from '@/components/layout/Footnote';
-import { Section } from '@/components/layout/Section';
+import { Footnote, Section } from '@/components/layout/Section';
 import { useLocalizer, useSyncContext } from '@/data/runtime';
 import { PersonNameSheet } from '@/screens/household/PersonNameSheet';
 

@@ -6,7 +6,7 @@ import { Card } from '@/components/core/Card';
 import { IconTile } from '@/components/core/IconTile';
 import { useConnection } from '@/data/connection';
 import { useLocalizer } from '@/data/runtime';
-import { NavigationRow } from '@/screens/shared/NavigationRow';
+import { NavigationRow } from '@/screens/shared/navigation';
 
 import { ConnectionBadge } from './ConnectionBadge';
 import { useActiveRoute } from './useActiveRoute';

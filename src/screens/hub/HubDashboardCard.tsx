@@ -8,7 +8,7 @@ import { ListGroup } from '@/components/core/ListGroup';
 import { ListRow } from '@/components/core/ListRow';
 import { usePreference } from '@/data/preferences';
 import { useLocalizer, useSyncContext } from '@/data/runtime';
-import { useSavePreferences } from '@/screens/shared/useSavePreferences';
+import { useSavePreferences } from '@/screens/shared/userActions';
 import { getPushedMetrics } from '@/sync/syncSelectors';
 
 import { DashboardActions } from './DashboardActions';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { useConnection } from '@/data/connection';
 import { useLocalizer, useSyncContext } from '@/data/runtime';
-import { BackHeader } from '@/screens/shared/BackHeader';
+import { BackHeader } from '@/screens/shared/headers';
 
 import { AddressSection } from './AddressSection';
 import { DashboardSection } from './DashboardSection';

@@ -9,8 +9,8 @@ import { Card } from '@/components/core/Card';
 import { IconTile } from '@/components/core/IconTile';
 import { ListRow } from '@/components/core/ListRow';
 import { useLocalizer, useSyncContext } from '@/data/runtime';
-import type { PlainTranslationKey } from '@/i18n/Translate';
-import { SPACING } from '@/theme/dimensions';
+import type { PlainTranslationKey } from '@/i18n/translation';
+import { SPACING } from '@/theme/tokens';
 
 import { ConnectionBadge } from './ConnectionBadge';
 import { type ConnectionStatus, useConnectionStatus } from './useConnectionStatus';

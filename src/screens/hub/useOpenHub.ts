@@ -1,8 +1,8 @@
 import { openURL } from 'expo-linking';
 
+import { useShowToast } from '@/components/core/Toast';
 import { useLocalizer } from '@/data/runtime';
-import { useShowToast } from '@/screens/shared/ToastProvider';
-import { useErrorToast } from '@/screens/shared/useErrorToast';
+import { useErrorToast } from '@/screens/shared/userActions';
 
 import { useActiveRoute } from './useActiveRoute';
 

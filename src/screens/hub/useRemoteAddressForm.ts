@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { playErrorHaptic } from '@/components/core/haptics';
+import { playErrorHaptic } from '@/components/core/feedback';
 import type { Message } from '@/components/core/InlineMessage';
 import { useLocalizer, useRuntime } from '@/data/runtime';
 import { createHubUrlSchema, type HubUrlIssueCode } from '@/hub/hubAddress';

@@ -9,14 +9,13 @@ import { Logo } from '@/components/brand/Logo';
 import { Banner } from '@/components/core/Banner';
 import { ListGroup } from '@/components/core/ListGroup';
 import { ListRow } from '@/components/core/ListRow';
-import { Footnote } from '@/components/layout/Footnote';
 import { PageTitle } from '@/components/layout/PageTitle';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
-import { Section } from '@/components/layout/Section';
+import { Footnote, Section } from '@/components/layout/Section';
 import { useLocalizer } from '@/data/runtime';
-import { BackHeader } from '@/screens/shared/BackHeader';
-import { NavigationRow } from '@/screens/shared/NavigationRow';
-import { SPACING } from '@/theme/dimensions';
+import { BackHeader } from '@/screens/shared/headers';
+import { NavigationRow } from '@/screens/shared/navigation';
+import { SPACING } from '@/theme/tokens';
 
 const LOGO_SIZE = 72;
 

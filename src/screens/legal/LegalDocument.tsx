@@ -7,9 +7,8 @@ import { Card } from '@/components/core/Card';
 import { IconTile } from '@/components/core/IconTile';
 import { PageTitle } from '@/components/layout/PageTitle';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
-import { BackHeader } from '@/screens/shared/BackHeader';
-import type { ColorName } from '@/theme/colors';
-import { SPACING } from '@/theme/dimensions';
+import { BackHeader } from '@/screens/shared/headers';
+import { type ColorName, SPACING } from '@/theme/tokens';
 
 interface LegalDocumentProps {
   title: string;

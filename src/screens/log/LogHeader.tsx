@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { SegmentedControl } from '@/components/core/SegmentedControl';
-import { TabHeader } from '@/components/layout/TabHeader';
 import { useLocalizer } from '@/data/runtime';
+import { TabHeader } from '@/screens/shared/headers';
 
 import { ClearLogButton } from './ClearLogButton';
 import type { LogFilter } from './filterEntries';

@@ -14,8 +14,8 @@ import { ListRow } from '@/components/core/ListRow';
 import { MetricIcon } from '@/components/core/MetricIcon';
 import { useLocalizer } from '@/data/runtime';
 import type { SyncLogEntry } from '@/stores/logStore';
-import { SPACING } from '@/theme/dimensions';
-import { useIsNarrowWindow } from '@/theme/useIsNarrowWindow';
+import { useIsNarrowWindow } from '@/theme/textScale';
+import { SPACING } from '@/theme/tokens';
 
 import { describeLogEntry } from './describeLogEntry';
 

@@ -1,7 +1,7 @@
-import type { Localizer } from '@/i18n/createLocalizer';
+import type { Localizer } from '@/i18n/localizer';
+import { preventLineBreaks } from '@/i18n/text';
 import { getMetric } from '@/metrics/catalog';
 import { formatLogMessage } from '@/screens/shared/formatLogMessage';
-import { preventLineBreaks } from '@/screens/shared/preventLineBreaks';
 import type { SyncLogEntry } from '@/stores/logStore';
 
 interface LogEntryDescription {

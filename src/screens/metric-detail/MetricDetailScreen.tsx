@@ -5,7 +5,7 @@ import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { useLocalizer } from '@/data/runtime';
 import { getMetric, metricKeySchema } from '@/metrics/catalog';
 import { NotFoundScreen } from '@/screens/navigation/NotFoundScreen';
-import { BackHeader } from '@/screens/shared/BackHeader';
+import { BackHeader } from '@/screens/shared/headers';
 
 import { MetricSections } from './MetricSections';
 

@@ -7,7 +7,7 @@ import { MetricIcon } from '@/components/core/MetricIcon';
 import { useIsEntitled } from '@/data/entitlement';
 import { useLocalizer, useSyncContext } from '@/data/runtime';
 import type { MetricDef } from '@/metrics/catalog';
-import { useProGate } from '@/screens/shared/ProGateProvider';
+import { useProGate } from '@/screens/shared/proGate';
 
 import { PushSection } from './PushSection';
 import { ReadingHeader } from './ReadingHeader';

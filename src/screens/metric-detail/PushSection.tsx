@@ -8,13 +8,13 @@ import { Badge } from '@/components/core/Badge';
 import { IconButton } from '@/components/core/IconButton';
 import { ListGroup } from '@/components/core/ListGroup';
 import { ListRow } from '@/components/core/ListRow';
+import { useShowToast } from '@/components/core/Toast';
 import { useIsEntitled } from '@/data/entitlement';
 import { useMetricSetting } from '@/data/metrics';
 import { useLocalizer } from '@/data/runtime';
 import type { MetricDef } from '@/metrics/catalog';
 import { PushToggle } from '@/screens/shared/PushToggle';
-import { useShowToast } from '@/screens/shared/ToastProvider';
-import { useErrorToast } from '@/screens/shared/useErrorToast';
+import { useErrorToast } from '@/screens/shared/userActions';
 
 import { EntityIdSheet } from './EntityIdSheet';
 

@@ -8,7 +8,7 @@ import { useReading } from '@/data/readings';
 import type { MetricDef } from '@/metrics/catalog';
 import { SyncStatusBadge } from '@/screens/shared/SyncStatusBadge';
 import { useMetricSyncStatus } from '@/screens/shared/useMetricSyncStatus';
-import { SPACING } from '@/theme/dimensions';
+import { SPACING } from '@/theme/tokens';
 
 import { describeReadingAge } from './readingText';
 import { useTextContext } from './useTextContext';

@@ -7,9 +7,9 @@ import { AppText } from '@/components/core/AppText';
 import { IconCaption } from '@/components/core/IconCaption';
 import { useMetricSetting } from '@/data/metrics';
 import { useReading, useSeries } from '@/data/readings';
+import { preventLineBreaks } from '@/i18n/text';
 import type { MetricDef } from '@/metrics/catalog';
-import { preventLineBreaks } from '@/screens/shared/preventLineBreaks';
-import { SPACING } from '@/theme/dimensions';
+import { SPACING } from '@/theme/tokens';
 
 import { describeSyncTimes } from './describeSyncTimes';
 import { describeWeekComparison } from './readingText';

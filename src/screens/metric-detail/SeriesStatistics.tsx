@@ -5,11 +5,11 @@ import type { ChartSeries } from '@/components/charts/layout/ChartLayout';
 import { AppText } from '@/components/core/AppText';
 import { ValueText } from '@/components/core/ValueText';
 import { useLocalizer } from '@/data/runtime';
-import type { Localizer } from '@/i18n/createLocalizer';
-import type { ValuePart } from '@/i18n/createValueFormatter';
 import type { metricDetail } from '@/i18n/locales/en/metricDetail';
+import type { Localizer } from '@/i18n/localizer';
+import type { ValuePart } from '@/i18n/valueFormatter';
 import type { MetricDef } from '@/metrics/catalog';
-import { SPACING } from '@/theme/dimensions';
+import { SPACING } from '@/theme/tokens';
 
 const SUMMARY_NAMES = ['min', 'average', 'max'] as const;
 

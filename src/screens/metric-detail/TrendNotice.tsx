@@ -5,16 +5,15 @@ import ShieldOff from 'lucide-react-native/icons/shield-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 
-import type { Action } from '@/components/core/Action';
 import { EmptyState } from '@/components/core/EmptyState';
 import { IconTile } from '@/components/core/IconTile';
+import type { Action } from '@/components/core/PressableScale';
 import { useReading } from '@/data/readings';
 import { useContextQuery, useLocalizer, useSyncContext } from '@/data/runtime';
 import type { MetricDef } from '@/metrics/catalog';
-import { useErrorToast } from '@/screens/shared/useErrorToast';
-import { useOpenHealthSettings } from '@/screens/shared/useOpenHealthSettings';
+import { useErrorToast, useOpenHealthSettings } from '@/screens/shared/userActions';
 import { getHealthQueryKey } from '@/sync/queryKeys';
-import type { Tone } from '@/theme/colors';
+import type { Tone } from '@/theme/tokens';
 
 import { getNoticeName, type NoticeName } from './getNoticeName';
 import { TrendSkeleton } from './TrendSkeleton';

@@ -10,7 +10,7 @@ import { useSeries } from '@/data/readings';
 import { useLocalizer, useSyncContext } from '@/data/runtime';
 import type { MetricDef } from '@/metrics/catalog';
 import { SERIES_RANGES, type SeriesRange } from '@/metrics/Series';
-import { SPACING } from '@/theme/dimensions';
+import { SPACING } from '@/theme/tokens';
 
 import { SeriesStatistics } from './SeriesStatistics';
 import { TrendNotice } from './TrendNotice';

@@ -1,5 +1,5 @@
+import { preventLineBreaks } from '@/i18n/text';
 import type { Reading } from '@/metrics/Reading';
-import { preventLineBreaks } from '@/screens/shared/preventLineBreaks';
 import type { MetricSetting } from '@/stores/metricStore';
 import { getLocalDate } from '@/time/days';
 

@@ -1,9 +1,9 @@
-import type { Localizer } from '@/i18n/createLocalizer';
+import type { Localizer } from '@/i18n/localizer';
+import { preventLineBreaks } from '@/i18n/text';
 import type { MetricDef } from '@/metrics/catalog';
 import type { Reading } from '@/metrics/Reading';
 import type { Series } from '@/metrics/Series';
 import { formatReadingTime } from '@/screens/shared/formatReadingTime';
-import { preventLineBreaks } from '@/screens/shared/preventLineBreaks';
 import { HOUR_MS, MINUTE_MS } from '@/time/durations';
 
 export interface TextContext {

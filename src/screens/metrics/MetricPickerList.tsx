@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { playSelectionHaptic } from '@/components/core/haptics';
+import { playSelectionHaptic } from '@/components/core/feedback';
 import { ListRow } from '@/components/core/ListRow';
 import { MetricIcon } from '@/components/core/MetricIcon';
 import { SelectionMark } from '@/components/core/SelectionMark';

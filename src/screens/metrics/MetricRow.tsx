@@ -7,13 +7,12 @@ import { Platform } from 'react-native';
 
 import { Badge } from '@/components/core/Badge';
 import { Icon } from '@/components/core/Icon';
-import { ListRow } from '@/components/core/ListRow';
-import { ListRowLink } from '@/components/core/ListRowLink';
+import { ListRow, ListRowLink } from '@/components/core/ListRow';
 import { MetricIcon } from '@/components/core/MetricIcon';
 import { useLocalizer } from '@/data/runtime';
 import type { MetricDef } from '@/metrics/catalog';
 import { PushToggle } from '@/screens/shared/PushToggle';
-import { useOpenHealthSettings } from '@/screens/shared/useOpenHealthSettings';
+import { useOpenHealthSettings } from '@/screens/shared/userActions';
 
 import { describeMetricRow } from './describeMetricRow';
 import { useMetricRowState } from './useMetricRowState';

@@ -3,11 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { isFeatureAllowed } from '@/billing/features';
-import { TabHeader } from '@/components/layout/TabHeader';
 import { useLocalizer, useRuntime, useSyncContext } from '@/data/runtime';
 import { METRIC_KEYS } from '@/metrics/catalog';
-import { SettingsButton } from '@/screens/shared/SettingsButton';
-import { SPACING } from '@/theme/dimensions';
+import { SettingsButton, TabHeader } from '@/screens/shared/headers';
+import { SPACING } from '@/theme/tokens';
 
 import { MetricSearchField } from './MetricSearchField';
 import { ProBanner } from './ProBanner';

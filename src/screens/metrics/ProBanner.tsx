@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/core/Banner';
 import { useSupportedMetrics } from '@/data/metrics';
 import { useLocalizer } from '@/data/runtime';
-import { useProGate } from '@/screens/shared/ProGateProvider';
+import { useProGate } from '@/screens/shared/proGate';
 
 export function ProBanner(): ReactElement {
   const { translate } = useLocalizer();

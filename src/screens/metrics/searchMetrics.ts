@@ -1,6 +1,6 @@
-import type { Translate } from '@/i18n/Translate';
+import { normalizeSearchText } from '@/i18n/text';
+import type { Translate } from '@/i18n/translation';
 import type { MetricDef } from '@/metrics/catalog';
-import { normalizeSearchText } from '@/screens/shared/normalizeSearchText';
 
 /** Returns the metrics whose translated name and category contain every word of `searchText`. */
 export function searchMetrics(

@@ -4,8 +4,8 @@ import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { Appearance, useColorScheme } from 'react-native';
 
 import { usePreference } from '@/data/preferences';
-import { COLORS } from '@/theme/colors';
-import { ColorSchemeContext } from '@/theme/useTheme';
+import { ColorSchemeContext } from '@/theme/theme';
+import { COLORS } from '@/theme/tokens';
 
 /** Applies the chosen appearance to the app, and to the keyboard and status bar around it. */
 export function AppearanceProvider({ children }: { children: ReactNode }): ReactElement {

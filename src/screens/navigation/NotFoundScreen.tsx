@@ -4,8 +4,7 @@ import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/core/EmptyState';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { useLocalizer } from '@/data/runtime';
-
-import { useGoBack } from '../shared/useGoBack';
+import { useGoBack } from '@/screens/shared/navigation';
 
 export function NotFoundScreen(): ReactElement {
   const { translate } = useLocalizer();

@@ -1,11 +1,10 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { ToastProvider } from '@/components/core/Toast';
 import { useSyncContext } from '@/data/runtime';
-import { useTheme } from '@/theme/useTheme';
-
-import { ProGateProvider } from '../shared/ProGateProvider';
-import { ToastProvider } from '../shared/ToastProvider';
+import { ProGateProvider } from '@/screens/shared/proGate';
+import { useTheme } from '@/theme/theme';
 
 /** When the mode changes, the router leaves guarded screens for the first one that is allowed. */
 export function RootNavigator(): ReactElement {

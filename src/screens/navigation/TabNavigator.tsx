@@ -8,8 +8,8 @@ import { useStore } from 'zustand';
 
 import { TabBar } from '@/components/layout/TabBar';
 import { useLocalizer, useSyncContext } from '@/data/runtime';
+import { useProGate } from '@/screens/shared/proGate';
 
-import { useProGate } from '../shared/ProGateProvider';
 import { useManualSync } from '../shared/useManualSync';
 
 const TABS = [

@@ -7,9 +7,9 @@ import { PageTitle } from '@/components/layout/PageTitle';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { useLocalizer, useRuntime } from '@/data/runtime';
-import { SPACING } from '@/theme/dimensions';
+import { useGoBack } from '@/screens/shared/navigation';
+import { SPACING } from '@/theme/tokens';
 
-import { useGoBack } from '../shared/useGoBack';
 import { BenefitList } from './BenefitList';
 import { CheckoutFooter } from './CheckoutFooter';
 import { PriceCard } from './PriceCard';

@@ -5,7 +5,7 @@ import { Card } from '@/components/core/Card';
 import { ListRow } from '@/components/core/ListRow';
 import { Skeleton } from '@/components/core/Skeleton';
 import { useLocalizer } from '@/data/runtime';
-import { TYPOGRAPHY } from '@/theme/typography';
+import { TYPOGRAPHY } from '@/theme/tokens';
 
 import { useProduct } from './useProduct';
 

@@ -3,14 +3,13 @@ import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Entrance } from '@/components/core/Entrance';
-import { playSuccessHaptic } from '@/components/core/haptics';
-import { useAnnouncement } from '@/components/core/useAnnouncement';
+import { playSuccessHaptic, useAnnouncement } from '@/components/core/feedback';
 import { PageTitle } from '@/components/layout/PageTitle';
 import { useLocalizer, useRuntime } from '@/data/runtime';
-import { SPACING } from '@/theme/dimensions';
+import { useGoBack } from '@/screens/shared/navigation';
+import { useProGate } from '@/screens/shared/proGate';
+import { SPACING } from '@/theme/tokens';
 
-import { useProGate } from '../shared/ProGateProvider';
-import { useGoBack } from '../shared/useGoBack';
 import { UnlockedLogo } from './UnlockedLogo';
 
 /** Long enough to read the confirmation after the store's purchase sheet has closed. */

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { Logo } from '@/components/brand/Logo';
 import { Icon } from '@/components/core/Icon';
-import { createThemedStyles } from '@/theme/createThemedStyles';
-import { RADII, SPACING } from '@/theme/dimensions';
+import { createThemedStyles } from '@/theme/theme';
+import { RADII, SPACING } from '@/theme/tokens';
 
 const LOGO_SIZE = 104;
 

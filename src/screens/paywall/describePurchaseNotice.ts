@@ -1,5 +1,5 @@
 import type { Message } from '@/components/core/InlineMessage';
-import type { Translate } from '@/i18n/Translate';
+import type { Translate } from '@/i18n/translation';
 
 const TONES = {
   restored: 'success',

@@ -2,10 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
 import type { PurchaseOutcome } from '@/billing/Billing';
-import { playErrorHaptic } from '@/components/core/haptics';
+import { playErrorHaptic } from '@/components/core/feedback';
 import { useLocalizer, useRuntime } from '@/data/runtime';
+import { useGoBack } from '@/screens/shared/navigation';
 
-import { useGoBack } from '../shared/useGoBack';
 import { describePurchaseNotice, type PurchaseNotice } from './describePurchaseNotice';
 import { useProduct } from './useProduct';
 import { useRestorePurchases } from './useRestorePurchases';

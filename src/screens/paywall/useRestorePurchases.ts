@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import type { Ownership } from '@/billing/Billing';
-import { playErrorHaptic } from '@/components/core/haptics';
+import { playErrorHaptic } from '@/components/core/feedback';
 import { useLocalizer, useRuntime } from '@/data/runtime';
 
 import {

@@ -9,9 +9,9 @@ import { PageTitle } from '@/components/layout/PageTitle';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { Section } from '@/components/layout/Section';
 import { useLocalizer } from '@/data/runtime';
+import { SetupHeader } from '@/screens/shared/headers';
 
 import { OwnershipSheet } from '../household/OwnershipSheet';
-import { SetupHeader } from '../shared/SetupHeader';
 import { AccessBanner } from './AccessBanner';
 import { describeSetupFailure } from './describeSetupFailure';
 import { PermissionsButtons } from './PermissionsButtons';

@@ -1,6 +1,6 @@
 import type { Message } from '@/components/core/InlineMessage';
 import { HubError } from '@/hub/HubError';
-import type { Translate } from '@/i18n/Translate';
+import type { Translate } from '@/i18n/translation';
 
 import { describeHubError } from '../shared/describeHubError';
 import type { AccessPrompt } from './useAccessPrompt';

@@ -3,9 +3,9 @@ import { useEffect, useState } from 'react';
 
 import { useContextQuery, useSyncContext } from '@/data/runtime';
 import { FREE_METRICS, getMetric, type MetricKey } from '@/metrics/catalog';
+import { useOpenHealthSettings } from '@/screens/shared/userActions';
 import type { MetricState } from '@/stores/metricStore';
 
-import { useOpenHealthSettings } from '../shared/useOpenHealthSettings';
 import { type HealthAccess, queryHealthAccess } from './queryHealthAccess';
 
 /** Applies while the query is pending or has failed, so that neither blocks the prompt. */

@@ -3,7 +3,7 @@ import { useNavigation } from 'expo-router';
 import { CommonActions, useRoute } from 'expo-router/react-navigation';
 import { useState } from 'react';
 
-import { playErrorHaptic } from '@/components/core/haptics';
+import { playErrorHaptic } from '@/components/core/feedback';
 import { useRuntime, useSyncContext } from '@/data/runtime';
 import type { MetricKey } from '@/metrics/catalog';
 

@@ -9,8 +9,8 @@ import { Section } from '@/components/layout/Section';
 import { usePreference } from '@/data/preferences';
 import { useLocalizer, useRuntime } from '@/data/runtime';
 import { LANGUAGES } from '@/i18n/languages';
-import { NavigationRow } from '@/screens/shared/NavigationRow';
-import { useErrorToast } from '@/screens/shared/useErrorToast';
+import { NavigationRow } from '@/screens/shared/navigation';
+import { useErrorToast } from '@/screens/shared/userActions';
 
 import { ToggleRow } from './ToggleRow';
 

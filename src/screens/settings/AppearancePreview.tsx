@@ -2,10 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Preferences } from '@/stores/preferenceStore';
-import type { ColorName } from '@/theme/colors';
-import { createThemedStyles } from '@/theme/createThemedStyles';
-import { RADII, SIZES, SPACING } from '@/theme/dimensions';
-import { ColorSchemeContext, useTheme } from '@/theme/useTheme';
+import { ColorSchemeContext, createThemedStyles, useTheme } from '@/theme/theme';
+import { type ColorName, RADII, SIZES, SPACING } from '@/theme/tokens';
 
 const ASPECT_RATIO = 0.66;
 

@@ -3,17 +3,17 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/core/AppText';
 import { Card } from '@/components/core/Card';
-import { playSelectionHaptic } from '@/components/core/haptics';
+import { playSelectionHaptic } from '@/components/core/feedback';
 import { PressableScale } from '@/components/core/PressableScale';
 import { SelectionMark } from '@/components/core/SelectionMark';
-import { Footnote } from '@/components/layout/Footnote';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
+import { Footnote } from '@/components/layout/Section';
 import { usePreference } from '@/data/preferences';
 import { useLocalizer } from '@/data/runtime';
-import { BackHeader } from '@/screens/shared/BackHeader';
-import { useSavePreferences } from '@/screens/shared/useSavePreferences';
+import { BackHeader } from '@/screens/shared/headers';
+import { useSavePreferences } from '@/screens/shared/userActions';
 import { APPEARANCES, type Preferences } from '@/stores/preferenceStore';
-import { SPACING } from '@/theme/dimensions';
+import { SPACING } from '@/theme/tokens';
 
 import { AppearancePreview } from './AppearancePreview';
 

@@ -1,17 +1,16 @@
 import type { ReactElement } from 'react';
 
-import { playSelectionHaptic } from '@/components/core/haptics';
+import { playSelectionHaptic } from '@/components/core/feedback';
 import { ListGroup } from '@/components/core/ListGroup';
 import { ListRow } from '@/components/core/ListRow';
 import { SelectionMark } from '@/components/core/SelectionMark';
-import { Footnote } from '@/components/layout/Footnote';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
+import { Footnote } from '@/components/layout/Section';
 import { usePreference } from '@/data/preferences';
 import { useLocalizer, useRuntime } from '@/data/runtime';
-import { type Language, LANGUAGE_CODES, LANGUAGES } from '@/i18n/languages';
-import { resolveLocale } from '@/i18n/resolveLocale';
-import { BackHeader } from '@/screens/shared/BackHeader';
-import { useSavePreferences } from '@/screens/shared/useSavePreferences';
+import { type Language, LANGUAGE_CODES, LANGUAGES, resolveLocale } from '@/i18n/languages';
+import { BackHeader } from '@/screens/shared/headers';
+import { useSavePreferences } from '@/screens/shared/userActions';
 
 interface LanguageOption {
   language: Language | null;

@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { Badge } from '@/components/core/Badge';
 import { ListRow } from '@/components/core/ListRow';
 import { useLocalizer, useRuntime } from '@/data/runtime';
-import { useProGate } from '@/screens/shared/ProGateProvider';
+import { useProGate } from '@/screens/shared/proGate';
 
 export function ProRow(): ReactElement {
   const { translate } = useLocalizer();

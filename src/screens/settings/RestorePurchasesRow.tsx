@@ -6,8 +6,8 @@ import { InlineMessage } from '@/components/core/InlineMessage';
 import { ListRow } from '@/components/core/ListRow';
 import { useLocalizer } from '@/data/runtime';
 import { useRestorePurchases } from '@/screens/paywall/useRestorePurchases';
-import { SPACING } from '@/theme/dimensions';
-import { useTheme } from '@/theme/useTheme';
+import { useTheme } from '@/theme/theme';
+import { SPACING } from '@/theme/tokens';
 
 export function RestorePurchasesRow(): ReactElement {
   const { translate } = useLocalizer();

@@ -6,8 +6,8 @@ import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { useConnection } from '@/data/connection';
 import { useLocalizer } from '@/data/runtime';
 import { HubCard } from '@/screens/hub/HubCard';
-import { BackHeader } from '@/screens/shared/BackHeader';
-import { NavigationRow } from '@/screens/shared/NavigationRow';
+import { BackHeader } from '@/screens/shared/headers';
+import { NavigationRow } from '@/screens/shared/navigation';
 
 import { AppSection } from './AppSection';
 import { DisconnectCard } from './DisconnectCard';

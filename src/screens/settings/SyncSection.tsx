@@ -11,12 +11,11 @@ import { Platform } from 'react-native';
 import { Badge } from '@/components/core/Badge';
 import { Banner } from '@/components/core/Banner';
 import { ListGroup } from '@/components/core/ListGroup';
-import { Footnote } from '@/components/layout/Footnote';
-import { Section } from '@/components/layout/Section';
+import { Footnote, Section } from '@/components/layout/Section';
 import { useIsEntitled } from '@/data/entitlement';
 import { usePreference } from '@/data/preferences';
 import { useLocalizer } from '@/data/runtime';
-import { NavigationRow } from '@/screens/shared/NavigationRow';
+import { NavigationRow } from '@/screens/shared/navigation';
 import { useBackgroundSync } from '@/screens/shared/useBackgroundSync';
 
 import { ToggleRow } from './ToggleRow';

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { ListRow } from '@/components/core/ListRow';
-import type { ListRowContentProps } from '@/components/core/ListRowContent';
+import { ListRow, type ListRowContentProps } from '@/components/core/ListRow';
 import { Toggle } from '@/components/core/Toggle';
 
 interface ToggleRowProps extends ListRowContentProps {

@@ -9,8 +9,8 @@ import { useLocalizer } from '@/data/runtime';
 import type { MetricKey } from '@/metrics/catalog';
 import type { UnitGroup } from '@/metrics/MetricProperties';
 import { UNIT_CHOICES } from '@/metrics/units';
-import { useSavePreferences } from '@/screens/shared/useSavePreferences';
-import { SPACING } from '@/theme/dimensions';
+import { useSavePreferences } from '@/screens/shared/userActions';
+import { SPACING } from '@/theme/tokens';
 
 /** Every row fits on one line at 393 pt, and every row wraps at 320 pt. */
 const MIN_TITLE_WIDTH = 114;

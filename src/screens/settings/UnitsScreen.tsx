@@ -6,7 +6,7 @@ import { ListGroup } from '@/components/core/ListGroup';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { useLocalizer } from '@/data/runtime';
 import { unitPreferencesSchema } from '@/metrics/units';
-import { BackHeader } from '@/screens/shared/BackHeader';
+import { BackHeader } from '@/screens/shared/headers';
 
 import { UnitRow } from './UnitRow';
 

@@ -1,10 +1,30 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { View } from 'react-native';
 
-import { GroupedRow } from '@/components/core/GroupedRow';
-import { SectionLabel } from '@/components/layout/SectionLabel';
+import { Divider } from '@/components/core/Divider';
+import { SectionLabel } from '@/components/layout/Section';
+import { createThemedStyles } from '@/theme/theme';
+import { RADII, SIZES } from '@/theme/tokens';
 
-import { flattenGroups, type GroupedItem } from './flattenGroups';
+import { flattenGroups, type GroupedItem } from './groupedItems';
+
+interface GroupedRowProps {
+  isFirst: boolean;
+  isLast: boolean;
+  children: ReactNode;
+}
+
+/** Wraps one item of a virtualized list, so that consecutive items look like a `ListGroup`. */
+function GroupedRow({ isFirst, isLast, children }: GroupedRowProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
+      {!isFirst && <Divider isInset />}
+      {children}
+    </View>
+  );
+}
 
 interface GroupedListProps<GroupKey, Row> extends Pick<
   FlashListProps<unknown>,
@@ -53,3 +73,22 @@ export function GroupedList<GroupKey extends string | number, Row>({
     />
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: {
+    borderLeftWidth: SIZES.border,
+    borderRightWidth: SIZES.border,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  first: {
+    borderTopWidth: SIZES.border,
+    borderTopLeftRadius: RADII.card,
+    borderTopRightRadius: RADII.card,
+  },
+  last: {
+    borderBottomWidth: SIZES.border,
+    borderBottomLeftRadius: RADII.card,
+    borderBottomRightRadius: RADII.card,
+  },
+}));

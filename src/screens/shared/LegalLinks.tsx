@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/core/AppText';
 import { PressableScale } from '@/components/core/PressableScale';
 import { useLocalizer } from '@/data/runtime';
-import { SPACING } from '@/theme/dimensions';
+import { SPACING } from '@/theme/tokens';
 
 interface LegalLinkProps {
   page: 'terms' | 'privacy';

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useShowToast } from '@/components/core/Toast';
 import { Toggle } from '@/components/core/Toggle';
 import { useIsEntitled } from '@/data/entitlement';
 import { useMetricSetting } from '@/data/metrics';
@@ -7,9 +8,8 @@ import { useLocalizer, useSyncContext } from '@/data/runtime';
 import type { MetricDef } from '@/metrics/catalog';
 
 import { describePushConflict } from './describePushConflict';
-import { useProGate } from './ProGateProvider';
-import { useShowToast } from './ToastProvider';
-import { useErrorToast } from './useErrorToast';
+import { useProGate } from './proGate';
+import { useErrorToast } from './userActions';
 
 /** Turns a metric's push on or off. A metric that needs Pro is shown as off and opens the Paywall. */
 export function PushToggle({ metric }: { metric: MetricDef }): ReactElement {

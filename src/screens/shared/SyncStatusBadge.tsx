@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 
 import { Badge } from '@/components/core/Badge';
 import { useLocalizer } from '@/data/runtime';
-import type { Tone } from '@/theme/colors';
+import type { Tone } from '@/theme/tokens';
 
 import type { MetricSyncStatus } from './useMetricSyncStatus';
 

@@ -2,7 +2,7 @@ import type { Message } from '@/components/core/InlineMessage';
 import { HubError } from '@/hub/HubError';
 import { MAX_RESPONSE_MEGABYTES } from '@/hub/sendHubRequest';
 import type { hubError } from '@/i18n/locales/en/hubError';
-import type { Translate } from '@/i18n/Translate';
+import type { Translate } from '@/i18n/translation';
 
 function getMessageName(error: unknown): keyof typeof hubError {
   if (!(error instanceof HubError) || error.code === 'cancelled') return 'unexpected';

@@ -1,8 +1,7 @@
-import type { Localizer } from '@/i18n/createLocalizer';
+import type { Localizer } from '@/i18n/localizer';
+import { preventLineBreaks } from '@/i18n/text';
 import { getMetric } from '@/metrics/catalog';
 import type { SyncLogEntry } from '@/stores/logStore';
-
-import { preventLineBreaks } from './preventLineBreaks';
 
 export function formatLogMessage(
   { message, metricKey }: Pick<SyncLogEntry, 'message' | 'metricKey'>,

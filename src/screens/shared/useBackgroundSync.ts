@@ -2,8 +2,7 @@ import { usePreference } from '@/data/preferences';
 import { useContextQuery, useRuntime, useSyncContext } from '@/data/runtime';
 import { HEALTH_QUERY_KEY } from '@/sync/queryKeys';
 
-import { useErrorToast } from './useErrorToast';
-import { useOpenHealthSettings } from './useOpenHealthSettings';
+import { useErrorToast, useOpenHealthSettings } from './userActions';
 
 const ACCESS_QUERY_KEY = [...HEALTH_QUERY_KEY, 'backgroundAccess'];
 

@@ -1,4 +1,4 @@
-import { playErrorHaptic, playSuccessHaptic } from '@/components/core/haptics';
+import { playErrorHaptic, playSuccessHaptic } from '@/components/core/feedback';
 import { useSyncContext } from '@/data/runtime';
 
 /** Returns the action of the sync button and of pull-to-refresh, with haptic feedback. */

@@ -9,8 +9,7 @@ import { Card } from '@/components/core/Card';
 import { IconButton } from '@/components/core/IconButton';
 import { ListRow } from '@/components/core/ListRow';
 import { useLocalizer } from '@/data/runtime';
-import type { ColorName } from '@/theme/colors';
-import { SPACING } from '@/theme/dimensions';
+import { type ColorName, SPACING } from '@/theme/tokens';
 
 import { ReplyPanel } from './ReplyPanel';
 import { RunButton } from './RunButton';

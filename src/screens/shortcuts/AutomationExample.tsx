@@ -9,7 +9,7 @@ import { IconCaption } from '@/components/core/IconCaption';
 import { ListRow } from '@/components/core/ListRow';
 import { Section } from '@/components/layout/Section';
 import { useLocalizer } from '@/data/runtime';
-import { SPACING } from '@/theme/dimensions';
+import { SPACING } from '@/theme/tokens';
 
 const STEP_NAMES = ['create', 'trigger', 'action'] as const;
 

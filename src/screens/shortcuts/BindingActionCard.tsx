@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { createPullAction } from '@/commands/shortcutActions';
 import { BottomSheet } from '@/components/core/BottomSheet';
-import { playSelectionHaptic } from '@/components/core/haptics';
+import { playSelectionHaptic } from '@/components/core/feedback';
 import { ListGroup } from '@/components/core/ListGroup';
 import { ListRow } from '@/components/core/ListRow';
 import { MetricIcon } from '@/components/core/MetricIcon';

@@ -10,8 +10,8 @@ import { IconButton } from '@/components/core/IconButton';
 import { ListRow } from '@/components/core/ListRow';
 import { useIsEntitled } from '@/data/entitlement';
 import { useLocalizer } from '@/data/runtime';
-import { useProGate } from '@/screens/shared/ProGateProvider';
-import { SPACING } from '@/theme/dimensions';
+import { useProGate } from '@/screens/shared/proGate';
+import { SPACING } from '@/theme/tokens';
 
 /** Replaces the "Pull binding" action until there is a binding to pull. */
 export function NoBindingsCard(): ReactElement {

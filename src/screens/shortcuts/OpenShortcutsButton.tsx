@@ -3,8 +3,8 @@ import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/core/Button';
+import { useShowToast } from '@/components/core/Toast';
 import { useLocalizer } from '@/data/runtime';
-import { useShowToast } from '@/screens/shared/ToastProvider';
 
 const SHORTCUTS_APP_URL = 'shortcuts://';
 

@@ -7,13 +7,13 @@ import type { Reply } from '@/commands/commandSchema';
 import { AppText } from '@/components/core/AppText';
 import { Card } from '@/components/core/Card';
 import { Entrance } from '@/components/core/Entrance';
+import { useAnnouncement } from '@/components/core/feedback';
 import { Icon } from '@/components/core/Icon';
-import { useAnnouncement } from '@/components/core/useAnnouncement';
 import { ValueText } from '@/components/core/ValueText';
 import { useLocalizer } from '@/data/runtime';
 import type { MetricDef } from '@/metrics/catalog';
 import { getPreferredUnit } from '@/metrics/units';
-import { SPACING } from '@/theme/dimensions';
+import { SPACING } from '@/theme/tokens';
 
 interface ReplyPanelProps {
   reply: Reply;

@@ -5,8 +5,8 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/core/IconButton';
 import { useLocalizer } from '@/data/runtime';
-import { SIZES } from '@/theme/dimensions';
-import { useTheme } from '@/theme/useTheme';
+import { useTheme } from '@/theme/theme';
+import { SIZES } from '@/theme/tokens';
 
 interface RunButtonProps {
   actionTitle: string;

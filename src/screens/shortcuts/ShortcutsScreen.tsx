@@ -7,9 +7,9 @@ import { AppText } from '@/components/core/AppText';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { Section } from '@/components/layout/Section';
 import { useLocalizer } from '@/data/runtime';
-import { BackHeader } from '@/screens/shared/BackHeader';
+import { BackHeader } from '@/screens/shared/headers';
 import { PLATFORM_NAME } from '@/screens/shared/platformName';
-import { SPACING } from '@/theme/dimensions';
+import { SPACING } from '@/theme/tokens';
 
 import { ActionCard } from './ActionCard';
 import { AndroidTips } from './AndroidTips';

@@ -1,11 +1,11 @@
 import type { Reply } from '@/commands/commandSchema';
 import { createLauncherShortcut, type ShortcutAction } from '@/commands/shortcutActions';
+import { useShowToast } from '@/components/core/Toast';
 import { useIsEntitled } from '@/data/entitlement';
 import { useLocalizer, useRuntime, useSyncContext } from '@/data/runtime';
-import { useProGate } from '@/screens/shared/ProGateProvider';
-import { useShowToast } from '@/screens/shared/ToastProvider';
+import { useProGate } from '@/screens/shared/proGate';
 import { useCommand } from '@/screens/shared/useCommand';
-import { useErrorToast } from '@/screens/shared/useErrorToast';
+import { useErrorToast } from '@/screens/shared/userActions';
 
 interface ShortcutActionControls {
   isLocked: boolean;

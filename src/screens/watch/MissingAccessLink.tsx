@@ -1,12 +1,12 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 
-import { ListRowLink } from '@/components/core/ListRowLink';
+import { ListRowLink } from '@/components/core/ListRow';
 import { useReading } from '@/data/readings';
 import { useLocalizer, useSyncContext } from '@/data/runtime';
 import { getHealthStoreErrorCode } from '@/health/HealthStoreError';
 import type { MetricDef } from '@/metrics/catalog';
-import { useErrorToast } from '@/screens/shared/useErrorToast';
+import { useErrorToast } from '@/screens/shared/userActions';
 
 /** Offers to grant read access while the health store refuses to read `metric`. */
 export function MissingAccessLink({ metric }: { metric: MetricDef }): ReactElement | null {

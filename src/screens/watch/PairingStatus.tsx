@@ -8,7 +8,7 @@ import { AppText } from '@/components/core/AppText';
 import { Badge } from '@/components/core/Badge';
 import { useContextQuery, useLocalizer, useRuntime } from '@/data/runtime';
 import { PLATFORM_NAME } from '@/screens/shared/platformName';
-import { SIZES, SPACING } from '@/theme/dimensions';
+import { SIZES, SPACING } from '@/theme/tokens';
 import { SECOND_MS } from '@/time/durations';
 
 /** The bridge has no pairing event, and the user may be installing the watch app right now. */

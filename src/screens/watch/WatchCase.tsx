@@ -2,9 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useLocalizer } from '@/data/runtime';
-import { createThemedStyles } from '@/theme/createThemedStyles';
-import { RADII, SPACING } from '@/theme/dimensions';
-import { ColorSchemeContext } from '@/theme/useTheme';
+import { ColorSchemeContext, createThemedStyles } from '@/theme/theme';
+import { RADII, SPACING } from '@/theme/tokens';
 
 const CASE_WIDTH = 236;
 /** Fits three readings, so that removing one does not move the list below the watch. */

@@ -6,7 +6,7 @@ import { Logo } from '@/components/brand/Logo';
 import { AppText } from '@/components/core/AppText';
 import { Card } from '@/components/core/Card';
 import { useLocalizer, useNow } from '@/data/runtime';
-import { SIZES, SPACING } from '@/theme/dimensions';
+import { SIZES, SPACING } from '@/theme/tokens';
 
 import { WatchCase } from './WatchCase';
 import { WatchPushStatus } from './WatchPushStatus';

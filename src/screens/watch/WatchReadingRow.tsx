@@ -8,7 +8,7 @@ import { Icon } from '@/components/core/Icon';
 import { METRIC_ICONS } from '@/components/core/metricIcons';
 import { ValueText } from '@/components/core/ValueText';
 import { useLocalizer } from '@/data/runtime';
-import { SPACING } from '@/theme/dimensions';
+import { SPACING } from '@/theme/tokens';
 import { getAge } from '@/time/durations';
 
 const ROW_MIN_HEIGHT = 50;

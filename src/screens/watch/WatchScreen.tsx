@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { useLocalizer, useRuntime } from '@/data/runtime';
-import { BackHeader } from '@/screens/shared/BackHeader';
+import { BackHeader } from '@/screens/shared/headers';
 import { useCommand } from '@/screens/shared/useCommand';
 
 import { PairingStatus } from './PairingStatus';

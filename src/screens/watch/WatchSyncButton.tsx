@@ -7,8 +7,8 @@ import { BrandFill } from '@/components/brand/BrandFill';
 import { AppText } from '@/components/core/AppText';
 import { Icon } from '@/components/core/Icon';
 import { PressableScale } from '@/components/core/PressableScale';
-import { RADII, SPACING } from '@/theme/dimensions';
-import { useTheme } from '@/theme/useTheme';
+import { useTheme } from '@/theme/theme';
+import { RADII, SPACING } from '@/theme/tokens';
 
 interface WatchSyncButtonProps {
   labels: WatchSnapshot['labels'];

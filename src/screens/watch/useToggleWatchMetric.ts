@@ -1,11 +1,11 @@
 import { union } from 'd3-array';
 
-import { playErrorHaptic, playSelectionHaptic } from '@/components/core/haptics';
+import { playErrorHaptic, playSelectionHaptic } from '@/components/core/feedback';
+import { useShowToast } from '@/components/core/Toast';
 import { useLocalizer, useRuntime, useSyncContext } from '@/data/runtime';
 import type { MetricDef } from '@/metrics/catalog';
-import { useProGate } from '@/screens/shared/ProGateProvider';
-import { useShowToast } from '@/screens/shared/ToastProvider';
-import { useErrorToast } from '@/screens/shared/useErrorToast';
+import { useProGate } from '@/screens/shared/proGate';
+import { useErrorToast } from '@/screens/shared/userActions';
 import { MAX_WATCH_METRIC_COUNT } from '@/stores/preferenceStore';
 
 /** Returns a function that removes a metric from the watch, or adds it after the others. */

@@ -6,9 +6,8 @@ import { Entrance } from '@/components/core/Entrance';
 import { MetricIcon } from '@/components/core/MetricIcon';
 import { clampToRange } from '@/metrics/clampToRange';
 import { applyOpacity } from '@/theme/colors';
-import { createThemedStyles } from '@/theme/createThemedStyles';
-import { RADII, SIZES } from '@/theme/dimensions';
-import { OPACITIES } from '@/theme/opacities';
+import { createThemedStyles } from '@/theme/theme';
+import { OPACITIES, RADII, SIZES } from '@/theme/tokens';
 
 /** The height that the rest of the Welcome screen needs, with the system bars. */
 const RESERVED_HEIGHT = 600;

@@ -3,13 +3,11 @@ import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/core/Button';
 import { Checkbox } from '@/components/core/Checkbox';
-import { playErrorHaptic } from '@/components/core/haptics';
+import { playErrorHaptic } from '@/components/core/feedback';
 import { InlineMessage } from '@/components/core/InlineMessage';
 import { usePreference } from '@/data/preferences';
 import { useLocalizer, useRuntime } from '@/data/runtime';
-
-import { useErrorToast } from '../shared/useErrorToast';
-import { useSavePreferences } from '../shared/useSavePreferences';
+import { useErrorToast, useSavePreferences } from '@/screens/shared/userActions';
 
 /** The disclaimer, and the two buttons that require it. */
 export function WelcomeActions(): ReactElement {

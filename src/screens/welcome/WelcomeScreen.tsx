@@ -5,7 +5,7 @@ import { AppText } from '@/components/core/AppText';
 import { Entrance } from '@/components/core/Entrance';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { useLocalizer } from '@/data/runtime';
-import { SPACING } from '@/theme/dimensions';
+import { SPACING } from '@/theme/tokens';
 
 import { LegalLinks } from '../shared/LegalLinks';
 import { OrbitIllustration } from './OrbitIllustration';

@@ -1,6 +1,6 @@
 import { createMetricQuery, type MetricQuery } from '@/health/MetricQuery';
 import { querySleepDays } from '@/health/querySleepDays';
-import { createBucketIntervals, sumSamples } from '@/metrics/bucketSamples';
+import { createBucketIntervals, sumSamples } from '@/metrics/buckets';
 import { isInRange, type MetricDef } from '@/metrics/catalog';
 import type { Bucket } from '@/metrics/Sample';
 import { getSleepMinutes } from '@/metrics/sleepPeriods';

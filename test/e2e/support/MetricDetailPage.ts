@@ -1,7 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { createTranslate } from '@/i18n/createTranslate';
-import type { Translate } from '@/i18n/Translate';
+import { createTranslate, type Translate } from '@/i18n/translation';
 import type { SeriesRange } from '@/metrics/Series';
 
 /** The controls of the Metric detail screen. */

@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { createTranslate } from '@/i18n/createTranslate';
-import type { PlainTranslationKey, Translate } from '@/i18n/Translate';
+import { createTranslate, type PlainTranslationKey, type Translate } from '@/i18n/translation';
 
 import { ADMIN_TOKEN } from '../../../dev/hub/tokens';
 

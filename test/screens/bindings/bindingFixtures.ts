@@ -1,5 +1,5 @@
 import type { EntityState } from '@/hub/HubClient';
-import { createLocalizer } from '@/i18n/createLocalizer';
+import { createLocalizer } from '@/i18n/localizer';
 import { DEFAULT_UNITS, type MeasurementSystem } from '@/metrics/units';
 import { rankSensors } from '@/screens/bindings/entities/hubSensors';
 import { createFormValues } from '@/screens/bindings/form/createFormValues';

@@ -1,5 +1,5 @@
-import { querySeries } from '@/health/querySeries';
-import { createLocalizer } from '@/i18n/createLocalizer';
+import { querySeries } from '@/health/series';
+import { createLocalizer } from '@/i18n/localizer';
 import { getMetric } from '@/metrics/catalog';
 import { DEFAULT_UNITS } from '@/metrics/units';
 import { describeSyncTimes } from '@/screens/metric-detail/describeSyncTimes';

@@ -1,4 +1,4 @@
-import { createTranslate } from '@/i18n/createTranslate';
+import { createTranslate } from '@/i18n/translation';
 import { METRICS } from '@/metrics/catalog';
 import { searchMetrics } from '@/screens/metrics/searchMetrics';
 

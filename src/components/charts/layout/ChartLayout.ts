@@ -5,7 +5,7 @@ import type {
   Point,
   Rectangle,
 } from '@/components/charts/chartGeometry';
-import type { Localizer } from '@/i18n/createLocalizer';
+import type { Localizer } from '@/i18n/localizer';
 import type { MetricDef } from '@/metrics/catalog';
 import type { SleepStage } from '@/metrics/Sample';
 import type { Series } from '@/metrics/Series';

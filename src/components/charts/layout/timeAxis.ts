@@ -1,8 +1,8 @@
 import { TZDate } from '@date-fns/tz';
 
 import type { Scale } from '@/components/charts/chartGeometry';
-import type { TimeStyle } from '@/i18n/createTimeFormatter';
-import { createBucketIntervals } from '@/metrics/bucketSamples';
+import type { TimeStyle } from '@/i18n/timeFormatter';
+import { createBucketIntervals } from '@/metrics/buckets';
 import type { BucketGrid } from '@/metrics/Series';
 import { getDayStart } from '@/time/days';
 import type { Interval } from '@/time/intervals';

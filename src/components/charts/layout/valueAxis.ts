@@ -1,6 +1,6 @@
 import { ticks } from 'd3-array';
 
-import type { Localizer } from '@/i18n/createLocalizer';
+import type { Localizer } from '@/i18n/localizer';
 import type { MetricDef } from '@/metrics/catalog';
 import type { ValueRange } from '@/metrics/MetricProperties';
 import { applyConversion, findConversion, IDENTITY_CONVERSION } from '@/metrics/unitConversion';

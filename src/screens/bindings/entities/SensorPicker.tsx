@@ -11,7 +11,7 @@ import { Skeleton } from '@/components/core/Skeleton';
 import { useLocalizer } from '@/data/runtime';
 import { describeHubError } from '@/screens/shared/describeHubError';
 import { GroupedList } from '@/screens/shared/GroupedList';
-import { SIZES, SPACING } from '@/theme/dimensions';
+import { SIZES, SPACING } from '@/theme/tokens';
 
 import { type HubSensor, searchSensors } from './hubSensors';
 import { SensorRow } from './SensorRow';

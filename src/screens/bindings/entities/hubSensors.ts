@@ -1,8 +1,8 @@
 import { group } from 'd3-array';
 
 import type { EntityState } from '@/hub/HubClient';
+import { normalizeSearchText } from '@/i18n/text';
 import type { MetricKey } from '@/metrics/catalog';
-import { normalizeSearchText } from '@/screens/shared/normalizeSearchText';
 import type { NumericState } from '@/stores/bindingStore';
 import { parseNumericState } from '@/sync/pull/parseNumericState';
 import { getSourceUnit } from '@/sync/pull/sourceUnits';

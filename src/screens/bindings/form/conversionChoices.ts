@@ -1,4 +1,4 @@
-import type { Localizer } from '@/i18n/createLocalizer';
+import type { Localizer } from '@/i18n/localizer';
 import type { MetricDef } from '@/metrics/catalog';
 import type { CatalogUnit } from '@/metrics/MetricProperties';
 import { getPreferredUnit, UNIT_CHOICES } from '@/metrics/units';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Localizer } from '@/i18n/createLocalizer';
+import type { Localizer } from '@/i18n/localizer';
 import { getMetric, type MetricDef, metricKeySchema } from '@/metrics/catalog';
 import type { ValueRange } from '@/metrics/MetricProperties';
 import { type Conversion, findConversion, IDENTITY_CONVERSION } from '@/metrics/unitConversion';

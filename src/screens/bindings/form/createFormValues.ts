@@ -1,4 +1,4 @@
-import type { Localizer } from '@/i18n/createLocalizer';
+import type { Localizer } from '@/i18n/localizer';
 import { getMetric } from '@/metrics/catalog';
 import { convertCatalogValue, getPreferredUnit, roundToDecimals } from '@/metrics/units';
 import type { BindingSettings } from '@/stores/bindingStore';

@@ -1,4 +1,4 @@
-import type { Localizer } from '@/i18n/createLocalizer';
+import type { Localizer } from '@/i18n/localizer';
 import { getMetric } from '@/metrics/catalog';
 import type { PullCandidate } from '@/stores/bindingStore';
 import { convertCandidate } from '@/sync/pull/convertCandidate';

@@ -1,4 +1,4 @@
-import type { Localizer } from '@/i18n/createLocalizer';
+import type { Localizer } from '@/i18n/localizer';
 
 /** Spaces and apostrophes separate thousands in French, Swiss and Nordic usage. */
 const IGNORED_CHARACTERS = /[\s'’]/g;

@@ -1,4 +1,4 @@
-import type { Localizer } from '@/i18n/createLocalizer';
+import type { Localizer } from '@/i18n/localizer';
 import { getMetric, type MetricKey } from '@/metrics/catalog';
 import { IDENTITY_CONVERSION } from '@/metrics/unitConversion';
 import { createQuantity, roundToDecimals } from '@/metrics/units';

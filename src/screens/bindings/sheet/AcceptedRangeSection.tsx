@@ -6,11 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import { ListGroup } from '@/components/core/ListGroup';
 import { ListRow } from '@/components/core/ListRow';
 import { Toggle } from '@/components/core/Toggle';
+import { InsetText } from '@/components/layout/Section';
 import { useLocalizer } from '@/data/runtime';
 import type { MetricDef } from '@/metrics/catalog';
 import { getPreferredUnit } from '@/metrics/units';
-import { InsetText } from '@/screens/shared/InsetText';
-import { SPACING } from '@/theme/dimensions';
+import { SPACING } from '@/theme/tokens';
 
 import { getAcceptedValue } from '../form/createPreview';
 import { enableAcceptedRange } from '../form/formChanges';

@@ -4,7 +4,7 @@ import { BottomSheet } from '@/components/core/BottomSheet';
 import { Button } from '@/components/core/Button';
 import { InlineMessage } from '@/components/core/InlineMessage';
 import { useLocalizer } from '@/data/runtime';
-import type { PlainTranslationKey } from '@/i18n/Translate';
+import type { PlainTranslationKey } from '@/i18n/translation';
 import type { Binding } from '@/stores/bindingStore';
 
 import { SheetBody } from './SheetBody';

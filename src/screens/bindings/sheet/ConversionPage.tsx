@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { ListGroup } from '@/components/core/ListGroup';
 import { ListRow } from '@/components/core/ListRow';
 import { SelectionMark } from '@/components/core/SelectionMark';
+import { InsetText } from '@/components/layout/Section';
 import { useLocalizer } from '@/data/runtime';
 import { getMetric } from '@/metrics/catalog';
-import { InsetText } from '@/screens/shared/InsetText';
 import { detectConversion } from '@/sync/pull/sourceUnits';
 
 import { describeConversion, listAssumableUnits } from '../form/conversionChoices';

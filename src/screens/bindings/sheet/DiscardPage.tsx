@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/core/Button';
+import { InsetText } from '@/components/layout/Section';
 import { useLocalizer } from '@/data/runtime';
-import { InsetText } from '@/screens/shared/InsetText';
 
 interface DiscardPageProps {
   onDiscard: () => void;

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { VERBATIM_INPUT_PROPS } from '@/components/core/InputBox';
-import { SPACING } from '@/theme/dimensions';
-import { useIsLargeText } from '@/theme/useIsLargeText';
+import { useIsLargeText } from '@/theme/textScale';
+import { SPACING } from '@/theme/tokens';
 
 import type { NumberFieldName } from '../form/createBindingFormSchema';
 import { FormField } from './FormField';

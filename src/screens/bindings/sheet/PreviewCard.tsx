@@ -7,10 +7,10 @@ import { Card } from '@/components/core/Card';
 import { Icon } from '@/components/core/Icon';
 import { ValueText } from '@/components/core/ValueText';
 import { useLocalizer } from '@/data/runtime';
-import type { Translate } from '@/i18n/Translate';
+import type { Translate } from '@/i18n/translation';
 import { getMetric } from '@/metrics/catalog';
 import { describeHubError } from '@/screens/shared/describeHubError';
-import { SPACING } from '@/theme/dimensions';
+import { SPACING } from '@/theme/tokens';
 
 import type { BindingStatus } from '../describeBindingStatus';
 import { formatConvertedValue, formatHubValue } from '../formatBindingValues';

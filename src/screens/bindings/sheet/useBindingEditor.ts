@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { type Control, type FieldErrors, useForm, useWatch } from 'react-hook-form';
 
-import { playErrorHaptic, playSuccessHaptic } from '@/components/core/haptics';
+import { playErrorHaptic, playSuccessHaptic } from '@/components/core/feedback';
 import { useLocalizer, useSyncContext } from '@/data/runtime';
 import type { Binding } from '@/stores/bindingStore';
 

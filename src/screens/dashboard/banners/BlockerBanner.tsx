@@ -9,10 +9,10 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/core/Banner';
 import { useLocalizer } from '@/data/runtime';
-import type { TranslationKey } from '@/i18n/Translate';
+import type { TranslationKey } from '@/i18n/translation';
 import type { SyncBlocker } from '@/screens/dashboard/getSyncOverview';
 import { useSyncOverview } from '@/screens/dashboard/useSyncOverview';
-import type { Tone } from '@/theme/colors';
+import type { Tone } from '@/theme/tokens';
 
 import { type RecoveryActionName, useRecoveryActions } from './useRecoveryActions';
 

@@ -1,10 +1,10 @@
 import { useRouter } from 'expo-router';
 
-import type { Action } from '@/components/core/Action';
+import type { Action } from '@/components/core/PressableScale';
+import { useShowToast } from '@/components/core/Toast';
 import { useLocalizer, useRuntime, useSyncContext } from '@/data/runtime';
-import { useShowToast } from '@/screens/shared/ToastProvider';
-import { useErrorToast } from '@/screens/shared/useErrorToast';
 import { useManualSync } from '@/screens/shared/useManualSync';
+import { useErrorToast } from '@/screens/shared/userActions';
 
 export type RecoveryActionName = 'retrySync' | 'resumeSync' | 'updateToken' | 'addHomeNetwork';
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/core/Card';
 import type { MetricDef } from '@/metrics/catalog';
-import { SPACING } from '@/theme/dimensions';
+import { SPACING } from '@/theme/tokens';
 
 import { CardTitle } from './CardTitle';
 import { useIsNarrowCard } from './useIsNarrowCard';

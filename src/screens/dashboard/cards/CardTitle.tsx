@@ -5,8 +5,7 @@ import { AppText } from '@/components/core/AppText';
 import { MetricIcon } from '@/components/core/MetricIcon';
 import { useLocalizer } from '@/data/runtime';
 import type { MetricDef } from '@/metrics/catalog';
-import { SPACING } from '@/theme/dimensions';
-import { TYPOGRAPHY } from '@/theme/typography';
+import { SPACING, TYPOGRAPHY } from '@/theme/tokens';
 
 import { useIsNarrowCard } from './useIsNarrowCard';
 

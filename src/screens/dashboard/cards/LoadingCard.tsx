@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Skeleton } from '@/components/core/Skeleton';
 import { useLocalizer } from '@/data/runtime';
-import { TYPOGRAPHY } from '@/theme/typography';
+import { TYPOGRAPHY } from '@/theme/tokens';
 
 import { CardLayout, getChartHeight, type MetricCardProps } from './CardLayout';
 import { MetricLink } from './MetricLink';

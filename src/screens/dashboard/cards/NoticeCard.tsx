@@ -8,8 +8,8 @@ import { useLocalizer } from '@/data/runtime';
 import type { MetricDef } from '@/metrics/catalog';
 import { SyncStatusBadge } from '@/screens/shared/SyncStatusBadge';
 import { useMetricSyncStatus } from '@/screens/shared/useMetricSyncStatus';
-import { useOpenHealthSettings } from '@/screens/shared/useOpenHealthSettings';
-import { SPACING } from '@/theme/dimensions';
+import { useOpenHealthSettings } from '@/screens/shared/userActions';
+import { SPACING } from '@/theme/tokens';
 
 import { CardTitle } from './CardTitle';
 import { MetricLink } from './MetricLink';

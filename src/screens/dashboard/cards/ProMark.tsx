@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { BrandFill } from '@/components/brand/BrandFill';
 import { AppText } from '@/components/core/AppText';
 import { useLocalizer } from '@/data/runtime';
-import { RADII, SPACING } from '@/theme/dimensions';
+import { RADII, SPACING } from '@/theme/tokens';
 
 /** Overlaps the top border of a card, so that it takes no width from the metric's name. */
 export function ProMark(): ReactElement {

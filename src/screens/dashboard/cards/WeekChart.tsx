@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Sparkline } from '@/components/charts/Sparkline';
 import { AppText } from '@/components/core/AppText';
 import { useContextQuery, useLocalizer, useNow, useSyncContext } from '@/data/runtime';
-import { queryDailyValues } from '@/health/querySeries';
+import { queryDailyValues } from '@/health/series';
 import { createBucketGrid } from '@/metrics/createBucketGrid';
 import { getHealthQueryKey } from '@/sync/queryKeys';
 

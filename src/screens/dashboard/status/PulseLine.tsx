@@ -4,11 +4,9 @@ import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated
 import Svg, { Defs, LinearGradient, Polyline, Stop } from 'react-native-svg';
 
 import type { Point } from '@/components/charts/chartGeometry';
-import { useLoopProgress } from '@/components/core/useLoopProgress';
-import { BRAND_GRADIENT } from '@/theme/brandGradient';
 import { applyOpacity } from '@/theme/colors';
-import { RADII, SIZES, SPACING } from '@/theme/dimensions';
-import { OPACITIES } from '@/theme/opacities';
+import { useLoopProgress } from '@/theme/motion';
+import { BRAND_GRADIENT, OPACITIES, RADII, SIZES, SPACING } from '@/theme/tokens';
 
 const HEIGHT = SIZES.touchTarget;
 const BASELINE_Y = HEIGHT / 2;

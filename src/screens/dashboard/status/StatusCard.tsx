@@ -8,7 +8,7 @@ import { WrappingRow } from '@/components/core/WrappingRow';
 import { useLocalizer } from '@/data/runtime';
 import { isHealthyStatus } from '@/screens/dashboard/getSyncOverview';
 import { useSyncOverview } from '@/screens/dashboard/useSyncOverview';
-import { SPACING } from '@/theme/dimensions';
+import { SPACING } from '@/theme/tokens';
 
 import { RecentRunsSheet } from './RecentRunsSheet';
 import { RouteBadge } from './RouteBadge';

@@ -11,8 +11,8 @@ import Svg, { Line } from 'react-native-svg';
 import { Icon } from '@/components/core/Icon';
 import { IconTile } from '@/components/core/IconTile';
 import { isHealthyStatus, type OverallStatus } from '@/screens/dashboard/getSyncOverview';
-import { SIZES, SPACING } from '@/theme/dimensions';
-import { useTheme } from '@/theme/useTheme';
+import { useTheme } from '@/theme/theme';
+import { SIZES, SPACING } from '@/theme/tokens';
 
 import { PulseLine } from './PulseLine';
 

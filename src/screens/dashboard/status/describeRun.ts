@@ -1,4 +1,4 @@
-import type { Translate } from '@/i18n/Translate';
+import type { Translate } from '@/i18n/translation';
 import type { SyncRunSummary } from '@/stores/statusStore';
 
 const COUNT_NAMES = ['sentCount', 'savedCount', 'failedCount', 'pendingCount'] as const;

@@ -1,4 +1,4 @@
-import type { Translate } from '@/i18n/Translate';
+import type { Translate } from '@/i18n/translation';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/time/durations';
 
 /** The caption is refreshed at this interval, so a smaller age is "just now". */

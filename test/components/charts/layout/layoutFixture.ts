@@ -1,7 +1,7 @@
 import { createGridLayout } from '@/components/charts/layout/createGridLayout';
 import { createTimelineLayout } from '@/components/charts/layout/createTimelineLayout';
-import { querySeries } from '@/health/querySeries';
-import { createLocalizer } from '@/i18n/createLocalizer';
+import { querySeries } from '@/health/series';
+import { createLocalizer } from '@/i18n/localizer';
 import { getMetric, type MetricKey } from '@/metrics/catalog';
 import type { SeriesRange } from '@/metrics/Series';
 import { DEFAULT_UNITS } from '@/metrics/units';

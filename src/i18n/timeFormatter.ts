@@ -1,8 +1,8 @@
 import { getDayStart, getLocalDate } from '@/time/days';
 import { getAge } from '@/time/durations';
 
-import type { AppLocale } from './resolveLocale';
-import type { Translate } from './Translate';
+import type { AppLocale } from './languages';
+import type { Translate } from './translation';
 
 const TIME_STYLES = {
   /** "9 AM" */

@@ -1,3 +1,4 @@
+
 export type GroupedItem<GroupKey, Row> =
   | { type: 'heading'; groupKey: GroupKey }
   | { type: 'row'; row: Row; isFirst: boolean; isLast: boolean };

@@ -1,10 +1,9 @@
 import type { UnitPreferences } from '@/metrics/units';
 
-import { createTimeFormatter, type TimeFormatter } from './createTimeFormatter';
-import { createTranslate } from './createTranslate';
-import { createValueFormatter, type ValueFormatter } from './createValueFormatter';
-import type { AppLocale } from './resolveLocale';
-import type { Translate } from './Translate';
+import type { AppLocale } from './languages';
+import { createTimeFormatter, type TimeFormatter } from './timeFormatter';
+import { createTranslate, type Translate } from './translation';
+import { createValueFormatter, type ValueFormatter } from './valueFormatter';
 
 /** Everything that turns data into the user's language, units and time zone. */
 export interface Localizer extends ValueFormatter, TimeFormatter {

@@ -5,6 +5,8 @@ import {
   NotificationFeedbackType,
   selectionAsync,
 } from 'expo-haptics';
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 /** For a change of selection, including each step of chart scrubbing. */
 export function playSelectionHaptic(): void {
@@ -22,4 +24,11 @@ export function playSuccessHaptic(): void {
 
 export function playErrorHaptic(): void {
   void notificationAsync(NotificationFeedbackType.Error);
+}
+
+/** Has the screen reader speak `message` on mount and on each change; iOS has no live regions. */
+export function useAnnouncement(message: string): void {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
 }

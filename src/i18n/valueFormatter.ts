@@ -2,7 +2,7 @@ import type { MetricDef } from '@/metrics/catalog';
 import type { ValueRange } from '@/metrics/MetricProperties';
 import { createQuantity, type Unit, type UnitPreferences } from '@/metrics/units';
 
-import type { Translate } from './Translate';
+import type { Translate } from './translation';
 
 /** A formatted number and its unit, for drawing them at different sizes. */
 export interface ValuePart {

@@ -1,5 +1,7 @@
-import { useRouter } from 'expo-router';
+import { type Href, useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
 
+import { ListRow, type ListRowContentProps } from '@/components/core/ListRow';
 import { useSyncContext } from '@/data/runtime';
 import type { AppMode } from '@/runtime/createActiveContext';
 
@@ -15,4 +17,14 @@ export function useGoBack(): () => void {
   const router = useRouter();
   const { mode } = useSyncContext();
   return () => (router.canGoBack() ? router.back() : router.replace(START_PATHS[mode]));
+}
+
+interface NavigationRowProps extends ListRowContentProps {
+  href: Href;
+}
+
+/** A list row that opens another screen. */
+export function NavigationRow({ href, ...contentProps }: NavigationRowProps): ReactElement {
+  const router = useRouter();
+  return <ListRow hasChevron {...contentProps} onPress={() => router.navigate(href)} />;
 }

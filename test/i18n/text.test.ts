@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '@/screens/shared/normalizeSearchText';
+import { normalizeSearchText } from '@/i18n/text';
 
 it.each([
   [' Heart Rate ', 'heart rate'],

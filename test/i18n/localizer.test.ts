@@ -1,4 +1,4 @@
-import { createLocalizer } from '@/i18n/createLocalizer';
+import { createLocalizer } from '@/i18n/localizer';
 import { getMetric } from '@/metrics/catalog';
 import { DEFAULT_UNITS } from '@/metrics/units';
 

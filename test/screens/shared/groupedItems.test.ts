@@ -1,4 +1,4 @@
-import { flattenGroups } from '@/screens/shared/flattenGroups';
+import { flattenGroups } from '@/screens/shared/groupedItems';
 
 it('puts a heading before each group and marks its first and last row', () => {
   const groups = new Map([

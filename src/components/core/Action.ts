@@ -1,4 +1,0 @@
-export interface Action {
-  label: string;
-  onPress: () => void;
-}
