@@ -74,7 +74,10 @@ export function hasSpecificStages(timeline: readonly SleepSegment[]): boolean {
 
 /** Groups one night's samples by source: those with stages first, then by minutes asleep. */
 export function rankSleepSources(samples: readonly Sample[]): Sample[][] {
-  const sources = groups(samples, getSourceKey).map(([sourceKey, sourceSamples]) => ({
+  const sampleGroups = groups(samples, getSourceKey);
+  if (sampleGroups.length === 1) return [[...samples]];
+
+  const sources = sampleGroups.map(([sourceKey, sourceSamples]) => ({
     sourceKey,
     sourceSamples,
     timeline: createSleepTimeline([sourceSamples]),

@@ -1,6 +1,7 @@
 import type { Measurement } from '@/health/HealthStore';
 import { getMetric, type MetricKey } from '@/metrics/catalog';
 
+import { SAMPLE_METADATA } from '../health/sampleFixtures';
 import { createHealthFixture, type HealthFixture } from '../support/createHealthFixture';
 import { parseInterval } from '../support/januaryTimes';
 
@@ -21,12 +22,16 @@ async function getValues(metricKey: MetricKey) {
   return samples.map((sample) => sample.value);
 }
 
+function createWrite(measurement: Partial<Measurement>, syncVersion = 1) {
+  return {
+    measurement: { value: 70, ...parseInterval('8 07:00'), ...measurement },
+    metadata: { ...SAMPLE_METADATA, syncIdentifier: 'id', syncVersion },
+  };
+}
+
 function writeVersion(metricKey: MetricKey, measurement: Partial<Measurement>, syncVersion = 1) {
-  return fixture.healthStore.writeSample(
-    getMetric(metricKey),
-    { value: 70, ...parseInterval('8 07:00'), ...measurement },
-    { sourceEntity: 'sensor.source', sourceName: 'Binding', syncIdentifier: 'id', syncVersion },
-  );
+  const writes = [createWrite(measurement, syncVersion)];
+  return fixture.healthStore.writeSamples(getMetric(metricKey), writes);
 }
 
 describe('totals', () => {
@@ -50,7 +55,15 @@ describe('totals', () => {
   });
 });
 
-describe('writeSample', () => {
+describe('writeSamples', () => {
+  it('stores only the highest version within a batch', async () => {
+    const writes = [createWrite({ value: 70.1 }, 1), createWrite({ value: 71.4 }, 2)];
+
+    await fixture.healthStore.writeSamples(getMetric('weight'), writes);
+
+    expect(await getValues('weight')).toEqual([71.4]);
+  });
+
   it.each([
     [3, 71.4],
     [2, 70.1],
@@ -77,6 +90,19 @@ describe('writeSample', () => {
     ['stand_time', { value: 10 }, 'unavailable'],
   ] as const)('rejects %s %p as %s', async (metricKey, measurement, code) => {
     await expect(writeVersion(metricKey, measurement)).rejects.toMatchObject({ code });
+  });
+});
+
+describe('deleteSamples', () => {
+  it.each([
+    ['id', []],
+    ['other', [80]],
+  ])('of blood pressure %s leaves the diastolic values %p', async (syncIdentifier, expected) => {
+    await writeVersion('blood_pressure_systolic', { value: 120, diastolicValue: 80 });
+
+    await fixture.healthStore.deleteSamples(getMetric('blood_pressure_systolic'), [syncIdentifier]);
+
+    expect(await getValues('blood_pressure_diastolic')).toEqual(expected);
   });
 });
 
