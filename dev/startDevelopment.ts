@@ -1,5 +1,5 @@
 import { startFakeHub } from './hub/startFakeHub';
-import { ADMIN_TOKEN } from './hub/tokens';
+import { ADMIN_LOGIN, ADMIN_TOKEN } from './hub/tokens';
 import { runExpo } from './runExpo';
 
 const {
@@ -16,7 +16,13 @@ async function startDevelopment(): Promise<void> {
     port: Number(HUB_PORT),
     allowedOrigins: [appUrl, `http://127.0.0.1:${PORT}`],
   });
-  console.log(`\n  App       ${appUrl}\n  Fake hub  ${hub.url}\n  Token     ${ADMIN_TOKEN}\n`);
+  console.log(`
+  App        ${appUrl}
+  Fake hub   ${hub.url}
+  Token      ${ADMIN_TOKEN}
+  User name  ${ADMIN_LOGIN.username}
+  Password   ${ADMIN_LOGIN.password}
+`);
 
   try {
     await runExpo(['start', 'dev', '--port', PORT], { EXPO_PUBLIC_FAKE_HUB_URL: hub.url });

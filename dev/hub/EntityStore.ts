@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
-import type { Interval } from '@/time/intervals';
+import { formatTimestamp } from './formats';
+import { type Attributes, StateHistory, type StateRow } from './StateHistory';
 
-export type Attributes = Record<string, unknown>;
-
-interface HistoryRow {
+interface SerializedRow {
   entity_id: string;
   state: string;
   attributes: Attributes;
@@ -14,17 +13,29 @@ interface HistoryRow {
 }
 
 /** A state object as the REST API sends it. */
-export interface Entity extends HistoryRow {
+export interface Entity extends SerializedRow {
   last_reported: string;
   context: { id: string; parent_id: null; user_id: null };
 }
 
-/** The hub's state machine and its recorded state changes. */
+export function serializeRow(row: StateRow): SerializedRow {
+  return {
+    entity_id: row.entityId,
+    state: row.state,
+    attributes: row.attributes,
+    last_changed: formatTimestamp(row.changedAt),
+    last_updated: formatTimestamp(row.updatedAt),
+  };
+}
+
+/** The hub's state machine. */
 export class EntityStore {
+  readonly history = new StateHistory();
   private readonly entities = new Map<string, Entity>();
   private readonly restCreatedIds = new Set<string>();
-  private readonly historyRows: HistoryRow[] = [];
-  private savedEntities: Entity[] = [];
+  private savedEntities = new Map<string, Entity>();
+
+  constructor(private readonly getTime: () => number) {}
 
   getEntity(entityId: string): Entity | undefined {
     return this.entities.get(entityId);
@@ -34,87 +45,69 @@ export class EntityStore {
     return [...this.entities.values()];
   }
 
-  setEntity(
-    entityId: string,
-    state: string,
-    attributes?: Attributes,
-    lastChangedAt?: number,
-  ): Entity {
-    const previous = this.entities.get(entityId);
-    const timestamp = formatTimestamp(lastChangedAt ?? Date.now());
-    const isSameState = previous?.state === state && lastChangedAt === undefined;
-    const row: HistoryRow = {
-      entity_id: entityId,
-      state,
-      attributes: attributes ?? previous?.attributes ?? {},
-      last_changed: isSameState ? previous.last_changed : timestamp,
-      last_updated: timestamp,
-    };
-    if (isSameState && isDeepStrictEqual(row.attributes, previous.attributes)) return previous;
-    if (!isSameState) this.historyRows.push(row);
+  isRestCreated(entityId: string): boolean {
+    return this.restCreatedIds.has(entityId);
+  }
 
-    const context = { id: randomUUID(), parent_id: null, user_id: null };
-    const entity = { ...row, last_reported: timestamp, context };
-    this.entities.set(entityId, entity);
-    return entity;
+  setEntity(entityId: string, state: string, attributes?: Attributes, changedAt?: number): void {
+    const entity = this.entities.get(entityId);
+    const nextAttributes = attributes ?? entity?.attributes ?? {};
+    if (entity?.state === state && changedAt === undefined) {
+      this.setAttributes(entityId, nextAttributes);
+    } else {
+      const time = changedAt ?? this.getTime();
+      this.writeRow({
+        entityId,
+        state,
+        attributes: nextAttributes,
+        changedAt: time,
+        updatedAt: time,
+      });
+    }
+  }
+
+  setAttributes(entityId: string, attributes: Attributes, updatedAt = this.getTime()): void {
+    const entity = this.entities.get(entityId);
+    if (!entity) throw new Error(`No entity has entityId=${entityId}`);
+    if (isDeepStrictEqual(attributes, entity.attributes)) return;
+    const changedAt = Date.parse(entity.last_changed);
+    this.writeRow({ entityId, state: entity.state, attributes, changedAt, updatedAt });
   }
 
   /** Sets a state as `POST /api/states` does: an entity that it creates is lost in a restart. */
-  postEntity(entityId: string, state: string, attributes: Attributes): Entity {
+  postEntity(entityId: string, state: string, attributes: Attributes): void {
     if (!this.entities.has(entityId)) this.restCreatedIds.add(entityId);
-    return this.setEntity(entityId, state, attributes);
+    this.setEntity(entityId, state, attributes);
   }
 
   deleteEntity(entityId: string): void {
     if (!this.entities.has(entityId)) return;
-    // The recorder stores a removal as a row with an empty state.
     this.setEntity(entityId, '', {});
     this.entities.delete(entityId);
     this.restCreatedIds.delete(entityId);
   }
 
-  deleteRestCreatedEntities(): void {
+  saveStates(): void {
+    this.savedEntities = new Map(this.entities);
+  }
+
+  /** Deletes the entities created over REST. The others get their saved states, dated `startedAt`. */
+  restoreStates(startedAt: number): void {
     for (const entityId of this.restCreatedIds) this.entities.delete(entityId);
     this.restCreatedIds.clear();
-  }
-
-  saveStates(): void {
-    this.savedEntities = this.listEntities();
-  }
-
-  restoreSavedStates(): void {
-    this.deleteRestCreatedEntities();
-    for (const { entity_id: entityId, state, attributes } of this.savedEntities) {
-      if (this.entities.has(entityId)) this.setEntity(entityId, state, attributes);
+    for (const [entityId, entity] of this.entities) {
+      const { state, attributes } = this.savedEntities.get(entityId) ?? entity;
+      this.setEntity(entityId, state, attributes, startedAt);
     }
   }
 
-  /**
-   * The hub's start is exclusive to the microsecond, so a start in whole milliseconds includes the
-   * changes in that millisecond. The initial state is the earlier value, dated at the start.
-   */
-  getHistory(
-    entityId: string,
-    { startTime, endTime }: Interval,
-    includesInitialState: boolean,
-  ): HistoryRow[] {
-    const rows = this.historyRows
-      .filter((row) => row.entity_id === entityId && getChangeTime(row) < endTime)
-      .sort((first, second) => getChangeTime(first) - getChangeTime(second));
-    const changes = rows.filter((row) => getChangeTime(row) >= startTime);
-    const initialRow = rows.findLast((row) => getChangeTime(row) < startTime);
-    if (!includesInitialState || !initialRow) return changes;
-
-    const timestamp = formatTimestamp(startTime);
-    return [{ ...initialRow, last_changed: timestamp, last_updated: timestamp }, ...changes];
+  private writeRow(row: StateRow): void {
+    const serializedRow = serializeRow(row);
+    this.history.addRow(row);
+    this.entities.set(row.entityId, {
+      ...serializedRow,
+      last_reported: serializedRow.last_updated,
+      context: { id: randomUUID(), parent_id: null, user_id: null },
+    });
   }
-}
-
-function getChangeTime(row: HistoryRow): number {
-  return Date.parse(row.last_changed);
-}
-
-/** Formats `time` as Python's `isoformat` does: with microseconds, unless they are zero. */
-function formatTimestamp(time: number): string {
-  return new Date(time).toISOString().replace('Z', '000+00:00').replace('.000000', '');
 }

@@ -2,17 +2,13 @@ import { createServer } from 'node:http';
 
 import { WebSocketServer } from 'ws';
 
-import { createHttpApp } from './createHttpApp';
-import { EntityStore } from './EntityStore';
 import type { FakeHub } from './FakeHub';
-import { FaultInjector } from './FaultInjector';
-import { createPageRouter } from './page/createPageRouter';
-import { RequestLog } from './RequestLog';
-import { createApiRouter } from './rest/createApiRouter';
+import { createHttpApp } from './http/httpApp';
+import { HubState } from './HubState';
 import { seedEntities } from './seedEntities';
 import { startServer } from './startServer';
-import { StatisticsStore } from './StatisticsStore';
-import { handleUpgrade } from './websocket/handleUpgrade';
+import { getDashboard } from './websocket/dashboardCommands';
+import { handleUpgrade } from './websocket/sockets';
 
 interface FakeHubOptions {
   host?: string;
@@ -20,69 +16,88 @@ interface FakeHubOptions {
   port?: number;
   /** The origins that may call the API from a browser. */
   allowedOrigins?: string[];
+  /** The hub's clock, in epoch milliseconds. */
+  getTime?: () => number;
 }
 
 export async function startFakeHub({
   host = '127.0.0.1',
   port = 0,
   allowedOrigins = [],
+  getTime = () => Date.now(),
 }: FakeHubOptions = {}): Promise<FakeHub> {
-  const entityStore = new EntityStore();
-  const statisticsStore = new StatisticsStore();
-  const requestLog = new RequestLog();
-  const faults = new FaultInjector();
-  const hubState = { entityStore, statisticsStore, requestLog, faults };
   const socketServer = new WebSocketServer({ noServer: true, path: '/api/websocket' });
-  seedEntities(entityStore);
+  const hubState = new HubState(getTime, socketServer.clients);
+  seedEntities(hubState.entityStore);
 
-  function dropSockets(): void {
-    for (const socket of socketServer.clients) socket.terminate();
-  }
-
-  function restartHub(): void {
-    dropSockets();
-    entityStore.deleteRestCreatedEntities();
-  }
-
-  const routers = [
-    createApiRouter(hubState, allowedOrigins),
-    createPageRouter(hubState, restartHub),
-  ];
-  const server = createServer(createHttpApp(routers));
+  const server = createServer(createHttpApp(hubState, allowedOrigins));
   server.on('upgrade', (request, _socket, head) => {
     void handleUpgrade(socketServer, hubState, request, head);
   });
-  const { url, close } = await startServer(server, host, port);
+  return { ...createControls(hubState), ...(await startServer(server, host, port)) };
+}
 
+function createControls(hubState: HubState): Omit<FakeHub, 'url' | 'close'> {
+  const { requestLog, authStore, entityStore, statisticsStore, faults } = hubState;
+  const { deviceRegistry, sensorRegistry, automationStore, dashboardsByUrlPath } = hubState;
   return {
-    url,
     requests: requestLog.requests,
+    socketMessages: requestLog.socketMessages,
     clearRequests: () => requestLog.clearRequests(),
     getMaxConcurrentRequestCount: () => requestLog.maxConcurrentCount,
+    getOpenSocketCount: () => hubState.openSockets.size,
+
+    getFailedLoginCount: () => authStore.failedLoginCount,
+    listTokens: () => authStore.listTokens(),
+    revokeToken: (accessToken) => authStore.revokeToken('accessToken', accessToken),
+    expireLogins: () => hubState.loginFlows.expireFlows(),
+
     getEntity: (entityId) => entityStore.getEntity(entityId),
     listEntities: () => entityStore.listEntities(),
     setEntity: (...parameters) => entityStore.setEntity(...parameters),
+    setAttributes: (...parameters) => entityStore.setAttributes(...parameters),
     deleteEntity: (entityId) => entityStore.deleteEntity(entityId),
     getStatistics: (statisticId) => statisticsStore.getStatistic(statisticId),
+    listStatisticIds: () =>
+      statisticsStore.listMetadata(entityStore.listEntities()).map((item) => item.statistic_id),
     clearStatistic: (statisticId) => statisticsStore.clearStatistic(statisticId),
-    restart: restartHub,
-    saveStates: () => entityStore.saveStates(),
-    crash: () => {
-      dropSockets();
-      entityStore.restoreSavedStates();
-    },
-    getFailedLoginCount: () => requestLog.failedLoginCount,
+    holdStatistics: () => statisticsStore.holdWrites(),
+
+    listDevices: () => deviceRegistry.listDevices(),
+    editDevice: (deviceId, changes) => deviceRegistry.editDevice(deviceId, changes),
+    removeDevice: (deviceId) => deviceRegistry.removeDevice(deviceId),
+    editSensor: (entityId, edit) => sensorRegistry.editSensor(entityId, edit),
+    removeSensor: (entityId) => sensorRegistry.removeSensor(sensorRegistry.getSensor(entityId)),
+    listDashboards: () => [...dashboardsByUrlPath.values()],
+    editDashboard: (urlPath, config) => Object.assign(getDashboard(hubState, urlPath), { config }),
+    deleteDashboard: (urlPath) => dashboardsByUrlPath.delete(urlPath),
+    listAutomations: () => automationStore.listAutomations(),
+    saveAutomation: (config) => automationStore.saveAutomation(config),
+    deleteAutomation: (automationId) => automationStore.deleteAutomation(automationId),
+
+    saveStates: () => hubState.saveStates(),
+    restart: (startedAt) => hubState.restart(startedAt),
+    crash: (startedAt) => hubState.startFromSavedStates(startedAt),
+    setRecorderEnabled: (isEnabled) => hubState.updateSettings({ isRecorderDisabled: !isEnabled }),
+    setLogbookEnabled: (isEnabled) => hubState.updateSettings({ isLogbookDisabled: !isEnabled }),
+    setMobileAppEnabled: (isEnabled) =>
+      hubState.updateSettings({ isMobileAppDisabled: !isEnabled }),
+    setUnitSystem: (unitSystem) => hubState.updateSettings({ unitSystem }),
+
     setProxyStatus: (proxyStatus) => faults.updateSettings({ proxyStatus }),
-    setRecorderEnabled: (isEnabled) => faults.updateSettings({ isRecorderDisabled: !isEnabled }),
+    setBlockedRouteStatus: (blockedRouteStatus) => faults.updateSettings({ blockedRouteStatus }),
+    setLoginPage: (isLoginPageShown) => faults.updateSettings({ isLoginPageShown }),
+    setRequiredHeaders: (requiredHeaders) => faults.updateSettings({ requiredHeaders }),
+    setRedirect: (baseUrl, status = 302) =>
+      faults.updateSettings({ redirect: baseUrl === null ? null : { baseUrl, status } }),
+
     setForcedStatus: (forcedStatus) => faults.updateSettings({ forcedStatus }),
     setDelay: (delayMs) => faults.updateSettings({ delayMs }),
     setConnectionDropped: (isConnectionDropped) => faults.updateSettings({ isConnectionDropped }),
     setResponseDropped: (isResponseDropped) => faults.updateSettings({ isResponseDropped }),
-    setLoginPage: (isLoginPageShown) => faults.updateSettings({ isLoginPageShown }),
     holdRequests: () => faults.holdRequests(),
-    getOpenSocketCount: () => socketServer.clients.size,
-    dropSockets,
+    failRequests: (isFailing, fault) => faults.failRequests(isFailing, fault),
+    dropSockets: () => hubState.dropSockets(),
     dropSocketAfterMessages: (socketMessageLimit) => faults.updateSettings({ socketMessageLimit }),
-    close,
   };
 }

@@ -8,11 +8,13 @@ import { ListGroup } from '@/components/core/ListGroup';
 import { ListRow } from '@/components/core/ListRow';
 import { Section } from '@/components/layout/Section';
 
-import { ADMIN_TOKEN } from '../hub/tokens';
+import { ADMIN_LOGIN, ADMIN_TOKEN } from '../hub/tokens';
 
 const ROWS = [
   { title: 'Address', text: String(process.env.EXPO_PUBLIC_FAKE_HUB_URL ?? 'Not started') },
   { title: 'Token', text: ADMIN_TOKEN },
+  { title: 'User name', text: ADMIN_LOGIN.username },
+  { title: 'Password', text: ADMIN_LOGIN.password },
 ];
 
 export function HubSection(): ReactElement {

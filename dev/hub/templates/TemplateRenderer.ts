@@ -1,5 +1,6 @@
 import nunjucks from 'nunjucks';
 
+import type { DeviceRegistry } from '../devices/DeviceRegistry';
 import type { Entity, EntityStore } from '../EntityStore';
 import { formatPythonText } from './pythonValues';
 
@@ -14,12 +15,24 @@ nunjucks.installJinjaCompat();
 /** Renders the hub's Jinja templates with nunjucks. */
 export class TemplateRenderer {
   private readonly environment = new nunjucks.Environment([], { autoescape: false });
+  private readonly compiledTemplates = new Map<string, nunjucks.Template>();
 
-  constructor(private readonly entityStore: EntityStore) {
+  constructor(
+    private readonly entityStore: EntityStore,
+    deviceRegistry: DeviceRegistry,
+  ) {
     const functions: Record<string, TemplateFunction> = {
       states: (entityId: string) => this.getState(entityId),
       state_attr: (entityId: string, name: string) =>
         entityStore.getEntity(entityId)?.attributes[name] ?? null,
+      device_entities: (deviceId: string) => {
+        const device = deviceRegistry.findDevice(deviceId);
+        return device ? deviceRegistry.listEntityIds(device) : [];
+      },
+      device_id: (entityId: string) =>
+        deviceRegistry
+          .listDevices()
+          .find((device) => deviceRegistry.listEntityIds(device).includes(entityId))?.id ?? null,
       has_value: (entityId: string) =>
         !['unknown', 'unavailable'].includes(this.getState(entityId)),
     };
@@ -34,8 +47,11 @@ export class TemplateRenderer {
 
   /** Throws when `template` has a syntax error or fails while rendering. */
   renderTemplate(template: string, variables: object = {}): string {
-    const context = { states: this.createStatesVariable(), ...variables };
-    return this.environment.renderString(translateJinja(template), context).trim();
+    const compiledTemplate =
+      this.compiledTemplates.get(template) ??
+      nunjucks.compile(translateJinja(template), this.environment);
+    this.compiledTemplates.set(template, compiledTemplate);
+    return compiledTemplate.render({ states: this.createStatesVariable(), ...variables }).trim();
   }
 
   private getState(entityId: string): string {

@@ -2,50 +2,79 @@ import { z } from 'zod';
 
 import { HOUR_MS } from '@/time/durations';
 
-import { createTimestampSchema } from '../createTimestampSchema';
+import { CommandError } from '../errors';
+import { createTimestampSchema } from '../formats';
+import type { HubState } from '../HubState';
 import {
   metadataSchema,
   rowSchema,
   type Statistic,
-  type StatisticsStore,
+  type StatisticMetadata,
 } from '../StatisticsStore';
-import { CommandError } from './CommandError';
-import { UNITS_BY_CLASS } from './unitsByClass';
-
-interface RecorderCommand {
-  requiresAdministrator: boolean;
-  /** Returns the command's result. Throws `ZodError` or `CommandError`. */
-  handleMessage: (store: StatisticsStore, message: unknown) => unknown;
-}
-
-export const RECORDER_COMMANDS = new Map<string, RecorderCommand>([
-  ['recorder/import_statistics', { requiresAdministrator: true, handleMessage: importRows }],
-  ['recorder/clear_statistics', { requiresAdministrator: true, handleMessage: clearStatistics }],
-  [
-    'recorder/get_statistics_metadata',
-    { requiresAdministrator: false, handleMessage: listMetadata },
-  ],
-  ['recorder/statistics_during_period', { requiresAdministrator: false, handleMessage: listRows }],
-]);
+import { UNITS_BY_CLASS } from '../units';
+import { type Command, defineCommand } from './Command';
 
 const STATISTIC_ID_PATTERN = /^[a-z0-9]+(_[a-z0-9]+)*:[a-z0-9]+(_[a-z0-9]+)*$/;
 
-const importSchema = z.object({ metadata: metadataSchema, stats: z.array(rowSchema) });
-const selectionSchema = z.object({ statistic_ids: z.array(z.string()) });
-const periodSchema = selectionSchema.extend({
+const rowQuerySchema = z.object({
+  statistic_ids: z.array(z.string()).min(1),
   start_time: createTimestampSchema('Invalid start_time'),
   end_time: createTimestampSchema('Invalid end_time').default(Infinity),
   period: z.literal('hour'),
-  types: z.array(z.enum(['min', 'mean', 'max', 'sum'])),
+  types: z.array(z.enum(['min', 'mean', 'max', 'state', 'sum'])),
 });
 
-function importRows(store: StatisticsStore, message: unknown): null {
-  const { metadata, stats: rows } = importSchema.parse(message);
-  const errorMessage = findImportError({ metadata, rows });
-  if (errorMessage) throw new CommandError('home_assistant_error', errorMessage);
-  store.importStatistic({ metadata, rows });
-  return null;
-}
+export const RECORDER_COMMANDS: Record<string, Command> = {
+  'recorder/info': defineCommand('user', {}, ({ statisticsStore }) => ({
+    backlog: statisticsStore.getQueuedWriteCount(),
+    db_in_default_location: true,
+    max_backlog: 65000,
+    migration_in_progress: false,
+    migration_is_live: false,
+    recording: true,
+    thread_running: true,
+  })),
+
+  'recorder/import_statistics': defineCommand(
+    'administrator',
+    { metadata: metadataSchema, stats: z.array(rowSchema) },
+    ({ statisticsStore }, { metadata, stats: rows }) => {
+      const errorMessage = findImportError({ metadata, rows });
+      if (errorMessage) throw new CommandError('home_assistant_error', errorMessage);
+      statisticsStore.importStatistic({ metadata, rows });
+    },
+  ),
+
+  'recorder/clear_statistics': defineCommand(
+    'administrator',
+    { statistic_ids: z.array(z.string()) },
+    ({ statisticsStore }, fields) => {
+      for (const statisticId of fields.statistic_ids) statisticsStore.clearStatistic(statisticId);
+    },
+  ),
+
+  'recorder/get_statistics_metadata': defineCommand(
+    'user',
+    { statistic_ids: z.array(z.string()).default([]) },
+    ({ statisticsStore, entityStore }, { statistic_ids: statisticIds }) =>
+      statisticsStore
+        .listMetadata(entityStore.listEntities())
+        .filter((item) => statisticIds.length === 0 || statisticIds.includes(item.statistic_id))
+        .map(serializeMetadata),
+  ),
+
+  'recorder/list_statistic_ids': defineCommand(
+    'user',
+    { statistic_type: z.enum(['mean', 'sum']).optional() },
+    ({ statisticsStore, entityStore }, { statistic_type: statisticType }) =>
+      statisticsStore
+        .listMetadata(entityStore.listEntities())
+        .filter((item) => !statisticType || item.has_sum === (statisticType === 'sum'))
+        .map(serializeMetadata),
+  ),
+
+  'recorder/statistics_during_period': defineCommand('user', rowQuerySchema.shape, listRows),
+};
 
 function findImportError({ metadata, rows }: Statistic): string | null {
   const { statistic_id: statisticId, unit_class: unitClass, unit_of_measurement: unit } = metadata;
@@ -64,31 +93,22 @@ function findImportError({ metadata, rows }: Statistic): string | null {
   return null;
 }
 
-function clearStatistics(store: StatisticsStore, message: unknown): null {
-  for (const statisticId of selectionSchema.parse(message).statistic_ids) {
-    store.clearStatistic(statisticId);
-  }
-  return null;
+function serializeMetadata({ unit_of_measurement: unit, ...metadata }: StatisticMetadata): object {
+  return {
+    ...metadata,
+    has_mean: metadata.mean_type === 1,
+    display_unit_of_measurement: unit,
+    statistics_unit_of_measurement: unit,
+  };
 }
 
-function listMetadata(store: StatisticsStore, message: unknown): object[] {
-  const statisticIds = selectionSchema.parse(message).statistic_ids;
-  return store
-    .listStatistics()
-    .filter(({ metadata }) => statisticIds.includes(metadata.statistic_id))
-    .map(({ metadata: { unit_of_measurement: unit, ...metadata } }) => ({
-      ...metadata,
-      has_mean: metadata.mean_type === 1,
-      display_unit_of_measurement: unit,
-      statistics_unit_of_measurement: unit,
-    }));
-}
-
-function listRows(store: StatisticsStore, message: unknown): Record<string, object[]> {
-  const query = periodSchema.parse(message);
+function listRows(
+  { statisticsStore }: HubState,
+  query: z.infer<typeof rowQuerySchema>,
+): Record<string, object[]> {
   const rowsByStatisticId: Record<string, object[]> = {};
   for (const statisticId of query.statistic_ids) {
-    const rows = (store.getStatistic(statisticId)?.rows ?? [])
+    const rows = (statisticsStore.getStatistic(statisticId)?.rows ?? [])
       .filter((row) => row.start >= query.start_time && row.start < query.end_time)
       .map((row) => ({
         start: row.start,

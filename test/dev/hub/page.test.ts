@@ -31,12 +31,12 @@ it('edits a state and keeps its attributes', async () => {
 });
 
 it('keeps one fault when another is set', async () => {
-  await sendControl('faults', { forcedStatus: 503 });
-  await sendControl('faults', { isRecorderDisabled: true });
+  await sendControl('settings', { forcedStatus: 503 });
+  await sendControl('settings', { isRecorderDisabled: true });
 
   expect((await fetch(`${hub.url}/api/`)).status).toBe(503);
 });
 
 it('refuses a forced status outside the HTTP range', async () => {
-  expect((await sendControl('faults', { forcedStatus: 42 })).status).toBe(400);
+  expect((await sendControl('settings', { forcedStatus: 42 })).status).toBe(400);
 });

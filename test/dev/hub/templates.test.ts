@@ -1,14 +1,13 @@
-import { EntityStore } from '../../../dev/hub/EntityStore';
+import { HubState } from '../../../dev/hub/HubState';
 import { parsePythonLiteral } from '../../../dev/hub/templates/pythonValues';
-import { TemplateRenderer } from '../../../dev/hub/templates/TemplateRenderer';
 
 function renderTemplate(template: string) {
-  const entityStore = new EntityStore();
+  const { entityStore, templateRenderer } = new HubState(Date.now, new Set());
   entityStore.setEntity('sensor.steps', '1200', { sensor_key: 'steps' });
   entityStore.setEntity('sensor.weight', '71.4', { sensor_key: 'weight' });
   entityStore.setEntity('sensor.power', '412', {});
   entityStore.setEntity('sun.sun', 'above_horizon', {});
-  return new TemplateRenderer(entityStore).renderTemplate(template, { keys: ['weight'] });
+  return templateRenderer.renderTemplate(template, { keys: ['weight'] });
 }
 
 it.each([

@@ -1,7 +1,8 @@
-import { openEditor } from './controls.js';
+import { openEditor, sendControl } from './controls.js';
 
 const timeFormat = new Intl.DateTimeFormat('en', { timeStyle: 'medium' });
 const dateFormat = new Intl.DateTimeFormat('en', { dateStyle: 'medium' });
+const dateTimeFormat = new Intl.DateTimeFormat('en', { dateStyle: 'medium', timeStyle: 'short' });
 
 const renderedJsonByCard = new WeakMap();
 
@@ -21,12 +22,13 @@ export function renderCards(list, items, createCard) {
 }
 
 export function createEntityCard(entity) {
-  const card = fillTemplate('#entity-card', {
-    name: entity.friendlyName ?? entity.entityId,
+  const card = fillTemplate('#action-card', {
+    name: entity.name,
     identifier: entity.entityId,
-    value: entity.state,
+    value: formatState(entity),
     unit: entity.unit,
-    caption: `Changed ${timeFormat.format(entity.lastChangedAt)}`,
+    caption: `Changed ${timeFormat.format(entity.changedAt)}`,
+    action: 'Edit',
   });
   card.dataset.testid = entity.entityId;
   card.classList.toggle('non-numeric', Number.isNaN(Number(entity.state)));
@@ -34,6 +36,28 @@ export function createEntityCard(entity) {
   const editButton = card.querySelector('button');
   editButton.ariaLabel = `Edit ${entity.entityId}`;
   editButton.addEventListener('click', () => openEditor(entity));
+  return card;
+}
+
+function formatState({ state, isTimestamp }) {
+  const time = isTimestamp ? Date.parse(state) : NaN;
+  return Number.isNaN(time) ? state : dateTimeFormat.format(time);
+}
+
+export function createDeviceCard({ deviceId, name, model, userName, sensorCount }) {
+  const card = fillTemplate('#action-card', {
+    name,
+    identifier: model,
+    value: sensorCount,
+    unit: sensorCount === 1 ? 'sensor' : 'sensors',
+    caption: `Registered by ${userName}`,
+    action: 'Remove',
+  });
+  card.dataset.testid = 'device';
+
+  const removeButton = card.querySelector('button');
+  removeButton.ariaLabel = `Remove ${name}`;
+  removeButton.addEventListener('click', () => sendControl('device-removal', { deviceId }));
   return card;
 }
 

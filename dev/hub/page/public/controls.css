@@ -24,8 +24,14 @@ input:not([type='checkbox']) {
   font: inherit;
 }
 
+.button-row {
+  display: grid;
+  grid-template-columns: 1fr 1fr;
+  gap: 8px;
+}
+
 select {
-  width: 148px;
+  width: 168px;
 }
 
 input[type='checkbox'] {

@@ -1,4 +1,4 @@
-const faultForm = document.querySelector('#faults');
+const settingsPanel = document.querySelector('aside');
 const editor = document.querySelector('#editor');
 const editorFields = editor.querySelector('form').elements;
 
@@ -10,14 +10,14 @@ export function openEditor({ entityId, state }) {
 }
 
 /** A field's name is the name of its setting, and an option's value is JSON. */
-export function renderFaults(settings) {
-  for (const field of faultForm.querySelectorAll('[name]')) {
+export function renderSettings(settings) {
+  for (const field of settingsPanel.querySelectorAll('[name]')) {
     if (field.type === 'checkbox') field.checked = settings[field.name];
     else field.value = JSON.stringify(settings[field.name]);
   }
 }
 
-function sendControl(name, body = {}) {
+export function sendControl(name, body = {}) {
   return fetch(`/control/${name}`, {
     method: 'PUT',
     headers: { 'Content-Type': 'application/json' },
@@ -25,12 +25,13 @@ function sendControl(name, body = {}) {
   });
 }
 
-faultForm.addEventListener('change', ({ target: field }) => {
+settingsPanel.addEventListener('change', ({ target: field }) => {
   const value = field.type === 'checkbox' ? field.checked : JSON.parse(field.value);
-  sendControl('faults', { [field.name]: value });
+  sendControl('settings', { [field.name]: value });
 });
 
 document.querySelector('#restart').addEventListener('click', () => sendControl('restart'));
+document.querySelector('#crash').addEventListener('click', () => sendControl('crash'));
 
 editor.addEventListener('submit', () => {
   sendControl('state', { entityId: editorFields.entityId.value, state: editorFields.state.value });

@@ -77,7 +77,8 @@ header {
   }
 }
 
-main {
+main,
+aside {
   display: grid;
   align-content: start;
   gap: 32px;
@@ -100,9 +101,11 @@ main {
 
 @media (width >= 860px) {
   body {
-    grid-template-columns: 1fr 300px;
+    grid-template-columns: 1fr 320px;
   }
+}
 
+@media (width >= 860px) and (height >= 820px) {
   aside {
     position: sticky;
     top: 24px;

@@ -1,18 +1,19 @@
-import { createEntityCard, createStatisticCard, renderCards } from './cards.js';
-import { renderFaults } from './controls.js';
+import { createDeviceCard, createEntityCard, createStatisticCard, renderCards } from './cards.js';
+import { renderSettings } from './controls.js';
 
-/** Short enough that a push seems to appear at once. */
+/** Short enough that a push seems to appear immediately. */
 const POLL_INTERVAL_MS = 100;
 
 const connectionStatus = document.querySelector('#connection');
 
-function renderSnapshot({ entities, statistics, faults }) {
+function renderSnapshot({ entities, devices, statistics, settings }) {
   const pushedEntities = entities.filter((entity) => entity.isPushed);
-  const deviceEntities = entities.filter((entity) => !entity.isPushed);
+  const otherEntities = entities.filter((entity) => !entity.isPushed);
   renderCards(document.querySelector('#pushed-entities'), pushedEntities, createEntityCard);
+  renderCards(document.querySelector('#devices'), devices, createDeviceCard);
   renderCards(document.querySelector('#statistics'), statistics, createStatisticCard);
-  renderCards(document.querySelector('#device-entities'), deviceEntities, createEntityCard);
-  renderFaults(faults);
+  renderCards(document.querySelector('#other-entities'), otherEntities, createEntityCard);
+  renderSettings(settings);
 }
 
 /** Returns null while the hub is stopped. */

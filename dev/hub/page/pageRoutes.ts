@@ -6,15 +6,17 @@ import { z } from 'zod';
 import { type ColorName, COLORS } from '@/theme/tokens';
 
 import { faultSettingsSchema } from '../FaultInjector';
+import { hubSettingsSchema } from '../hubConfig';
 import type { HubState } from '../HubState';
-import { getPageSnapshot } from './getPageSnapshot';
+import { getPageSnapshot } from './pageSnapshot';
 
 const FONT_PACKAGES = ['@expo-google-fonts/sora', '@expo-google-fonts/jetbrains-mono'];
 
 const stateEditSchema = z.object({ entityId: z.string(), state: z.string() });
+const deviceRemovalSchema = z.object({ deviceId: z.string() });
 
 /** Serves the page at `/` and the routes under `/control` that it calls. */
-export function createPageRouter(hubState: HubState, restartHub: () => void): Router {
+export function createPageRouter(hubState: HubState): Router {
   const router = Router();
 
   router.use(express.static(path.join(__dirname, 'public')));
@@ -34,12 +36,21 @@ export function createPageRouter(hubState: HubState, restartHub: () => void): Ro
     hubState.entityStore.setEntity(entityId, state);
     response.sendStatus(204);
   });
-  router.put('/control/faults', express.json(), (request, response) => {
+  router.put('/control/settings', express.json(), (request, response) => {
     hubState.faults.updateSettings(faultSettingsSchema.partial().parse(request.body));
+    hubState.updateSettings(hubSettingsSchema.partial().parse(request.body));
     response.sendStatus(204);
   });
   router.put('/control/restart', (_request, response) => {
-    restartHub();
+    hubState.restart();
+    response.sendStatus(204);
+  });
+  router.put('/control/crash', (_request, response) => {
+    hubState.startFromSavedStates();
+    response.sendStatus(204);
+  });
+  router.put('/control/device-removal', express.json(), (request, response) => {
+    hubState.deviceRegistry.removeDevice(deviceRemovalSchema.parse(request.body).deviceId);
     response.sendStatus(204);
   });
 
