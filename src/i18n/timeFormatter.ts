@@ -1,5 +1,5 @@
-import { getDayStart, getLocalDate } from '@/time/days';
-import { getAge } from '@/time/durations';
+import { getCachedDayStart, getLocalDate } from '@/time/days';
+import { getAge, HOUR_MS } from '@/time/durations';
 
 import type { AppLocale } from './languages';
 import type { Translate } from './translation';
@@ -29,6 +29,8 @@ export type TimeStyle = keyof typeof TIME_STYLES;
 
 export interface TimeFormatter {
   formatTime: (time: number, style: TimeStyle) => string;
+  /** Returns "8:00 PM" or "20:00" for an `hour` from 0 to 23. */
+  formatHourOfDay: (hour: number) => string;
   /** Returns "Today", "Yesterday", a weekday within the past week, or a date. */
   formatDay: (time: number, now: number) => string;
   /** Returns "Today, 7:58". */
@@ -60,15 +62,20 @@ export function createTimeFormatter(
     return formatsByStyle[style].format(time);
   }
 
+  function formatHourOfDay(hour: number): string {
+    const options = { ...TIME_STYLES.time, hourCycle, timeZone: 'UTC' };
+    return new Intl.DateTimeFormat(locale.languageTag, options).format(hour * HOUR_MS);
+  }
+
   function getYear(time: number): string {
     return getLocalDate(time, timeZone).slice(0, 'yyyy'.length);
   }
 
   function formatDay(time: number, now: number): string {
-    if (time >= getDayStart(now, timeZone, 1)) return formatTime(time, 'shortDate');
-    if (time >= getDayStart(now, timeZone)) return translate('format.today');
-    if (time >= getDayStart(now, timeZone, -1)) return translate('format.yesterday');
-    if (time >= getDayStart(now, timeZone, -6)) return formatTime(time, 'weekday');
+    if (time >= getCachedDayStart(now, timeZone, 1)) return formatTime(time, 'shortDate');
+    if (time >= getCachedDayStart(now, timeZone, 0)) return translate('format.today');
+    if (time >= getCachedDayStart(now, timeZone, -1)) return translate('format.yesterday');
+    if (time >= getCachedDayStart(now, timeZone, -6)) return formatTime(time, 'weekday');
     return formatTime(time, getYear(time) === getYear(now) ? 'shortDate' : 'dateWithYear');
   }
 
@@ -83,8 +90,10 @@ export function createTimeFormatter(
     const { unit, count } = getAge(time, now);
     if (unit === 'now') return translate('format.justNow');
     if (unit === 'minutes') return translate('format.minutesAgo', { count });
-    return time >= getDayStart(now, timeZone) ? formatDayAndTime(time, now) : formatDay(time, now);
+    return time >= getCachedDayStart(now, timeZone, 0)
+      ? formatDayAndTime(time, now)
+      : formatDay(time, now);
   }
 
-  return { formatTime, formatDay, formatDayAndTime, formatAge };
+  return { formatTime, formatHourOfDay, formatDay, formatDayAndTime, formatAge };
 }

@@ -25,6 +25,23 @@ it.each([
   expect(localizer.formatValueWithUnit(getMetric('steps'), value)).toBe(expectedText);
 });
 
+it.each([
+  ['weight', 70.8, 'st', '11 st 2 lb'],
+  ['weight', 76.1, 'st', '12 st'],
+  ['weight', 4, 'st', '9 lb'],
+  ['weight', 70.8, 'lb', '156.1 lb'],
+  ['height', 178, 'in', '5 ft 10 in'],
+  ['height', 182.5, 'in', '6 ft'],
+] as const)('formats %s of %d in the unit %s as "%s"', (metricKey, value, unit, expectedText) => {
+  expect(localizer.formatValue(getMetric(metricKey), value, unit)).toBe(expectedText);
+});
+
+it('formats both bounds of a range in stone and pounds', () => {
+  expect(localizer.formatRange(getMetric('weight'), { min: 66, max: 78 }, 'st')).toBe(
+    '10 st 6 lb–12 st 4 lb',
+  );
+});
+
 it("formats a range in the user's unit", () => {
   const { formatRange } = createLocalizer(LOCALE, DEFAULT_UNITS.us, 'Europe/Berlin');
 

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { useTheme } from '@/theme/theme';
 import type { ColorName } from '@/theme/tokens';
 
-import { BarSeries } from './BarSeries';
 import {
   type ChartValues,
   createBars,
@@ -13,7 +12,7 @@ import {
   getValueRange,
   type Rectangle,
 } from './chartGeometry';
-import { END_DOT_RADIUS, LineSeries } from './LineSeries';
+import { BarSeries, END_DOT_RADIUS, LineSeries } from './chartMarks';
 
 const DEFAULT_HEIGHT = 36;
 /** The rest of the height shows the fill below the lowest point. */

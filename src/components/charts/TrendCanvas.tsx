@@ -2,12 +2,54 @@ import { Canvas, Circle, DashPathEffect, Group, Line } from '@shopify/react-nati
 import type { ReactElement } from 'react';
 
 import type { MetricDef } from '@/metrics/catalog';
+import { STAGE_BY_METRIC } from '@/metrics/sleepPeriods';
 import { useTheme } from '@/theme/theme';
-import { SIZES } from '@/theme/tokens';
+import { type Colors, SIZES } from '@/theme/tokens';
 
 import type { Point, Rectangle } from './chartGeometry';
-import type { ChartLayout } from './layout/ChartLayout';
-import { TrendMarks } from './TrendMarks';
+import { BandedLineSeries, BarSeries, StageSeries } from './chartMarks';
+import type { ChartLayout, ChartMarks, StageBlock } from './layout/ChartLayout';
+
+interface TrendMarksProps {
+  metric: MetricDef;
+  marks: ChartMarks;
+  selectedIndex: number | null;
+  baselineY: number;
+  /** A prop, because the theme's context does not reach into a Skia canvas. */
+  colors: Colors;
+}
+
+/** Without a selection, it highlights the newest bar or the sleep stage that the metric measures. */
+function TrendMarks({
+  metric,
+  marks,
+  selectedIndex,
+  baselineY,
+  colors,
+}: TrendMarksProps): ReactElement {
+  const hexColor = colors[metric.category];
+
+  function isBlockHighlighted({ targetIndex, stage }: StageBlock): boolean {
+    if (selectedIndex !== null) return targetIndex === selectedIndex;
+    const measuredStage = STAGE_BY_METRIC[metric.key];
+    return measuredStage === undefined || stage === measuredStage;
+  }
+
+  switch (marks.kind) {
+    case 'line':
+      return <BandedLineSeries {...marks} baselineY={baselineY} hexColor={hexColor} />;
+    case 'bars':
+      return (
+        <BarSeries
+          bars={marks.bars}
+          highlightedIndex={marks.bars.at(selectedIndex ?? -1)?.bucketIndex}
+          hexColor={hexColor}
+        />
+      );
+    case 'stages':
+      return <StageSeries {...marks} isHighlighted={isBlockHighlighted} colors={colors} />;
+  }
+}
 
 export const CANVAS_HEIGHT = 176;
 const CURSOR_RADIUS = 5;

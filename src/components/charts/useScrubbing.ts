@@ -3,8 +3,7 @@ import { type ComposedGesture, Gesture, type PanGesture } from 'react-native-ges
 
 import { playSelectionHaptic } from '@/components/core/feedback';
 
-import type { ScrubTarget } from './layout/ChartLayout';
-import { findTargetIndex } from './layout/findTargetIndex';
+import { findTargetIndex, type ScrubTarget } from './layout/ChartLayout';
 
 /** The direction in which a touch first moves this far decides between scrubbing and scrolling. */
 const DIRECTION_THRESHOLD = 8;

@@ -1,3 +1,5 @@
+import { minIndex } from 'd3-array';
+
 import type {
   BandPoint,
   Bar,
@@ -26,7 +28,6 @@ export interface AxisLabel {
   /** The x coordinate on the time axis, or the y coordinate on the value axis. */
   position: number;
   text: string;
-  isEmphasized?: boolean;
 }
 
 /** A bucket or a sleep segment that scrubbing can select. */
@@ -54,6 +55,13 @@ export interface ChartLayout {
   gridLines: LineSegment[];
   averageY: number | null;
   valueLabels: AxisLabel[];
+  /** Empty when `valueLabels` need no unit. */
+  unitCaption: string;
   timeLabels: AxisLabel[];
   targets: ScrubTarget[];
+}
+
+/** Returns the index of the target that contains `touchX`, or else of the nearest one. */
+export function findTargetIndex(targets: readonly ScrubTarget[], touchX: number): number {
+  return minIndex(targets, ({ x, width }) => Math.abs(touchX - x) - width / 2);
 }

@@ -1,6 +1,7 @@
 import { ticks } from 'd3-array';
 
 import type { Localizer } from '@/i18n/localizer';
+import { COMPOUND_UNITS, type CompoundUnit } from '@/i18n/valueFormatter';
 import type { MetricDef } from '@/metrics/catalog';
 import type { ValueRange } from '@/metrics/MetricProperties';
 import { applyConversion, findConversion, IDENTITY_CONVERSION } from '@/metrics/unitConversion';
@@ -9,6 +10,7 @@ import { convertCatalogValue, createQuantity, getPreferredUnit } from '@/metrics
 import type { GridSeries } from './ChartLayout';
 
 const APPROXIMATE_TICK_COUNT = 4;
+const MIN_MAJOR_TICK_COUNT = 3;
 /** The space below a line's minimum, as a fraction of the distance to the axis maximum. */
 const LINE_PADDING_RATIO = 0.2;
 /** The space below a constant line, as a fraction of its value. */
@@ -16,10 +18,13 @@ const CONSTANT_LINE_PADDING_RATIO = 0.05;
 /** A shorter axis would have too few whole hours to label. */
 const MIN_MINUTES_FOR_HOUR_AXIS = 180;
 
-interface ValueTick {
-  /** In the metric's catalog unit. */
-  value: number;
-  text: string;
+/** Values are in the metric's catalog unit. */
+export interface ValueAxis {
+  /** The values that are round in the user's unit, and no finer than its displayed precision. */
+  roundValues: number[];
+  formatTick: (value: number) => string;
+  /** Empty when the ticks include their unit. */
+  unitCaption: string;
 }
 
 /** The maximum is max(data, `scaleMax`). Bars start at zero, and a line just below its minimum. */
@@ -51,37 +56,47 @@ function createRoundValues(
   }));
 }
 
-/** Returns ticks that are round in the user's unit and no finer than that unit's precision. */
-export function createValueTicks(
+/** An axis in hours, stone or feet. It has ticks between those only when few fit in `axisRange`. */
+function createCompoundAxis(
   metric: MetricDef,
   axisRange: ValueRange,
-  { units, formatNumber, formatValue }: Localizer,
-): ValueTick[] {
-  if (isHourAxis(metric, axisRange)) {
-    return createRoundValues(metric, axisRange, 'h')
+  { majorUnit, minorUnit }: CompoundUnit,
+  { formatNumber, formatValue }: Localizer,
+): ValueAxis {
+  function listWholeValues(unit: string): number[] {
+    return createRoundValues(metric, axisRange, unit)
       .filter(({ displayValue }) => Number.isInteger(displayValue))
-      .map(({ value }) => ({
-        value,
-        text: value === 0 ? formatNumber(0) : formatValue(metric, value),
-      }));
+      .map(({ value }) => value);
   }
-  return createRoundValues(metric, axisRange, getPreferredUnit(metric, units))
-    .filter(
-      ({ value, displayValue }) => createQuantity(metric, value, units).value === displayValue,
-    )
-    .map(({ value, displayValue }) => ({ value, text: formatNumber(displayValue) }));
+
+  const majorValues = listWholeValues(majorUnit);
+  return {
+    roundValues:
+      majorValues.length >= MIN_MAJOR_TICK_COUNT ? majorValues : listWholeValues(minorUnit),
+    formatTick: (value) => (value === 0 ? formatNumber(0) : formatValue(metric, value)),
+    unitCaption: '',
+  };
 }
 
-/** Returns the caption of the value axis, which is empty when the ticks include their unit. */
-export function formatAxisUnit(
+export function createValueAxis(
   metric: MetricDef,
-  series: GridSeries,
-  { units, formatUnit }: Localizer,
-): string {
-  if (isHourAxis(metric, getAxisRange(metric, series))) return '';
-  return formatUnit(getPreferredUnit(metric, units));
-}
+  axisRange: ValueRange,
+  localizer: Localizer,
+): ValueAxis {
+  const { units, formatNumber, formatUnit } = localizer;
+  const unit = getPreferredUnit(metric, units);
+  const compoundUnit = COMPOUND_UNITS[unit];
+  const isMinuteAxis = unit === 'min' && axisRange.max < MIN_MINUTES_FOR_HOUR_AXIS;
+  if (compoundUnit && !isMinuteAxis) {
+    return createCompoundAxis(metric, axisRange, compoundUnit, localizer);
+  }
 
-function isHourAxis(metric: MetricDef, axisRange: ValueRange): boolean {
-  return metric.unit === 'min' && axisRange.max >= MIN_MINUTES_FOR_HOUR_AXIS;
+  const getDisplayValue = (value: number): number => createQuantity(metric, value, units).value;
+  return {
+    roundValues: createRoundValues(metric, axisRange, unit)
+      .filter(({ value, displayValue }) => getDisplayValue(value) === displayValue)
+      .map(({ value }) => value),
+    formatTick: (value) => formatNumber(getDisplayValue(value)),
+    unitCaption: formatUnit(unit),
+  };
 }

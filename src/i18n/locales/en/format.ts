@@ -4,9 +4,19 @@ export const format = {
   today: 'Today',
   yesterday: 'Yesterday',
   dayAndTime: '{{day}}, {{time}}',
-  hourSymbol: 'h',
-  minuteSymbol: 'min',
-  /** The units that are words. Every other unit is a symbol and is not translated. */
+  /** Displayed only; the hub receives untranslated units. */
+  unitSymbols: {
+    hours: 'h',
+    minutes: 'min',
+    beatsPerMinute: 'bpm',
+    breathsPerMinute: 'br/min',
+    stone: 'st',
+    pounds: 'lb',
+    feet: 'ft',
+    inches: 'in',
+    miles: 'mi',
+    fluidOunces: 'fl. oz.',
+  },
   countUnits: {
     steps: { one: 'step', other: 'steps' },
     floors: { one: 'floor', other: 'floors' },

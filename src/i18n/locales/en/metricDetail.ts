@@ -29,7 +29,7 @@ export const metricDetail = {
       timeline: 'Sleep stages',
     },
     period: '{{start}} – {{end}}',
-    /** Stands among the axis numbers, so it has at most 5 characters. */
+    /** The legend of the dashed line, abbreviated. */
     averageLine: 'Avg',
     averageNight: 'Average per night',
     tooltip: '{{value}} · {{time}}',

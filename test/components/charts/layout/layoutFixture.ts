@@ -1,5 +1,5 @@
-import { createGridLayout } from '@/components/charts/layout/createGridLayout';
-import { createTimelineLayout } from '@/components/charts/layout/createTimelineLayout';
+import { createGridLayout } from '@/components/charts/layout/gridLayout';
+import { createTimelineLayout } from '@/components/charts/layout/timelineLayout';
 import { querySeries } from '@/health/series';
 import { createLocalizer } from '@/i18n/localizer';
 import { getMetric, type MetricKey } from '@/metrics/catalog';

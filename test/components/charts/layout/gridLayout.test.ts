@@ -11,12 +11,15 @@ beforeEach(() => {
 
 describe('value axis', () => {
   it.each([
-    ['steps', 4890, 11240, 'metric', ['0', '2,000', '4,000', '6,000', '10,000', 'Avg']],
-    ['floors_climbed', 0, 1, 'metric', ['0', '1', 'Avg']],
-    ['heart_rate', 52, 142, 'metric', ['40', '60', '80', '100', '120', '140']],
-    ['weight', 70, 72, 'us', ['154', '155', '156', '157', '158']],
+    ['steps', 4890, 11240, 'metric', ['0', '2,000', '4,000', '6,000', '8,000', '11,240']],
+    ['floors_climbed', 0, 1, 'metric', ['0', '1']],
+    ['heart_rate', 52, 142, 'metric', ['40', '60', '80', '100', '120', '142']],
+    ['weight', 70, 72, 'us', ['154', '155', '156', '157', '158.7']],
     ['body_temperature', 36.5, 37.5, 'us', ['97.5', '98', '98.5', '99', '99.5']],
-    ['stand_time', 60, 240, 'metric', ['0', '1 h', '4 h', 'Avg']],
+    ['stand_time', 60, 240, 'metric', ['0', '1 h', '2 h', '3 h', '4 h']],
+    ['weight', 69.4, 71.7, 'uk', ['10 st 12 lb', '11 st', '11 st 2 lb', '11 st 4 lb']],
+    ['height', 178, 178, 'us', ['5 ft 7 in', '5 ft 8 in', '5 ft 9 in', '5 ft 10 in']],
+    ['floors_climbed', 1, 1, 'metric', ['0', '1']],
   ] as const)(
     'labels %s from %d to %d in %s units',
     async (key, low, high, system, expectedTexts) => {

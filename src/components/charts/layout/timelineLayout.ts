@@ -73,6 +73,7 @@ export function createTimelineLayout(series: TimelineSeries, options: LayoutOpti
       position: getRowY(stage),
       text: localizer.translate(`metric.sleepStages.${stage}`),
     })),
+    unitCaption: '',
     timeLabels: createHourLabels(series, timeScale, options),
     targets: segments.map(createTarget),
   };

@@ -1,4 +1,4 @@
-import { findTargetIndex } from '@/components/charts/layout/findTargetIndex';
+import { findTargetIndex } from '@/components/charts/layout/ChartLayout';
 
 import { createHealthFixture } from '../../../support/createHealthFixture';
 import { getTexts, queryChart } from './layoutFixture';
