@@ -62,8 +62,19 @@ describe.each(['dark', 'light'] as const)('contrast in the %s scheme', (colorSch
     expect(getMinContrast(colors[name], tiles)).toBeGreaterThanOrEqual(3);
   });
 
-  it('is 4.5:1 for textOnAccent on the accent', () => {
-    expect(getMinContrast(colors.textOnAccent, [colors.accent])).toBeGreaterThanOrEqual(4.5);
+  it('is 4.5:1 for textOnAccent on accentFill', () => {
+    expect(getMinContrast(colors.textOnAccent, [colors.accentFill])).toBeGreaterThanOrEqual(4.5);
+  });
+
+  it('is 3:1 for a filled control on a card', () => {
+    expect(getMinContrast(colors.accentFill, [colors.surface])).toBeGreaterThanOrEqual(3);
+  });
+
+  it.each([
+    ['textPrimary', 'segment'],
+    ['textTertiary', 'segmentTrack'],
+  ] as const)('is 4.5:1 for %s on %s', (textName, backgroundName) => {
+    expect(getMinContrast(colors[textName], [colors[backgroundName]])).toBeGreaterThanOrEqual(4.5);
   });
 
   it('is 4.5:1 for textOnBrand on every stop of the brand gradient', () => {

@@ -1,58 +1,25 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View, type ViewStyle } from 'react-native';
-import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { useWindowDimensions, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 
 import { useBottomPadding } from '@/components/layout/insets';
-import { TIMINGS, useAnimatedNumber } from '@/theme/motion';
 import { createThemedStyles } from '@/theme/theme';
 import { RADII, SIZES, SPACING } from '@/theme/tokens';
 
 import { AppText } from './AppText';
+import { type Confirmation, NestedConfirmDialog } from './ConfirmDialog';
 import { IconButton } from './IconButton';
 import { ModalOverlay } from './ModalOverlay';
 import type { Action } from './PressableScale';
-
-/** Shorter movements remain presses on the header's buttons. */
-const DRAG_ACTIVATION_DISTANCE = 8;
-const DISMISS_DISTANCE = 100;
-/** In points per second. */
-const DISMISS_VELOCITY = 900;
-
-interface SheetMotion {
-  dragGesture: PanGesture;
-  motionStyle: ReturnType<typeof useAnimatedStyle<ViewStyle>>;
-}
-
-/** Slides a sheet in and out with `isVisible`, and calls `onClose` after a downward drag. */
-function useSheetMotion(isVisible: boolean, onClose: () => void): SheetMotion {
-  const { height: windowHeight } = useWindowDimensions();
-  const slideOffset = useAnimatedNumber(isVisible ? 0 : windowHeight, windowHeight);
-  const dragOffset = useSharedValue(0);
-
-  const dragGesture = Gesture.Pan()
-    .activeOffsetY(DRAG_ACTIVATION_DISTANCE)
-    .onUpdate(({ translationY }) => dragOffset.set(Math.max(0, translationY)))
-    .onEnd(({ translationY, velocityY }, isCompleted) => {
-      const isPastThreshold = translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY;
-      if (isCompleted && isPastThreshold) scheduleOnRN(onClose);
-      // Always reset, because the parent can decline to close.
-      dragOffset.set(withTiming(0, TIMINGS.medium));
-    });
-
-  const motionStyle = useAnimatedStyle<ViewStyle>(() => ({
-    transform: [{ translateY: slideOffset.get() + dragOffset.get() }],
-  }));
-
-  return { dragGesture, motionStyle };
-}
+import { BodyScrollContext, SheetScrollView, useSheetDrag } from './sheetDrag';
 
 const HANDLE_WIDTH = 40;
+const FIXED_BODY_HEIGHT_RATIO = 0.7;
 
-interface SheetPanelProps {
+export interface BottomSheetProps {
   isVisible: boolean;
   title: string;
   closeLabel: string;
@@ -60,24 +27,45 @@ interface SheetPanelProps {
   onClose: () => void;
   /** Adds a back button before the title, for a sheet with several pages. */
   backAction?: Action;
+  /**
+   * "scroll" fits the children and scrolls when they overflow. "fixed" has a height that does not
+   * depend on the children, for a `GroupedList`. Both shrink when the keyboard opens.
+   */
+  bodyLayout?: 'scroll' | 'fixed';
+  /** Stays visible below the body and above the keyboard. */
+  footer?: ReactElement;
+  /** Shows a confirmation dialog over the sheet. */
+  confirmation?: Confirmation;
   children: ReactNode;
 }
 
-/** The surface of a `BottomSheet`, with the header by which it is dragged. */
 function SheetPanel({
   isVisible,
   title,
   closeLabel,
   onClose,
   backAction,
+  bodyLayout = 'scroll',
+  footer,
   children,
-}: SheetPanelProps): ReactElement {
+}: BottomSheetProps): ReactElement {
   const styles = useStyles();
   const paddingBottom = useBottomPadding();
-  const { dragGesture, motionStyle } = useSheetMotion(isVisible, onClose);
+  const fixedBodyHeight = useWindowDimensions().height * FIXED_BODY_HEIGHT_RATIO;
+  const { headerGesture, bodyGesture, bodyScroll, motionStyle } = useSheetDrag(isVisible, onClose);
+
+  const body =
+    bodyLayout === 'scroll' ? (
+      <SheetScrollView contentContainerStyle={styles.section}>{children}</SheetScrollView>
+    ) : (
+      <View style={[styles.section, styles.shrinking, { height: fixedBodyHeight }]}>
+        {children}
+      </View>
+    );
+
   return (
     <Animated.View style={[styles.panel, { paddingBottom }, motionStyle]}>
-      <GestureDetector gesture={dragGesture}>
+      <GestureDetector gesture={headerGesture}>
         <View collapsable={false} style={styles.header}>
           <View style={styles.handle} />
           <View style={styles.titleRow}>
@@ -89,57 +77,31 @@ function SheetPanel({
           </View>
         </View>
       </GestureDetector>
-      {children}
+      <GestureDetector gesture={bodyGesture}>
+        <View collapsable={false} style={styles.shrinking}>
+          <BodyScrollContext value={bodyScroll}>{body}</BodyScrollContext>
+          {footer && <View style={[styles.section, styles.footer]}>{footer}</View>}
+        </View>
+      </GestureDetector>
     </Animated.View>
   );
 }
 
-const FIXED_BODY_HEIGHT_RATIO = 0.7;
-
-interface BottomSheetProps extends SheetPanelProps {
-  /**
-   * "scroll" fits the children and scrolls when they overflow. "fixed" has a height that does not
-   * depend on the children, for a FlashList. Both shrink when the keyboard opens.
-   */
-  bodyLayout?: 'scroll' | 'fixed';
-  /** Stays visible below the body and above the keyboard. */
-  footer?: ReactElement;
-}
-
 /** A modal sheet. Its body and footer have the screen margins and a gap between children. */
-export function BottomSheet({
-  bodyLayout = 'scroll',
-  footer,
-  children,
-  ...panelProps
-}: BottomSheetProps): ReactElement {
+export function BottomSheet(props: BottomSheetProps): ReactElement {
+  const { title, isVisible, onClose, backAction, confirmation } = props;
   const styles = useStyles();
-  const { title, isVisible, onClose, backAction } = panelProps;
-  const fixedBodyHeight = useWindowDimensions().height * FIXED_BODY_HEIGHT_RATIO;
+
   return (
     <ModalOverlay
       label={title}
       isVisible={isVisible}
       onClose={onClose}
-      onBack={backAction?.onPress}
+      onBack={confirmation?.onCancel ?? backAction?.onPress}
       style={styles.overlay}
     >
-      <SheetPanel {...panelProps}>
-        {bodyLayout === 'scroll' ? (
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.section}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={[styles.section, styles.fixedBody, { height: fixedBodyHeight }]}>
-            {children}
-          </View>
-        )}
-        {footer && <View style={[styles.section, styles.footer]}>{footer}</View>}
-      </SheetPanel>
+      <SheetPanel {...props} />
+      {confirmation && <NestedConfirmDialog {...confirmation} />}
     </ModalOverlay>
   );
 }
@@ -151,7 +113,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     paddingHorizontal: SPACING.screenMargin,
     paddingVertical: SPACING.tiny,
   },
-  fixedBody: { flexShrink: 1 },
+  shrinking: { flexShrink: 1 },
   footer: { paddingTop: SPACING.medium },
   panel: {
     flexShrink: 1,

@@ -74,7 +74,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   },
   label: { flexShrink: 1 },
   brand: { boxShadow: shadows.brandGlow },
-  primary: { backgroundColor: colors.accent },
+  primary: { backgroundColor: colors.accentFill },
   secondary: {
     backgroundColor: colors.surfaceRaised,
     borderWidth: SIZES.border,

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useBottomPadding } from '@/components/layout/insets';
@@ -7,11 +7,11 @@ import { RADII, SIZES, SPACING } from '@/theme/tokens';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
+import { useAnnouncement } from './feedback';
 import { InlineMessage, type Message } from './InlineMessage';
-import { ModalOverlay } from './ModalOverlay';
+import { Backdrop, ModalOverlay } from './ModalOverlay';
 
-interface ConfirmDialogProps {
-  isVisible: boolean;
+export interface Confirmation {
   title: string;
   description: string;
   confirmLabel: string;
@@ -23,11 +23,11 @@ interface ConfirmDialogProps {
   isLoading?: boolean;
   /** Why the confirmed operation failed. */
   error?: Message;
+  /** Options of the confirmed operation, shown below the description. */
+  children?: ReactNode;
 }
 
-/** Asks for confirmation. To show it over a `BottomSheet` on iOS, render it inside the sheet. */
-export function ConfirmDialog({
-  isVisible,
+function DialogCard({
   title,
   description,
   confirmLabel,
@@ -37,34 +37,77 @@ export function ConfirmDialog({
   isDestructive = false,
   isLoading,
   error,
-}: ConfirmDialogProps): ReactElement {
+  children,
+}: Confirmation): ReactElement {
   const marginBottom = useBottomPadding();
+
   return (
-    <ModalOverlay label={title} isVisible={isVisible} onClose={onCancel} style={styles.overlay}>
-      <Card isPadded={false} style={[styles.dialog, { marginBottom }]}>
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-          <AppText role="heading" variant="titleSmall">
-            {title}
-          </AppText>
-          <AppText color="textSecondary">{description}</AppText>
-          {error && <InlineMessage tone="error" {...error} />}
-          <View style={styles.actions}>
-            <Button variant="secondary" label={cancelLabel} onPress={onCancel} />
-            <Button
-              variant={isDestructive ? 'destructive' : 'primary'}
-              label={confirmLabel}
-              isLoading={isLoading}
-              onPress={onConfirm}
-            />
-          </View>
-        </ScrollView>
-      </Card>
+    <Card isPadded={false} style={[styles.dialog, { marginBottom }]}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <AppText role="heading" variant="titleSmall">
+          {title}
+        </AppText>
+        <AppText color="textSecondary">{description}</AppText>
+        {children}
+        {error && <InlineMessage tone="error" {...error} />}
+        <View style={styles.actions}>
+          <Button variant="secondary" label={cancelLabel} onPress={onCancel} />
+          <Button
+            variant={isDestructive ? 'destructive' : 'primary'}
+            label={confirmLabel}
+            isLoading={isLoading}
+            onPress={onConfirm}
+          />
+        </View>
+      </ScrollView>
+    </Card>
+  );
+}
+
+/** A modal confirmation. Over a `BottomSheet`, use the sheet's `confirmation` prop instead. */
+export function ConfirmDialog({
+  isVisible,
+  ...confirmation
+}: Confirmation & { isVisible: boolean }): ReactElement {
+  return (
+    <ModalOverlay
+      label={confirmation.title}
+      isVisible={isVisible}
+      onClose={confirmation.onCancel}
+      style={styles.overlay}
+    >
+      <DialogCard {...confirmation} />
     </ModalOverlay>
   );
 }
 
+/** Covers the content of an open modal, because iOS cannot close two modals concurrently. */
+export function NestedConfirmDialog(confirmation: Confirmation): ReactElement {
+  useAnnouncement(confirmation.title);
+
+  return (
+    <View
+      role="alertdialog"
+      aria-modal
+      aria-label={confirmation.title}
+      style={[StyleSheet.absoluteFill, styles.overlay]}
+    >
+      <DialogCard {...confirmation} />
+      <Backdrop onPress={confirmation.onCancel} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  overlay: { justifyContent: 'center', paddingHorizontal: SPACING.extraLarge },
+  overlay: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.extraLarge,
+  },
   dialog: {
     flexShrink: 1,
     width: '100%',

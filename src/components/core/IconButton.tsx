@@ -13,6 +13,8 @@ interface IconButtonProps extends Action {
   /** "surface" suits the screen background, "raised" a card, and "plain" a text field. */
   variant?: 'surface' | 'raised' | 'plain';
   isDisabled?: boolean;
+  /** Accepts both taps of a double tap, as a stepper must. */
+  isRepeatable?: boolean;
 }
 
 /** A round button. `label` is its accessible name and is not drawn. */
@@ -23,12 +25,14 @@ export function IconButton({
   color,
   variant = 'surface',
   isDisabled = false,
+  isRepeatable,
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
   return (
     <PressableScale
       aria-label={label}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={onPress}
       style={[styles.button, styles[variant]]}
     >

@@ -75,7 +75,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.borderStrong,
     backgroundColor: colors.inputBackground,
   },
-  focused: { borderColor: colors.accent },
+  focused: { borderColor: colors.accentFill },
   invalid: { borderColor: colors.error },
   // No lineHeight: iOS draws single-line input text off center when it is set.
   input: {
@@ -84,8 +84,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minWidth: 0,
     paddingHorizontal: 0,
     paddingVertical: SPACING.small,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
     fontFamily: TYPOGRAPHY.body.fontFamily,
     fontSize: TYPOGRAPHY.body.fontSize,
     color: colors.textPrimary,

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Modal, Pressable, type StyleProp, type ViewStyle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +7,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardOverlap } from '@/components/layout/insets';
 import { createThemedStyles } from '@/theme/theme';
 import { SPACING } from '@/theme/tokens';
+
+import { DoubleTapGuard } from './DoubleTapGuard';
+
+/** Dims its parent, behind its siblings. Screen readers use the escape gesture instead. */
+export function Backdrop({ onPress }: { onPress: () => void }): ReactElement {
+  const styles = useStyles();
+
+  return <Pressable accessible={false} onPress={onPress} style={styles.backdrop} />;
+}
 
 interface ModalOverlayProps {
   /** The dialog's accessible name. */
@@ -45,25 +54,23 @@ export function ModalOverlay({
     >
       {/* On Android a modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView>
-        <KeyboardAvoidingView
-          behavior="padding"
-          keyboardVerticalOffset={-keyboardOverlap}
-          onAccessibilityEscape={onBack}
-          style={[styles.overlay, { paddingTop }, style]}
-        >
-          {/* Not a Pressable, which would be the modal's first focusable element. */}
-          <View
-            onStartShouldSetResponder={() => true}
-            onResponderRelease={onClose}
-            style={StyleSheet.absoluteFill}
-          />
-          {children}
-        </KeyboardAvoidingView>
+        <DoubleTapGuard>
+          <KeyboardAvoidingView
+            behavior="padding"
+            keyboardVerticalOffset={-keyboardOverlap}
+            onAccessibilityEscape={onBack}
+            style={[styles.overlay, { paddingTop }, style]}
+          >
+            {children}
+            <Backdrop onPress={onClose} />
+          </KeyboardAvoidingView>
+        </DoubleTapGuard>
       </GestureHandlerRootView>
     </Modal>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  overlay: { flex: 1, alignItems: 'center', backgroundColor: colors.backdrop },
+  overlay: { flex: 1, alignItems: 'center' },
+  backdrop: { position: 'absolute', inset: 0, zIndex: -1, backgroundColor: colors.backdrop },
 }));

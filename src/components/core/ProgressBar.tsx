@@ -15,7 +15,11 @@ interface ProgressBarProps {
 }
 
 /** A determinate progress indicator. */
-export function ProgressBar({ label, progress, color = 'accent' }: ProgressBarProps): ReactElement {
+export function ProgressBar({
+  label,
+  progress,
+  color = 'accentFill',
+}: ProgressBarProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
   const percentage = Math.round(progress * 100);

@@ -25,7 +25,7 @@ export function SegmentedControl<Value extends string>({
             icon={option.icon}
             isSelected={isSelected}
             onSelect={() => onChange(option.value)}
-            contentColor={isSelected ? 'textOnAccent' : 'textTertiary'}
+            contentColor={isSelected ? 'textPrimary' : 'textTertiary'}
             pillStyle={[styles.pill, isSelected && styles.selectedPill]}
             targetStyle={[styles.segment, options.length === 2 && styles.halfSegment]}
           />
@@ -35,16 +35,17 @@ export function SegmentedControl<Value extends string>({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
   track: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     paddingHorizontal: SPACING.tiny,
     borderRadius: RADII.card + SPACING.micro,
+    backgroundColor: colors.segmentTrack,
   },
   segment: { flexGrow: 1, maxWidth: '100%', paddingVertical: SPACING.tiny },
   // Less than 50%, so that pixel rounding never wraps the second segment.
   halfSegment: { minWidth: '49%' },
   pill: { paddingHorizontal: SPACING.small },
-  selectedPill: { backgroundColor: colors.accent },
+  selectedPill: { backgroundColor: colors.segment, boxShadow: shadows.thumb },
 }));

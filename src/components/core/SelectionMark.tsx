@@ -48,5 +48,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   circle: { borderRadius: RADII.full },
   square: { borderRadius: RADII.small },
-  selected: { borderColor: colors.accent, backgroundColor: colors.accent },
+  selected: { borderColor: colors.accentFill, backgroundColor: colors.accentFill },
 }));

@@ -1,4 +1,4 @@
-import { useSegments } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import {
   createContext,
   type ReactElement,
@@ -6,10 +6,13 @@ import {
   use,
   useEffect,
   useEffectEvent,
+  useMemo,
+  useRef,
   useState,
 } from 'react';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
-import { useBottomPadding, useTabBarClearance } from '@/components/layout/insets';
+import { useBottomPadding, useKeyboardOverlap } from '@/components/layout/insets';
 import { createThemedStyles } from '@/theme/theme';
 import { RADII, SIZES, SPACING } from '@/theme/tokens';
 
@@ -25,42 +28,39 @@ const TIMEOUT_MS = 4000;
 const TIMEOUT_WITH_ACTION_MS = 10_000;
 const MIN_TEXT_WIDTH = 140;
 
-interface ToastProps {
+interface ToastContent {
   message: string;
-  /** Its `onPress` is responsible for unmounting the toast. */
   action?: Action;
-  /** Called after a timeout, which restarts when `message` changes. */
-  onDismiss: () => void;
-  isAboveTabBar?: boolean;
 }
 
-/** A temporary message at the bottom of the screen. Mount it as the last child of a `Screen`. */
-export function Toast({
-  message,
-  action,
-  onDismiss,
-  isAboveTabBar = false,
-}: ToastProps): ReactElement {
+interface ToastProps extends ToastContent {
+  /** Called after the timeout, or when the action is pressed. */
+  onDismiss: () => void;
+}
+
+function Toast({ message, action, onDismiss }: ToastProps): ReactElement {
   const styles = useStyles();
-  const bottomPadding = useBottomPadding();
-  const tabBarClearance = useTabBarClearance();
   const timeoutMs = action ? TIMEOUT_WITH_ACTION_MS : TIMEOUT_MS;
   const handleTimeout = useEffectEvent(onDismiss);
 
   useAnnouncement(message);
   useEffect(() => {
-    const timer = setTimeout(() => handleTimeout(), timeoutMs);
-    return () => clearTimeout(timer);
-  }, [message, timeoutMs]);
+    const timerId = setTimeout(() => handleTimeout(), timeoutMs);
+    return () => clearTimeout(timerId);
+  }, [timeoutMs]);
+
+  function handleActionPress(): void {
+    onDismiss();
+    action?.onPress();
+  }
 
   return (
-    <Entrance
-      role="status"
-      style={[styles.toast, { bottom: isAboveTabBar ? tabBarClearance : bottomPadding }]}
-    >
+    <Entrance role="status" style={styles.toast}>
       <WrappingRow
         minContentWidth={MIN_TEXT_WIDTH}
-        trailing={action && <TextLink {...action} align="flex-end" />}
+        trailing={
+          action && <TextLink label={action.label} onPress={handleActionPress} align="flex-end" />
+        }
       >
         <AppText style={styles.message}>{message}</AppText>
       </WrappingRow>
@@ -68,52 +68,88 @@ export function Toast({
   );
 }
 
-interface ToastContent {
-  message: string;
-  action?: Action;
+interface ToastControls {
+  showToast: (content: ToastContent) => void;
+  setClearance: (clearance: number) => void;
 }
 
-type ShowToast = (content: ToastContent) => void;
+const ToastContext = createContext<ToastControls | null>(null);
 
-const ShowToastContext = createContext<ShowToast | null>(null);
-
-/** Shows one toast at a time over every screen. A modal sheet or dialog covers it. */
+/**
+ * Shows toasts over every screen, but under a modal. A new toast replaces the earlier ones, except
+ * those with an action, such as Undo, which stay until their timeout.
+ */
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
-  const [content, setContent] = useState<ToastContent | null>(null);
-  const [firstSegment] = useSegments();
-  const action = content?.action;
+  const styles = useStyles();
+  const bottomPadding = useBottomPadding();
+  const keyboardOverlap = useKeyboardOverlap();
+  const [toasts, setToasts] = useState<(ToastContent & { id: number })[]>([]);
+  const [clearance, setClearance] = useState(0);
+  const lastIdRef = useRef(0);
+  const controls = useMemo(
+    (): ToastControls => ({
+      showToast(content) {
+        lastIdRef.current += 1;
+        const toast = { ...content, id: lastIdRef.current };
+        setToasts((previousToasts) => [...previousToasts.filter(({ action }) => action), toast]);
+      },
+      setClearance,
+    }),
+    [],
+  );
 
-  function handleActionPress(): void {
-    setContent(null);
-    action?.onPress();
+  function dismissToast(id: number): void {
+    setToasts((previousToasts) => previousToasts.filter((toast) => toast.id !== id));
   }
 
   return (
-    <ShowToastContext value={setContent}>
+    <ToastContext value={controls}>
       {children}
-      {content && (
-        <Toast
-          message={content.message}
-          action={action && { label: action.label, onPress: handleActionPress }}
-          onDismiss={() => setContent(null)}
-          isAboveTabBar={firstSegment === '(tabs)'}
-        />
-      )}
-    </ShowToastContext>
+      <KeyboardStickyView
+        offset={{ opened: keyboardOverlap }}
+        style={[styles.stack, { bottom: Math.max(clearance, bottomPadding) }]}
+      >
+        {toasts.map(({ id, ...content }) => (
+          <Toast key={id} {...content} onDismiss={() => dismissToast(id)} />
+        ))}
+      </KeyboardStickyView>
+    </ToastContext>
   );
 }
 
-export function useShowToast(): ShowToast {
-  const showToast = use(ShowToastContext);
-  if (!showToast) throw new Error('useShowToast was called outside ToastProvider');
-  return showToast;
+function useToastControls(): ToastControls {
+  const controls = use(ToastContext);
+  if (!controls) throw new Error('useToastControls was called outside ToastProvider');
+  return controls;
+}
+
+export function useShowToast(): ToastControls['showToast'] {
+  return useToastControls().showToast;
+}
+
+/** Keeps toasts `clearance` points above the window's bottom edge while the screen has focus. */
+export function useToastClearance(clearance: number): void {
+  const { setClearance } = useToastControls();
+  const isFocused = useIsFocused();
+
+  useEffect(() => {
+    if (!isFocused) return;
+    setClearance(clearance);
+    return () => setClearance(0);
+  }, [clearance, isFocused, setClearance]);
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  toast: {
+  stack: {
     position: 'absolute',
-    left: SPACING.screenMargin,
-    right: SPACING.screenMargin,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: SIZES.maxContentWidth,
+    gap: SPACING.small,
+    paddingHorizontal: SPACING.screenMargin,
+    pointerEvents: 'box-none',
+  },
+  toast: {
     flexDirection: 'row',
     paddingHorizontal: SPACING.large,
     paddingVertical: SPACING.tiny,

@@ -23,11 +23,11 @@ interface ToggleProps {
 
 /** A controlled switch: it moves only when `isOn` changes, so the parent can decline a change. */
 export function Toggle({ label, isOn, onChange, isDisabled = false }: ToggleProps): ReactElement {
-  const { track, accent } = useTheme().colors;
+  const { track, accentFill } = useTheme().colors;
   const styles = useStyles();
   const progress = useAnimatedNumber(isOn ? 1 : 0);
   const trackStyle = useAnimatedStyle(() => ({
-    backgroundColor: interpolateColor(progress.get(), [0, 1], [track, accent]),
+    backgroundColor: interpolateColor(progress.get(), [0, 1], [track, accentFill]),
   }));
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: progress.get() * THUMB_MAX_OFFSET }],

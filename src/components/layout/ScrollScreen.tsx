@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 
+import { useToastClearance } from '@/components/core/Toast';
 import { useIsLargeText } from '@/theme/textScale';
 import { createThemedStyles } from '@/theme/theme';
 import { SPACING } from '@/theme/tokens';
@@ -12,12 +13,36 @@ import { Screen } from './Screen';
 /** Keeps a focused field's error message visible below the caret. */
 const CARET_CLEARANCE = 72;
 
+interface PinnedFooterProps {
+  height: number;
+  onHeightChange: (height: number) => void;
+  children: ReactNode;
+}
+
+function PinnedFooter({ height, onHeightChange, children }: PinnedFooterProps): ReactElement {
+  const styles = useStyles();
+  const paddingBottom = useBottomPadding();
+  const keyboardOverlap = useKeyboardOverlap();
+
+  useToastClearance(height);
+
+  return (
+    <KeyboardStickyView
+      offset={{ opened: keyboardOverlap }}
+      onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
+      style={[styles.section, styles.pinnedFooter, { paddingBottom }]}
+    >
+      {children}
+    </KeyboardStickyView>
+  );
+}
+
 interface ScrollScreenProps {
   /** Stays above the scrolling content; usually a `StackHeader`. */
   header?: ReactElement;
   /** Stays above the keyboard. At large text sizes it scrolls, or it would cover the content. */
   footer?: ReactElement;
-  /** Drawn over the screen; usually a `Toast`. */
+  /** A sheet or a dialog. */
   overlay?: ReactNode;
   children: ReactNode;
 }
@@ -53,13 +78,9 @@ export function ScrollScreen({
         {footer && isLargeText && <View style={styles.inlineFooter}>{footer}</View>}
       </KeyboardAwareScrollView>
       {hasPinnedFooter && (
-        <KeyboardStickyView
-          offset={{ opened: keyboardOverlap }}
-          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-          style={[styles.section, styles.pinnedFooter, { paddingBottom }]}
-        >
+        <PinnedFooter height={footerHeight} onHeightChange={setFooterHeight}>
           {footer}
-        </KeyboardStickyView>
+        </PinnedFooter>
       )}
       {overlay}
     </Screen>

@@ -24,7 +24,7 @@ interface StepIndicatorProps {
 function StepIndicator({ label, currentStep, stepCount }: StepIndicatorProps): ReactElement {
   const styles = useStyles();
   return (
-    <View accessible role="img" aria-label={label} style={styles.row}>
+    <View accessible role="img" aria-label={label} style={styles.steps}>
       {range(stepCount).map((index) => (
         <View key={index} style={[styles.step, index < currentStep && styles.filled]} />
       ))}
@@ -37,6 +37,8 @@ interface StackHeaderProps {
   /** An alternative to `backAction`, for a screen that is presented modally. */
   closeAction?: Action;
   title?: string;
+  /** Shown below the title. */
+  badge?: ReactNode;
   /** An alternative to `title`. */
   steps?: StepIndicatorProps;
   /** An `IconButton` at the end of the header. */
@@ -48,6 +50,7 @@ export function StackHeader({
   backAction,
   closeAction,
   title,
+  badge,
   steps,
   trailing,
 }: StackHeaderProps): ReactElement {
@@ -70,6 +73,7 @@ export function StackHeader({
             {title}
           </AppText>
         )}
+        {badge}
         {steps && <StepIndicator {...steps} />}
       </View>
       <View style={styles.side}>{trailing}</View>
@@ -86,13 +90,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: SPACING.small,
   },
   side: { minWidth: SIZES.touchTarget, minHeight: SIZES.touchTarget },
-  center: { flex: 1 },
-  row: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.small },
+  center: { flex: 1, alignItems: 'center' },
+  steps: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.small },
   step: {
     width: STEP_WIDTH,
     height: SIZES.track,
     borderRadius: RADII.full,
     backgroundColor: colors.track,
   },
-  filled: { backgroundColor: colors.accent },
+  filled: { backgroundColor: colors.accentFill },
 }));

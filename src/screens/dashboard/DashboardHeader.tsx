@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Entrance } from '@/components/core/Entrance';
 import { useLocalizer, useNow } from '@/data/runtime';
-import { SettingsButton, TabHeader } from '@/screens/shared/headers';
+import { TabHeader } from '@/screens/shared/headers';
 import { SPACING } from '@/theme/tokens';
 
 import { BlockerBanner } from './banners/BlockerBanner';
@@ -23,7 +23,6 @@ export function DashboardHeader({ grid }: { grid: MetricGrid }): ReactElement {
       <TabHeader
         eyebrow={formatTime(now, 'longDate')}
         title={translate('navigation.tabs.dashboard')}
-        actions={<SettingsButton />}
       />
       <Entrance style={styles.sections}>
         <DemoBanner />

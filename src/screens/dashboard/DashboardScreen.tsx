@@ -36,6 +36,8 @@ export function DashboardScreen(): ReactElement {
         ListEmptyComponent={EmptyDashboard}
         ListFooterComponent={HubDashboardCard}
         refreshControl={<RefreshControl {...refreshProps} />}
+        // Taps in a sheet that the list renders pass through the list's responder.
+        keyboardShouldPersistTaps="handled"
         // Anchoring to the first card would scroll a new banner out of view.
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={contentInsets}

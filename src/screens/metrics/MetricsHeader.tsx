@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { isFeatureAllowed } from '@/billing/features';
 import { useLocalizer, useRuntime, useSyncContext } from '@/data/runtime';
 import { METRIC_KEYS } from '@/metrics/catalog';
-import { SettingsButton, TabHeader } from '@/screens/shared/headers';
+import { TabHeader } from '@/screens/shared/headers';
 import { SPACING } from '@/theme/tokens';
 
 import { MetricSearchField } from './MetricSearchField';
@@ -32,7 +32,6 @@ export function MetricsHeader({
       <TabHeader
         eyebrow={translate('metrics.pushedCount', { pushedCount, totalCount: METRIC_KEYS.length })}
         title={translate('navigation.tabs.metrics')}
-        actions={<SettingsButton />}
       />
       <View style={styles.controls}>
         <MetricSearchField value={searchText} onChangeText={onChangeSearchText} />

@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { DoubleTapProvider } from '@/components/core/DoubleTapGuard';
 import { RuntimeReactContext } from '@/data/runtime';
 import type { Runtime } from '@/runtime/createRuntime';
 
@@ -22,7 +23,9 @@ export function AppProviders({ runtime, children }: AppProvidersProps): ReactEle
         <SafeAreaProvider>
           <KeyboardProvider>
             <AppearanceProvider>
-              <LaunchGate>{children}</LaunchGate>
+              <DoubleTapProvider>
+                <LaunchGate>{children}</LaunchGate>
+              </DoubleTapProvider>
             </AppearanceProvider>
           </KeyboardProvider>
         </SafeAreaProvider>

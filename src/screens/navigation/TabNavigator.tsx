@@ -6,6 +6,8 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { useToastClearance } from '@/components/core/Toast';
+import { useTabBarClearance } from '@/components/layout/insets';
 import { TabBar } from '@/components/layout/TabBar';
 import { useLocalizer, useSyncContext } from '@/data/runtime';
 import { useProGate } from '@/screens/shared/proGate';
@@ -54,6 +56,8 @@ function AppTabBar({ selectedRouteName, onNavigate }: AppTabBarProps): ReactElem
 }
 
 export function TabNavigator(): ReactElement {
+  useToastClearance(useTabBarClearance());
+
   return (
     <Tabs
       screenOptions={{ headerShown: false }}

@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { Divider } from '@/components/core/Divider';
+import { SheetScrollView } from '@/components/core/sheetDrag';
 import { SectionLabel } from '@/components/layout/Section';
 import { createThemedStyles } from '@/theme/theme';
 import { RADII, SIZES } from '@/theme/tokens';
@@ -65,6 +66,7 @@ export function GroupedList<GroupKey extends string | number, Row>({
       keyExtractor={getItemKey}
       getItemType={(item) => item.type}
       renderItem={renderItem}
+      renderScrollComponent={SheetScrollView}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       // Otherwise rows inserted above the first visible one scroll the header out of view.

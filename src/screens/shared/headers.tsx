@@ -1,17 +1,34 @@
 import { useRouter } from 'expo-router';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import SettingsIcon from 'lucide-react-native/icons/settings';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/core/AppText';
+import { Badge } from '@/components/core/Badge';
 import { IconButton } from '@/components/core/IconButton';
 import { StackHeader } from '@/components/layout/StackHeader';
-import { useLocalizer } from '@/data/runtime';
+import { useLocalizer, useSyncContext } from '@/data/runtime';
 import { SPACING } from '@/theme/tokens';
 
 import { useGoBack } from './navigation';
 
-export function SettingsButton(): ReactElement {
+function DemoMark(): ReactElement | null {
+  const { translate } = useLocalizer();
+  const { mode } = useSyncContext();
+  if (mode !== 'demo') return null;
+
+  return (
+    <Badge
+      label={translate('navigation.demoMark')}
+      icon={FlaskConical}
+      tone="info"
+      variant="plain"
+    />
+  );
+}
+
+function SettingsButton(): ReactElement {
   const { translate } = useLocalizer();
   const router = useRouter();
   return (
@@ -26,7 +43,7 @@ export function SettingsButton(): ReactElement {
 interface TabHeaderProps {
   eyebrow: string;
   title: string;
-  /** One or two `IconButton`s. */
+  /** An `IconButton` before the Settings button. */
   actions?: ReactNode;
 }
 
@@ -35,14 +52,18 @@ export function TabHeader({ eyebrow, title, actions }: TabHeaderProps): ReactEle
   return (
     <View style={styles.header}>
       <View style={styles.text}>
-        <AppText variant="sectionLabel" color="textTertiary">
-          {eyebrow}
-        </AppText>
+        <View style={styles.eyebrow}>
+          <AppText variant="sectionLabel" color="textTertiary">
+            {eyebrow}
+          </AppText>
+          <DemoMark />
+        </View>
         <AppText role="heading" variant="title" numberOfLines={1} adjustsFontSizeToFit>
           {title}
         </AppText>
       </View>
       {actions}
+      <SettingsButton />
     </View>
   );
 }
@@ -52,7 +73,11 @@ export function BackHeader(props: ComponentProps<typeof StackHeader>): ReactElem
   const { translate } = useLocalizer();
   const goBack = useGoBack();
   return (
-    <StackHeader backAction={{ label: translate('common.back'), onPress: goBack }} {...props} />
+    <StackHeader
+      backAction={{ label: translate('common.back'), onPress: goBack }}
+      badge={<DemoMark />}
+      {...props}
+    />
   );
 }
 
@@ -83,5 +108,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.textInset,
     paddingVertical: SPACING.medium,
   },
+  eyebrow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.small },
   text: { flex: 1, gap: SPACING.micro },
 });

@@ -30,24 +30,28 @@ it.each([
   expect(onClose).toHaveBeenCalledTimes(1);
 });
 
-it('stays open when the parent declines to close', () => {
-  const onClose = renderSheet();
+function getDragGesture(region: 'header' | 'body') {
+  return screen.UNSAFE_getAllByType(GestureDetector)[region === 'header' ? 0 : 1].props.gesture;
+}
 
-  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+it('disables dragging by the body while it is scrolled', () => {
+  renderSheet();
 
-  expect(onClose).toHaveBeenCalledTimes(1);
-  expect(screen.getByText('Body')).toBeOnTheScreen();
+  fireEvent.scroll(screen.getByText('Body'), { nativeEvent: { contentOffset: { y: 40 } } });
+
+  expect(getDragGesture('body').config.enabled).toBe(false);
 });
 
 it.each([
-  { translationY: 150, velocityY: 0, expectedCallCount: 1 },
-  { translationY: 30, velocityY: 1500, expectedCallCount: 1 },
-  { translationY: 30, velocityY: 0, expectedCallCount: 0 },
-])(
-  'calls onClose $expectedCallCount times after a drag of $translationY pt at $velocityY pt/s',
-  async ({ expectedCallCount, ...dragEvent }) => {
+  { region: 'header', translationY: 150, velocityY: 0, expectedCallCount: 1 },
+  { region: 'header', translationY: 30, velocityY: 1500, expectedCallCount: 1 },
+  { region: 'header', translationY: 30, velocityY: 0, expectedCallCount: 0 },
+  { region: 'body', translationY: 150, velocityY: 0, expectedCallCount: 1 },
+] as const)(
+  'calls onClose $expectedCallCount times after a $region drag of $translationY pt at $velocityY pt/s',
+  async ({ region, expectedCallCount, ...dragEvent }) => {
     const onClose = renderSheet();
-    const { gesture } = screen.UNSAFE_getByType(GestureDetector).props;
+    const gesture = getDragGesture(region);
 
     fireGestureHandler(gesture, [{ state: State.ACTIVE }, { state: State.END, ...dragEvent }]);
     await act(() => jest.runOnlyPendingTimersAsync());

@@ -1,16 +1,21 @@
 import { screen, within } from '@testing-library/react-native';
 import { Dimensions, ScrollView, Text } from 'react-native';
 
+import { ToastProvider } from '@/components/core/Toast';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 
 import { renderWithInsets } from '../renderWithInsets';
 
+jest.mock('expo-router', () => ({ useIsFocused: () => true }));
+
 function renderScrollContent(fontScale: number) {
   Dimensions.set({ window: { width: 320, height: 568, scale: 2, fontScale } });
   renderWithInsets(
-    <ScrollScreen footer={<Text>Footer</Text>}>
-      <Text>Body</Text>
-    </ScrollScreen>,
+    <ToastProvider>
+      <ScrollScreen footer={<Text>Footer</Text>}>
+        <Text>Body</Text>
+      </ScrollScreen>
+    </ToastProvider>,
   );
   return within(screen.UNSAFE_getByType(ScrollView));
 }

@@ -1,5 +1,12 @@
 export const navigation = {
   tabs: { dashboard: 'Dashboard', metrics: 'Metrics', bindings: 'Bindings', log: 'Sync log' },
+  demoMark: 'Demo',
+  discard: {
+    title: 'Discard changes?',
+    description: 'What you entered has not been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
   loadFailed: {
     title: 'Your settings could not be read',
     description:
