@@ -1,5 +1,3 @@
-import { sum } from 'd3-array';
-
 import type { SleepStage } from '@/metrics/Sample';
 import type { SleepBucket } from '@/metrics/Series';
 import type { ColorName } from '@/theme/tokens';
@@ -38,9 +36,6 @@ export function getStageDurations(
   const stages = STACKED_STAGES.filter((stage) =>
     series.buckets.some((bucket) => bucket.stageMinutes[stage] > 0),
   );
-  const buckets = selectedBucket ? [selectedBucket] : series.buckets;
-  return stages.map((stage) => ({
-    stage,
-    minutes: sum(buckets, (bucket) => bucket.stageMinutes[stage]) / buckets.length,
-  }));
+  const stageMinutes = selectedBucket?.stageMinutes ?? series.averageStageMinutes;
+  return stages.map((stage) => ({ stage, minutes: stageMinutes[stage] }));
 }
