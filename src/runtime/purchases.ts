@@ -1,16 +1,25 @@
 import type { Billing, Ownership, PurchaseOutcome } from '@/billing/Billing';
 import type { NetworkMonitor } from '@/hub/NetworkMonitor';
-import type { EntitlementStore } from '@/stores/entitlementStore';
+import type { Entitlement, EntitlementStore, ProAction } from '@/stores/entitlementStore';
 import type { Clock } from '@/time/clock';
+import { DAY_MS } from '@/time/durations';
 
-/** Each action rejects when the app store fails, and then leaves the entitlement unchanged. */
+/** An Ask to Buy request expires after this time. StoreKit reports neither that nor a refusal. */
+const APPROVAL_TIMEOUT_MS = DAY_MS;
+
+/** An action that calls the app store rejects when that fails, and leaves Pro unchanged. */
 export interface PurchaseActions {
   buyPro: () => Promise<PurchaseOutcome>;
   restorePurchases: () => Promise<Ownership | 'cancelled'>;
-  /** Reads ownership again. It does not contact the store before a first purchase or restore. */
+  /** Reads ownership again. It does not query StoreKit before a first purchase or restore. */
   refreshEntitlement: () => Promise<void>;
   /** Reads ownership after the store reported a transaction. */
   readOwnership: () => Promise<void>;
+  /** Records the action that opens the Paywall. It is persisted when a purchase starts. */
+  addPendingAction: (action: ProAction) => Promise<void>;
+  removePendingAction: (action: ProAction) => Promise<void>;
+  /** Removes the pending actions, unless a purchase has completed or can still complete. */
+  discardDeclinedActions: () => Promise<void>;
 }
 
 interface PurchaseDependencies {
@@ -26,56 +35,105 @@ export function createPurchaseActions({
   networkMonitor,
   clock,
 }: PurchaseDependencies): PurchaseActions {
-  /** Google Play's offline cache can omit a valid purchase. */
-  async function isConclusive(ownership: Ownership): Promise<boolean> {
-    return ownership !== 'notOwned' || (await networkMonitor.getNetworkState()).type !== 'none';
+  let isBuying = false;
+  let ownershipRevision = 0;
+
+  /** Applies `change` before it is saved: a user who has paid has Pro even when the write fails. */
+  function saveChange(change: Partial<Entitlement>): Promise<void> {
+    entitlementStore.setState(change);
+    return entitlementStore.saveState();
   }
 
-  async function saveOwnership(ownership: Ownership): Promise<void> {
-    // Set before it is saved: a user who has paid has Pro even when the write fails.
-    entitlementStore.setState({
+  function saveOwnership(ownership: Ownership): Promise<void> {
+    ownershipRevision += 1;
+    return saveChange({
       pro: ownership === 'owned',
       isPurchasePending: ownership === 'pending',
       hasStartedPurchase: false,
       verifiedAt: clock.getTime(),
     });
-    await entitlementStore.saveState();
   }
 
-  /** Never rejects, so that a failed write does not prevent a purchase. */
-  async function setPurchaseStarted(hasStartedPurchase: boolean): Promise<void> {
-    entitlementStore.setState({ hasStartedPurchase });
-    await Promise.allSettled([entitlementStore.saveState()]);
+  function isAwaitingApproval(): boolean {
+    const { isPurchasePending, verifiedAt } = entitlementStore.getState();
+    if (billing.provider === 'googlePlay' || !isPurchasePending || verifiedAt === null) {
+      return false;
+    }
+    return clock.getTime() - verifiedAt < APPROVAL_TIMEOUT_MS;
+  }
+
+  /** Offline, the stores respond from a cache that can omit a valid purchase. */
+  async function isAuthoritativeResult(ownership: Ownership): Promise<boolean> {
+    return ownership !== 'notOwned' || (await networkMonitor.getNetworkState()).type !== 'none';
   }
 
   async function readOwnership(): Promise<void> {
-    const entitlementBeforeRead = entitlementStore.getState();
+    const revisionBeforeRead = ownershipRevision;
     const ownership = await billing.getOwnership();
-    if (!(await isConclusive(ownership))) return;
+    if (!(await isAuthoritativeResult(ownership))) return;
     // The purchase sheet closing is a foreground event, whose read can be older than the purchase.
-    if (entitlementStore.getState() === entitlementBeforeRead) await saveOwnership(ownership);
+    if (ownershipRevision !== revisionBeforeRead) return;
+    if (ownership !== 'owned' && (isBuying || isAwaitingApproval())) return;
+    await saveOwnership(ownership);
+  }
+
+  async function discardDeclinedActions(): Promise<void> {
+    const { pro, isPurchasePending, hasStartedPurchase } = entitlementStore.getState();
+    if (!pro && !isPurchasePending && !hasStartedPurchase) await saveChange({ pendingActions: [] });
+  }
+
+  async function buyPro(): Promise<PurchaseOutcome> {
+    isBuying = true;
+    try {
+      await Promise.allSettled([saveChange({ hasStartedPurchase: true })]);
+      const outcome = await billing.buyProduct();
+      if (outcome === 'cancelled') {
+        await saveChange({ hasStartedPurchase: false });
+        await discardDeclinedActions();
+      } else {
+        await saveOwnership(outcome === 'purchased' ? 'owned' : 'pending');
+      }
+      return outcome;
+    } finally {
+      isBuying = false;
+    }
+  }
+
+  async function restorePurchases(): Promise<Ownership | 'cancelled'> {
+    const ownership = await billing.restorePurchases();
+    if (ownership === 'cancelled') return ownership;
+    if (!(await isAuthoritativeResult(ownership))) {
+      throw new Error('Cannot restore purchases: the network type is "none"');
+    }
+    if (ownership !== 'owned' && isAwaitingApproval()) return 'pending';
+    await saveOwnership(ownership);
+    return ownership;
   }
 
   return {
+    buyPro,
+    restorePurchases,
     readOwnership,
-    async buyPro() {
-      await setPurchaseStarted(true);
-      const outcome = await billing.buyProduct();
-      if (outcome === 'purchased') await saveOwnership('owned');
-      if (outcome === 'pending') await saveOwnership('pending');
-      if (outcome === 'cancelled') await setPurchaseStarted(false);
-      return outcome;
-    },
-    async restorePurchases() {
-      const ownership = await billing.restorePurchases();
-      if (ownership !== 'cancelled' && (await isConclusive(ownership))) {
-        await saveOwnership(ownership);
-      }
-      return ownership;
-    },
     async refreshEntitlement() {
       const { hasStartedPurchase, verifiedAt } = entitlementStore.getState();
-      if (hasStartedPurchase || verifiedAt !== null) await readOwnership();
+      const isReadNeeded =
+        billing.provider === 'googlePlay' || hasStartedPurchase || verifiedAt !== null;
+      if (isReadNeeded) await readOwnership();
+    },
+    async addPendingAction(action) {
+      const { pendingActions, isPurchasePending } = entitlementStore.getState();
+      entitlementStore.setState({ pendingActions: [...pendingActions, action] });
+      if (isPurchasePending) await entitlementStore.saveState();
+    },
+    removePendingAction(action) {
+      const { pendingActions } = entitlementStore.getState();
+      return saveChange({ pendingActions: pendingActions.filter((other) => other !== action) });
+    },
+    async discardDeclinedActions() {
+      const { pro, isPurchasePending, hasStartedPurchase } = entitlementStore.getState();
+      if (!pro && !isPurchasePending && !hasStartedPurchase) {
+        await saveChange({ pendingActions: [] });
+      }
     },
   };
 }

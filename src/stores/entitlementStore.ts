@@ -1,9 +1,23 @@
 import { z } from 'zod';
 
 import { PRO_PRODUCT_ID } from '@/billing/Billing';
+import { metricKeySchema } from '@/metrics/catalog';
 
 import { createPersistedStore, type PersistedStore } from './persistedStore';
+import { IMPORT_RANGES } from './statisticsStore';
 import type { KeyValueStorage } from './storage';
+
+const proActionSchema = z.discriminatedUnion('name', [
+  z.object({ name: z.literal('enablePushes'), metricKeys: z.array(metricKeySchema) }),
+  z.object({ name: z.literal('addWatchMetric'), metricKey: metricKeySchema }),
+  z.object({ name: z.literal('sendHistory'), range: z.enum(IMPORT_RANGES) }),
+  z.object({ name: z.literal('openBindings') }),
+  z.object({ name: z.literal('enableBinding'), bindingId: z.string() }),
+  z.object({ name: z.enum(['runShortcut', 'pinShortcut']), commandName: z.string() }),
+]);
+
+/** What the user requested when the Paywall opened instead. */
+export type ProAction = z.infer<typeof proActionSchema>;
 
 const schema = z.object({
   pro: z.boolean().catch(false),
@@ -13,9 +27,12 @@ const schema = z.object({
   productId: z.string().catch(PRO_PRODUCT_ID),
   /** When the app store last reported ownership. Null until a purchase or a restore. */
   verifiedAt: z.number().nullable().catch(null),
+  /** The actions to complete once the user has Pro. */
+  pendingActions: z.array(proActionSchema).catch([]),
 });
 
-export type EntitlementStore = PersistedStore<z.infer<typeof schema>>;
+export type Entitlement = z.infer<typeof schema>;
+export type EntitlementStore = PersistedStore<Entitlement>;
 
 export function createEntitlementStore(storage: KeyValueStorage): EntitlementStore {
   return createPersistedStore({ storage, key: 'vitalume.entitlement', schema });

@@ -1,31 +1,36 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { Logo } from '@/components/brand/Logo';
 import { PageTitle } from '@/components/layout/PageTitle';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { StackHeader } from '@/components/layout/StackHeader';
-import { useLocalizer, useRuntime } from '@/data/runtime';
+import { useEntitlement, usePurchaseActions } from '@/data/entitlement';
+import { useLocalizer } from '@/data/runtime';
 import { useGoBack } from '@/screens/shared/navigation';
+import { useErrorToast } from '@/screens/shared/userActions';
 import { SPACING } from '@/theme/tokens';
 
-import { BenefitList } from './BenefitList';
 import { CheckoutFooter } from './CheckoutFooter';
-import { PriceCard } from './PriceCard';
+import { ProOffer } from './ProOffer';
 import { PurchaseSuccess } from './PurchaseSuccess';
 
 const LOGO_SIZE = 64;
 
 export function PaywallScreen(): ReactElement {
   const { translate } = useLocalizer();
-  const isPro = useStore(useRuntime().entitlementStore, ({ pro }) => pro);
+  const { pro } = useEntitlement();
+  const { discardDeclinedActions } = usePurchaseActions();
+  const showErrorOnFailure = useErrorToast();
+  const handleUnmount = useEffectEvent(() => showErrorOnFailure(discardDeclinedActions()));
   const goBack = useGoBack();
   const header = (
     <StackHeader closeAction={{ label: translate('common.close'), onPress: goBack }} />
   );
 
-  if (isPro) {
+  useEffect(() => () => handleUnmount(), []);
+
+  if (pro) {
     return (
       <ScrollScreen header={header}>
         <PurchaseSuccess />
@@ -49,8 +54,7 @@ export function PaywallScreen(): ReactElement {
         title={translate('paywall.title')}
         description={translate('paywall.description')}
       />
-      <BenefitList />
-      <PriceCard />
+      <ProOffer />
     </ScrollScreen>
   );
 }

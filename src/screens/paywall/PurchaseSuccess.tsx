@@ -1,24 +1,43 @@
 import { useIsFocused } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 
+import { Logo } from '@/components/brand/Logo';
 import { Entrance } from '@/components/core/Entrance';
 import { playSuccessHaptic, useAnnouncement } from '@/components/core/feedback';
+import { Icon } from '@/components/core/Icon';
 import { PageTitle } from '@/components/layout/PageTitle';
-import { useLocalizer, useRuntime } from '@/data/runtime';
+import { useClock } from '@/data/app';
+import { useLocalizer } from '@/data/runtime';
 import { useGoBack } from '@/screens/shared/navigation';
 import { useProGate } from '@/screens/shared/proGate';
-import { SPACING } from '@/theme/tokens';
+import { createThemedStyles } from '@/theme/theme';
+import { RADII, SPACING } from '@/theme/tokens';
 
-import { UnlockedLogo } from './UnlockedLogo';
+const LOGO_SIZE = 104;
+
+/** The logo with a check mark on its corner. */
+function UnlockedLogo(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View>
+      <Logo size={LOGO_SIZE} />
+      <View style={styles.checkMark}>
+        <Icon icon={Check} color="surface" isBold />
+      </View>
+    </View>
+  );
+}
 
 /** Long enough to read the confirmation after the store's purchase sheet has closed. */
 const CLOSE_DELAY_MS = 1800;
 
 /** Confirms that Pro is unlocked, closes the Paywall, and completes the action that opened it. */
 export function PurchaseSuccess(): ReactElement {
+  const styles = useStyles();
   const { translate } = useLocalizer();
-  const { clock } = useRuntime().services;
+  const clock = useClock();
   const { completePendingAction } = useProGate();
   const isFocused = useIsFocused();
   const closePaywall = useEffectEvent(useGoBack());
@@ -46,7 +65,7 @@ export function PurchaseSuccess(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   container: {
     flexGrow: 1,
     alignItems: 'center',
@@ -54,4 +73,14 @@ const styles = StyleSheet.create({
     gap: SPACING.extraLarge,
     paddingBottom: 2 * SPACING.huge,
   },
-});
+  checkMark: {
+    position: 'absolute',
+    right: -SPACING.medium,
+    bottom: -SPACING.medium,
+    padding: SPACING.small,
+    borderRadius: RADII.full,
+    borderWidth: SPACING.tiny,
+    borderColor: colors.background,
+    backgroundColor: colors.success,
+  },
+}));

@@ -5,7 +5,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { InlineMessage } from '@/components/core/InlineMessage';
 import { ListRow } from '@/components/core/ListRow';
 import { useLocalizer } from '@/data/runtime';
-import { useRestorePurchases } from '@/screens/paywall/useRestorePurchases';
+import { useRestorePurchases } from '@/screens/paywall/checkout';
 import { useTheme } from '@/theme/theme';
 import { SPACING } from '@/theme/tokens';
 

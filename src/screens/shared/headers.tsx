@@ -8,15 +8,15 @@ import { AppText } from '@/components/core/AppText';
 import { Badge } from '@/components/core/Badge';
 import { IconButton } from '@/components/core/IconButton';
 import { StackHeader } from '@/components/layout/StackHeader';
-import { useLocalizer, useSyncContext } from '@/data/runtime';
+import { useAppMode } from '@/data/app';
+import { useLocalizer } from '@/data/runtime';
 import { SPACING } from '@/theme/tokens';
 
 import { useGoBack } from './navigation';
 
 function DemoMark(): ReactElement | null {
   const { translate } = useLocalizer();
-  const { mode } = useSyncContext();
-  if (mode !== 'demo') return null;
+  if (useAppMode() !== 'demo') return null;
 
   return (
     <Badge

@@ -2,7 +2,7 @@ import { type Href, useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ListRow, type ListRowContentProps } from '@/components/core/ListRow';
-import { useSyncContext } from '@/data/runtime';
+import { useAppMode } from '@/data/app';
 import type { AppMode } from '@/runtime/createActiveContext';
 
 const START_PATHS = {
@@ -15,7 +15,7 @@ const START_PATHS = {
 /** Returns a function that leaves the screen, also when a deep link opened it as the only one. */
 export function useGoBack(): () => void {
   const router = useRouter();
-  const { mode } = useSyncContext();
+  const mode = useAppMode();
   return () => (router.canGoBack() ? router.back() : router.replace(START_PATHS[mode]));
 }
 
