@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
 
-import { createNativeServices } from '@/platform/createNativeServices';
+import { createNativeServices } from '@/platform/nativeServices';
 import { Root } from '@/Root';
 import { createRuntime } from '@/runtime/createRuntime';
 

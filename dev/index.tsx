@@ -4,8 +4,8 @@ import { Platform } from 'react-native';
 
 import { createRuntime } from '@/runtime/createRuntime';
 
-import { createDevControls } from './createDevControls';
-import { createDevServices } from './createDevServices';
+import { createDevControls } from './devControls';
+import { createDevServices } from './devServices';
 
 const LoadedDevApp = lazy(async () => {
   const services = await createDevServices();

@@ -14,12 +14,12 @@ export class FakeBilling extends ChangeEmitter implements Billing {
   callCount = 0;
 
   async getProduct(): Promise<Product> {
-    await this.contactStore();
+    await this.simulateStoreRequest();
     return { displayPrice: '$9.99' };
   }
 
   async buyProduct(): Promise<PurchaseOutcome> {
-    await this.contactStore();
+    await this.simulateStoreRequest();
     if (this.purchaseOutcome === 'failed') {
       throw new Error('buyProduct failed: purchaseOutcome=failed');
     }
@@ -33,11 +33,11 @@ export class FakeBilling extends ChangeEmitter implements Billing {
   }
 
   async getOwnership(): Promise<Ownership> {
-    await this.contactStore();
+    await this.simulateStoreRequest();
     return this.ownership;
   }
 
-  private async contactStore(): Promise<void> {
+  private async simulateStoreRequest(): Promise<void> {
     this.callCount += 1;
     await this.responseGate;
     if (!this.isStoreAvailable) throw new Error('Store request failed: isStoreAvailable=false');

@@ -1,36 +1,48 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { generateSamples } from '@/demo/generateSamples';
-import type { AccessRequest, HealthStore } from '@/health/HealthStore';
-import { systemClock } from '@/time/clock';
+import type { AccessRequest, SampleWrite } from '@/health/HealthStore';
+import { getMetric, type MetricDef, type MetricKey } from '@/metrics/catalog';
+import type { Workout } from '@/metrics/workouts';
 
 import { FakeHealthStore, type SampleInput } from '../../test/support/FakeHealthStore';
 
-const STORAGE_KEY = 'dev.healthStore';
-
-type WriteParameters = Parameters<HealthStore['writeSample']>;
+const STORAGE_KEY = 'dev.healthJournal';
 
 interface Journal {
   isSeeded: boolean;
+  hasAndroidMetrics: boolean;
   addedSamples: SampleInput[];
-  writes: WriteParameters[];
+  addedWorkouts: Workout[];
+  batches: { metricKey: MetricKey; writes: readonly SampleWrite[] }[];
   accessRequests: AccessRequest[];
 }
 
 /** A health store with 30 days of generated samples, which replays later changes after a reload. */
 export class PersistentHealthStore extends FakeHealthStore {
-  private journal: Journal = { isSeeded: true, addedSamples: [], writes: [], accessRequests: [] };
+  private journal: Journal = {
+    isSeeded: true,
+    hasAndroidMetrics: false,
+    addedSamples: [],
+    addedWorkouts: [],
+    batches: [],
+    accessRequests: [],
+  };
 
   async loadSamples(): Promise<void> {
     const text = await AsyncStorage.getItem(STORAGE_KEY);
     if (text !== null) this.journal = JSON.parse(text) as Journal;
 
     if (this.journal.isSeeded) {
-      this.addSamples(generateSamples(systemClock.getTime(), systemClock.getTimeZone()));
+      this.addSamples(generateSamples(this.clock.getTime(), this.clock.getTimeZone()));
     }
     this.addSamples(this.journal.addedSamples);
+    this.workouts.push(...this.journal.addedWorkouts);
     this.accessRequests.push(...this.journal.accessRequests);
-    for (const parameters of this.journal.writes) await super.writeSample(...parameters);
+    for (const { metricKey, writes } of this.journal.batches) {
+      await super.writeSamples(getMetric(metricKey), writes);
+    }
+    super.setAndroidMetrics(this.journal.hasAndroidMetrics);
   }
 
   override addSample(input: SampleInput): () => void {
@@ -38,14 +50,36 @@ export class PersistentHealthStore extends FakeHealthStore {
     return super.addSample(input);
   }
 
+  override addWorkout(workout: Workout): void {
+    this.saveJournal({ addedWorkouts: [...this.journal.addedWorkouts, workout] });
+    super.addWorkout(workout);
+  }
+
   override clearSamples(): void {
-    this.saveJournal({ isSeeded: false, addedSamples: [], writes: [] });
+    this.saveJournal({ isSeeded: false, addedSamples: [], addedWorkouts: [], batches: [] });
     super.clearSamples();
   }
 
-  override async writeSample(...parameters: WriteParameters): Promise<void> {
-    await super.writeSample(...parameters);
-    this.saveJournal({ writes: [...this.journal.writes, parameters] });
+  override setAndroidMetrics(isEnabled: boolean): void {
+    this.saveJournal({ hasAndroidMetrics: isEnabled });
+    super.setAndroidMetrics(isEnabled);
+  }
+
+  override async writeSamples(metric: MetricDef, writes: readonly SampleWrite[]): Promise<void> {
+    await super.writeSamples(metric, writes);
+    this.saveJournal({ batches: [...this.journal.batches, { metricKey: metric.key, writes }] });
+  }
+
+  override async deleteSamples(
+    metric: MetricDef,
+    syncIdentifiers: readonly string[],
+  ): Promise<void> {
+    await super.deleteSamples(metric, syncIdentifiers);
+    const batches = this.journal.batches.map(({ metricKey, writes }) => ({
+      metricKey,
+      writes: writes.filter(({ metadata }) => !syncIdentifiers.includes(metadata.syncIdentifier)),
+    }));
+    this.saveJournal({ batches });
   }
 
   override async requestAccess(request: AccessRequest): Promise<void> {

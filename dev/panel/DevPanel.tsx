@@ -7,6 +7,7 @@ import { COLORS, RADII, SIZES, SPACING } from '@/theme/tokens';
 
 import { HealthSection } from './HealthSection';
 import { HubSection } from './HubSection';
+import { NotificationSection } from './NotificationSection';
 import { PhoneSection } from './PhoneSection';
 import { StoreSection } from './StoreSection';
 import { WatchSection } from './WatchSection';
@@ -42,6 +43,7 @@ export function DevPanel(): ReactElement {
               <HubSection />
               <HealthSection />
               <PhoneSection />
+              <NotificationSection />
               <StoreSection />
               <WatchSection />
             </ScrollView>

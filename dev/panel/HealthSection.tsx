@@ -6,6 +6,7 @@ import { ListRow } from '@/components/core/ListRow';
 import { MetricIcon } from '@/components/core/MetricIcon';
 import { Section } from '@/components/layout/Section';
 import type { MetricKey } from '@/metrics/catalog';
+import { MINUTE_MS } from '@/time/durations';
 
 import { ToggleRow } from './ToggleRow';
 
@@ -18,6 +19,23 @@ const SAMPLE_ACTIONS = [
 function addCurrentSample(metricKey: MetricKey, value: number): void {
   const now = new Date().toISOString();
   devControls.addSample({ metricKey, value, startTime: now, endTime: now });
+}
+
+function addFinishedRun(): void {
+  const durationMinutes = 30;
+  const interval = {
+    startTime: new Date(Date.now() - durationMinutes * MINUTE_MS).toISOString(),
+    endTime: new Date().toISOString(),
+  };
+  devControls.addSample({ ...interval, metricKey: 'exercise_time', value: durationMinutes });
+  devControls.addWorkout({
+    ...interval,
+    type: 'running',
+    durationMinutes,
+    distanceKm: 5.2,
+    energyKcal: 340,
+    sourceName: 'Dev panel',
+  });
 }
 
 export function HealthSection(): ReactElement {
@@ -33,6 +51,11 @@ export function HealthSection(): ReactElement {
           />
         ))}
         <ListRow
+          title="Add a 30-minute run"
+          leading={<MetricIcon metricKey="exercise_time" />}
+          onPress={addFinishedRun}
+        />
+        <ListRow
           title="Delete all samples"
           icon={Trash}
           iconColor="error"
@@ -41,6 +64,15 @@ export function HealthSection(): ReactElement {
         <ToggleRow
           title="Deny access to sleep"
           onChange={(isDenied) => devControls.setAccessDenied('sleep_duration', isDenied)}
+        />
+        <ToggleRow
+          title="Deny background access"
+          onChange={(isDenied) => devControls.setBackgroundAccess(!isDenied)}
+        />
+        <ToggleRow
+          title="Android’s metrics and write list"
+          isInitiallyOn={devControls.services.healthStore.hasAndroidMetrics}
+          onChange={devControls.setAndroidMetrics}
         />
       </ListGroup>
     </Section>

@@ -4,6 +4,7 @@ import { ListGroup } from '@/components/core/ListGroup';
 import { ListRow } from '@/components/core/ListRow';
 import { SegmentedControl } from '@/components/core/SegmentedControl';
 import { Section } from '@/components/layout/Section';
+import { POWER_RESTRICTIONS, type PowerRestriction } from '@/runtime/Services';
 
 import type { FakeNetworkName } from '../fakes/FakeNetworkMonitor';
 import { ToggleRow } from './ToggleRow';
@@ -14,6 +15,12 @@ const NETWORK_OPTIONS = [
   { value: 'cellular', label: 'Mobile' },
   { value: 'offline', label: 'Offline' },
 ] as const;
+
+const RESTRICTION_TITLES: Record<PowerRestriction, string> = {
+  batteryOptimization: 'Android optimizes the battery',
+  unusedApp: 'Android pauses the app if unused',
+  backgroundRefresh: 'iOS has Background App Refresh off',
+};
 
 export function PhoneSection(): ReactElement {
   const { networkMonitor } = devControls.services;
@@ -34,6 +41,13 @@ export function PhoneSection(): ReactElement {
       />
       <ListGroup>
         <ToggleRow title="Locked" onChange={devControls.setDeviceLocked} />
+        {POWER_RESTRICTIONS.map((restriction) => (
+          <ToggleRow
+            key={restriction}
+            title={RESTRICTION_TITLES[restriction]}
+            onChange={(isActive) => devControls.setPowerRestriction(restriction, isActive)}
+          />
+        ))}
         <ListRow
           title="Run the background task"
           onPress={() => void devControls.runBackgroundTask()}

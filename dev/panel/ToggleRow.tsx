@@ -5,12 +5,17 @@ import { Toggle } from '@/components/core/Toggle';
 
 interface ToggleRowProps {
   title: string;
+  isInitiallyOn?: boolean;
   onChange: (isOn: boolean) => void;
 }
 
-/** A row with a toggle that starts off and holds its own state. */
-export function ToggleRow({ title, onChange }: ToggleRowProps): ReactElement {
-  const [isOn, setIsOn] = useState(false);
+/** A row with a toggle that holds its own state. */
+export function ToggleRow({
+  title,
+  isInitiallyOn = false,
+  onChange,
+}: ToggleRowProps): ReactElement {
+  const [isOn, setIsOn] = useState(isInitiallyOn);
 
   function handleChange(isNowOn: boolean): void {
     setIsOn(isNowOn);

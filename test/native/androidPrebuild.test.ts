@@ -66,7 +66,7 @@ describe('manifest', () => {
     'android.intent.action.VIEW_PERMISSION_USAGE',
   ])('receives %s, which the privacy link module names too', (action) => {
     expect(readText('app/src/main/AndroidManifest.xml')).toContain(`"${action}"`);
-    expect(readSources('modules/health-privacy-link/*.kt')).toContain(`"${action}"`);
+    expect(readSources('modules/health-connect-support/*.kt')).toContain(`"${action}"`);
   });
 });
 

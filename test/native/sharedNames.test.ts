@@ -25,8 +25,8 @@ describe('module definitions', () => {
 });
 
 it.each([
-  ['onCommand', '*/CompanionBridgeModule.swift', 'src/*/createCompanionBridge.ts'],
-  ['CompanionCommand', '*/CommandRunner.kt', 'src/*/createCompanionBridge.ts'],
+  ['onCommand', '*/CompanionBridgeModule.swift', 'src/*/companionBridge.ts'],
+  ['CompanionCommand', '*/CommandRunner.kt', 'src/*/companionBridge.ts'],
   ['onOwnershipChange', '*/StoreBillingModule.swift', 'src/*/createInAppBilling.ts'],
   ['onOwnershipChange', '*/StoreBillingModule.kt', 'src/*/createInAppBilling.ts'],
   ['snapshotJson', '*/WatchConnection.swift', '*/PhoneConnection.swift'],

@@ -1,18 +1,19 @@
 import { InMemoryHealthStore } from '@/demo/InMemoryHealthStore';
 import { SAMPLE_TYPES, type SampleRecord } from '@/demo/SampleRepository';
 import { SOURCE_NAMES } from '@/demo/sourceNames';
+import { hasMapping } from '@/health/health-connect/mappingTable';
 import type {
   AccessRequest,
   AccessStatus,
   AccessType,
   HealthStoreAvailability,
-  Measurement,
-  SampleFilter,
-  SampleMetadata,
+  SampleQuery,
+  SampleWrite,
 } from '@/health/HealthStore';
 import { HealthStoreError, type HealthStoreErrorCode } from '@/health/HealthStoreError';
 import { getMetric, METRIC_KEYS, type MetricDef, type MetricKey } from '@/metrics/catalog';
 import type { Sample, SleepStage } from '@/metrics/Sample';
+import type { Workout } from '@/metrics/workouts';
 import type { Interval } from '@/time/intervals';
 
 export interface SampleInput extends Interval {
@@ -47,6 +48,7 @@ export class FakeHealthStore extends InMemoryHealthStore {
   readonly accessRequests: AccessRequest[] = [];
   backgroundMetricKeys: MetricKey[] = [];
   openSettingsCount = 0;
+  hasAndroidMetrics = false;
   /** Counts the calls of every `HealthStore` method except the static lookup `supportsMetric`. */
   callCount = 0;
 
@@ -58,6 +60,7 @@ export class FakeHealthStore extends InMemoryHealthStore {
   private availability: HealthStoreAvailability = 'available';
   private isDeviceLocked = false;
   private isBackgroundAccessGranted = true;
+  private isBackgroundAccessSupported = true;
   private isReadAccessDisclosed = true;
 
   /** Returns a function that deletes the sample. */
@@ -72,6 +75,7 @@ export class FakeHealthStore extends InMemoryHealthStore {
   }
 
   clearSamples(): void {
+    this.workouts = [];
     this.repository.replaceRecords(this.getAllRecords(), []);
   }
 
@@ -125,6 +129,17 @@ export class FakeHealthStore extends InMemoryHealthStore {
     this.repository.notifySubscribers(METRIC_KEYS);
   }
 
+  /** Limits the metrics that can be read and written to those of Health Connect. */
+  setAndroidMetrics(isEnabled: boolean): void {
+    this.hasAndroidMetrics = isEnabled;
+    this.repository.notifySubscribers(METRIC_KEYS);
+  }
+
+  /** When false, as in an old Health Connect, no prompt or setting grants background access. */
+  setBackgroundAccessSupported(isSupported: boolean): void {
+    this.isBackgroundAccessSupported = isSupported;
+  }
+
   setBackgroundAccess(isGranted: boolean): void {
     this.isBackgroundAccessGranted = isGranted;
     this.repository.notifySubscribers(METRIC_KEYS);
@@ -152,7 +167,8 @@ export class FakeHealthStore extends InMemoryHealthStore {
 
   override supportsMetric(metric: MetricDef, accessType: AccessType): boolean {
     if (this.unsupportedMetricKeys.includes(metric.key)) return false;
-    return super.supportsMetric(metric, accessType);
+    if (!this.hasAndroidMetrics) return super.supportsMetric(metric, accessType);
+    return hasMapping(metric, accessType);
   }
 
   override async getAccessStatus(metric: MetricDef, accessType: AccessType): Promise<AccessStatus> {
@@ -163,9 +179,13 @@ export class FakeHealthStore extends InMemoryHealthStore {
     return this.deniedMetricKeys.has(metric.key) ? 'denied' : 'granted';
   }
 
+  override supportsBackgroundAccess(): boolean {
+    return this.isBackgroundAccessSupported;
+  }
+
   override async hasBackgroundAccess(): Promise<boolean> {
     this.callCount += 1;
-    return this.isBackgroundAccessGranted;
+    return this.isBackgroundAccessSupported && this.isBackgroundAccessGranted;
   }
 
   override async requestAccess(request: AccessRequest): Promise<void> {
@@ -179,33 +199,34 @@ export class FakeHealthStore extends InMemoryHealthStore {
     this.openSettingsCount += 1;
   }
 
-  /** The other two queries read through this method, so they count and fail in the same way. */
+  /** `queryLatestSample` and `queryStatistics` call this, so they count and fail in the same way. */
   override async querySamples(
     metric: MetricDef,
     since: number,
-    filter?: SampleFilter,
+    query?: SampleQuery,
   ): Promise<Sample[]> {
-    this.callCount += 1;
-    this.assertAvailable();
-    this.assertSupported(metric, 'read');
-    const code = this.getReadErrorCode(metric.key);
-    if (code) throw new HealthStoreError(code, `Cannot read ${metric.key}: code=${code}`);
-
-    const samples = await super.querySamples(metric, since, filter);
+    this.simulateRead(metric);
+    const samples = await super.querySamples(metric, since, query);
     const isDenied = this.deniedMetricKeys.has(metric.key);
     return isDenied ? samples.filter((sample) => sample.isOwn) : samples;
   }
 
-  override async writeSample(
+  override async queryWorkouts(since: number): Promise<Workout[]> {
+    this.simulateRead(getMetric('exercise_time'));
+    return this.deniedMetricKeys.has('exercise_time') ? [] : super.queryWorkouts(since);
+  }
+
+  override async writeSamples(metric: MetricDef, writes: readonly SampleWrite[]): Promise<void> {
+    this.simulateWrite(metric);
+    await super.writeSamples(metric, writes);
+  }
+
+  override async deleteSamples(
     metric: MetricDef,
-    measurement: Measurement,
-    metadata: SampleMetadata,
+    syncIdentifiers: readonly string[],
   ): Promise<void> {
-    this.callCount += 1;
-    this.assertAvailable();
-    const code = this.deniedMetricKeys.has(metric.key) ? 'accessDenied' : this.writeErrorCode;
-    if (code) throw new HealthStoreError(code, `Cannot write ${metric.key}: code=${code}`);
-    await super.writeSample(metric, measurement, metadata);
+    this.simulateWrite(metric);
+    await super.deleteSamples(metric, syncIdentifiers);
   }
 
   override subscribeToChanges(metric: MetricDef, callback: () => void): () => void {
@@ -225,6 +246,21 @@ export class FakeHealthStore extends InMemoryHealthStore {
 
   private getAllRecords(): SampleRecord[] {
     return SAMPLE_TYPES.flatMap((sampleType) => this.repository.getRecords(sampleType));
+  }
+
+  private simulateRead(metric: MetricDef): void {
+    this.callCount += 1;
+    this.assertAvailable();
+    this.assertSupported(metric, 'read');
+    const code = this.getReadErrorCode(metric.key);
+    if (code) throw new HealthStoreError(code, `Cannot read ${metric.key}: code=${code}`);
+  }
+
+  private simulateWrite(metric: MetricDef): void {
+    this.callCount += 1;
+    this.assertAvailable();
+    const code = this.deniedMetricKeys.has(metric.key) ? 'accessDenied' : this.writeErrorCode;
+    if (code) throw new HealthStoreError(code, `Cannot write ${metric.key}: code=${code}`);
   }
 
   private getReadErrorCode(metricKey: MetricKey): HealthStoreErrorCode | null {

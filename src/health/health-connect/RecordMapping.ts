@@ -9,7 +9,7 @@ import type {
 import type { Bucket, Sample } from '@/metrics/Sample';
 
 /** A sample without its source. */
-export type RecordValue = Omit<Sample, 'sourceName' | 'isOwn'>;
+export type RecordValue = Omit<Sample, 'sourceId' | 'sourceName' | 'isOwn'>;
 
 export type Statistics = Pick<Bucket, 'value' | 'min' | 'max'>;
 

@@ -3,7 +3,6 @@ import { range as createRange } from 'd3-array';
 import {
   aggregateGroupByDuration,
   aggregateGroupByPeriod,
-  aggregateRecord,
   type AggregateRequest,
   type AggregateResultRecordType,
   type AggregationGroupResult,
@@ -16,7 +15,7 @@ import { DAY_MS, MINUTE_MS } from '@/time/durations';
 import type { Interval } from '@/time/intervals';
 
 import type { AggregateMapping } from './RecordMapping';
-import { createTimeRangeFilter } from './timeRanges';
+import { aggregateRecord, createTimeRangeFilter } from './requests';
 
 /** A request is limited to 5,000 groups, and its response to Binder's 1 MB transaction buffer. */
 const HOURLY_REQUEST_DURATION_MS = 20 * DAY_MS;

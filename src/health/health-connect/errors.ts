@@ -2,32 +2,31 @@ import { z } from 'zod';
 
 import { HealthStoreError, type HealthStoreErrorCode } from '@/health/HealthStoreError';
 
-type Operation = 'read' | 'backgroundRead' | 'write';
+import type { AccessType } from '../HealthStore';
 
 const nativeErrorSchema = z.object({ code: z.string() });
 
-function getErrorCode(error: unknown, operation: Operation): HealthStoreErrorCode {
-  // An exhausted quota has no code of its own.
-  if (/quota|rate.?limit/i.test(String(error))) return 'deferred';
+function getErrorCode(error: unknown, accessType: AccessType): HealthStoreErrorCode {
+  // Neither an exhausted quota nor a refused background read has a code of its own.
+  if (/quota|rate.?limit|must be in foreground/i.test(String(error))) return 'deferred';
 
   switch (nativeErrorSchema.safeParse(error).data?.code) {
     case 'PERMISSION_ERROR':
-      // A missing background permission is indistinguishable from a denied record type.
-      return operation === 'backgroundRead' ? 'deferred' : 'accessDenied';
+      return 'accessDenied';
     case 'SERVICE_UNAVAILABLE':
     case 'SDK_VERSION_ERROR':
     case 'CLIENT_NOT_INITIALIZED':
       return 'unavailable';
     case 'ARGUMENT_VALIDATION_ERROR':
-      return operation === 'write' ? 'invalidSample' : 'unknown';
+      return accessType === 'write' ? 'invalidSample' : 'unknown';
     default:
       return 'unknown';
   }
 }
 
-export function convertError(cause: unknown, operation: Operation): HealthStoreError {
+export function convertError(cause: unknown, accessType: AccessType): HealthStoreError {
   if (cause instanceof HealthStoreError) return cause;
-  return new HealthStoreError(getErrorCode(cause, operation), String(cause), { cause });
+  return new HealthStoreError(getErrorCode(cause, accessType), String(cause), { cause });
 }
 
 /**
@@ -36,4 +35,9 @@ export function convertError(cause: unknown, operation: Operation): HealthStoreE
  */
 export function isZeroLengthRecordError(error: unknown): boolean {
   return String(error).includes('startTime must be before endTime');
+}
+
+/** Before Android 14, deleting a record that does not exist fails the whole request. */
+export function isMissingRecordError(error: unknown): boolean {
+  return /invalid UID/i.test(String(error));
 }

@@ -2,8 +2,10 @@
 import { secondsInMinute } from 'date-fns/constants';
 import type { AggregateResult } from 'react-native-health-connect';
 
-import type { MetricKey } from '@/metrics/catalog';
+import { HealthStoreError } from '@/health/HealthStoreError';
+import type { MetricDef, MetricKey } from '@/metrics/catalog';
 
+import type { AccessType } from '../HealthStore';
 import {
   parseInstant,
   parseInterval,
@@ -36,7 +38,8 @@ function parseHeartRateAggregate(aggregate: AggregateResult<'RestingHeartRate'>)
 
 /**
  * `null` marks a metric that Health Connect lacks.
- * Integer fields are rounded because the library truncates.
+ * Google Play requires a purpose for each write permission, so a type that no hub sensor measures
+ * has no `createRecord`. Integer fields are rounded because the library truncates.
  */
 export const MAPPING_TABLE: Record<MetricKey, RecordMapping | AggregateMapping | null> = {
   steps: defineAggregateMapping({
@@ -96,11 +99,6 @@ export const MAPPING_TABLE: Record<MetricKey, RecordMapping | AggregateMapping |
     recordType: 'WheelchairPushes',
     parseRecord: (record) => parseInterval(record, record.count),
     parseAggregate: (aggregate) => createTotal(aggregate.COUNT_TOTAL),
-    createRecord: ({ value, interval }) => ({
-      recordType: 'WheelchairPushes',
-      ...interval,
-      count: Math.round(value),
-    }),
   }),
   heart_rate: defineAggregateMapping<'HeartRate'>({
     recordType: 'HeartRate',
@@ -325,11 +323,20 @@ export const MAPPING_TABLE: Record<MetricKey, RecordMapping | AggregateMapping |
   mindful_minutes: defineMapping({
     recordType: 'MindfulnessSession',
     parseRecord: parseSession,
-    createRecord: ({ interval }) => ({
-      recordType: 'MindfulnessSession',
-      ...interval,
-      mindfulnessSessionType: UNKNOWN,
-    }),
   }),
   time_in_daylight: null,
 };
+
+/** Throws `unavailable` for a metric that Health Connect lacks. */
+export function getMapping(metric: MetricDef): RecordMapping | AggregateMapping {
+  const mapping = MAPPING_TABLE[metric.key];
+  if (!mapping) {
+    throw new HealthStoreError('unavailable', `Health Connect has no record for ${metric.key}`);
+  }
+  return mapping;
+}
+
+export function hasMapping(metric: MetricDef, accessType: AccessType): boolean {
+  const mapping = MAPPING_TABLE[metric.key];
+  return mapping !== null && (accessType === 'read' || 'createRecord' in mapping);
+}

@@ -1,7 +1,8 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import type { RecordResult } from 'react-native-health-connect';
+import type { RecordResult, RecordType } from 'react-native-health-connect';
 
-import type { SleepStage } from '@/metrics/Sample';
+import type { Sample, SleepStage } from '@/metrics/Sample';
+import type { Interval } from '@/time/intervals';
 
 import type { RecordValue } from './RecordMapping';
 
@@ -20,6 +21,41 @@ const SLEEP_STAGES: Record<number, SleepStage> = {
   6: 'rem',
   7: 'awake',
 };
+
+/** Health Connect identifies a source only by its package, whose label Android hides from apps. */
+const APP_NAMES: Record<string, string> = {
+  'com.fitbit.FitbitMobile': 'Fitbit',
+  'com.garmin.android.apps.connectmobile': 'Garmin Connect',
+  'com.google.android.apps.fitness': 'Google Fit',
+  'com.huami.watch.hmwatchmanager': 'Zepp',
+  'com.myfitnesspal.android': 'MyFitnessPal',
+  'com.ouraring.oura': 'Oura',
+  'com.sec.android.app.shealth': 'Samsung Health',
+  'com.strava': 'Strava',
+  'com.urbandroid.sleep': 'Sleep as Android',
+  'com.whoop.android': 'WHOOP',
+  'com.withings.wiscale2': 'Withings',
+  'com.xiaomi.wearable': 'Mi Fitness',
+  'fi.polar.polarflow': 'Polar Flow',
+  'nodomain.freeyourgadget.gadgetbridge': 'Gadgetbridge',
+};
+
+/** An own record's device model is the name of the binding that wrote it. */
+export function parseSource({
+  metadata,
+}: RecordResult<RecordType>): Pick<Sample, 'sourceId' | 'sourceName'> {
+  const { dataOrigin = '', device } = metadata ?? {};
+  return { sourceId: dataOrigin, sourceName: device?.model || APP_NAMES[dataOrigin] || null };
+}
+
+export function parseRecordInterval(record: object): Interval {
+  const {
+    time = '',
+    startTime = time,
+    endTime = time,
+  }: Partial<IsoInterval & { time: string }> = record;
+  return { startTime: Date.parse(startTime), endTime: Date.parse(endTime) };
+}
 
 export function parseInstant({ time }: { time: string }, value: number): RecordValue[] {
   return parseInterval({ startTime: time, endTime: time }, value);

@@ -12,7 +12,12 @@ import {
 import type { AccessRequest, AccessStatus, AccessType } from '@/health/HealthStore';
 import type { MetricDef } from '@/metrics/catalog';
 
-import { DIASTOLIC_MAPPING, MAPPING_TABLE, SYSTOLIC_MAPPING } from './mappingTable';
+import {
+  DIASTOLIC_MAPPING,
+  MAPPING_TABLE,
+  SYSTOLIC_MAPPING,
+  WORKOUT_IDENTIFIER,
+} from './mappingTable';
 
 /** HealthKit authorizes a correlation through its members, and refuses the correlation type. */
 const BLOOD_PRESSURE_IDENTIFIERS = [SYSTOLIC_MAPPING.identifier, DIASTOLIC_MAPPING.identifier];
@@ -22,10 +27,17 @@ export function supportsMetric(metric: MetricDef, accessType: AccessType): boole
   return isObjectTypeAvailable(identifier) && (accessType === 'read' || !isReadOnly);
 }
 
-function getReadIdentifiers(metric: MetricDef): SampleTypeIdentifier[] {
+/** Returns the sample types whose changes concern the metric. */
+export function getObservedIdentifiers(metric: MetricDef): SampleTypeIdentifier[] {
   if (!supportsMetric(metric, 'read')) return [];
   const { identifier } = MAPPING_TABLE[metric.key];
-  return metric.kind === 'correlation' ? BLOOD_PRESSURE_IDENTIFIERS : [identifier];
+  return metric.key === 'exercise_time' ? [identifier, WORKOUT_IDENTIFIER] : [identifier];
+}
+
+function getReadIdentifiers(metric: MetricDef): SampleTypeIdentifier[] {
+  return metric.kind === 'correlation'
+    ? BLOOD_PRESSURE_IDENTIFIERS
+    : getObservedIdentifiers(metric);
 }
 
 /** Omits read-only types, one of which would make HealthKit reject the whole request. */

@@ -12,7 +12,12 @@ import { difference } from 'd3-array';
 import { getHealthStoreErrorCode } from '@/health/HealthStoreError';
 
 import { throwStoreError } from './errors';
-import { MAPPING_TABLE } from './mappingTable';
+import { MAPPING_TABLE, WORKOUT_IDENTIFIER } from './mappingTable';
+
+const ALL_IDENTIFIERS: SampleTypeIdentifier[] = [
+  ...Object.values(MAPPING_TABLE).map((mapping) => mapping.identifier),
+  WORKOUT_IDENTIFIER,
+];
 
 /**
  * Stores the types that native code observes from the start of every launch, and restarts their
@@ -42,8 +47,7 @@ export async function updateDelivery(identifiers: SampleTypeIdentifier[]): Promi
     return;
   }
   // An earlier launch may have enabled any type. Those that were never authorized can reject.
-  const allIdentifiers = Object.values(MAPPING_TABLE).map((mapping) => mapping.identifier);
-  const otherIdentifiers = [...difference(allIdentifiers, identifiers)];
+  const otherIdentifiers = [...difference(ALL_IDENTIFIERS, identifiers)];
   await Promise.allSettled(otherIdentifiers.map((type) => disableBackgroundDelivery(type)));
   await Promise.all(identifiers.map(enableDelivery));
 }

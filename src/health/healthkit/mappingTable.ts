@@ -19,6 +19,8 @@ type CategoryMapping = { identifier: CategoryTypeIdentifierWriteable } & (
 
 export const SLEEP_IDENTIFIER = 'HKCategoryTypeIdentifierSleepAnalysis';
 
+export const WORKOUT_IDENTIFIER = 'HKWorkoutTypeIdentifier';
+
 export const SYSTOLIC_MAPPING = {
   identifier: 'HKQuantityTypeIdentifierBloodPressureSystolic',
   unit: 'mmHg',

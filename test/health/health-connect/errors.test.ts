@@ -1,7 +1,12 @@
 import { getMetric } from '@/metrics/catalog';
 
 import { createMeasurement, SAMPLE_METADATA } from '../sampleFixtures';
-import { createNativeError, healthConnect, setUpHealthConnect } from './setUpHealthConnect';
+import {
+  createNativeError,
+  grantReadAccess,
+  healthConnect,
+  setUpHealthConnect,
+} from './setUpHealthConnect';
 
 const weight = getMetric('weight');
 
@@ -13,6 +18,8 @@ describe('errors', () => {
     ['CLIENT_NOT_INITIALIZED', 'Client is not initialized', 'unavailable'],
     ['SERVICE_UNAVAILABLE', 'API call quota exceeded', 'deferred'],
     ['UNDERLYING_ERROR', 'Rate limited request', 'deferred'],
+    ['UNDERLYING_ERROR', 'app.vitalume must be in foreground to read [Weight]', 'deferred'],
+    ['PERMISSION_ERROR', 'app.vitalume must be in foreground to call aggregate method', 'deferred'],
     ['UNDERLYING_ERROR', 'Binding died', 'unknown'],
     ['ARGUMENT_VALIDATION_ERROR', 'Invalid page size', 'unknown'],
     ['IO_EXCEPTION', 'Disk is full', 'unknown'],
@@ -23,12 +30,27 @@ describe('errors', () => {
     await expect(store.queryLatestSample(weight)).rejects.toMatchObject({ code });
   });
 
-  it('defers a read that lacks permission in the background', async () => {
-    const { store, appState } = setUpHealthConnect();
-    appState.setInForeground(false);
-    healthConnect.readRecords.mockRejectedValue(createNativeError('PERMISSION_ERROR'));
+  it.each([
+    ['accessDenied', ['Steps', 'BackgroundAccessPermission']],
+    ['accessDenied', ['Steps']],
+    ['deferred', ['Weight']],
+  ] as const)(
+    'rejects a background read of weight as %s with access to %j',
+    async (code, recordTypes) => {
+      const { store, appState } = setUpHealthConnect();
+      appState.setInForeground(false);
+      grantReadAccess(...recordTypes);
 
-    await expect(store.querySamples(weight, 0)).rejects.toMatchObject({ code: 'deferred' });
+      await expect(store.querySamples(weight, 0)).rejects.toMatchObject({ code });
+    },
+  );
+
+  it('reads without background access while a launcher shortcut is in the foreground', async () => {
+    const { store, appState, supportModule } = setUpHealthConnect();
+    appState.setInForeground(false);
+    supportModule.isProcessInForeground.mockReturnValue(true);
+
+    expect(await store.querySamples(weight, 0)).toEqual([]);
   });
 
   it('denies a write that lacks permission in the background', async () => {
@@ -36,7 +58,9 @@ describe('errors', () => {
     appState.setInForeground(false);
     healthConnect.insertRecords.mockRejectedValue(createNativeError('PERMISSION_ERROR'));
 
-    const result = store.writeSample(weight, createMeasurement(71.4), SAMPLE_METADATA);
+    const result = store.writeSamples(weight, [
+      { measurement: createMeasurement(71.4), metadata: SAMPLE_METADATA },
+    ]);
 
     await expect(result).rejects.toMatchObject({ code: 'accessDenied' });
   });

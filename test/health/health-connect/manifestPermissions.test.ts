@@ -14,7 +14,6 @@ const READ_WRITE_NAMES = [
   'HEIGHT',
   'HYDRATION',
   'LEAN_BODY_MASS',
-  'MINDFULNESS',
   'NUTRITION',
   'OXYGEN_SATURATION',
   'RESPIRATORY_RATE',
@@ -23,7 +22,6 @@ const READ_WRITE_NAMES = [
   'STEPS',
   'VO2_MAX',
   'WEIGHT',
-  'WHEELCHAIR_PUSHES',
 ];
 
 describe('HEALTH_CONNECT_PERMISSIONS', () => {
@@ -32,6 +30,8 @@ describe('HEALTH_CONNECT_PERMISSIONS', () => {
       ...READ_WRITE_NAMES.flatMap((name) => [`READ_${name}`, `WRITE_${name}`]),
       'READ_BASAL_METABOLIC_RATE',
       'READ_EXERCISE',
+      'READ_MINDFULNESS',
+      'READ_WHEELCHAIR_PUSHES',
       'READ_HEALTH_DATA_HISTORY',
       'READ_HEALTH_DATA_IN_BACKGROUND',
     ].map((name) => `android.permission.health.${name}`);

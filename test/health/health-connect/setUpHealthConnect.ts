@@ -1,10 +1,14 @@
+import { randomUUID } from 'node:crypto';
+
 import * as expoLinking from 'expo-linking';
 import * as library from 'react-native-health-connect';
 import { createStore } from 'zustand/vanilla';
 
-import { createHealthConnectStore } from '@/health/health-connect/createHealthConnectStore';
+import { createHealthConnectStore } from '@/health/health-connect/healthConnectStore';
+import { MAPPING_TABLE } from '@/health/health-connect/mappingTable';
 
 import { FakeClock } from '../../support/FakeClock';
+import { FakeStorage } from '../../support/FakeStorage';
 
 jest.mock('react-native', () => ({ NativeModules: {}, Platform: { select: () => undefined } }));
 jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
@@ -31,10 +35,29 @@ export function mockRecordPages(...pages: object[][]) {
   });
 }
 
-export function grantReadAccess(...recordTypes: library.RecordType[]) {
+export function grantReadAccess(
+  ...recordTypes: (library.RecordType | 'BackgroundAccessPermission')[]
+) {
   healthConnect.getGrantedPermissions.mockResolvedValue(
     recordTypes.map((recordType) => ({ accessType: 'read', recordType })),
   );
+}
+
+export const NO_CHANGES: library.GetChangesResults = {
+  upsertionChanges: [],
+  deletionChanges: [],
+  nextChangesToken: 'token',
+  changesTokenExpired: false,
+  hasMore: false,
+};
+
+/** Queues one page of changes. */
+export function mockChanges(changes: object) {
+  healthConnect.getChanges.mockResolvedValueOnce({ ...NO_CHANGES, ...changes });
+}
+
+export function getSentTokens() {
+  return healthConnect.getChanges.mock.calls.map(([request]) => request.changesToken);
 }
 
 function createAppState() {
@@ -46,17 +69,36 @@ function createAppState() {
   };
 }
 
-/** Resets the mocked library to an empty Health Connect and returns a store over it. */
+/** Resets the mocked library to an empty, readable Health Connect and returns a store over it. */
 export function setUpHealthConnect() {
   jest.resetAllMocks();
   healthConnect.initialize.mockResolvedValue(true);
-  healthConnect.getGrantedPermissions.mockResolvedValue([]);
+  grantReadAccess(...Object.values(MAPPING_TABLE).flatMap((mapping) => mapping?.recordType ?? []));
+  healthConnect.getChanges.mockResolvedValue(NO_CHANGES);
   healthConnect.readRecords.mockResolvedValue({ records: [] });
   healthConnect.aggregateGroupByDuration.mockResolvedValue([]);
   healthConnect.aggregateGroupByPeriod.mockResolvedValue([]);
 
   const clock = new FakeClock();
   const appState = createAppState();
-  const store = createHealthConnectStore({ clock, appState, packageName: OWN_PACKAGE });
-  return { store, clock, appState };
+  const storage = new FakeStorage();
+  const supportModule = {
+    hasFeature: jest.fn(() => true),
+    isProcessInForeground: jest.fn(appState.isInForeground),
+  };
+
+  /** A second store stands for the next process, which has only the storage of the first. */
+  function createHealthStore() {
+    return createHealthConnectStore({
+      clock,
+      appState,
+      storage,
+      supportModule,
+      packageName: OWN_PACKAGE,
+      createUuid: randomUUID,
+      showSystemPrompt: (openPrompt) => openPrompt(),
+    });
+  }
+
+  return { store: createHealthStore(), createHealthStore, clock, appState, storage, supportModule };
 }

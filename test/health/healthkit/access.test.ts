@@ -74,7 +74,7 @@ describe('requestAccess', () => {
     await store.requestAccess({ read: metrics, write: metrics });
 
     expect(healthKit.requestAuthorization).toHaveBeenCalledWith({
-      toRead: ['HKQuantityTypeIdentifierAppleExerciseTime'],
+      toRead: ['HKQuantityTypeIdentifierAppleExerciseTime', 'HKWorkoutTypeIdentifier'],
       toShare: [],
     });
   });

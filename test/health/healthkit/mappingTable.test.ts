@@ -59,7 +59,9 @@ describe('quantity types', () => {
   });
 
   it.each(WRITABLE_QUANTITIES)('writes %s to %s in %s', async (key, type, unit, nativeValue) => {
-    await store.writeSample(getMetric(key), createMeasurement(25), SAMPLE_METADATA);
+    await store.writeSamples(getMetric(key), [
+      { measurement: createMeasurement(25), metadata: SAMPLE_METADATA },
+    ]);
 
     expect(healthKit.saveQuantitySample.mock.lastCall?.slice(0, 3)).toEqual([
       `HKQuantityTypeIdentifier${type}`,
@@ -90,7 +92,12 @@ describe('category types', () => {
     healthKit.queryCategorySamples.mockResolvedValue([createNativeSample({})]);
 
     expect(await store.querySamples(getMetric('mindful_minutes'), 0)).toEqual([
-      { ...createMeasurement(60), sourceName: 'Apple Watch', isOwn: false },
+      {
+        ...createMeasurement(60),
+        sourceId: 'com.apple.health',
+        sourceName: 'Apple Watch',
+        isOwn: false,
+      },
     ]);
   });
 
@@ -99,7 +106,9 @@ describe('category types', () => {
     ['time_in_bed', 'HKCategoryTypeIdentifierSleepAnalysis', 0],
     ['mindful_minutes', 'HKCategoryTypeIdentifierMindfulSession', 0],
   ] as const)('writes %s to %s with value %d', async (key, identifier, value) => {
-    await store.writeSample(getMetric(key), createMeasurement(25), SAMPLE_METADATA);
+    await store.writeSamples(getMetric(key), [
+      { measurement: createMeasurement(25), metadata: SAMPLE_METADATA },
+    ]);
 
     expect(healthKit.saveCategorySample).toHaveBeenCalledWith(
       identifier,

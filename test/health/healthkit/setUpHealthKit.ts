@@ -1,7 +1,7 @@
 import * as library from '@kingstinct/react-native-healthkit';
 import * as expoLinking from 'expo-linking';
 
-import { createHealthKitStore } from '@/health/healthkit/createHealthKitStore';
+import { createHealthKitStore } from '@/health/healthkit/healthKitStore';
 
 import { FakeClock } from '../../support/FakeClock';
 
