@@ -39,6 +39,7 @@ export interface Sensor {
 /** The entity registry's entries for device sensors. It keeps their states in `entityStore`. */
 export class SensorRegistry {
   private readonly sensors = new Set<Sensor>();
+  private readonly removedSensors = new Set<Sensor>();
 
   constructor(
     private readonly entityStore: EntityStore,
@@ -73,31 +74,16 @@ export class SensorRegistry {
     return entityId;
   }
 
+  /** A sensor that was removed gets its entity ID and options back. */
   registerSensor(device: Device, config: SensorConfig): void {
-    const existingSensor = this.findDeviceSensor(device, config.unique_id);
-    if (existingSensor) return this.updateConfig(existingSensor, config);
-
-    // The fake has no area registry, so an area's ID is also its name.
-    const fullName = [device.userOptions.area_id, getDeviceName(device), config.name].join(' ');
-    const sensor: Sensor = {
-      id: createHexId(),
-      entityId: this.createEntityId('sensor', fullName),
-      device,
-      originalName: config.name.charAt(0).toUpperCase() + config.name.slice(1),
-      config,
-      savedValues: { state: null, attributes: {} },
-      userOptions: {
-        name: null,
-        icon: null,
-        area_id: null,
-        disabled_by: null,
-        hidden_by: null,
-        labels: [],
-        aliases: [null],
-      },
-    };
+    const sensor =
+      [...this.sensors, ...this.removedSensors].find(
+        (candidate) =>
+          candidate.device === device && candidate.config.unique_id === config.unique_id,
+      ) ?? this.createSensor(device, config);
+    this.removedSensors.delete(sensor);
     this.sensors.add(sensor);
-    this.writeState(sensor);
+    this.updateConfig(sensor, config);
   }
 
   updateConfig(sensor: Sensor, changes: Partial<SensorConfig>): void {
@@ -119,6 +105,7 @@ export class SensorRegistry {
 
   removeSensor(sensor: Sensor): void {
     this.sensors.delete(sensor);
+    this.removedSensors.add(sensor);
     this.entityStore.deleteEntity(sensor.entityId);
   }
 
@@ -136,6 +123,29 @@ export class SensorRegistry {
   /** Applies a changed device name to the friendly names. */
   writeDeviceStates(device: Device): void {
     for (const sensor of this.listSensors(device)) this.writeState(sensor);
+  }
+
+  private createSensor(device: Device, config: SensorConfig): Sensor {
+    // The fake has no area registry, so an area's ID is also its name.
+    const { area_id: areaName, name_by_user: editedName } = device.userOptions;
+    const fullName = [areaName, editedName, device.registration.device_name, config.name].join(' ');
+    return {
+      id: createHexId(),
+      entityId: this.createEntityId('sensor', fullName),
+      device,
+      originalName: config.name.charAt(0).toUpperCase() + config.name.slice(1),
+      config,
+      savedValues: { state: null, attributes: {} },
+      userOptions: {
+        name: null,
+        icon: null,
+        area_id: null,
+        disabled_by: null,
+        hidden_by: null,
+        labels: [],
+        aliases: [null],
+      },
+    };
   }
 
   private isInUse(entityId: string): boolean {

@@ -117,7 +117,8 @@ function serializeTracker(device: Device): object {
     id: device.id,
     entity_id: device.trackerEntityId,
     unique_id: device.registration.device_id,
-    original_name: null,
+    original_name: '',
+    entity_category: 'diagnostic',
   };
 }
 

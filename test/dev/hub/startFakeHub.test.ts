@@ -222,6 +222,23 @@ describe('device sensors', () => {
     });
   });
 
+  it('prefixes a new entity ID with the name that a user gave the device', async () => {
+    hub.editDevice(hub.listDevices()[0]!.id, { name_by_user: 'Phone' });
+
+    await registerWeight({ unique_id: 'steps', name: 'Steps' });
+
+    expect(hub.getEntity('sensor.phone_health_steps')?.state).toBe('71.4');
+  });
+
+  it('gives a removed sensor its edited entity ID back', async () => {
+    hub.editSensor('sensor.health_weight', { new_entity_id: 'sensor.my_weight' });
+    hub.removeSensor('sensor.my_weight');
+
+    await registerWeight();
+
+    expect(hub.getEntity('sensor.my_weight')?.state).toBe('71.4');
+  });
+
   it('adds a suffix to an entity ID that a REST state has', async () => {
     await pushSteps();
 
