@@ -51,7 +51,7 @@ button {
 
   &.primary {
     border-color: transparent;
-    background: var(--accent);
+    background: var(--accentFill);
     color: var(--textOnAccent);
   }
 }
