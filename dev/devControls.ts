@@ -2,7 +2,7 @@ import type { Reply } from '@/commands/commandSchema';
 import type { WatchSnapshot } from '@/commands/watchSnapshotSchema';
 import type { MetricKey } from '@/metrics/catalog';
 import type { Workout } from '@/metrics/workouts';
-import type { Runtime } from '@/runtime/createRuntime';
+import type { Runtime } from '@/runtime/runtime';
 import type { NotificationPermission, PowerRestriction } from '@/runtime/Services';
 import type { Interval } from '@/time/intervals';
 

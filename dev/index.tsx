@@ -2,7 +2,7 @@ import { registerRootComponent } from 'expo';
 import { lazy, Suspense } from 'react';
 import { Platform } from 'react-native';
 
-import { createRuntime } from '@/runtime/createRuntime';
+import { createRuntime } from '@/runtime/runtime';
 
 import { createDevControls } from './devControls';
 import { createDevServices } from './devServices';

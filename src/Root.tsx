@@ -1,7 +1,8 @@
 import { ExpoRoot } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import type { Runtime } from './runtime/createRuntime';
+import type { Runtime } from '@/runtime/runtime';
+
 import { AppProviders } from './screens/navigation/AppProviders';
 
 const routeModules = require.context('../app');

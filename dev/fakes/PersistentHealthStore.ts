@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { generateSamples } from '@/demo/generateSamples';
+import { generateSamples } from '@/demo/demoHealthStore';
 import type { AccessRequest, SampleWrite } from '@/health/HealthStore';
 import { getMetric, type MetricDef, type MetricKey } from '@/metrics/catalog';
 import type { Workout } from '@/metrics/workouts';

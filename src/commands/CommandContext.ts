@@ -1,5 +1,5 @@
 import type { Localizer } from '@/i18n/localizer';
-import type { SyncContext } from '@/sync/createSyncContext';
+import type { SyncContext } from '@/sync/syncContext';
 
 /** The state of the app for one command, catalog or watch snapshot. */
 export interface CommandContext extends SyncContext {

@@ -1,6 +1,6 @@
 import { useCallback, useSyncExternalStore } from 'react';
 
-import type { AppMode } from '@/runtime/createActiveContext';
+import type { AppMode } from '@/runtime/contextManager';
 import type { Clock } from '@/time/clock';
 
 import { useRuntime, useSyncContext } from './runtime';

@@ -3,8 +3,9 @@ import { createContext, use, useEffect, useReducer } from 'react';
 import { useStore } from 'zustand';
 
 import type { Localizer } from '@/i18n/localizer';
-import type { ActiveContext } from '@/runtime/createActiveContext';
-import type { Runtime } from '@/runtime/createRuntime';
+import type { ActiveContext, AppMode } from '@/runtime/contextManager';
+import type { Runtime } from '@/runtime/runtime';
+import type { ReportError } from '@/stores/diagnostics';
 import { SECOND_MS } from '@/time/durations';
 
 export const RuntimeReactContext = createContext<Runtime | null>(null);
@@ -38,4 +39,16 @@ export function useNow(intervalMs = 30 * SECOND_MS): number {
   const [tickCount, countTick] = useReducer((count: number) => count + 1, 0);
   useEffect(() => clock.startTimer(countTick, intervalMs), [clock, intervalMs, tickCount]);
   return clock.getTime();
+}
+
+export function useAppMode(): AppMode {
+  return useSyncContext().mode;
+}
+
+export function useTimeZone(): string {
+  return useRuntime().services.clock.getTimeZone();
+}
+
+export function useReportError(): ReportError {
+  return useRuntime().diagnostics.reportError;
 }

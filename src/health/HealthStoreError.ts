@@ -32,7 +32,7 @@ export const DEFERRAL_CODES = ['deviceLocked', 'deferred'] as const;
 
 export type DeferralCode = (typeof DEFERRAL_CODES)[number];
 
-export type ReadFailure = DeferralCode | 'noAccess' | 'readFailed';
+export type ReadFailure = DeferralCode | 'accessDenied' | 'readFailed';
 
 export function isDeferralCode(code: string | null): code is DeferralCode {
   return DEFERRAL_CODES.some((deferralCode) => deferralCode === code);
@@ -41,5 +41,5 @@ export function isDeferralCode(code: string | null): code is DeferralCode {
 export function classifyReadError(error: unknown): ReadFailure {
   const code = getHealthStoreErrorCode(error);
   if (isDeferralCode(code)) return code;
-  return code === 'accessDenied' ? 'noAccess' : 'readFailed';
+  return code === 'accessDenied' ? code : 'readFailed';
 }

@@ -1,7 +1,7 @@
 import { slugify } from 'transliteration';
 import { z } from 'zod';
 
-import type { MetricKey } from '@/metrics/catalog';
+import type { SensorKey } from '@/metrics/sensors';
 
 import { cleanPastedText } from './cleanPastedText';
 
@@ -46,9 +46,9 @@ export const personNameSchema = z
   .refine((name) => getNameSlug(name).length <= MAX_NAME_SLUG_LENGTH, abortWithCode('nameTooLong'));
 
 /** `personName` is an output of `personNameSchema`, or null when one person pushes to the hub. */
-export function getDefaultEntityId(metricKey: MetricKey, personName: string | null): string {
-  if (personName === null) return `sensor.health_${metricKey}`;
-  return `sensor.health_${getNameSlug(personName)}_${metricKey}`;
+export function getDefaultEntityId(sensorKey: SensorKey, personName: string | null): string {
+  if (personName === null) return `sensor.health_${sensorKey}`;
+  return `sensor.health_${getNameSlug(personName)}_${sensorKey}`;
 }
 
 function getNameSlug(name: string): string {

@@ -1,9 +1,7 @@
 import { z } from 'zod';
 
-import { parseResponse } from './errorClassification';
-import type { HubEndpoint } from './HubEndpoint';
 import { HubError } from './HubError';
-import { sendHubRequest } from './sendHubRequest';
+import { type HubEndpoint, parseResponse, sendHubRequest } from './hubHttp';
 
 const statusSchema = z.object({ message: z.literal('API running.') });
 

@@ -2,12 +2,12 @@ import { union } from 'd3-array';
 
 import type { Connection } from '@/hub/connection';
 import { HubError } from '@/hub/HubError';
-import { getWifiSubnet } from '@/hub/selectRoutes';
+import { getWifiSubnet } from '@/hub/routes';
 import { testConnection } from '@/hub/testConnection';
 import type { MetricKey } from '@/metrics/catalog';
-import { createSyncStores } from '@/sync/syncStores';
+import { deleteSyncData } from '@/sync/syncContext';
 
-import type { ContextManager } from './createContextManager';
+import type { ContextManager } from './contextManager';
 import type { RuntimeDependencies } from './runtimeStores';
 
 /** Outputs of `createHubUrlSchema` and `accessTokenSchema`. */
@@ -38,6 +38,7 @@ function mergeCredentials(
   const isSameHub = hasSameAddress || previous?.token === credentials.token;
   return {
     ...credentials,
+    isAdministrator: true,
     remoteUrl: isLocal && isSameHub ? previous.remoteUrl : null,
     homeSubnets: [
       ...union(hasSameAddress ? previous.homeSubnets : [], isLocal && subnet ? [subnet] : []),
@@ -54,7 +55,14 @@ function requireConnection({ connection }: { connection: Connection | null }): C
 }
 
 export function createConnectionActions(
-  { connectionStore, preferenceStore, keyValueStorage, networkMonitor }: RuntimeDependencies,
+  {
+    connectionStore,
+    preferenceStore,
+    keyValueStorage,
+    networkMonitor,
+    diagnostics,
+    clock,
+  }: RuntimeDependencies,
   { replaceContext, waitForContext }: ContextManager,
 ): ConnectionActions {
   function updateConnection(
@@ -73,7 +81,7 @@ export function createConnectionActions(
   /** Retries the queue and updates the hub status after the usable addresses changed. */
   async function startSyncRun(): Promise<void> {
     const context = await waitForContext();
-    void context.runSync('settingsChange', { ignoresBackoff: true });
+    void context.engine.runSync('networkChange');
   }
 
   return {
@@ -88,14 +96,13 @@ export function createConnectionActions(
       });
 
       const context = await waitForContext();
-      await context.statusStore.commitChange(() => ({ hubStatus: 'ok' }));
-      if (context.mode === 'connected') void context.runSync('manual');
-      else await context.clearPushState();
+      if (context.mode === 'connected') void context.engine.runSync('manual');
+      else await context.metrics.resetHubState();
     },
 
     completeSetup: (metricKeys) =>
       replaceContext(async (context) => {
-        await context.enableInitialPushes(metricKeys);
+        await context.metrics.enableInitialPushes(metricKeys);
         await updateConnection(() => ({ isSetupComplete: true }));
       }),
 
@@ -127,16 +134,11 @@ export function createConnectionActions(
       replaceContext(() => preferenceStore.commitChange(() => ({ demoMode }))),
 
     disconnectHub: () =>
-      replaceContext(async (context) => {
+      replaceContext(async () => {
         // The keychain goes last: after an interruption the app must not look disconnected while
         // it still holds health data.
-        await context.deleteData();
-        if (context.mode === 'demo') {
-          // The demo context holds only its own data, in memory.
-          const stores = Object.values(createSyncStores(keyValueStorage));
-          await Promise.all(stores.map((store) => store.deleteState()));
-        }
-        for (const store of [preferenceStore, connectionStore]) {
+        await deleteSyncData({ ...diagnostics, storage: keyValueStorage }, clock);
+        for (const store of [diagnostics.store, preferenceStore, connectionStore]) {
           await store.deleteState().finally(() => store.loadState());
         }
       }),

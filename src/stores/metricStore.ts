@@ -1,100 +1,72 @@
 import { z } from 'zod';
 
 import { getDefaultEntityId } from '@/hub/entityId';
-import { createMetricRecord, type MetricKey } from '@/metrics/catalog';
+import {
+  createMetricRecord,
+  METRIC_KEYS,
+  type MetricKey,
+  metricKeySchema,
+} from '@/metrics/catalog';
+import { createSensorRecord, type SensorDef } from '@/metrics/sensors';
+import type { Clock } from '@/time/clock';
 
-import { createListSchema, createPersistedStore, type PersistedStore } from './persistedStore';
+import { createPersistedStore, type PersistedStore } from './persistedStore';
 import type { KeyValueStorage } from './storage';
+import { version1MetricsSchema } from './version1';
 
-const hubReadingSchema = z.object({
-  /** In the metric's catalog unit. */
-  value: z.number(),
-  /** The entity's state: the value in `unit`, as a plain decimal. */
-  state: z.string(),
-  unit: z.string(),
-  sampleEnd: z.number(),
-  /** The local day of a total, or the sleep period. */
-  period: z.object({ startTime: z.number(), endTime: z.number() }).nullable(),
-  /** The local date of a total, as "yyyy-MM-dd". */
-  date: z.string().nullable(),
-});
+const ownershipSchema = z.enum([
+  /** The entity was absent when this installation first used it, or holds a state from here. */
+  'owned',
+  /** The user has allowed overwriting the entity. A delivery makes it `owned`. */
+  'claimed',
+  /** The entity held a state from elsewhere. Only the user's answer changes this. */
+  'foreign',
+]);
 
-const pendingPushSchema = z.object({
-  id: z.string(),
-  reading: hubReadingSchema,
-  attemptCount: z.number(),
-  nextAttemptAt: z.number(),
-});
-
-const settingSchema = z.object({
-  pushEnabled: z.boolean(),
-  entityId: z.string(),
-  pendingPush: pendingPushSchema.nullable().catch(null),
-  lastDelivery: z
-    .object({ reading: hubReadingSchema, deliveredAt: z.number() })
-    .nullable()
-    .catch(null),
-  /** The push that left the queue undelivered, until another is queued. */
-  lastFailure: z
-    .object({
-      reading: hubReadingSchema,
-      reason: z.enum(['attemptsExhausted', 'rejected', 'foreignEntity']),
-    })
-    .nullable()
-    .catch(null),
-  /** True from a delivery until a hub restart is detected. */
-  isOnHub: z.boolean().catch(false),
-  /** While true, a push is sent only if the hub has no entity with this ID. */
-  needsEntityCheck: z.boolean().catch(false),
-});
-
-/** A reading in the form that the hub receives. */
-export type HubReading = z.infer<typeof hubReadingSchema>;
-export type PendingPush = z.infer<typeof pendingPushSchema>;
-export type MetricSetting = z.infer<typeof settingSchema>;
-
-export const EMPTY_PUSH_STATE = {
-  pendingPush: null,
-  lastDelivery: null,
-  lastFailure: null,
-  isOnHub: false,
-  needsEntityCheck: false,
-} satisfies Partial<MetricSetting>;
-
-function createDefaultSetting(key: MetricKey): MetricSetting {
-  return { pushEnabled: false, entityId: getDefaultEntityId(key, null), ...EMPTY_PUSH_STATE };
+function createEntityIdSchema({ key }: SensorDef): z.ZodType<string> {
+  return z.string().catch(getDefaultEntityId(key, null));
 }
+
+const entityIdsSchema = z.object(createSensorRecord(createEntityIdSchema));
 
 const schema = z.object({
   /** Distinguishes this user's entities from those of others in the household. */
   personName: z.string().nullable().catch(null),
-  settings: z
-    .object(createMetricRecord((key) => settingSchema.catch(createDefaultSetting(key))))
-    .catch(createMetricRecord(createDefaultSetting)),
-  /** Every entity to which this installation has delivered a state. */
-  pushedEntityIds: createListSchema(z.string()),
+  /** When each metric whose push is on was enabled. */
+  enabledTimes: z.partialRecord(metricKeySchema, z.number()).catch({}),
+  entityIds: entityIdsSchema.catch(entityIdsSchema.parse({})),
+  /** Keyed by entity ID. An entity without an entry is looked up on the hub before a push. */
+  entityOwnership: z.record(z.string(), ownershipSchema).catch({}),
 });
 
+export type EntityOwnership = z.infer<typeof ownershipSchema>;
 export type MetricState = z.infer<typeof schema>;
 export type MetricStore = PersistedStore<MetricState>;
 
-/** Holds the settings and the push queue together, so that one write records a delivery. */
-export function createMetricStore(storage: KeyValueStorage): MetricStore {
-  return createPersistedStore({ storage, key: 'vitalume.metrics', schema });
+function migrateVersion1(state: unknown, now: number): MetricState {
+  const { personName, settings, pushedEntityIds } = version1MetricsSchema.parse(state);
+  const enabledKeys = METRIC_KEYS.filter((key) => settings[key].pushEnabled);
+  return {
+    personName,
+    enabledTimes: Object.fromEntries(enabledKeys.map((key) => [key, now])),
+    entityIds: {
+      ...createSensorRecord(({ key }) => getDefaultEntityId(key, personName)),
+      ...createMetricRecord((key) => settings[key].entityId),
+    },
+    entityOwnership: Object.fromEntries(pushedEntityIds.map((entityId) => [entityId, 'owned'])),
+  };
 }
 
-/** Returns a state updater that applies `change` to the setting of the metric `key`. */
-export function changeSetting(
-  key: MetricKey,
-  change: Partial<MetricSetting>,
-): (state: MetricState) => Partial<MetricState> {
-  return ({ settings }) => ({ settings: { ...settings, [key]: { ...settings[key], ...change } } });
+export function createMetricStore(storage: KeyValueStorage, clock: Clock): MetricStore {
+  const migrations = [(state: unknown) => migrateVersion1(state, clock.getTime())];
+  return createPersistedStore({ storage, key: 'vitalume.metrics', schema, migrations });
 }
 
-type PushStatus = 'never' | 'ok' | 'failed' | 'pending';
+export function isPushEnabled({ enabledTimes }: MetricState, metricKey: MetricKey): boolean {
+  return enabledTimes[metricKey] !== undefined;
+}
 
-export function getPushStatus(setting: MetricSetting): PushStatus {
-  if (setting.pendingPush) return 'pending';
-  if (setting.lastFailure) return 'failed';
-  return setting.lastDelivery ? 'ok' : 'never';
+/** Returns whether this installation may write the entity and its statistic. */
+export function canWriteEntity({ entityOwnership }: MetricState, entityId: string): boolean {
+  return entityOwnership[entityId] === 'owned' || entityOwnership[entityId] === 'claimed';
 }

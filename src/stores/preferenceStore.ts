@@ -21,6 +21,9 @@ export interface Preferences {
   units: UnitPreferences;
   appearance: (typeof APPEARANCES)[number];
   isHubDashboardCardDismissed: boolean;
+  /** Whether a notification appears when sync has stopped. */
+  stoppedNotificationEnabled: boolean;
+  hasOfferedNotification: boolean;
 }
 
 export type PreferenceStore = PersistedStore<Preferences>;
@@ -41,6 +44,8 @@ export function createPreferenceStore(
     units: unitPreferencesSchema.catch(defaultUnits),
     appearance: z.enum(APPEARANCES).catch('system'),
     isHubDashboardCardDismissed: z.boolean().catch(false),
+    stoppedNotificationEnabled: z.boolean().catch(false),
+    hasOfferedNotification: z.boolean().catch(false),
   });
   return createPersistedStore({ storage, key: 'vitalume.preferences', schema });
 }

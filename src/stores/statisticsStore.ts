@@ -33,7 +33,6 @@ const outcomeSchema = z.enum([
 
 const interruptionSchema = z.enum([
   ...HUB_ERROR_CODES,
-  'offline',
   /** The background timeout elapsed, or the phone was locked. */
   'suspended',
   /** The health store's quota is exhausted. */

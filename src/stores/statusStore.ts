@@ -1,81 +1,99 @@
 import { z } from 'zod';
 
 import { DEFERRAL_CODES } from '@/health/HealthStoreError';
-import { metricKeySchema } from '@/metrics/catalog';
+import { HUB_ERROR_CODES, HUB_ERROR_POLICIES, isHubErrorCode } from '@/hub/HubError';
 
-import { createListSchema, createPersistedStore, type PersistedStore } from './persistedStore';
+import { createPersistedLog, type LogServices, type PersistedLog } from './persistedLog';
+import { createPersistedStore, type PersistedStore } from './persistedStore';
 import type { KeyValueStorage } from './storage';
 
-const triggerSchema = z.enum([
-  'healthChange',
-  'foreground',
-  'manual',
-  'networkRegained',
-  'retryDue',
-  'midnight',
-  'backgroundTask',
-  'settingsChange',
-  'command',
-]);
+/** Covers a day of background runs, and of the runs that an hour in the foreground starts. */
+const MAX_RUN_COUNT = 500;
 
-const interruptionSchema = z.enum([
-  'offline',
-  'awayFromHome',
-  'unreachable',
-  'unauthorized',
-  'banned',
-  'cancelled',
-  'storageFailed',
-]);
+/** When requests merge into one run, the run gets the trigger that comes first in this list. */
+export const SYNC_TRIGGERS = [
+  'manual',
+  'command',
+  'networkChange',
+  'foreground',
+  'backgroundTask',
+  'launch',
+  'midnight',
+  'settingsChange',
+  'retryDue',
+  'healthChange',
+] as const;
+
+const failureCodeSchema = z.enum([...HUB_ERROR_CODES, 'storageFailed', 'unexpected']);
 
 const runSummarySchema = z.object({
-  id: z.string(),
   finishedAt: z.number(),
-  trigger: triggerSchema,
+  trigger: z.enum(SYNC_TRIGGERS),
+  isInBackground: z.boolean(),
+  /** Counts metrics, as does `pendingCount`. */
   sentCount: z.number(),
-  /** The number of bindings that wrote a sample. */
+  /** The number of samples written to the health store. */
   savedCount: z.number(),
+  /** The number of metrics and bindings that had failed when the run ended. */
   failedCount: z.number(),
   pendingCount: z.number(),
-  /** Why health data was not read, when the platform deferred the read. */
+  /** Why health data was not read, when the platform deferred a read. */
   readDeferral: z.enum(DEFERRAL_CODES).nullable(),
-  interruption: interruptionSchema.nullable(),
+  failureCode: failureCodeSchema.nullable(),
 });
-
-const hubStatusSchema = z.enum([
-  'unverified',
-  'ok',
-  'unauthorized',
-  'banned',
-  'unreachable',
-  'awayFromHome',
-]);
 
 const schema = z.object({
-  /** The result of the most recent hub request. */
-  hubStatus: hubStatusSchema.catch('unverified'),
-  /** When a sync run last ended with nothing left to send. */
+  /** The hub error since which no request is sent. */
+  pauseCode: z.enum(HUB_ERROR_CODES).nullable().catch(null),
+  /** The last failure of a run or a command. Only a full run without one clears it. */
+  failureCode: failureCodeSchema.nullable().catch(null),
+  /** When the hub last responded to a run that left nothing queued. */
   lastSyncAt: z.number().nullable().catch(null),
-  /** Newest first. */
-  recentRuns: createListSchema(runSummarySchema),
-  /** A metric's entity whose state on the hub was not delivered by this phone. */
-  overwrittenEntityId: z.string().nullable().catch(null),
-  /** When a sync run last read each metric's entity from the hub. */
-  entityCheckTimes: z.partialRecord(metricKeySchema, z.number()).catch({}),
+  lastFullRunAt: z.number().nullable().catch(null),
 });
 
-export type SyncTrigger = z.infer<typeof triggerSchema>;
-/** The reason for which a sync run ended early. */
-export type SyncInterruption = z.infer<typeof interruptionSchema>;
+export type SyncTrigger = (typeof SYNC_TRIGGERS)[number];
+export type FailureCode = z.infer<typeof failureCodeSchema>;
 export type SyncRunSummary = z.infer<typeof runSummarySchema>;
-export type HubStatus = z.infer<typeof hubStatusSchema>;
-export type StatusStore = PersistedStore<z.infer<typeof schema>>;
+export type StatusState = z.infer<typeof schema>;
+export type StatusStore = PersistedStore<StatusState>;
 
-export function createStatusStore(storage: KeyValueStorage): StatusStore {
-  return createPersistedStore({ storage, key: 'vitalume.status', schema });
+const version1Schema = z.object({
+  hubStatus: z.string(),
+  lastSyncAt: z.number().nullable(),
+  recentRuns: z.array(z.looseObject({ trigger: z.string(), interruption: z.string().nullable() })),
+});
+
+function migrateVersion1Status(state: unknown): StatusState {
+  const { hubStatus, lastSyncAt } = version1Schema.parse(state);
+  const failureCode = isHubErrorCode(hubStatus) ? hubStatus : null;
+  const isPaused = failureCode !== null && HUB_ERROR_POLICIES[failureCode].status === 'paused';
+  return { pauseCode: isPaused ? failureCode : null, failureCode, lastSyncAt, lastFullRunAt: null };
 }
 
-/** While sync is paused no request is sent, because each 401 counts toward the hub's IP ban. */
-export function isSyncPaused(hubStatus: HubStatus): hubStatus is 'unauthorized' | 'banned' {
-  return hubStatus === 'unauthorized' || hubStatus === 'banned';
+function migrateVersion1Runs(state: unknown): unknown {
+  const entries = version1Schema.parse(state).recentRuns.map(({ interruption, ...run }, index) => ({
+    ...run,
+    id: -index,
+    trigger: run.trigger === 'networkRegained' ? 'networkChange' : run.trigger,
+    isInBackground: run.trigger === 'backgroundTask',
+    failureCode: interruption,
+  }));
+  return { entries };
+}
+
+export function createStatusStore(storage: KeyValueStorage): StatusStore {
+  const migrations = [migrateVersion1Status];
+  return createPersistedStore({ storage, key: 'vitalume.status', schema, migrations });
+}
+
+export function createRunHistory(services: LogServices): PersistedLog<SyncRunSummary> {
+  return createPersistedLog<SyncRunSummary>(services, {
+    key: 'vitalume.runs',
+    entrySchema: runSummarySchema.extend({ id: z.number() }),
+    migrations: [migrateVersion1Runs],
+    segmentCount: 17,
+    insertEntry: (entries, entry) => [entry, ...entries],
+    evictEntries: (entries) => entries.slice(0, MAX_RUN_COUNT),
+  });
 }

@@ -1,20 +1,24 @@
 import { METRIC_KEYS, type MetricKey } from '@/metrics/catalog';
+import { SENSOR_KEYS, type SensorKey } from '@/metrics/sensors';
 import { type BindingSettings, getBoundEntityIds, getSourceKey } from '@/stores/bindingStore';
+import { isPushEnabled } from '@/stores/metricStore';
 
-import type { SyncStores } from './syncStores';
+import type { SyncDependencies } from './dependencies';
+
+type EntityStores = Pick<SyncDependencies, 'metricStore' | 'bindingStore' | 'pushQueue'>;
 
 /** Why a metric may not push to an entity. */
 export type PushConflict =
-  { code: 'entityBound'; bindingName: string } | { code: 'entityShared'; metricKey: MetricKey };
+  { code: 'entityBound'; bindingName: string } | { code: 'entityShared'; sensorKey: SensorKey };
 
 /** Why a binding may not be saved or enabled. */
 export type BindingConflict =
   | { code: 'entityPushed'; metricKey: MetricKey }
   | { code: 'duplicateBinding'; bindingName: string };
 
-/** The loop guard for pushes, and the rule that two metrics never share an entity. */
+/** The loop guard for pushes, and the rule that two sensors never share an entity. */
 export function findPushConflict(
-  { metricStore, bindingStore }: SyncStores,
+  { metricStore, bindingStore }: EntityStores,
   metricKey: MetricKey,
   entityId: string,
 ): PushConflict | null {
@@ -23,22 +27,20 @@ export function findPushConflict(
     .bindings.find((binding) => binding.enabled && getBoundEntityIds(binding).includes(entityId));
   if (readingBinding) return { code: 'entityBound', bindingName: readingBinding.name };
 
-  const { settings } = metricStore.getState();
-  const sharingKey = METRIC_KEYS.find(
-    (key) => key !== metricKey && settings[key].entityId === entityId,
-  );
-  return sharingKey ? { code: 'entityShared', metricKey: sharingKey } : null;
+  const { entityIds } = metricStore.getState();
+  const sharingKey = SENSOR_KEYS.find((key) => key !== metricKey && entityIds[key] === entityId);
+  return sharingKey ? { code: 'entityShared', sensorKey: sharingKey } : null;
 }
 
-/** The loop guard for bindings, and the rule that an entity feeds a metric only once. */
+/** The loop guard for bindings, and the rule that an entity is bound to a metric only once. */
 export function findBindingConflict(
-  { metricStore, bindingStore }: SyncStores,
+  { metricStore, bindingStore, pushQueue }: EntityStores,
   binding: BindingSettings,
 ): BindingConflict | null {
-  const { settings } = metricStore.getState();
+  const settings = metricStore.getState();
   const pushingKey = METRIC_KEYS.find((key) => {
-    const { pushEnabled, pendingPush, entityId } = settings[key];
-    return (pushEnabled || pendingPush) && getBoundEntityIds(binding).includes(entityId);
+    const isPushed = isPushEnabled(settings, key) || pushQueue.getState().pushes[key];
+    return isPushed && getBoundEntityIds(binding).includes(settings.entityIds[key]);
   });
   if (pushingKey && binding.enabled) return { code: 'entityPushed', metricKey: pushingKey };
 

@@ -107,7 +107,7 @@ it.each([
   ],
   [
     'accessDenied',
-    'noAccess',
+    'accessDenied',
     'Vitalume has no access to your heart rate. Open the app to allow it.',
   ],
   ['unknown', 'readFailed', 'Vitalume couldn’t read your heart rate. Try again.'],

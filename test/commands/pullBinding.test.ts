@@ -29,7 +29,7 @@ it('writes a new state to the health store and replies without the value', async
   expect(app.healthStore.getWrittenSamples().map(({ value }) => value)).toEqual([71.4, 72.1]);
 });
 
-it('reports the reading that the launch saved on a cold start', async () => {
+it('saves and reports the reading on a cold start', async () => {
   await setScaleState('72.1');
   await app.restartProcess();
 
@@ -50,13 +50,13 @@ it.each([
 });
 
 it.each([
-  ['unknownBinding', () => app.context.deleteBinding('scale')],
+  ['unknownBinding', () => app.context.bindings.deleteBinding('scale')],
   ['bindingDisabled', () => app.saveBinding({ enabled: false })],
   ['entityMissing', () => hub.deleteEntity('sensor.scale_weight')],
   ['offline', () => app.networkMonitor.setNetwork('offline')],
   ['awayFromHome', leaveHomeNetwork],
   ['unauthorized', () => hub.setForcedStatus(401)],
-  ['hubFailed', () => hub.setForcedStatus(503)],
+  ['serverError', () => hub.setForcedStatus(503)],
   ['noAccess', () => app.healthStore.setWriteError('accessDenied')],
 ])('fails with %s', async (errorCode, causeFailure) => {
   await setScaleState('72.1');

@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '@/time/durations';
+
 import { app, hub } from '../support/testAppFixture';
 import { connectWithPro, runCommand } from './commandFixture';
 
@@ -31,20 +33,45 @@ it('sends a metric whose push is off and leaves it off', async () => {
   expect(app.getSetting('blood_oxygen').pushEnabled).toBe(false);
 });
 
+describe('when the newest weight came from a binding', () => {
+  beforeEach(async () => {
+    await app.advanceTime(MINUTE_MS);
+    hub.setEntity('sensor.scale_weight', '70.8', undefined, app.clock.getTime());
+    await app.saveBinding();
+  });
+
+  it('replies that it came from the hub', async () => {
+    expect(await pushMetric()).toEqual({
+      ok: true,
+      message: 'The latest reading for weight came from your hub, so there’s nothing to send.',
+    });
+  });
+
+  it('sends nothing', async () => {
+    await pushMetric();
+
+    expect(app.getPushRequests()).toEqual([]);
+  });
+});
+
 it('queues the reading while the phone is offline', async () => {
   app.networkMonitor.setNetwork('offline');
 
   expect(await pushMetric()).toMatchObject({
     ok: false,
-    message: 'Your phone is offline. 1 reading is queued until it reconnects.',
+    message: 'Your phone is offline. 1 reading is queued.',
   });
   expect(app.getPendingMetricKeys()).toEqual(['weight']);
 });
 
 it('refuses to push to an entity that a binding reads', async () => {
-  await app.context.disablePush('weight');
-  await app.context.setEntityId('weight', 'sensor.scale_weight');
+  await app.context.metrics.disablePushes(['weight']);
+  await app.waitUntilIdle();
+  hub.clearRequests();
+  await app.context.household.setEntityId('weight', 'sensor.scale_weight');
   await app.saveBinding();
+  await app.advanceTime(MINUTE_MS);
+  app.addSample('weight', 80);
 
   expect(await pushMetric()).toMatchObject({ ok: false, errorCode: 'entityBound' });
   expect(app.getPushRequests()).toEqual([]);
@@ -52,8 +79,8 @@ it('refuses to push to an entity that a binding reads', async () => {
 
 it.each([
   [401, 'unauthorized'],
-  [400, 'pushRejected'],
-  [503, 'unreachable'],
+  [422, 'failed'],
+  [503, 'serverError'],
 ])('reports HTTP status %i as %s', async (status, errorCode) => {
   hub.setForcedStatus(status);
 
@@ -62,7 +89,7 @@ it.each([
 
 it.each([
   ['deviceLocked', () => app.healthStore.setDeviceLocked(true)],
-  ['noAccess', () => app.healthStore.setAccessDenied('weight', true)],
+  ['accessDenied', () => app.healthStore.setAccessDenied('weight', true)],
   ['noData', () => app.healthStore.clearSamples()],
   ['outOfRange', () => app.addSample('weight', 7140)],
 ])('sends nothing when the read ends with %s', async (errorCode, causeOutcome) => {

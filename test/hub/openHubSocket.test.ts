@@ -1,7 +1,7 @@
 import { WebSocket } from 'ws';
 import { z } from 'zod';
 
-import { openHubSocket } from '@/hub/openHubSocket';
+import { openHubSocket } from '@/hub/hubSocket';
 
 import { ADMIN_TOKEN, NON_ADMIN_TOKEN } from '../../dev/hub/tokens';
 import { setUpFakeHub } from '../support/setUpFakeHub';

@@ -1,5 +1,5 @@
 import { openStatisticsSession } from '@/hub/openStatisticsSession';
-import type { StatisticMetadata, StatisticsSession } from '@/hub/StatisticsSession';
+import type { StatisticMetadata, StatisticsSession } from '@/hub/statisticsSession';
 import { HOUR_MS } from '@/time/durations';
 
 import { ADMIN_TOKEN } from '../../dev/hub/tokens';

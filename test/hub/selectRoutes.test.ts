@@ -1,6 +1,6 @@
 import type { Connection } from '@/hub/connection';
 import type { NetworkState } from '@/hub/NetworkMonitor';
-import { getWifiSubnet, requiresHomeNetwork, selectRoutes } from '@/hub/selectRoutes';
+import { getWifiSubnet, requiresHomeNetwork, selectRoutes } from '@/hub/routes';
 
 const NETWORKS = {
   homeWifi: { type: 'wifi', wifiAddress: '192.168.1.23' },

@@ -7,9 +7,7 @@ import { waitUntil } from '../support/waitUntil';
 it('syncs all 38 metrics without Pro', async () => {
   await app.startDemoMode();
 
-  const { settings } = app.context.metricStore.getState();
-
-  expect(Object.values(settings).filter((setting) => setting.lastDelivery)).toHaveLength(38);
+  expect(Object.values(app.getStatus().pushStatuses)).toEqual(Array(38).fill('sent'));
 });
 
 it('is still on after a relaunch', async () => {
@@ -71,6 +69,7 @@ describe('turned on while connected', () => {
     app.networkMonitor.setNetwork('offline');
 
     await app.runtime.setDemoMode(false);
+    await app.waitUntilIdle();
 
     expect(app.getPendingMetricKeys()).toEqual(['steps']);
     expect(app.getLogEntries()).toMatchObject([{ metricKey: 'weight', value: 71.4 }]);

@@ -48,13 +48,14 @@ it('sends nothing afterwards, even through the previous context', async () => {
 
   app.addSample('steps', 500);
   await app.advanceTime(DAY_MS);
-  await previousContext.runSync('manual');
+  await previousContext.engine.runSync('manual');
 
   expect(hub.requests).toEqual([]);
 });
 
 it('clears the cached queries', async () => {
-  const { queryClient, contextId } = app.context;
+  const { queryClient } = app.runtime;
+  const { contextId } = app.context;
   queryClient.setQueryData([contextId, 'example'], 1);
 
   await app.runtime.disconnectHub();

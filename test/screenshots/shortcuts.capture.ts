@@ -1,4 +1,4 @@
-import { createMetricAction, createSyncAction } from '@/commands/shortcutActions';
+import { createMetricAction, createSyncAction } from '@/commands/commandCatalog';
 
 import { addBinding } from '../e2e/support/bindingSteps';
 import { type CaptureFixtures, captureState } from './captureState';

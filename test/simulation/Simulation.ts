@@ -83,9 +83,9 @@ export class Simulation {
         app.clock.advanceTime(2 * MINUTE_MS);
         return this.setSensorStates(String(this.sensorValue));
       case 'runSync':
-        return void app.context.runSync(event.trigger);
+        return void app.context.engine.runSync(event.trigger);
       case 'resumeSync':
-        return void app.context.resumeSync();
+        return void app.context.engine.runSync('manual');
       case 'advanceTime':
         return app.clock.advanceTime(event.durationMs);
       case 'scheduleProcessDeath':
@@ -152,7 +152,7 @@ export class Simulation {
     const releaseRequests = hub.holdRequests();
     const requestCount = hub.requests.length;
     let hasRunEnded = context.mode === 'demo';
-    void context.runSync('manual').then(() => (hasRunEnded = true));
+    void context.engine.runSync('manual').then(() => (hasRunEnded = true));
     await waitUntil(() => hasRunEnded || hub.requests.length > requestCount);
     await runtime.disconnectHub().finally(releaseRequests);
   }

@@ -32,7 +32,7 @@ async function runSchedule(simulation: Simulation, events: SimulationEvent[]) {
   }
 
   await simulation.stopFaults();
-  await app.context.resumeSync();
+  await app.context.engine.runSync('manual');
 }
 
 it(

@@ -10,6 +10,7 @@ export class FakeAppState extends ChangeEmitter implements AppStateMonitor {
   }
 
   setForeground(isForeground: boolean) {
+    if (this.isForeground === isForeground) return;
     this.isForeground = isForeground;
     this.emitChange();
   }

@@ -1,5 +1,5 @@
-import { generateSamples } from '@/demo/generateSamples';
-import { queryReading } from '@/health/queryReading';
+import { generateSamples } from '@/demo/demoHealthStore';
+import { queryReading } from '@/health/readings';
 import { getMetric } from '@/metrics/catalog';
 
 import { createHealthFixture } from './createHealthFixture';

@@ -1,6 +1,6 @@
 import { InMemoryHealthStore } from '@/demo/InMemoryHealthStore';
+import { SOURCE_NAMES } from '@/demo/profileBuilders';
 import { SAMPLE_TYPES, type SampleRecord } from '@/demo/SampleRepository';
-import { SOURCE_NAMES } from '@/demo/sourceNames';
 import { hasMapping } from '@/health/health-connect/mappingTable';
 import type {
   AccessRequest,

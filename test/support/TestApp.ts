@@ -1,10 +1,13 @@
 import { randomBytes } from 'node:crypto';
+import { setImmediate } from 'node:timers';
 
 import type { SystemLocale } from '@/i18n/languages';
-import { type MetricKey, METRICS } from '@/metrics/catalog';
-import { createRuntime, type Runtime } from '@/runtime/createRuntime';
+import { METRIC_KEYS, type MetricKey, METRICS } from '@/metrics/catalog';
+import type { SensorKey } from '@/metrics/sensors';
+import { createRuntime, type Runtime } from '@/runtime/runtime';
 import type { BindingSettings } from '@/stores/bindingStore';
-import { getQueuedPushes } from '@/sync/syncSelectors';
+import { isPushEnabled } from '@/stores/metricStore';
+import type { SyncTrigger } from '@/stores/statusStore';
 import { HOUR_MS, MINUTE_MS } from '@/time/durations';
 
 import { FakeBackgroundScheduler } from '../../dev/fakes/FakeBackgroundScheduler';
@@ -42,6 +45,9 @@ export const SCALE_BINDING: BindingSettings = {
   enabled: true,
 };
 
+/** Shared by all instances, so that two phones have different installation IDs. */
+let uuidCount = 0;
+
 /** A real runtime over fake services, which talks to `hub` over HTTP. */
 export class TestApp {
   readonly hub: FakeHub;
@@ -58,7 +64,6 @@ export class TestApp {
   keyValueStorage = new FakeStorage();
   locales = [METRIC_LOCALE];
   runtime: Runtime;
-  private uuidCount = 0;
 
   constructor(hub: FakeHub) {
     this.hub = hub;
@@ -94,20 +99,33 @@ export class TestApp {
 
   async waitUntilIdle() {
     const context = await this.runtime.waitForContext();
+    let isIdle = false;
+    const idleEvent = context.waitUntilIdle().then(() => (isIdle = true));
     // The demo hub's latency is a timer on the fake clock.
-    const timerId =
-      context.mode === 'demo' ? setInterval(() => this.clock.advanceTime(50), 1) : undefined;
-    await context.waitUntilIdle();
-    clearInterval(timerId);
+    while (context.mode === 'demo') {
+      await new Promise((resolve) => setImmediate(resolve));
+      if (isIdle) break;
+      this.clock.advanceTime(50);
+    }
+    await idleEvent;
+  }
+
+  async acceptDisclaimer() {
+    await this.runtime.waitForContext();
+    await this.runtime.preferenceStore.commitChange(() => ({
+      disclaimerAcceptedAt: this.clock.getTime(),
+    }));
   }
 
   async startDemoMode() {
+    await this.acceptDisclaimer();
     await this.runtime.setDemoMode(true);
     await this.waitUntilIdle();
   }
 
   /** Connects, enables `metricKeys`, waits for the first sync run, and clears the request log. */
   async connectHub(metricKeys: readonly MetricKey[] = [], baseUrl = this.hub.url) {
+    await this.acceptDisclaimer();
     await this.runtime.connectHub({ kind: 'local', baseUrl, token: ADMIN_TOKEN });
     await this.runtime.completeSetup(metricKeys);
     await this.waitUntilIdle();
@@ -127,7 +145,7 @@ export class TestApp {
 
   /** Saves the scale's binding with `overrides`, and waits for its first pull. */
   async saveBinding(overrides: Partial<BindingSettings> = {}) {
-    const conflict = await this.context.saveBinding({ ...SCALE_BINDING, ...overrides });
+    const conflict = await this.context.bindings.saveBinding({ ...SCALE_BINDING, ...overrides });
     await this.waitUntilIdle();
     return conflict;
   }
@@ -153,8 +171,8 @@ export class TestApp {
     }
     this.healthStore.addSample({
       metricKey: 'sleep_duration',
-      value: 60,
-      startTime: endTime - HOUR_MS,
+      value: 180,
+      startTime: endTime - 3 * HOUR_MS,
       endTime,
       sleepStage: 'deep',
     });
@@ -166,29 +184,47 @@ export class TestApp {
     await this.waitUntilIdle();
   }
 
-  runSync() {
-    return this.context.runSync('manual');
+  async runSync(trigger: SyncTrigger = 'manual') {
+    await this.context.engine.runSync(trigger);
+    await this.context.engine.waitUntilIdle();
+    return this.getStatus();
   }
 
-  getHubState(metricKey: MetricKey) {
-    return this.hub.getEntity(`sensor.health_${metricKey}`)?.state;
+  getStatus() {
+    return this.context.status.getStatus();
+  }
+
+  /** Returns the recorded sync runs, newest first. */
+  getRuns() {
+    return this.context.runHistory.store.getState().entries ?? [];
+  }
+
+  getHubState(sensorKey: SensorKey) {
+    return this.hub.getEntity(`sensor.health_${sensorKey}`)?.state;
   }
 
   getSetting(metricKey: MetricKey) {
-    return this.context.metricStore.getState().settings[metricKey];
+    const state = this.context.metricStore.getState();
+    return { pushEnabled: isPushEnabled(state, metricKey), entityId: state.entityIds[metricKey] };
+  }
+
+  getPendingPush(sensorKey: SensorKey) {
+    return this.context.pushQueue.getState().pushes[sensorKey];
   }
 
   getPendingMetricKeys() {
-    return getQueuedPushes(this.context).map((push) => push.metricKey);
+    return METRIC_KEYS.filter((key) => this.getStatus().pushStatuses[key] === 'pending');
   }
 
   getLogEntries() {
-    return this.context.logStore.getState().entries;
+    return this.context.log.store.getState().entries ?? [];
   }
 
+  /** Returns the REST requests that set a state, without those for the last sync sensor. */
   getPushRequests() {
     return this.hub.requests.filter(
-      ({ method, path }) => method === 'POST' && path.startsWith('/api/states/'),
+      ({ method, path }) =>
+        method === 'POST' && path.startsWith('/api/states/') && !path.endsWith('_last_sync'),
     );
   }
 
@@ -208,7 +244,7 @@ export class TestApp {
       getRandomBytes: (byteCount) => new Uint8Array(randomBytes(byteCount)),
       clock: this.clock,
       getLocales: () => this.locales,
-      createUuid: () => `uuid-${++this.uuidCount}`,
+      createUuid: () => `uuid-${++uuidCount}`,
     });
   }
 }

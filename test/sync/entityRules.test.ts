@@ -11,7 +11,9 @@ beforeEach(async () => {
 it("refuses to change a metric's entity ID to a bound entity", async () => {
   await app.saveBinding();
 
-  expect(await app.context.setEntityId('weight', 'sensor.scale_weight')).toEqual(BOUND_CONFLICT);
+  expect(await app.context.household.setEntityId('weight', 'sensor.scale_weight')).toEqual(
+    BOUND_CONFLICT,
+  );
 });
 
 it('refuses a second binding from the same entity to the same metric', async () => {
@@ -24,38 +26,38 @@ it('refuses a second binding from the same entity to the same metric', async () 
 });
 
 describe("when a disabled metric has the scale's entity ID", () => {
-  beforeEach(() => app.context.setEntityId('weight', 'sensor.scale_weight'));
+  beforeEach(() => app.context.household.setEntityId('weight', 'sensor.scale_weight'));
 
   it('refuses to enable the push after the binding was saved', async () => {
     await app.saveBinding();
 
-    expect(await app.context.enablePush('weight')).toEqual(BOUND_CONFLICT);
+    expect(await app.context.metrics.enablePushes(['weight'])).toEqual(BOUND_CONFLICT);
   });
 
   it('refuses to save the binding after the push was enabled', async () => {
-    await app.context.enablePush('weight');
+    await app.context.metrics.enablePushes(['weight']);
 
     expect(await app.saveBinding()).toEqual(PUSHED_CONFLICT);
   });
 
   it('refuses a binding of that entity to another metric', async () => {
-    await app.context.enablePush('weight');
+    await app.context.metrics.enablePushes(['weight']);
 
     expect(await app.saveBinding({ metricKey: 'lean_body_mass' })).toEqual(PUSHED_CONFLICT);
   });
 
   it('refuses to enable a disabled binding after the push was enabled', async () => {
     await app.saveBinding({ enabled: false });
-    await app.context.enablePush('weight');
+    await app.context.metrics.enablePushes(['weight']);
 
     expect(await app.saveBinding({ enabled: true })).toEqual(PUSHED_CONFLICT);
   });
 
-  it('does not send a forced push to the bound entity', async () => {
+  it('does not send a command’s push to the bound entity', async () => {
     await app.saveBinding();
     app.addSample('weight', 80);
 
-    await app.context.runSync('command', { forcedMetricKeys: ['weight'] });
+    await app.context.engine.pushMetric('weight');
 
     expect(hub.getEntity('sensor.scale_weight')?.state).toBe('71.4');
   });

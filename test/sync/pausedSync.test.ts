@@ -5,9 +5,9 @@ import { ADMIN_TOKEN } from '../../dev/hub/tokens';
 import { app, hub } from '../support/testAppFixture';
 
 describe.each([
-  { status: 401, hubStatus: 'unauthorized' },
-  { status: 403, hubStatus: 'banned' },
-])('after status $status with 38 metrics due', ({ status, hubStatus }) => {
+  { status: 401, code: 'unauthorized' },
+  { status: 403, code: 'banned' },
+])('after status $status with 38 metrics due', ({ status, code }) => {
   beforeEach(async () => {
     await app.buyPro();
     await app.connectHub(METRIC_KEYS);
@@ -17,28 +17,40 @@ describe.each([
     hub.setForcedStatus(null);
   });
 
-  it(`has the status ${hubStatus}`, () => {
-    expect(app.context.statusStore.getState().hubStatus).toBe(hubStatus);
+  it(`has the status ${code}`, () => {
+    expect(app.getStatus().code).toBe(code);
   });
 
   it('has sent one request, also after time passes and the app is relaunched', async () => {
     await app.advanceTime(HOUR_MS);
     await app.relaunchApp();
+    await app.runSync('command');
+
+    expect(hub.requests).toHaveLength(1);
+  });
+
+  it('makes one request for a manual sync that fails again', async () => {
+    hub.setForcedStatus(status);
+    hub.clearRequests();
+
     await app.runSync();
 
     expect(hub.requests).toHaveLength(1);
   });
 
   it('refuses a request from a screen', async () => {
-    await expect(app.context.hubClient.listStates()).rejects.toMatchObject({ code: hubStatus });
+    await expect(app.context.hub.client.listStates()).rejects.toMatchObject({ code });
   });
 
   it('counts no attempt', () => {
-    expect(app.getSetting('steps').pendingPush?.attemptCount).toBe(0);
+    expect(app.getPendingPush('steps')?.attemptCount).toBe(0);
   });
 
   it('sends the queue when the user tries again', async () => {
-    expect(await app.context.resumeSync()).toMatchObject({ sentCount: 38, pendingCount: 0 });
+    expect(await app.context.engine.runSync('manual')).toMatchObject({
+      code: 'upToDate',
+      pendingCount: 0,
+    });
   });
 
   it('sends the queue when the user saves the connection again', async () => {

@@ -1,10 +1,13 @@
+import { automations } from './en/automations';
 import { bindings } from './en/bindings';
 import { common } from './en/common';
 import { connect } from './en/connect';
 import { dashboard } from './en/dashboard';
+import { device } from './en/device';
 import { format } from './en/format';
 import { history } from './en/history';
 import { household } from './en/household';
+import { hubDashboard } from './en/hubDashboard';
 import { hubEntity } from './en/hubEntity';
 import { hubError } from './en/hubError';
 import { hubSettings } from './en/hubSettings';
@@ -21,19 +24,23 @@ import { permissions } from './en/permissions';
 import { replies } from './en/replies';
 import { settings } from './en/settings';
 import { shortcuts } from './en/shortcuts';
+import { syncCheck } from './en/syncCheck';
 import { syncStatus } from './en/syncStatus';
 import { watch } from './en/watch';
 import { welcome } from './en/welcome';
 
 /** The source text. Its keys and placeholders are the types that `translate` checks. */
 export const en = {
+  automations,
   bindings,
   common,
   connect,
   dashboard,
+  device,
   format,
   history,
   household,
+  hubDashboard,
   hubEntity,
   hubError,
   hubSettings,
@@ -50,6 +57,7 @@ export const en = {
   replies,
   settings,
   shortcuts,
+  syncCheck,
   syncStatus,
   watch,
   welcome,

@@ -15,7 +15,8 @@ interface BindingListActions {
 
 export function useBindingListActions(): BindingListActions {
   const { translate } = useLocalizer();
-  const { bindingStore, saveBinding, deleteBinding, restoreBinding } = useSyncContext();
+  const { bindingStore } = useSyncContext();
+  const { saveBinding, deleteBinding, restoreBinding } = useSyncContext().bindings;
   const showToast = useShowToast();
   const showErrorOnFailure = useErrorToast();
 

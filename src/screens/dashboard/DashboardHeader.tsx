@@ -4,13 +4,10 @@ import { StyleSheet } from 'react-native';
 import { Entrance } from '@/components/core/Entrance';
 import { useLocalizer, useNow } from '@/data/runtime';
 import { TabHeader } from '@/screens/shared/headers';
+import { StatusCard } from '@/screens/sync-status/StatusCard';
 import { SPACING } from '@/theme/tokens';
 
-import { BlockerBanner } from './banners/BlockerBanner';
-import { DemoBanner } from './banners/DemoBanner';
-import { OverwriteBanner } from './banners/OverwriteBanner';
 import { CategoryChips } from './CategoryChips';
-import { StatusCard } from './status/StatusCard';
 import type { MetricGrid } from './useMetricGrid';
 
 /** Everything above the metric cards. */
@@ -25,10 +22,7 @@ export function DashboardHeader({ grid }: { grid: MetricGrid }): ReactElement {
         title={translate('navigation.tabs.dashboard')}
       />
       <Entrance style={styles.sections}>
-        <DemoBanner />
-        <BlockerBanner />
-        <OverwriteBanner />
-        {grid.metricCount > 0 && <StatusCard metricCount={grid.metricCount} />}
+        <StatusCard />
         {grid.categories.length > 0 && <CategoryChips grid={grid} />}
       </Entrance>
     </>

@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { useMetricSelection } from '@/data/metrics';
 import { useRuntime } from '@/data/runtime';
 import type { MetricCategory } from '@/metrics/MetricProperties';
-import { getSyncedMetrics } from '@/sync/syncSelectors';
 import { useIsLargeText } from '@/theme/textScale';
 
 import {
@@ -12,7 +12,6 @@ import {
   getFilterCategories,
   type GridRow,
 } from './createGridRows';
-import { useSyncSelector } from './useSyncSelector';
 
 export interface MetricGrid {
   rows: GridRow[];
@@ -24,7 +23,7 @@ export interface MetricGrid {
 }
 
 export function useMetricGrid(): MetricGrid {
-  const metrics = useSyncSelector(getSyncedMetrics);
+  const metrics = useMetricSelection().syncedMetrics;
   const isPro = useStore(useRuntime().entitlementStore, ({ pro }) => pro);
   const columnCount = useIsLargeText() ? 1 : 2;
   const [selectedFilter, setFilter] = useState<CategoryFilter>('all');

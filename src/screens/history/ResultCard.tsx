@@ -54,7 +54,7 @@ function createSummary(
 /** The result of the most recent import attempt. */
 export function ResultCard({ statuses }: { statuses: MetricImportStatus[] }): ReactElement {
   const { translate, formatDayAndTime } = useLocalizer();
-  const { statisticsStore, statisticsImporter } = useSyncContext();
+  const { statisticsStore, statistics } = useSyncContext();
   const { interruption, lastCompletedAt } = useStore(statisticsStore);
   const now = useNow();
   const summary = createSummary(statuses, interruption !== null, translate);
@@ -72,7 +72,7 @@ export function ResultCard({ statuses }: { statuses: MetricImportStatus[] }): Re
       {summary.tone === 'warning' && (
         <Button
           label={translate(interruption ? 'common.tryAgain' : 'history.updateNow')}
-          onPress={statisticsImporter.resumeImport}
+          onPress={statistics.resumeImport}
         />
       )}
     </SummaryCard>

@@ -9,7 +9,7 @@ import { useErrorToast } from '@/screens/shared/userActions';
 /** Cancels the import while it is sending, and otherwise turns the updates off. */
 export function StopButton({ isSending }: { isSending: boolean }): ReactElement {
   const { translate } = useLocalizer();
-  const { cancelImport, disableImport } = useSyncContext().statisticsImporter;
+  const { cancelImport, disableImport } = useSyncContext().statistics;
   const showErrorOnFailure = useErrorToast();
   const showToast = useShowToast();
 

@@ -1,14 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 
+import { useMetricSelection } from '@/data/metrics';
 import { useSyncContext } from '@/data/runtime';
 import type { MetricKey } from '@/metrics/catalog';
 import { useProGate } from '@/screens/shared/proGate';
 import { useErrorToast } from '@/screens/shared/userActions';
 import type { ImportRange } from '@/stores/statisticsStore';
 import type { ImportProgress } from '@/sync/statistics/executeImportAttempt';
-import { getPushedMetrics } from '@/sync/syncSelectors';
 
 import { getMetricImportStatus, type MetricImportStatus } from './getMetricImportStatus';
 
@@ -20,10 +19,10 @@ interface ImportStart {
 }
 
 export function useImportStart(): ImportStart {
-  const { statisticsImporter } = useSyncContext();
+  const { statistics } = useSyncContext();
   const { runWithFeature } = useProGate();
   const showErrorOnFailure = useErrorToast();
-  const { mutateAsync, isPending } = useMutation({ mutationFn: statisticsImporter.startImport });
+  const { mutateAsync, isPending } = useMutation({ mutationFn: statistics.startImport });
   return {
     startImport: (range) =>
       runWithFeature('statistics', () => showErrorOnFailure(mutateAsync(range))),
@@ -33,8 +32,8 @@ export function useImportStart(): ImportStart {
 
 /** A requested import counts as in progress before its attempt starts. */
 export function useImportProgress(): ImportProgress | null {
-  const { statisticsImporter, statisticsStore } = useSyncContext();
-  const progress = useStore(statisticsImporter.progressStore);
+  const { statistics, statisticsStore } = useSyncContext();
+  const progress = useStore(statistics.progressStore);
   const { requestedRange, interruption } = useStore(statisticsStore);
   const metricKeys = useImportedMetricKeys();
   const isAwaitingAttempt = requestedRange !== null && !progress && !interruption;
@@ -44,17 +43,15 @@ export function useImportProgress(): ImportProgress | null {
 }
 
 export function useImportedMetricKeys(): MetricKey[] {
-  const context = useSyncContext();
-  const selectKeys = useShallow(() => getPushedMetrics(context).map((metric) => metric.key));
-  return useStore(context.metricStore, selectKeys);
+  return useMetricSelection().pushedMetrics.map((metric) => metric.key);
 }
 
 export function useMetricImportStatuses(): MetricImportStatus[] {
   const { statisticsStore, metricStore } = useSyncContext();
   const state = useStore(statisticsStore);
-  const { settings } = useStore(metricStore);
+  const { entityIds } = useStore(metricStore);
   const progress = useImportProgress();
   return useImportedMetricKeys().map((key) =>
-    getMetricImportStatus(state, progress, key, settings[key].entityId),
+    getMetricImportStatus(state, progress, key, entityIds[key]),
   );
 }

@@ -49,7 +49,8 @@ function describeNameConflict(conflict: NameConflict, translate: Translate): Mes
 /** Call it outside the sheet's content, so that typed text outlives a dismissal. */
 export function usePersonNameForm(onSaved: () => void): PersonNameForm {
   const { translate } = useLocalizer();
-  const { metricStore, findForeignEntityIds, setPersonName } = useSyncContext();
+  const { metricStore, household } = useSyncContext();
+  const { findForeignEntityIds, setPersonName, claimEntities } = household;
   const savedName = useStore(metricStore, (state) => state.personName);
   const { control, handleSubmit, formState, reset } = useForm({
     resolver: zodResolver(formSchema),
@@ -60,7 +61,9 @@ export function usePersonNameForm(onSaved: () => void): PersonNameForm {
       if (!isOwnershipConfirmed && (await findForeignEntityIds(personName)).length > 0) {
         return { code: 'foreignEntities', personName };
       }
-      return setPersonName(personName);
+      const conflict = await setPersonName(personName);
+      if (isOwnershipConfirmed && !conflict) await claimEntities();
+      return conflict;
     },
     onSuccess(conflict) {
       if (!conflict) onSaved();

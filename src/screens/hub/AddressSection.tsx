@@ -11,7 +11,7 @@ import { ListRow } from '@/components/core/ListRow';
 import { Section } from '@/components/layout/Section';
 import { useLocalizer } from '@/data/runtime';
 import type { Connection } from '@/hub/connection';
-import type { HubRoute } from '@/hub/selectRoutes';
+import type { HubRoute } from '@/hub/routes';
 import { addLineBreakOpportunities } from '@/i18n/text';
 
 import { RemoteAddressSheet } from './RemoteAddressSheet';

@@ -10,7 +10,6 @@ import { useShowToast } from '@/components/core/Toast';
 import { useLocalizer, useSyncContext } from '@/data/runtime';
 import { createDashboardYaml } from '@/hub/createDashboardYaml';
 import { useErrorToast } from '@/screens/shared/userActions';
-import { getPushedMetrics } from '@/sync/syncSelectors';
 import { SPACING } from '@/theme/tokens';
 
 import { DashboardCopiedSheet } from './DashboardCopiedSheet';
@@ -26,10 +25,10 @@ export function DashboardActions(): ReactElement {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   async function copyDashboard(): Promise<void> {
-    const { settings, personName } = context.metricStore.getState();
-    const entities = getPushedMetrics(context).map((metric) => ({
+    const { entityIds, personName } = context.metricStore.getState();
+    const entities = context.selectionStore.getState().pushedMetrics.map((metric) => ({
       metric,
-      entityId: settings[metric.key].entityId,
+      entityId: entityIds[metric.key],
     }));
     if (entities.length === 0) {
       showToast({ message: translate('hubSettings.dashboard.noMetrics') });

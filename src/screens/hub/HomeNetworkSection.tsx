@@ -11,7 +11,7 @@ import { ListRow } from '@/components/core/ListRow';
 import { Footnote, Section } from '@/components/layout/Section';
 import { useLocalizer, useRuntime } from '@/data/runtime';
 import type { Connection } from '@/hub/connection';
-import { getWifiSubnet, requiresHomeNetwork } from '@/hub/selectRoutes';
+import { getWifiSubnet, requiresHomeNetwork } from '@/hub/routes';
 import { useErrorToast } from '@/screens/shared/userActions';
 
 /** Renders nothing for a connection whose only address is used on every network. */

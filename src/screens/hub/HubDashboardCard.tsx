@@ -1,15 +1,14 @@
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import { IconButton } from '@/components/core/IconButton';
 import { ListGroup } from '@/components/core/ListGroup';
 import { ListRow } from '@/components/core/ListRow';
+import { usePushState } from '@/data/metrics';
 import { usePreference } from '@/data/preferences';
 import { useLocalizer, useSyncContext } from '@/data/runtime';
 import { useSavePreferences } from '@/screens/shared/userActions';
-import { getPushedMetrics } from '@/sync/syncSelectors';
 
 import { DashboardActions } from './DashboardActions';
 
@@ -19,10 +18,9 @@ export function HubDashboardCard(): ReactElement | null {
   const context = useSyncContext();
   const isDismissed = usePreference('isHubDashboardCardDismissed');
   const savePreferences = useSavePreferences();
-  const sensorCount = useStore(
-    context.metricStore,
-    ({ settings }) =>
-      getPushedMetrics(context).filter(({ key }) => settings[key].lastDelivery).length,
+  const sensorCount = usePushState(
+    ({ deliveries }) =>
+      context.selectionStore.getState().pushedMetrics.filter(({ key }) => deliveries[key]).length,
   );
   if (context.mode !== 'connected' || isDismissed || sensorCount === 0) return null;
 

@@ -8,7 +8,8 @@ import { Button } from '@/components/core/Button';
 import { Card } from '@/components/core/Card';
 import { IconTile } from '@/components/core/IconTile';
 import { ListRow } from '@/components/core/ListRow';
-import { useLocalizer, useSyncContext } from '@/data/runtime';
+import { useLocalizer } from '@/data/runtime';
+import { useRunSync } from '@/data/syncStatus';
 import type { PlainTranslationKey } from '@/i18n/translation';
 import { SPACING } from '@/theme/tokens';
 
@@ -33,7 +34,7 @@ export function HubStatusCard(): ReactElement {
   const router = useRouter();
   const hubName = useHubName();
   const status = useConnectionStatus();
-  const { resumeSync } = useSyncContext();
+  const runSync = useRunSync();
   const problem = PROBLEMS[status];
 
   return (
@@ -58,7 +59,7 @@ export function HubStatusCard(): ReactElement {
             <Button
               variant="secondary"
               label={translate('common.tryAgain')}
-              onPress={() => void resumeSync()}
+              onPress={() => void runSync()}
             />
           )}
         </View>

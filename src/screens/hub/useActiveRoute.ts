@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 
 import { useConnection } from '@/data/connection';
 import { useRuntime } from '@/data/runtime';
-import { type HubRoute, selectRoutes } from '@/hub/selectRoutes';
+import { type HubRoute, selectRoutes } from '@/hub/routes';
 
 /** Returns the hub address for the current network, or null when none may be used on it. */
 export function useActiveRoute(): HubRoute | null {

@@ -5,10 +5,10 @@ import { useConnectionStatus } from './useConnectionStatus';
 /** Returns the name that the hub gives its home, or a generic name until the hub has answered. */
 export function useHubName(): string {
   const { translate } = useLocalizer();
-  const { hubClient } = useSyncContext();
+  const { hub } = useSyncContext();
   const { data: config } = useContextQuery({
     queryKey: ['hubConfig'],
-    queryFn: ({ signal }) => hubClient.getConfig(signal),
+    queryFn: ({ signal }) => hub.client.getConfig(signal),
     enabled: useConnectionStatus() === 'ok',
   });
   return config?.locationName || translate('hubSettings.defaultName');

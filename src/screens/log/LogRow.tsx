@@ -17,7 +17,7 @@ import type { SyncLogEntry } from '@/stores/logStore';
 import { useIsNarrowWindow } from '@/theme/textScale';
 import { SPACING } from '@/theme/tokens';
 
-import { describeLogEntry } from './describeLogEntry';
+import { describeLogEntry } from './logEntries';
 
 const DIRECTION_ICONS = { push: ArrowUp, pull: ArrowDown };
 

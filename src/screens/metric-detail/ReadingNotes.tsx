@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/core/AppText';
 import { IconCaption } from '@/components/core/IconCaption';
-import { useMetricSetting } from '@/data/metrics';
+import { useMetric } from '@/data/metrics';
 import { useReading, useSeries } from '@/data/readings';
 import { preventLineBreaks } from '@/i18n/text';
 import type { MetricDef } from '@/metrics/catalog';
@@ -34,7 +34,7 @@ function StatementList({ statements }: { statements: string[] }): ReactElement {
 /** How the reading compares with the past week, and when it was measured, checked and sent. */
 export function ReadingNotes({ metric }: { metric: MetricDef }): ReactElement | null {
   const textContext = useTextContext();
-  const setting = useMetricSetting(metric.key);
+  const setting = useMetric(metric.key);
   const { data: reading, dataUpdatedAt, isError } = useReading(metric);
   const { data: weekSeries } = useSeries(metric, '7d');
   if (!reading || isError) return null;

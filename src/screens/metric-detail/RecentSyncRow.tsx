@@ -42,7 +42,7 @@ export function RecentSyncRow({
         </View>
       }
       title={value === null ? message : formatValueWithUnit(getMetric(metricKey), value)}
-      subtitle={value === null || entry.message.key === 'sent' ? undefined : message}
+      subtitle={value === null || entry.code === 'sent' ? undefined : message}
       accessory={
         <View>
           {at < getCachedDayStart(now, timeZone, 0) && (

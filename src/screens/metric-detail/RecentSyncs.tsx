@@ -1,12 +1,10 @@
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 
 import { ListGroup } from '@/components/core/ListGroup';
 import { ListRow } from '@/components/core/ListRow';
 import { Section } from '@/components/layout/Section';
-import { useSyncContext } from '@/data/runtime';
+import { useLogEntries } from '@/data/log';
 import type { MetricDef } from '@/metrics/catalog';
 
 import { RecentSyncRow } from './RecentSyncRow';
@@ -18,12 +16,9 @@ const MAX_ENTRY_COUNT = 20;
 export function RecentSyncs({ metric }: { metric: MetricDef }): ReactElement {
   const textContext = useTextContext();
   const { translate } = textContext.localizer;
-  const entries = useStore(
-    useSyncContext().logStore,
-    useShallow((state) =>
-      state.entries.filter(({ metricKey }) => metricKey === metric.key).slice(0, MAX_ENTRY_COUNT),
-    ),
-  );
+  const entries = (useLogEntries() ?? [])
+    .filter(({ metricKey }) => metricKey === metric.key)
+    .slice(0, MAX_ENTRY_COUNT);
   return (
     <Section title={translate('metricDetail.log.title')}>
       <ListGroup>

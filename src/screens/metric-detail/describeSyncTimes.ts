@@ -1,11 +1,11 @@
+import type { MetricResource } from '@/data/metrics';
 import { preventLineBreaks } from '@/i18n/text';
 import type { Reading } from '@/metrics/Reading';
-import type { MetricSetting } from '@/stores/metricStore';
 import { getLocalDate } from '@/time/days';
 
 import type { TextContext } from './readingText';
 
-type PushState = Pick<MetricSetting, 'pendingPush' | 'lastFailure' | 'lastDelivery'>;
+type PushState = Pick<MetricResource, 'pushStatus' | 'nextAttemptAt' | 'deliveredAt'>;
 
 /** Returns the time, after its date unless it is today's. */
 function formatTimestamp(timestamp: number, { localizer, now, timeZone }: TextContext): string {
@@ -28,19 +28,19 @@ function describeMeasurement(reading: Reading, context: TextContext): string | n
 }
 
 function describePush(
-  { pendingPush, lastFailure, lastDelivery }: PushState,
+  { pushStatus, nextAttemptAt = 0, deliveredAt }: PushState,
   context: TextContext,
 ): string | null {
   const { translate } = context.localizer;
-  if (pendingPush && pendingPush.nextAttemptAt > context.now) {
-    const time = formatTimestamp(pendingPush.nextAttemptAt, context);
+  if (pushStatus === 'pending' && nextAttemptAt > context.now) {
+    const time = formatTimestamp(nextAttemptAt, context);
     return translate('metricDetail.syncTimes.nextRetry', { time });
   }
-  if (pendingPush) return translate('metricDetail.syncTimes.waiting');
-  if (lastFailure) return translate('metricDetail.syncTimes.notDelivered');
-  if (!lastDelivery) return null;
+  if (pushStatus === 'pending') return translate('metricDetail.syncTimes.waiting');
+  if (pushStatus === 'failed') return translate('metricDetail.syncTimes.notDelivered');
+  if (pushStatus !== 'sent' || !deliveredAt) return null;
   return translate('metricDetail.syncTimes.sent', {
-    time: formatTimestamp(lastDelivery.deliveredAt, context),
+    time: formatTimestamp(deliveredAt, context),
   });
 }
 

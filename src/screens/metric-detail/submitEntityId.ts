@@ -1,6 +1,6 @@
 import type { MetricKey } from '@/metrics/catalog';
-import type { SyncContext } from '@/sync/createSyncContext';
 import { findPushConflict, type PushConflict } from '@/sync/entityRules';
+import type { SyncContext } from '@/sync/syncContext';
 
 /** Why a push could overwrite another integration's entity. */
 export type OverwriteRisk = 'foreign' | 'unchecked';
@@ -22,7 +22,7 @@ async function findOverwriteRisk(
   entityId: string,
 ): Promise<OverwriteRisk | null> {
   try {
-    return (await context.isForeignEntity(entityId)) ? 'foreign' : null;
+    return (await context.household.isForeignEntity(entityId)) ? 'foreign' : null;
   } catch {
     return 'unchecked';
   }
@@ -33,7 +33,7 @@ export async function submitEntityId(
   context: SyncContext,
   { metricKey, entityId, isOverwriteConfirmed }: EntityIdSubmission,
 ): Promise<SubmissionResult> {
-  if (entityId === context.metricStore.getState().settings[metricKey].entityId) {
+  if (entityId === context.metricStore.getState().entityIds[metricKey]) {
     return { status: 'saved' };
   }
 
@@ -43,6 +43,6 @@ export async function submitEntityId(
     if (risk) return { status: 'needsConfirmation', risk };
   }
 
-  const conflict = await context.setEntityId(metricKey, entityId);
+  const conflict = await context.household.setEntityId(metricKey, entityId);
   return conflict ? { status: 'conflict', conflict } : { status: 'saved' };
 }

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { isFeatureAllowed } from '@/billing/features';
-import { useLocalizer, useRuntime, useSyncContext } from '@/data/runtime';
+import { useMetricSelection } from '@/data/metrics';
+import { useLocalizer, useRuntime } from '@/data/runtime';
 import { METRIC_KEYS } from '@/metrics/catalog';
 import { TabHeader } from '@/screens/shared/headers';
 import { SPACING } from '@/theme/tokens';
@@ -22,11 +22,7 @@ export function MetricsHeader({
 }: MetricsHeaderProps): ReactElement {
   const { translate } = useLocalizer();
   const isPro = useStore(useRuntime().entitlementStore, ({ pro }) => pro);
-  const pushedCount = useStore(
-    useSyncContext().metricStore,
-    ({ settings }) =>
-      METRIC_KEYS.filter((key) => settings[key].pushEnabled && isFeatureAllowed(key, isPro)).length,
-  );
+  const pushedCount = useMetricSelection().pushedMetrics.length;
   return (
     <>
       <TabHeader

@@ -5,7 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { DoubleTapProvider } from '@/components/core/DoubleTapGuard';
 import { RuntimeReactContext } from '@/data/runtime';
-import type { Runtime } from '@/runtime/createRuntime';
+import type { Runtime } from '@/runtime/runtime';
 
 import { AppearanceProvider } from './AppearanceProvider';
 import { LaunchGate } from './LaunchGate';

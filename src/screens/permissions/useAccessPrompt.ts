@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { useContextQuery, useSyncContext } from '@/data/runtime';
 import { FREE_METRICS, getMetric, type MetricKey } from '@/metrics/catalog';
 import { useOpenHealthSettings } from '@/screens/shared/userActions';
-import type { MetricState } from '@/stores/metricStore';
+import { isPushEnabled, type MetricState } from '@/stores/metricStore';
 
 import { type HealthAccess, queryHealthAccess } from './queryHealthAccess';
 
@@ -27,9 +27,9 @@ export interface AccessPrompt extends HealthAccess {
 }
 
 /** Every free metric starts selected, unless the user has chosen some for a previous hub. */
-function getInitialKeys({ settings }: MetricState): MetricKey[] {
+function getInitialKeys(state: MetricState): MetricKey[] {
   const freeKeys = FREE_METRICS.map((metric) => metric.key);
-  const enabledKeys = freeKeys.filter((key) => settings[key].pushEnabled);
+  const enabledKeys = freeKeys.filter((key) => isPushEnabled(state, key));
   return enabledKeys.length > 0 ? enabledKeys : freeKeys;
 }
 

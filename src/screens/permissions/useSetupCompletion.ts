@@ -21,16 +21,19 @@ export interface SetupCompletion {
 
 export function useSetupCompletion(metricKeys: MetricKey[]): SetupCompletion {
   const { completeSetup } = useRuntime();
-  const { findForeignEntityIds, metricStore } = useSyncContext();
+  const { household, metricStore } = useSyncContext();
   const navigation = useNavigation();
   const { key, name } = useRoute();
   const [isAskingOwnership, setIsAskingOwnership] = useState(false);
   const completion = useMutation({
-    mutationFn: () => completeSetup(metricKeys),
+    async mutationFn(claimsEntities: boolean) {
+      if (claimsEntities) await household.claimEntities();
+      await completeSetup(metricKeys);
+    },
     onError: playErrorHaptic,
   });
   const hubCheck = useMutation({
-    mutationFn: () => findForeignEntityIds(metricStore.getState().personName),
+    mutationFn: () => household.findForeignEntityIds(metricStore.getState().personName),
     onError: playErrorHaptic,
   });
 
@@ -38,7 +41,7 @@ export function useSetupCompletion(metricKeys: MetricKey[]): SetupCompletion {
     setIsAskingOwnership(false);
     // With no screen below this one, the change of mode shows the dashboard instead of Connect.
     navigation.dispatch(CommonActions.reset({ index: 0, routes: [{ key, name }] }));
-    completion.mutate();
+    completion.mutate(isAskingOwnership);
   }
 
   function handleCheckResult(foreignEntityIds: string[]): void {

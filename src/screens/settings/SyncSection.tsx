@@ -33,8 +33,8 @@ export function SyncSection(): ReactElement {
         <Banner
           tone="warning"
           icon={TriangleAlert}
-          title={translate('dashboard.background.accessOff.title')}
-          description={translate('dashboard.background.accessOff.description')}
+          title={translate('syncCheck.background.accessOff.title')}
+          description={translate('syncCheck.background.accessOff.description')}
           action={{
             label: translate('common.openSettings'),
             onPress: backgroundSync.openAccessSettings,

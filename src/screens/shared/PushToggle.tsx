@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useShowToast } from '@/components/core/Toast';
 import { Toggle } from '@/components/core/Toggle';
 import { useIsEntitled } from '@/data/entitlement';
-import { useMetricSetting } from '@/data/metrics';
+import { useMetricActions, useMetricSetting } from '@/data/metrics';
 import { useLocalizer, useSyncContext } from '@/data/runtime';
 import type { MetricDef } from '@/metrics/catalog';
 
@@ -14,7 +14,8 @@ import { useErrorToast } from './userActions';
 /** Turns a metric's push on or off. A metric that needs Pro is shown as off and opens the Paywall. */
 export function PushToggle({ metric }: { metric: MetricDef }): ReactElement {
   const { translate } = useLocalizer();
-  const { enablePush, disablePush, healthStore } = useSyncContext();
+  const { healthStore } = useSyncContext();
+  const { enablePushes, disablePushes } = useMetricActions();
   const { pushEnabled } = useMetricSetting(metric.key);
   const isAllowed = useIsEntitled(metric.key);
   const { runWithFeature } = useProGate();
@@ -22,13 +23,13 @@ export function PushToggle({ metric }: { metric: MetricDef }): ReactElement {
   const showErrorOnFailure = useErrorToast();
 
   async function enableOrShowConflict(): Promise<void> {
-    const conflict = await enablePush(metric.key);
+    const conflict = await enablePushes([metric.key]);
     if (conflict) showToast({ message: describePushConflict(conflict, translate) });
   }
 
   function handleChange(isOn: boolean): void {
     if (isOn) runWithFeature(metric.key, () => showErrorOnFailure(enableOrShowConflict()));
-    else showErrorOnFailure(disablePush(metric.key));
+    else showErrorOnFailure(disablePushes([metric.key]));
   }
 
   return (

@@ -1,12 +1,12 @@
 import type { Message } from '@/components/core/InlineMessage';
 import { HubError } from '@/hub/HubError';
-import { MAX_RESPONSE_MEGABYTES } from '@/hub/sendHubRequest';
+import { MAX_RESPONSE_MEGABYTES } from '@/hub/hubHttp';
 import type { hubError } from '@/i18n/locales/en/hubError';
 import type { Translate } from '@/i18n/translation';
 
 function getMessageName(error: unknown): keyof typeof hubError {
   if (!(error instanceof HubError) || error.code === 'cancelled') return 'unexpected';
-  return error.code === 'notConfirmed' ? 'notAHub' : error.code;
+  return error.code;
 }
 
 /** Returns what happened and what to do, for an action that made a hub request and rejected. */

@@ -1,5 +1,5 @@
 import type { Translate } from '@/i18n/translation';
-import { getMetric } from '@/metrics/catalog';
+import { getSensor } from '@/metrics/sensors';
 import type { PushConflict } from '@/sync/entityRules';
 
 export function describePushConflict(conflict: PushConflict, translate: Translate): string {
@@ -7,6 +7,6 @@ export function describePushConflict(conflict: PushConflict, translate: Translat
     return translate('syncStatus.entityBound', { bindingName: conflict.bindingName });
   }
   return translate('syncStatus.entityShared', {
-    metric: translate(getMetric(conflict.metricKey).labelKey),
+    metric: translate(getSensor(conflict.sensorKey).labelKey),
   });
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { ListRow, type ListRowContentProps } from '@/components/core/ListRow';
 import { useAppMode } from '@/data/app';
-import type { AppMode } from '@/runtime/createActiveContext';
+import type { AppMode } from '@/runtime/contextManager';
 
 const START_PATHS = {
   disconnected: '/welcome',

@@ -1,12 +1,14 @@
+import { createStatusReply } from '@/commands/replies';
 import { playErrorHaptic, playSuccessHaptic } from '@/components/core/feedback';
-import { useSyncContext } from '@/data/runtime';
+import { useLocalizer } from '@/data/runtime';
+import { useRunSync } from '@/data/syncStatus';
 
 /** Returns the action of the sync button and of pull-to-refresh, with haptic feedback. */
 export function useManualSync(): () => Promise<void> {
-  const { runSync } = useSyncContext();
+  const { translate } = useLocalizer();
+  const runSync = useRunSync();
   return async () => {
-    const { interruption, failedCount, pendingCount } = await runSync('manual');
-    if (interruption || failedCount > 0 || pendingCount > 0) playErrorHaptic();
-    else playSuccessHaptic();
+    if (createStatusReply(await runSync(), translate).ok) playSuccessHaptic();
+    else playErrorHaptic();
   };
 }

@@ -4,7 +4,7 @@ import Pin from 'lucide-react-native/icons/pin';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
-import type { ShortcutAction } from '@/commands/shortcutActions';
+import type { ShortcutAction } from '@/commands/commandCatalog';
 import { Card } from '@/components/core/Card';
 import { IconButton } from '@/components/core/IconButton';
 import { ListRow } from '@/components/core/ListRow';

@@ -2,7 +2,7 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { createPullAction } from '@/commands/shortcutActions';
+import { createPullAction } from '@/commands/commandCatalog';
 import { BottomSheet } from '@/components/core/BottomSheet';
 import { playSelectionHaptic } from '@/components/core/feedback';
 import { ListGroup } from '@/components/core/ListGroup';

@@ -1,7 +1,7 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { type ReactElement, useState } from 'react';
 
-import { createMetricAction, type MetricCommandName } from '@/commands/shortcutActions';
+import { createMetricAction, type MetricCommandName } from '@/commands/commandCatalog';
 import { BottomSheet } from '@/components/core/BottomSheet';
 import { METRIC_ICONS } from '@/components/core/metricIcons';
 import { useSupportedMetrics } from '@/data/metrics';

@@ -2,7 +2,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { createSyncAction } from '@/commands/shortcutActions';
+import { createSyncAction } from '@/commands/commandCatalog';
 import { AppText } from '@/components/core/AppText';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { Section } from '@/components/layout/Section';

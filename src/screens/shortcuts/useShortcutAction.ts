@@ -1,5 +1,5 @@
+import { createLauncherShortcut, type ShortcutAction } from '@/commands/commandCatalog';
 import type { Reply } from '@/commands/commandSchema';
-import { createLauncherShortcut, type ShortcutAction } from '@/commands/shortcutActions';
 import { useShowToast } from '@/components/core/Toast';
 import { useIsEntitled } from '@/data/entitlement';
 import { useLocalizer, useRuntime, useSyncContext } from '@/data/runtime';

@@ -11,7 +11,7 @@ import { useErrorToast } from '@/screens/shared/userActions';
 /** Offers to grant read access while the health store refuses to read `metric`. */
 export function MissingAccessLink({ metric }: { metric: MetricDef }): ReactElement | null {
   const { translate } = useLocalizer();
-  const { healthStore, runSync } = useSyncContext();
+  const { healthStore, engine } = useSyncContext();
   const { error } = useReading(metric);
   const showErrorOnFailure = useErrorToast();
 
@@ -20,7 +20,7 @@ export function MissingAccessLink({ metric }: { metric: MetricDef }): ReactEleme
     const status = await healthStore.getAccessStatus(metric, 'read');
     if (status !== 'notRequested') return healthStore.openSettings();
     await healthStore.requestAccess({ read: [metric] });
-    await runSync('settingsChange', { metricKeys: [metric.key] });
+    await engine.syncMetrics([metric.key]);
   }
 
   if (getHealthStoreErrorCode(error) !== 'accessDenied') return null;

@@ -4,7 +4,7 @@ import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { Logo } from '@/components/brand/Logo';
 import { Entrance } from '@/components/core/Entrance';
 import { MetricIcon } from '@/components/core/MetricIcon';
-import { clampToRange } from '@/metrics/clampToRange';
+import { clampToRange } from '@/metrics/catalog';
 import { applyOpacity } from '@/theme/colors';
 import { createThemedStyles } from '@/theme/theme';
 import { OPACITIES, RADII, SIZES } from '@/theme/tokens';

@@ -1,7 +1,7 @@
 import { type Binding, type BindingSettings, changeBinding } from '@/stores/bindingStore';
 
-import type { SyncDependencies } from '../SyncDependencies';
-import { getActiveBindings } from '../syncSelectors';
+import type { SyncDependencies } from '../dependencies';
+import { getActiveBindings } from '../selection';
 
 /** A change to one of these fields resets the binding's cursor. */
 const SOURCE_FIELDS = [

@@ -1,18 +1,18 @@
-import type { EntityState } from '@/hub/HubClient';
+import type { EntityState } from '@/hub/entityState';
 import { HubError } from '@/hub/HubError';
 import type { Binding, NumericState, PullCandidate } from '@/stores/bindingStore';
 
-import type { SyncRun } from '../SyncRun';
 import { updateUneditedBinding } from './bindingEdits';
 import { pairBloodPressure } from './pairBloodPressure';
 import { parseNumericState } from './parseNumericState';
+import type { PullRun } from './pullBindings';
 
 /** Bounds the health store writes of one pull from a sensor that changes every few seconds. */
 const MAX_HISTORY_ROW_COUNT = 500;
 
 /** Returns the binding's unprocessed values, oldest first, or null when the hub lacks an entity. */
 export async function fetchCandidates(
-  run: SyncRun,
+  run: PullRun,
   binding: Binding,
 ): Promise<PullCandidate[] | null> {
   const { entityId, diastolicEntityId, cursor } = binding;
@@ -32,13 +32,12 @@ export async function fetchCandidates(
 }
 
 async function fetchNewStates(
-  run: SyncRun,
+  run: PullRun,
   binding: Binding,
   entityId: string,
   cursorTime: number | undefined,
 ): Promise<NumericState[] | null> {
-  const entity = await run.hubClient.getState(entityId, run.signal);
-  run.hasHubResponded = true;
+  const entity = await run.hub.client.getState(entityId, run.signal);
   if (!entity) return null;
   if (entity.lastChangedAt === cursorTime) return [];
 
@@ -54,18 +53,18 @@ async function fetchNewStates(
 
 /** Returns the rows strictly between `startTime` and the entity's current state. */
 async function fetchHistory(
-  run: SyncRun,
+  run: PullRun,
   { entityId, lastChangedAt: endTime }: EntityState,
   startTime: number,
 ): Promise<EntityState[]> {
   if (endTime <= startTime + 1) return [];
-  const rows = await run.hubClient
+  const rows = await run.hub.client
     .getHistory(entityId, { startTime, endTime }, run.signal)
     .catch((error: unknown) => {
       if (isPermanentFailure(error)) return [];
       throw error;
     });
-  return rows
+  return (rows ?? [])
     .filter(({ lastChangedAt }) => lastChangedAt > startTime && lastChangedAt < endTime)
     .slice(-MAX_HISTORY_ROW_COUNT);
 }

@@ -1,4 +1,4 @@
-import type { EntityState } from '@/hub/HubClient';
+import type { EntityState } from '@/hub/entityState';
 import type { NumericState } from '@/stores/bindingStore';
 
 import { getSourceUnit } from './sourceUnits';

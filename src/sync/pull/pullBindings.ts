@@ -2,33 +2,61 @@ import { HealthStoreError, isDeferralCode } from '@/health/HealthStoreError';
 import { HubError } from '@/hub/HubError';
 import { getMetric } from '@/metrics/catalog';
 import type { Binding } from '@/stores/bindingStore';
-import type { LogMessage } from '@/stores/logStore';
+import type { LogEvent } from '@/stores/logStore';
 import { isSupportedTimeZone } from '@/time/days';
 
-import { createHubFailureMessage, getInterruption, isWithheldRequest } from '../hubFailures';
-import { sendConcurrently } from '../sendConcurrently';
-import { logEvent, type PullOutcome, type SyncRun } from '../SyncRun';
-import { getActiveBindings } from '../syncSelectors';
+import type { SyncDependencies } from '../dependencies';
 import { isStillActive, updateUneditedBinding } from './bindingEdits';
 import { dropSupersededTotals } from './dropSupersededTotals';
 import { fetchCandidates } from './fetchCandidates';
 import { processCandidate } from './processCandidate';
 
-/** Writes the new values of the run's bindings to the health store. */
-export async function pullBindings(run: SyncRun): Promise<void> {
-  const { pullsAllBindings, bindingIds } = run.options;
-  const bindings = getActiveBindings(run).filter(
-    ({ id }) => pullsAllBindings || bindingIds.includes(id),
-  );
-  await sendConcurrently(run, bindings, async (binding) => {
-    const outcome = await pullBinding(run, binding).catch((error: unknown) =>
-      handlePullError(run, binding, error),
-    );
-    run.pullOutcomes.set(binding.id, outcome);
-  });
+export type PullRun = SyncDependencies & { signal: AbortSignal };
+
+export type PullCode =
+  | NonNullable<Binding['lastResult']>['outcome']
+  | NonNullable<Binding['error']>
+  | 'unchanged'
+  | 'deferred'
+  | 'hubFailed';
+
+export interface PullOutcome {
+  code: PullCode;
+  savedCount: number;
+  hubError: HubError | null;
 }
 
-async function pullBinding(run: SyncRun, binding: Binding): Promise<PullOutcome> {
+/** `idle`: pulled, with nothing to save. `notSynced`: not pulled yet, or not completely. */
+export type PullStatus = 'saved' | 'skipped' | 'idle' | 'notSynced' | 'accessDenied' | 'failed';
+
+export function getPullStatus({
+  error,
+  lastResult,
+  cursor,
+  historyStartTime,
+}: Binding): PullStatus {
+  if (error) return error === 'noAccess' ? 'accessDenied' : 'failed';
+  if (lastResult) return lastResult.outcome === 'saved' ? 'saved' : 'skipped';
+  return cursor || historyStartTime ? 'idle' : 'notSynced';
+}
+
+/** Writes the binding's new values to the health store. Rejects only when storage fails. */
+export async function pullBinding(
+  dependencies: SyncDependencies,
+  binding: Binding,
+  signal: AbortSignal,
+): Promise<PullOutcome> {
+  const run = { ...dependencies, signal };
+  try {
+    const code = await pullCandidates(run, binding);
+    return { code, savedCount: code === 'saved' ? 1 : 0, hubError: null };
+  } catch (error) {
+    const hubError = error instanceof HubError ? error : null;
+    return { code: handlePullError(run, binding, error), savedCount: 0, hubError };
+  }
+}
+
+async function pullCandidates(run: PullRun, binding: Binding): Promise<PullCode> {
   const candidates = await fetchCandidates(run, binding);
   if (!candidates) return recordBindingError(run, binding, 'entityMissing');
 
@@ -39,7 +67,7 @@ async function pullBinding(run: SyncRun, binding: Binding): Promise<PullOutcome>
     ? dropSupersededTotals(binding, candidates, timeZone)
     : candidates;
 
-  const outcomes: PullOutcome[] = [];
+  const outcomes: PullCode[] = [];
   for (const candidate of relevantCandidates) {
     if (run.signal.aborted) throw new HubError('cancelled');
     if (!isStillActive(run, binding)) break;
@@ -50,15 +78,15 @@ async function pullBinding(run: SyncRun, binding: Binding): Promise<PullOutcome>
 }
 
 /** Returns the phone's time zone when the hub's has a name that the phone does not support. */
-async function fetchHubTimeZone({ hubClient, clock, signal }: SyncRun): Promise<string> {
-  const { timeZone } = await hubClient.getConfig(signal);
+async function fetchHubTimeZone({ hub, clock, signal }: PullRun): Promise<string> {
+  const { timeZone } = await hub.client.getConfig(signal);
   return isSupportedTimeZone(timeZone) ? timeZone : clock.getTimeZone();
 }
 
-function handlePullError(run: SyncRun, binding: Binding, error: unknown): PullOutcome {
+function handlePullError(run: PullRun, binding: Binding, error: unknown): PullCode {
   if (error instanceof HubError) {
-    run.interruption ??= getInterruption(error);
-    if (!isWithheldRequest(error)) logPullError(run, binding, createHubFailureMessage(error));
+    const wasSent = error.policy.retry !== 'wait' || error.policy.status === 'paused';
+    if (wasSent) logPullError(run, binding, error.code, error.httpStatus);
     return 'hubFailed';
   }
   if (!(error instanceof HealthStoreError)) throw error;
@@ -71,16 +99,30 @@ function handlePullError(run: SyncRun, binding: Binding, error: unknown): PullOu
 }
 
 function recordBindingError(
-  run: SyncRun,
+  run: PullRun,
   binding: Binding,
   error: NonNullable<Binding['error']>,
-): PullOutcome {
+): PullCode {
   updateUneditedBinding(run, binding, { error });
-  logPullError(run, binding, { key: error, bindingName: binding.name });
+  logPullError(run, binding, error === 'noAccess' ? 'accessDenied' : error);
   return error;
 }
 
-function logPullError(run: SyncRun, { metricKey }: Binding, message: LogMessage): void {
-  const result = message.key === 'noAccess' ? 'skipped' : 'failed';
-  logEvent(run, { direction: 'pull', metricKey, value: null, result, message });
+function logPullError(
+  run: PullRun,
+  binding: Binding,
+  code: LogEvent['code'],
+  httpStatus?: number | null,
+): void {
+  run.log.addEntry({
+    at: run.clock.getTime(),
+    direction: 'pull',
+    metricKey: binding.metricKey,
+    bindingId: binding.id,
+    bindingName: binding.name,
+    value: null,
+    result: code === 'accessDenied' ? 'skipped' : 'failed',
+    code,
+    httpStatus,
+  });
 }

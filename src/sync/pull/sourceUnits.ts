@@ -1,4 +1,4 @@
-import type { EntityState } from '@/hub/HubClient';
+import type { EntityState } from '@/hub/entityState';
 import type { MetricDef } from '@/metrics/catalog';
 import type { CatalogUnit } from '@/metrics/MetricProperties';
 import { type Conversion, findConversion, IDENTITY_CONVERSION } from '@/metrics/unitConversion';

@@ -3,7 +3,6 @@ import { getMetric, type MetricDef } from '@/metrics/catalog';
 import type { BindingSettings, LastSample } from '@/stores/bindingStore';
 import { DAY_MS } from '@/time/durations';
 
-import type { SyncRun } from '../SyncRun';
 import {
   createMeasurement,
   isSameValue,
@@ -11,18 +10,19 @@ import {
   planSample,
   type PulledValue,
 } from './planSample';
+import type { PullRun } from './pullBindings';
 
 /** Health Connect returns no older samples without an additional permission. */
 const OWN_SAMPLE_LOOKBACK_MS = 30 * DAY_MS;
 
 export function findLastSample(
-  { bindingStore }: SyncRun,
+  { bindingStore }: PullRun,
   sourceKey: string,
 ): LastSample | undefined {
   return bindingStore.getState().lastSamples.find((sample) => sample.sourceKey === sourceKey);
 }
 
-function setLastSample({ bindingStore }: SyncRun, sample: LastSample): void {
+function setLastSample({ bindingStore }: PullRun, sample: LastSample): void {
   bindingStore.setState(({ lastSamples }) => ({
     lastSamples: [...lastSamples.filter(({ sourceKey }) => sourceKey !== sample.sourceKey), sample],
   }));
@@ -33,7 +33,7 @@ function setLastSample({ bindingStore }: SyncRun, sample: LastSample): void {
  * value a new time and thus a new sync identifier. Only the health store then shows the duplicate.
  */
 async function isStoredFromEarlierConnection(
-  { healthStore }: SyncRun,
+  { healthStore }: PullRun,
   pulled: PulledValue,
 ): Promise<boolean> {
   async function queryOwnValue(metric: MetricDef): Promise<number | undefined> {
@@ -58,7 +58,7 @@ async function isStoredFromEarlierConnection(
 
 /** Writes `pulled` unless the health store has it. Rejects when a later attempt could succeed. */
 export async function writePulledValue(
-  run: SyncRun,
+  run: PullRun,
   binding: BindingSettings,
   pulled: PulledValue,
 ): Promise<'saved' | 'unchanged' | 'invalidSample'> {

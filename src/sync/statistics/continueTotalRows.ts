@@ -1,4 +1,4 @@
-import type { StatisticsSession, TotalRow } from '@/hub/StatisticsSession';
+import type { StatisticsSession, TotalRow } from '@/hub/statisticsSession';
 import type { MetricDef } from '@/metrics/catalog';
 import type { Bucket } from '@/metrics/Sample';
 import { DAY_MS } from '@/time/durations';

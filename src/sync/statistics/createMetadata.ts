@@ -1,11 +1,11 @@
-import type { StatisticMetadata } from '@/hub/StatisticsSession';
+import type { StatisticMetadata } from '@/hub/statisticsSession';
 import type { MetricDef } from '@/metrics/catalog';
 import type { CatalogUnit } from '@/metrics/MetricProperties';
 import { findConversion } from '@/metrics/unitConversion';
 import { getPreferredUnit } from '@/metrics/units';
 
-import { getFriendlyName } from '../getFriendlyName';
-import type { SyncDependencies } from '../SyncDependencies';
+import type { SyncDependencies } from '../dependencies';
+import { getFriendlyName } from '../push/sensorStates';
 
 /** The `UNIT_CLASS` of each converter in Home Assistant's `util/unit_conversion.py`. */
 const UNIT_CLASSES: Partial<Record<CatalogUnit, string>> = {

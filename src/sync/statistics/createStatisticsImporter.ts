@@ -4,10 +4,8 @@ import { METRIC_KEYS } from '@/metrics/catalog';
 import { createSerialQueue } from '@/scheduling/serialQueue';
 import { getActiveRange, type ImportRange, type StatisticsState } from '@/stores/statisticsStore';
 
-import type { SyncEngine } from '../createSyncEngine';
-import { startBackgroundTimeout } from '../startBackgroundTimeout';
-import type { SyncDependencies } from '../SyncDependencies';
-import { getPushedMetrics } from '../syncSelectors';
+import type { SyncDependencies } from '../dependencies';
+import type { SyncEngine } from '../engine';
 import { executeImportAttempt, type ImportProgress } from './executeImportAttempt';
 import { recordAttemptEnd, recordAttemptStart } from './importRecords';
 import { isUpdateDue } from './isUpdateDue';
@@ -44,8 +42,7 @@ export function createStatisticsImporter(
     const range = getActiveRange(statisticsStore.getState());
     if (isStopped || range === null || !isAllowed('statistics')) return;
 
-    abortController = new AbortController();
-    const cancelTimeout = startBackgroundTimeout(dependencies, () => abortController.abort());
+    abortController = dependencies.deadline.createAbortController();
     recordAttemptStart(dependencies);
     const interruption = await executeImportAttempt(dependencies, {
       range,
@@ -53,7 +50,6 @@ export function createStatisticsImporter(
       waitForSyncRuns: engine.waitUntilIdle,
       onProgress: progressStore.setState,
     });
-    cancelTimeout();
     await recordAttemptEnd(dependencies, interruption);
     progressStore.setState(null);
   }
@@ -62,7 +58,7 @@ export function createStatisticsImporter(
   function requestAttempt(isDue = (): boolean => true): void {
     if (progressStore.getState()) return;
     void enqueueTask(async () => {
-      if (isDue()) await runAttempt();
+      if (isDue()) await dependencies.deadline.runWork(runAttempt);
     });
   }
 
@@ -92,7 +88,7 @@ export function createStatisticsImporter(
     waitUntilIdle,
     async startImport(range) {
       if (!isAllowed('statistics')) return;
-      const read = getPushedMetrics(dependencies);
+      const read = dependencies.selectionStore.getState().pushedMetrics;
       await healthStore.requestAccess({ read, includesHistory: range === 'year' });
       await commitAndAbort({
         requestedRange: range,

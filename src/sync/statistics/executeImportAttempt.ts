@@ -5,8 +5,8 @@ import { HubError } from '@/hub/HubError';
 import type { MetricDef, MetricKey } from '@/metrics/catalog';
 import type { ImportInterruption, ImportRange } from '@/stores/statisticsStore';
 
-import type { SyncDependencies } from '../SyncDependencies';
-import { getPushedMetrics } from '../syncSelectors';
+import type { SyncDependencies } from '../dependencies';
+import { readSyncStatus } from '../status';
 import type { ImportAttempt } from './ImportAttempt';
 import { importMetric } from './importMetric';
 import { recordMetricResult } from './importRecords';
@@ -30,13 +30,12 @@ export async function executeImportAttempt(
   dependencies: SyncDependencies,
   options: AttemptOptions,
 ): Promise<ImportInterruption | null> {
-  const { hubClient, statusStore, hasNetwork } = dependencies;
+  const { hub } = dependencies;
   const metrics = getMetricsByStaleness(dependencies);
   options.onProgress(createProgress(metrics, 0));
   try {
-    if (statusStore.getState().overwrittenEntityId !== null) return 'entityOverwritten';
-    if (!(await hasNetwork())) return 'offline';
-    const session = await hubClient.openStatisticsSession(options.signal);
+    if (readSyncStatus(dependencies).conflictingEntityId !== null) return 'entityOverwritten';
+    const session = await hub.client.openStatisticsSession(options.signal);
     const attempt = { ...dependencies, session, range: options.range };
     await importMetrics(attempt, metrics, options).finally(() => session.close());
     return null;
@@ -49,7 +48,7 @@ export async function executeImportAttempt(
 /** In this order, an attempt continues where an interrupted one ended. */
 function getMetricsByStaleness(dependencies: SyncDependencies): MetricDef[] {
   const { backfillMetricKeys, checkpoints } = dependencies.statisticsStore.getState();
-  return sort(getPushedMetrics(dependencies), ({ key }) =>
+  return sort(dependencies.selectionStore.getState().pushedMetrics, ({ key }) =>
     backfillMetricKeys.includes(key) ? 0 : (checkpoints[key]?.importedAt ?? 0),
   );
 }
@@ -67,7 +66,10 @@ async function importMetrics(
   for (const [index, metric] of metrics.entries()) {
     await runUntilAborted(waitForSyncRuns, signal);
     // The user can disable a metric, or lose Pro, during the attempt.
-    if (attempt.isAllowed('statistics') && getPushedMetrics(attempt).includes(metric)) {
+    if (
+      attempt.isAllowed('statistics') &&
+      attempt.selectionStore.getState().pushedMetrics.includes(metric)
+    ) {
       const result = await runUntilAborted(() => importMetric(attempt, metric), signal);
       await recordMetricResult(attempt, metric.key, result);
     }

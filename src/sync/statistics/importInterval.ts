@@ -1,4 +1,4 @@
-import type { StatisticsSession } from '@/hub/StatisticsSession';
+import type { StatisticsSession } from '@/hub/statisticsSession';
 import type { MetricKey } from '@/metrics/catalog';
 import type { ImportCheckpoint, ImportRange } from '@/stores/statisticsStore';
 import { getTrailingDays } from '@/time/days';

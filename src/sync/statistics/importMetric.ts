@@ -3,7 +3,6 @@ import { HubError } from '@/hub/HubError';
 import type { MetricDef } from '@/metrics/catalog';
 import type { ImportOutcome } from '@/stores/statisticsStore';
 
-import { getPushedMetrics } from '../syncSelectors';
 import { continueTotalRows } from './continueTotalRows';
 import { createMetadata } from './createMetadata';
 import type { ImportAttempt } from './ImportAttempt';
@@ -30,21 +29,22 @@ export async function importMetric(
 function getErrorOutcome(error: unknown): ImportOutcome | null {
   if (error instanceof HubError) return error.code === 'rejected' ? 'rejected' : null;
   const failure = classifyReadError(error);
+  if (failure === 'accessDenied') return 'noAccess';
   return isDeferralCode(failure) ? null : failure;
 }
 
 /** Entities of different domains can have the same object ID. */
 function isSharedId(attempt: ImportAttempt, statisticId: string): boolean {
-  const { settings } = attempt.metricStore.getState();
-  const metrics = getPushedMetrics(attempt).filter(
-    ({ key }) => getStatisticId(settings[key].entityId) === statisticId,
-  );
+  const { entityIds } = attempt.metricStore.getState();
+  const metrics = attempt.selectionStore
+    .getState()
+    .pushedMetrics.filter(({ key }) => getStatisticId(entityIds[key]) === statisticId);
   return metrics.length > 1;
 }
 
 async function sendRows(attempt: ImportAttempt, metric: MetricDef): Promise<MetricImportResult> {
   const { session, clock, metricStore, statisticsStore } = attempt;
-  const { entityId } = metricStore.getState().settings[metric.key];
+  const entityId = metricStore.getState().entityIds[metric.key];
   const statisticId = getStatisticId(entityId);
   const hubMetadata = await session.getMetadata(statisticId);
   const metadata = createMetadata(attempt, metric, statisticId, hubMetadata);

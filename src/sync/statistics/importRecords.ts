@@ -8,7 +8,7 @@ import {
   type StatisticsStore,
 } from '@/stores/statisticsStore';
 
-import type { SyncDependencies } from '../SyncDependencies';
+import type { SyncDependencies } from '../dependencies';
 
 export interface MetricImportResult {
   outcome: ImportOutcome;

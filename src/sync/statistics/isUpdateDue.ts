@@ -1,7 +1,7 @@
+import type { SyncRunSummary } from '@/stores/statusStore';
 import { HOUR_MS } from '@/time/durations';
 
-import type { SyncDependencies } from '../SyncDependencies';
-import type { SyncResult } from '../SyncRun';
+import type { SyncDependencies } from '../dependencies';
 
 /** The hub's rows are hourly, so more frequent updates would add little. */
 const UPDATE_INTERVAL_MS = HOUR_MS;
@@ -9,10 +9,9 @@ const UPDATE_INTERVAL_MS = HOUR_MS;
 /** Returns whether an import attempt should follow the sync run that ended with `result`. */
 export function isUpdateDue(
   { statisticsStore, statusStore, appState, clock }: SyncDependencies,
-  result: SyncResult,
+  result: SyncRunSummary,
 ): boolean {
-  const isAway = statusStore.getState().hubStatus === 'awayFromHome';
-  if (result.interruption || result.readDeferral || isAway) return false;
+  if (statusStore.getState().failureCode || result.readDeferral) return false;
 
   const { interruption, lastAttemptAt } = statisticsStore.getState();
   const wasWithheld = interruption === 'offline' || interruption === 'awayFromHome';

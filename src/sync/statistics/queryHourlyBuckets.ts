@@ -1,5 +1,4 @@
-import { createMetricQuery, type MetricQuery } from '@/health/MetricQuery';
-import { querySleepDays } from '@/health/querySleepDays';
+import { createMetricQuery, type MetricQuery, querySleepDays } from '@/health/MetricQuery';
 import { createBucketIntervals, sumSamples } from '@/metrics/buckets';
 import { isInRange, type MetricDef } from '@/metrics/catalog';
 import type { Bucket } from '@/metrics/Sample';
@@ -7,7 +6,7 @@ import { getSleepMinutes } from '@/metrics/sleepPeriods';
 import { getDayStart } from '@/time/days';
 import type { Interval } from '@/time/intervals';
 
-import type { SyncDependencies } from '../SyncDependencies';
+import type { SyncDependencies } from '../dependencies';
 
 /** A night counts in the hour in which it ends, so the hub's daily total equals the reading. */
 async function querySleepHours(query: MetricQuery, interval: Interval): Promise<Bucket[]> {

@@ -1,6 +1,6 @@
 import { sort, union } from 'd3-array';
 
-import type { MeasurementRow, TotalRow } from '@/hub/StatisticsSession';
+import type { MeasurementRow, TotalRow } from '@/hub/statisticsSession';
 import type { MetricDef } from '@/metrics/catalog';
 import type { Bucket } from '@/metrics/Sample';
 import { convertCatalogValue, roundToDecimals } from '@/metrics/units';

@@ -42,6 +42,7 @@ export class AppDriver {
     hasSamples = true,
   }: ConnectedLaunchOptions = {}) {
     await this.launchApp();
+    await this.acceptDisclaimer();
     if (!hasSamples) await this.page.evaluate(() => devControls.clearSamples());
     if (isPro) await this.buyPro();
     await this.page.evaluate((credentials) => devControls.runtime.connectHub(credentials), {
@@ -55,9 +56,19 @@ export class AppDriver {
 
   async launchDemo({ path, isPro = false }: LaunchOptions = {}) {
     await this.launchApp();
+    await this.acceptDisclaimer();
     if (isPro) await this.buyPro();
     await this.page.evaluate(() => devControls.runtime.setDemoMode(true));
     await this.finishLaunch(path);
+  }
+
+  async acceptDisclaimer() {
+    await this.waitUntilIdle();
+    await this.page.evaluate(() =>
+      devControls.runtime.preferenceStore.commitChange(() => ({
+        disclaimerAcceptedAt: Date.now(),
+      })),
+    );
   }
 
   async buyPro() {

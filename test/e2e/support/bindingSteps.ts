@@ -11,7 +11,7 @@ export async function addBinding(page: Page, overrides: Partial<BindingSettings>
   await page.evaluate(
     async (settings) => {
       const context = await devControls.runtime.waitForContext();
-      await context.saveBinding(settings);
+      await context.bindings.saveBinding(settings);
       await context.waitUntilIdle();
     },
     { ...SCALE_BINDING, ...overrides },

@@ -145,9 +145,7 @@ describe('when connected', () => {
     app.networkMonitor.setNetwork('offline');
     app.addSample('steps', 500);
     await app.runSync();
-    expect(await getNotice()).toBe(
-      'Your phone is offline. 1 reading is queued until it reconnects.',
-    );
+    expect(await getNotice()).toBe('Your phone is offline. 1 reading is queued.');
 
     app.networkMonitor.setNetwork('homeWifi');
     await waitUntil(() => app.getHubState('steps') === '8932');

@@ -4,7 +4,7 @@ import { ADMIN_TOKEN } from '../../../dev/hub/tokens';
 import { app, hub } from '../../support/testAppFixture';
 import { getConnection, joinNetwork, LOCAL_URL, pushSteps, REMOTE_URL } from './routingFixture';
 
-jest.mock('@/hub/sendHubRequest');
+jest.mock('@/hub/hubHttp');
 
 describe('connectHub', () => {
   it.each([
@@ -46,13 +46,13 @@ describe('on other Wi-Fi without a remote address', () => {
   });
 
   it('sets the hub status to awayFromHome', () => {
-    expect(app.context.statusStore.getState().hubStatus).toBe('awayFromHome');
+    expect(app.getStatus().code).toBe('awayFromHome');
   });
 
   it('queues the push without counting an attempt', async () => {
     await app.advanceTime(HOUR_MS);
 
-    expect(app.getSetting('steps').pendingPush?.attemptCount).toBe(0);
+    expect(app.getPendingPush('steps')?.attemptCount).toBe(0);
   });
 
   it.each(['homeWifi', 'cellular'] as const)(

@@ -4,7 +4,7 @@ import { app, hub } from '../../support/testAppFixture';
 import { waitUntil } from '../../support/waitUntil';
 import { addRemoteAddress, joinNetwork, LOCAL_URL, pushSteps, remoteHub } from './routingFixture';
 
-jest.mock('@/hub/sendHubRequest');
+jest.mock('@/hub/hubHttp');
 
 function getRequestCounts() {
   return { local: hub.requests.length, remote: remoteHub.requests.length };
@@ -106,11 +106,11 @@ describe('when both addresses are down', () => {
   });
 
   it('counts one attempt', () => {
-    expect(app.getSetting('steps').pendingPush?.attemptCount).toBe(1);
+    expect(app.getPendingPush('steps')?.attemptCount).toBe(1);
   });
 
   it('sets the hub status to unreachable', () => {
-    expect(app.context.statusStore.getState().hubStatus).toBe('unreachable');
+    expect(app.getStatus().code).toBe('unreachable');
   });
 
   it('delivers the retry to the address that recovered', async () => {

@@ -1,13 +1,11 @@
-import { sendHubRequest } from '@/hub/sendHubRequest';
+import { sendHubRequest } from '@/hub/hubHttp';
 
 import type { FakeNetworkName } from '../../../dev/fakes/FakeNetworkMonitor';
 import { setUpFakeHub } from '../../support/setUpFakeHub';
 import { app, hub } from '../../support/testAppFixture';
 
-// Each test file calls jest.mock('@/hub/sendHubRequest'), which must precede all of its imports.
-const actualModule = jest.requireActual<{ sendHubRequest: typeof sendHubRequest }>(
-  '@/hub/sendHubRequest',
-);
+// Each test file calls jest.mock('@/hub/hubHttp'), which must precede all of its imports.
+const actualModule = jest.requireActual<{ sendHubRequest: typeof sendHubRequest }>('@/hub/hubHttp');
 
 export const LOCAL_URL = 'http://homeassistant.local:8123';
 export const REMOTE_URL = 'https://hub.example';

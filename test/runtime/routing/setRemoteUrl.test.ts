@@ -10,7 +10,7 @@ import {
   remoteHub,
 } from './routingFixture';
 
-jest.mock('@/hub/sendHubRequest');
+jest.mock('@/hub/hubHttp');
 
 beforeEach(() => app.connectHub(['steps'], LOCAL_URL));
 

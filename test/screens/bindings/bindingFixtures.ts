@@ -1,4 +1,4 @@
-import type { EntityState } from '@/hub/HubClient';
+import type { EntityState } from '@/hub/entityState';
 import { createLocalizer } from '@/i18n/localizer';
 import { DEFAULT_UNITS, type MeasurementSystem } from '@/metrics/units';
 import { rankSensors } from '@/screens/bindings/entities/hubSensors';

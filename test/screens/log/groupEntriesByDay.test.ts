@@ -1,4 +1,4 @@
-import { groupEntriesByDay } from '@/screens/log/groupEntriesByDay';
+import { groupEntriesByDay } from '@/screens/log/logEntries';
 import type { SyncLogEntry } from '@/stores/logStore';
 
 function createEntry(isoTime: string): SyncLogEntry {
@@ -9,7 +9,7 @@ function createEntry(isoTime: string): SyncLogEntry {
     metricKey: 'steps',
     value: 500,
     result: 'ok',
-    message: { key: 'sent' },
+    code: 'sent',
   };
 }
 

@@ -80,7 +80,7 @@ describe('a total', () => {
 
   it("uses the phone's time zone when the hub's is unsupported", async () => {
     jest
-      .spyOn(app.context.hubClient, 'getConfig')
+      .spyOn(app.context.hub.client, 'getConfig')
       .mockResolvedValue({ locationName: 'Home', timeZone: 'Europe/Unlisted' });
     changeState('sensor.bottle', '750', parseTime('15:00'));
 
@@ -163,7 +163,7 @@ it.each([
   { binding: WATER_BINDING, state: '500' },
   { binding: SLEEP_BINDING, state: '7' },
 ] as const)('never pushes a pulled $binding.metricKey sample back', async ({ binding, state }) => {
-  await app.context.enablePush(binding.metricKey);
+  await app.context.metrics.enablePushes([binding.metricKey]);
   changeState(binding.entityId, state, parseTime('07:00'), binding.sourceUnit);
   await app.saveBinding(binding);
 

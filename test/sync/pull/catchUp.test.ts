@@ -1,5 +1,5 @@
 import { HubError } from '@/hub/HubError';
-import { BACKGROUND_TIMEOUT_MS } from '@/sync/startBackgroundTimeout';
+import { BACKGROUND_TIMEOUT_MS } from '@/scheduling/backgroundDeadline';
 
 import { app } from '../../support/testAppFixture';
 import { changeScale, getBinding, getWrittenValues, parseTime } from './pullFixture';
@@ -47,7 +47,7 @@ describe('after a first sample', () => {
     'a history failure of %s with status %d leads to the values %j',
     async (code, status, expectedValues) => {
       jest
-        .spyOn(app.context.hubClient, 'getHistory')
+        .spyOn(app.context.hub.client, 'getHistory')
         .mockRejectedValueOnce(new HubError(code, status));
       changeScale('71.9', '12:00');
       changeScale('72.3', '19:00');
@@ -90,7 +90,7 @@ it('reports a catch-up that the background timeout ends as cancelled', async () 
     .spyOn(app.healthStore, 'writeSample')
     .mockImplementationOnce(async () => app.clock.advanceTime(BACKGROUND_TIMEOUT_MS));
 
-  const { interruption } = await app.context.runSync('backgroundTask');
+  const { interruption } = await app.context.engine.runSync('backgroundTask');
 
   expect(interruption).toBe('cancelled');
 });

@@ -8,7 +8,7 @@ it('writes no duplicate when a binding is deleted and added again', async () => 
   changeScale('71.6', '07:00:05');
   await app.runSync();
 
-  await app.context.deleteBinding('scale');
+  await app.context.bindings.deleteBinding('scale');
   await app.saveBinding({ id: 'added-again' });
 
   expect(getWrittenValues()).toEqual([71.6]);
@@ -48,11 +48,11 @@ it('writes nothing when only the name is edited', async () => {
 it('keeps the cursor when a deletion is undone', async () => {
   await app.saveBinding();
   const binding = getBinding()!;
-  await app.context.deleteBinding('scale');
+  await app.context.bindings.deleteBinding('scale');
   changeScale('71.9', '12:00');
   changeScale('72.3', '19:00');
 
-  await app.context.restoreBinding(binding, 0);
+  await app.context.bindings.restoreBinding(binding, 0);
   await app.runSync();
 
   expect(getWrittenValues()).toEqual([71.4, 71.9, 72.3]);
@@ -78,9 +78,7 @@ it('does not retry a sample that the platform finds invalid', async () => {
   app.healthStore.setWriteError(null);
   await app.runSync();
 
-  expect(app.getLogEntries()).toMatchObject([
-    { result: 'skipped', message: { key: 'invalidSample' } },
-  ]);
+  expect(app.getLogEntries()).toMatchObject([{ result: 'skipped', code: 'invalidSample' }]);
 });
 
 it('pulls while the phone is locked', async () => {

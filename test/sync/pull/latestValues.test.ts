@@ -105,7 +105,8 @@ it('skips a value whose unit cannot be converted', async () => {
 
   expect(app.getLogEntries()[0]).toMatchObject({
     result: 'skipped',
-    message: { key: 'unconvertibleUnit', unit: 'ohm' },
+    code: 'unconvertibleUnit',
+    unit: 'ohm',
   });
 });
 
@@ -117,7 +118,7 @@ it('skips a value outside the plausible range', async () => {
   expect(app.getLogEntries()[0]).toMatchObject({
     result: 'skipped',
     value: 7140,
-    message: { key: 'outOfRange' },
+    code: 'outOfRange',
   });
 });
 
@@ -161,7 +162,7 @@ describe('with an accepted range', () => {
     expect(app.getLogEntries()[0]).toMatchObject({
       result: 'skipped',
       value: 58.2,
-      message: { key: 'outsideAcceptedRange' },
+      code: 'outsideAcceptedRange',
     });
   });
 
@@ -182,10 +183,7 @@ describe('when the hub lacks the entity', () => {
   });
 
   it('logs that once', () => {
-    expect(app.getLogEntries().map((entry) => entry.message.key)).toEqual([
-      'entityMissing',
-      'saved',
-    ]);
+    expect(app.getLogEntries().map((entry) => entry.code)).toEqual(['entityMissing', 'saved']);
   });
 
   it('keeps the binding, with the error', () => {

@@ -92,7 +92,8 @@ it('skips a reading outside the plausible range', async () => {
     {
       result: 'skipped',
       value: 7140,
-      message: { key: 'outOfRange', range: { min: 0.2, max: 700 } },
+      code: 'outOfRange',
+      range: { min: 0.2, max: 700 },
     },
   ]);
 });
@@ -104,7 +105,7 @@ it('logs denied access as one skip, however many runs find it', async () => {
   await app.runSync();
 
   expect(app.getLogEntries()).toMatchObject([
-    { metricKey: 'steps', result: 'skipped', message: { key: 'noAccess' } },
+    { metricKey: 'steps', result: 'skipped', code: 'accessDenied' },
   ]);
 });
 

@@ -40,6 +40,8 @@ it('sends a latest reading as a measurement with its device class', async () => 
     sample_end: '2027-01-08T11:00:00.000Z',
     icon: 'mdi:scale-bathroom',
     state_class: 'measurement',
+    sensor_key: 'weight',
+    push_id: expect.stringMatching(/^uuid-\d+\.uuid-\d+$/),
   });
 });
 

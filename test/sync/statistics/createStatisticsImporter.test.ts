@@ -1,4 +1,4 @@
-import { BACKGROUND_TIMEOUT_MS } from '@/sync/startBackgroundTimeout';
+import { BACKGROUND_TIMEOUT_MS } from '@/scheduling/backgroundDeadline';
 
 import { app, hub } from '../../support/testAppFixture';
 import { waitUntil } from '../../support/waitUntil';
@@ -15,7 +15,7 @@ import {
 } from './statisticsFixture';
 
 function getProgress() {
-  return app.context.statisticsImporter.progressStore.getState();
+  return app.context.statistics.progressStore.getState();
 }
 
 beforeEach(async () => {
@@ -84,7 +84,7 @@ describe('stopping', () => {
   it('does not resume a cancelled first import', async () => {
     await startBlockedImport('heart_rate');
 
-    await app.context.statisticsImporter.cancelImport();
+    await app.context.statistics.cancelImport();
     await syncAfterDelay();
 
     expect(getMeans('heart_rate')).toBeUndefined();
@@ -94,7 +94,7 @@ describe('stopping', () => {
     await importHistory('month');
     await startBlockedImport('steps', 'year');
 
-    await app.context.statisticsImporter.cancelImport();
+    await app.context.statistics.cancelImport();
 
     expect(getImportState()).toMatchObject({
       completedRange: 'month',
@@ -143,7 +143,7 @@ describe('failures', () => {
       await importHistory();
       hub.dropSocketAfterMessages(null);
 
-      app.context.statisticsImporter.resumeImport();
+      app.context.statistics.resumeImport();
       await app.waitUntilIdle();
 
       expect(getSums('steps')).toEqual([500]);

@@ -184,22 +184,22 @@ describe('statistic IDs', () => {
   });
 
   it('sends the whole range to a new statistic after an entity ID change', async () => {
-    await app.context.setEntityId('steps', 'sensor.my_steps');
+    await app.context.household.setEntityId('steps', 'sensor.my_steps');
     await syncAfterDelay();
 
     expect(hub.getStatistics('vitalume:my_steps')?.rows).toMatchObject([{ sum: 4000 }]);
   });
 
   it('puts the household name into the ID and the name', async () => {
-    await app.context.setPersonName('Zoë');
+    await app.context.household.setPersonName('Zoë');
     await syncAfterDelay();
 
     expect(hub.getStatistics('vitalume:health_zoe_steps')?.metadata.name).toBe('Steps (Zoë)');
   });
 
   it('does not overwrite the statistic that another metric left behind', async () => {
-    await app.context.setEntityId('steps', 'sensor.my_steps');
-    await app.context.setEntityId('weight', 'sensor.health_steps');
+    await app.context.household.setEntityId('steps', 'sensor.my_steps');
+    await app.context.household.setEntityId('weight', 'sensor.health_steps');
     await syncAfterDelay();
 
     expect(getImportState().outcomes.weight).toBe('idConflict');
@@ -208,7 +208,7 @@ describe('statistic IDs', () => {
 
   it('does not mix two metrics whose entities have the same object ID', async () => {
     addSampleAt('lean_body_mass', 55, '8 07:00');
-    await app.context.setEntityId('lean_body_mass', 'number.health_weight');
+    await app.context.household.setEntityId('lean_body_mass', 'number.health_weight');
     await syncAfterDelay();
 
     expect(getImportState().outcomes.lean_body_mass).toBe('idConflict');

@@ -11,7 +11,7 @@ export async function connectWithPro(metricKeys: readonly MetricKey[], baseUrl?:
 }
 
 export async function importHistory(range: ImportRange = 'month') {
-  await app.context.statisticsImporter.startImport(range);
+  await app.context.statistics.startImport(range);
   await app.waitUntilIdle();
 }
 
@@ -70,6 +70,6 @@ export function blockHourlyQuery(metricKey: MetricKey) {
 
 export async function startBlockedImport(metricKey: MetricKey, range: ImportRange = 'month') {
   const blockedQuery = blockHourlyQuery(metricKey);
-  await app.context.statisticsImporter.startImport(range);
+  await app.context.statistics.startImport(range);
   await blockedQuery;
 }

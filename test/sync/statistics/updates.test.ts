@@ -1,4 +1,4 @@
-import { BACKGROUND_TIMEOUT_MS } from '@/sync/startBackgroundTimeout';
+import { BACKGROUND_TIMEOUT_MS } from '@/scheduling/backgroundDeadline';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/time/durations';
 
 import { app, hub } from '../../support/testAppFixture';
@@ -58,7 +58,7 @@ it('reads from 48 hours before the last import, however long ago that was', asyn
 
 it('sends the whole range of a newly enabled metric', async () => {
   addOldSample('weight', 70, 20);
-  await app.context.enablePush('weight');
+  await app.context.metrics.enablePushes(['weight']);
 
   await syncAfterDelay();
 
@@ -69,7 +69,7 @@ it('sends the whole range once a silently denied metric becomes readable', async
   addOldSample('weight', 70, 20);
   app.healthStore.setReadAccessDisclosed(false);
   app.healthStore.setAccessDenied('weight', true);
-  await app.context.enablePush('weight');
+  await app.context.metrics.enablePushes(['weight']);
   await syncAfterDelay();
 
   app.healthStore.setAccessDenied('weight', false);
@@ -93,7 +93,7 @@ it.each([
   ['while sync is paused', () => app.context.statusStore.setState({ hubStatus: 'unauthorized' })],
   ['while offline', () => app.networkMonitor.setNetwork('offline')],
   ['while the phone is locked', () => app.healthStore.setDeviceLocked(true)],
-  ['after it was turned off', () => app.context.statisticsImporter.disableImport()],
+  ['after it was turned off', () => app.context.statistics.disableImport()],
 ])('opens no socket %s', async (_condition, applyCondition) => {
   await applyCondition();
 
@@ -106,7 +106,7 @@ it('starts no attempt while away from home', async () => {
   app.context.statusStore.setState({ hubStatus: 'awayFromHome' });
   app.clock.advanceTime(HOUR_MS);
 
-  await app.context.runSync('healthChange');
+  await app.context.engine.runSync('healthChange');
   await app.waitUntilIdle();
 
   expect(getHandshakeCount()).toBe(0);

@@ -3,8 +3,8 @@ import { scaleLinear } from 'd3-scale';
 
 import { createHorizontalLine, type LineSegment } from '@/components/charts/chartGeometry';
 import { getTimelineStages } from '@/components/charts/sleepStages';
-import type { SleepSegment } from '@/metrics/createSleepTimeline';
 import type { SleepStage } from '@/metrics/Sample';
+import type { SleepSegment } from '@/metrics/sleepTimeline';
 import { getUnionMinutes } from '@/time/intervals';
 
 import type {

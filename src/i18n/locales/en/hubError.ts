@@ -1,44 +1,79 @@
+/** `title` is also the log's text. Siri speaks `reply`. */
 export const hubError = {
-  unauthorized: { title: 'Token rejected', hint: 'Create a new one and paste all of it.' },
+  unauthorized: {
+    title: 'Token rejected',
+    hint: 'Create a new one and paste all of it.',
+    reply: 'Your hub rejected the token. Update it in Vitalume on your phone.',
+  },
   notAdministrator: {
     title: 'This token needs an administrator account',
     hint: 'Sign in to Home Assistant as an administrator and create the token there.',
+    reply: 'This needs an administrator’s token. Update it in Vitalume on your phone.',
   },
   banned: {
     title: 'Your hub has blocked this phone',
     hint: 'Remove its address from ip_bans.yaml, then restart Home Assistant.',
+    reply: 'Your hub has blocked your phone. Open Vitalume on it to see how to fix that.',
   },
   unreachable: {
     title: 'Hub unreachable — check network or URL',
     hint: 'Make sure the address opens in this phone’s browser.',
+    reply: 'Vitalume can’t reach your hub. Check that it’s running.',
   },
   awayFromHome: {
     title: 'Away from home',
     hint: 'Join your home Wi-Fi, or add a remote address in Settings.',
+    reply: 'You’re away from home. Join your home Wi-Fi or add a remote address.',
   },
   serverError: {
     title: 'Your hub is not ready',
     hint: 'It may be restarting. Try again in a minute.',
+    reply: 'Your hub isn’t ready. It may be restarting.',
   },
   notAHub: {
     title: 'This address is not a Home Assistant hub',
     hint: 'Use the address where you open Home Assistant, with no login page in front of it.',
+    reply: 'Something other than your hub answered, such as a login page.',
   },
   proxyNotTrusted: {
     title: 'Your hub does not trust its reverse proxy',
     hint: 'Add the proxy to trusted_proxies in Home Assistant’s HTTP settings.',
+    reply: 'Your hub doesn’t trust its reverse proxy. Open Vitalume to see how to fix that.',
   },
   rejected: {
     title: 'Your hub refused the request',
     hint: 'Update Home Assistant, or look for the reason in its log.',
+    reply: 'Your hub refused the request. Its log may say why.',
   },
   responseTooLarge: {
     title: 'Your hub sent too much data',
     hint: 'Vitalume reads up to {{limit}} MB at once. Disable entities you don’t use, then try again.',
+    reply: 'Your hub sent more data than Vitalume can read.',
   },
   recorderMissing: {
     title: 'Your hub keeps no history',
     hint: 'Turn on the Recorder integration in Home Assistant, then try again.',
+    reply: 'Your hub keeps no history.',
+  },
+  offline: {
+    title: 'Your phone is offline',
+    hint: 'Try again when it’s connected.',
+    reply: 'Your phone is offline.',
+  },
+  cancelled: {
+    title: 'Stopped early',
+    hint: 'Try again.',
+    reply: 'The sync was interrupted. Try again.',
+  },
+  proxyRefused: {
+    title: 'A proxy refused the request',
+    hint: 'Check the proxy or Wi-Fi login in front of your hub.',
+    reply: 'A proxy in front of your hub refused the request.',
+  },
+  notConfirmed: {
+    title: 'Your hub didn’t confirm the reading',
+    hint: 'Check that no login page or redirect is in front of your hub.',
+    reply: 'Your hub didn’t confirm the reading.',
   },
   unexpected: { title: 'That didn’t work', hint: 'Nothing was changed. Try again.' },
 } as const;

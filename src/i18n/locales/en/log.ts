@@ -3,6 +3,8 @@ export const log = {
   filterLabel: 'Filter by result',
   results: { all: 'All', ok: 'OK', failed: 'Failed', skipped: 'Skipped' },
   metricAndValue: '{{metric}} · {{value}}',
+  withStatus: '{{cause}} (error {{httpStatus}})',
+  repeated: '{{message}} · {{count}}×',
   /** Read by screen readers. */
   summary: {
     push: '{{title}}. Push at {{time}}: {{result}}. {{message}}',

@@ -4,15 +4,40 @@
  */
 export const replies = {
   demo: 'This is demo data. {{message}}',
-  stillRunning: 'This is taking a while. Vitalume will keep going in the background.',
-  synced: 'Synced. Your hub is up to date.',
-  syncedWithoutAccess: {
-    one: 'Synced, except for {{count}} metric that Vitalume has no access to.',
-    other: 'Synced, except for {{count}} metrics that Vitalume has no access to.',
+  upToDate: 'Synced. Your hub is up to date.',
+  noData: 'There are no readings to send yet. If there should be, check Vitalume’s health access.',
+  nothingEnabled: 'There’s nothing to sync yet. Turn on a metric in Vitalume.',
+  exceptions: {
+    accessDenied: {
+      one: 'Vitalume has no access to {{count}} metric, so it wasn’t synced.',
+      other: 'Vitalume has no access to {{count}} metrics, so they weren’t synced.',
+    },
+    outOfRange: {
+      one: '{{count}} reading is outside the plausible range and wasn’t sent.',
+      other: '{{count}} readings are outside the plausible range and weren’t sent.',
+    },
+    earlierDate: {
+      one: '{{count}} total wasn’t sent, because your hub has a later day’s.',
+      other: '{{count}} totals weren’t sent, because your hub has a later day’s.',
+    },
+    entityBound: {
+      one: '{{count}} metric wasn’t sent, because a binding reads its entity.',
+      other: '{{count}} metrics weren’t sent, because bindings read their entities.',
+    },
+    entityDisabled: {
+      one: '{{count}} metric is disabled on your hub and wasn’t synced.',
+      other: '{{count}} metrics are disabled on your hub and weren’t synced.',
+    },
+    proRequired: {
+      one: '{{count}} metric is paused, because it needs Vitalume Pro.',
+      other: '{{count}} metrics are paused, because they need Vitalume Pro.',
+    },
   },
-  nothingToSync: 'There’s nothing to sync yet. Turn on a metric in Vitalume.',
-  pushed: 'Sent your {{metric}} to your hub.',
-  pushSuperseded: 'Your hub already has a newer day’s total for {{metric}}.',
+  push: {
+    sent: 'Sent your {{metric}} to your hub.',
+    fromHub: 'The latest reading for {{metric}} came from your hub, so there’s nothing to send.',
+  },
+  bindingDisabled: '{{binding}} is turned off. Turn it on under Bindings in Vitalume.',
   pulled: 'Saved the latest reading from {{binding}}.',
   pullUnchanged: '{{binding}} has no new reading.',
   watchUpdated: 'Your watch is up to date.',
@@ -32,50 +57,41 @@ export const replies = {
   errors: {
     invalidCommand: 'Vitalume doesn’t know this action. Set up the shortcut again.',
     unexpected: 'That didn’t work. Open Vitalume and try again.',
-    timedOut: 'Your health data is taking too long to read. Try again in a moment.',
+    timedOut: 'That didn’t finish in time. Open Vitalume to see the result.',
+    noResponse: 'Your hub hasn’t answered yet.',
     storageUnreadable: 'Vitalume can’t read its settings. Unlock your phone and try again.',
     storageFailed: 'Vitalume can’t save its progress. Free up storage on your phone.',
     notConnected: 'Vitalume isn’t connected to a hub. Open it on your phone to set it up.',
     proRequired: 'This action needs Vitalume Pro. You can unlock it in the app.',
     unknownMetric: 'Vitalume doesn’t know that metric. Choose another one.',
     unknownBinding: 'That binding no longer exists. Choose another one.',
-    unauthorized: 'Your hub rejected the token. Update it in Vitalume on your phone.',
-    banned: 'Your hub has blocked your phone. Open Vitalume on it to see how to fix that.',
-    offline: 'Your phone is offline. Try again when it’s connected.',
-    awayFromHome: 'You’re away from home. Join your home Wi-Fi or add a remote address.',
-    unreachable: 'Vitalume can’t reach your hub. Check that it’s running.',
-    cancelled: 'The sync was interrupted. Try again.',
     deviceLocked: 'Unlock your phone so Vitalume can read your health data.',
     deferred: 'Your health data isn’t available right now. Open Vitalume on your phone.',
-    syncFailed: 'Some readings didn’t sync. The sync log in Vitalume says why.',
+    failed: 'Some readings didn’t sync. The sync log in Vitalume says why.',
+    readFailed: 'Some of your health data couldn’t be read. Try again.',
+    pending: 'Your hub isn’t up to date yet.',
+    notSynced: 'The sync hasn’t finished. Try again.',
+    entityConflict: 'Another phone uses your sensors. Open Vitalume to say whose they are.',
   },
-  /** These replace the entries of `errors` when readings are waiting in the queue. */
+  /** {{cause}} is one or two whole sentences. */
   queued: {
-    offline: {
-      one: 'Your phone is offline. {{count}} reading is queued until it reconnects.',
-      other: 'Your phone is offline. {{count}} readings are queued until it reconnects.',
-    },
-    awayFromHome: {
-      one: 'You’re away from home. {{count}} reading is queued until you’re back.',
-      other: 'You’re away from home. {{count}} readings are queued until you’re back.',
-    },
-    unreachable: {
-      one: 'Vitalume can’t reach your hub. {{count}} reading is queued for another try.',
-      other: 'Vitalume can’t reach your hub. {{count}} readings are queued for another try.',
-    },
+    one: '{{cause}} {{count}} reading is queued.',
+    other: '{{cause}} {{count}} readings are queued.',
   },
   metricErrors: {
     unsupportedMetric: 'This phone doesn’t record {{metric}}.',
-    noAccess: 'Vitalume has no access to your {{metric}}. Open the app to allow it.',
+    accessDenied: 'Vitalume has no access to your {{metric}}. Open the app to allow it.',
     noData:
       'There’s no data for {{metric}} yet. If there should be, check Vitalume’s health access.',
     readFailed: 'Vitalume couldn’t read your {{metric}}. Try again.',
     outOfRange: 'The latest reading for {{metric}} is outside the plausible range and wasn’t sent.',
     entityBound: 'A binding reads the entity for {{metric}}, so pushing to it would create a loop.',
-    pushRejected: 'Your hub refused your {{metric}}. The sync log in Vitalume says why.',
+    earlierDate: 'Your hub already has a newer day’s total for {{metric}}.',
+    conflict: 'Another phone uses the entity for {{metric}}. Open Vitalume to say whose it is.',
+    disabled: 'The entity for {{metric}} is disabled on your hub.',
+    failed: 'Your hub refused your {{metric}}. The sync log in Vitalume says why.',
   },
   bindingErrors: {
-    bindingDisabled: '{{binding}} is turned off. Turn it on under Bindings in Vitalume.',
     entityMissing: 'The sensor for {{binding}} is no longer on your hub.',
     hubFailed: 'Your hub didn’t return a reading for {{binding}}. Try again in a minute.',
     noAccess: 'Vitalume isn’t allowed to save readings from {{binding}}. Check its health access.',

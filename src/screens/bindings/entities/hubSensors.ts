@@ -1,6 +1,6 @@
 import { group } from 'd3-array';
 
-import type { EntityState } from '@/hub/HubClient';
+import type { EntityState } from '@/hub/entityState';
 import { normalizeSearchText } from '@/i18n/text';
 import type { MetricKey } from '@/metrics/catalog';
 import type { NumericState } from '@/stores/bindingStore';

@@ -8,10 +8,10 @@ export type SensorQuery = UseQueryResult<HubSensor[]>;
 
 /** Fetches the hub's sensors each time the calling component mounts. */
 export function useHubSensors(): SensorQuery {
-  const { hubClient } = useSyncContext();
+  const { hub } = useSyncContext();
   return useContextQuery({
     queryKey: ['hubSensors'],
-    queryFn: async ({ signal }) => rankSensors(await hubClient.listStates(signal)),
+    queryFn: async ({ signal }) => rankSensors(await hub.client.listStates(signal)),
     staleTime: 0,
     // Comparing thousands of sensors with the previous response costs more than it saves.
     structuralSharing: false,

@@ -47,7 +47,7 @@ export interface EditorProps {
 export function useBindingEditor(binding: Binding | null, onSaved: () => void): BindingEditor {
   const localizer = useLocalizer();
   const { translate } = localizer;
-  const { saveBinding, createUuid } = useSyncContext();
+  const { bindings, createUuid } = useSyncContext();
   const sensorQuery = useHubSensors();
   const sensors = sensorQuery.data ?? [];
   const [page, showPage] = useState<SheetPage>(binding ? 'form' : 'sensor');
@@ -65,7 +65,11 @@ export function useBindingEditor(binding: Binding | null, onSaved: () => void): 
 
   const saveMutation = useMutation({
     mutationFn: (draft: BindingDraft) =>
-      saveBinding({ ...draft, id: binding?.id ?? createUuid(), enabled: binding?.enabled ?? true }),
+      bindings.saveBinding({
+        ...draft,
+        id: binding?.id ?? createUuid(),
+        enabled: binding?.enabled ?? true,
+      }),
     onSuccess(conflict) {
       if (conflict) return showSaveError(describeBindingConflict(conflict, translate));
       playSuccessHaptic();

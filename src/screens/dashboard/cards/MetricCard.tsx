@@ -14,6 +14,7 @@ const NO_DATA_NOTICE = Platform.OS === 'android' ? 'noData' : 'noDataOrAccess';
 
 function getErrorNotice(error: Error): NoticeName {
   const failure = classifyReadError(error);
+  if (failure === 'accessDenied') return 'noAccess';
   return isDeferralCode(failure) ? 'deferred' : failure;
 }
 

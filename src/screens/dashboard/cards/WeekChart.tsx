@@ -5,7 +5,7 @@ import { Sparkline } from '@/components/charts/Sparkline';
 import { AppText } from '@/components/core/AppText';
 import { useContextQuery, useLocalizer, useNow, useSyncContext } from '@/data/runtime';
 import { queryDailyValues } from '@/health/series';
-import { createBucketGrid } from '@/metrics/createBucketGrid';
+import { createBucketGrid } from '@/metrics/Series';
 import { getHealthQueryKey } from '@/sync/queryKeys';
 
 import { getChartHeight, type MetricCardProps } from './CardLayout';

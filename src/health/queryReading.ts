@@ -1,1 +1,0 @@
-export { queryReading } from './readings';

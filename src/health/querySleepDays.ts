@@ -1,1 +1,0 @@
-export { querySleepDays } from './MetricQuery';

@@ -1,1 +1,0 @@
-export { clampToRange } from './catalog';

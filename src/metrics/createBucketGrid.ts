@@ -1,1 +1,0 @@
-export { createBucketGrid } from './Series';

@@ -1,0 +1,110 @@
+import type { HubSensor } from '@/hub/transport';
+import { type SensorKey, SENSORS } from '@/metrics/sensors';
+import type { EntityOwnership, MetricStore } from '@/stores/metricStore';
+
+import type { SyncDependencies } from '../dependencies';
+import type { PushQueue } from './pushQueue';
+
+type Dependencies = Pick<SyncDependencies, 'hub' | 'metricStore' | 'pushQueue'>;
+
+/** Stores that `entityId` is the sensor's entity, and whose it is. */
+export function recordEntity(
+  metricStore: MetricStore,
+  sensorKey: SensorKey,
+  entityId: string,
+  ownership: EntityOwnership,
+): void {
+  const { entityIds, entityOwnership } = metricStore.getState();
+  if (entityIds[sensorKey] === entityId && entityOwnership[entityId] === ownership) return;
+  metricStore.setState({
+    entityIds: { ...entityIds, [sensorKey]: entityId },
+    entityOwnership: { ...entityOwnership, [entityId]: ownership },
+  });
+}
+
+function determineOwnership(
+  pushQueue: PushQueue,
+  knownOwnership: EntityOwnership | undefined,
+  hubSensor: HubSensor | undefined,
+): EntityOwnership {
+  if (hubSensor?.deviceSensorKey) return 'owned';
+  // Another phone's entity is absent after a hub restart, and is still that phone's.
+  if (knownOwnership === 'claimed' || knownOwnership === 'foreign') return knownOwnership;
+  if (!hubSensor) return 'owned';
+  if (hubSensor.pushId === null) return knownOwnership ?? 'foreign';
+  return pushQueue.isOwnHubPushId(hubSensor.pushId) ? 'owned' : 'foreign';
+}
+
+/** Reads the sensors' entities in one request, and stores their IDs and their ownership. */
+export async function verifyEntities(
+  { hub, metricStore, pushQueue }: Dependencies,
+  sensorKeys: readonly SensorKey[],
+  signal: AbortSignal,
+): Promise<Map<SensorKey, HubSensor | undefined>> {
+  const { entityIds } = metricStore.getState();
+  const hubSensors = await hub.transport.readStates(
+    sensorKeys.map((key) => entityIds[key]),
+    signal,
+  );
+
+  const hubSensorsByKey = new Map<SensorKey, HubSensor | undefined>();
+  for (const key of sensorKeys) {
+    const hubSensor =
+      hubSensors.find(({ deviceSensorKey }) => deviceSensorKey === key) ??
+      hubSensors.find(
+        ({ entityId, deviceSensorKey }) => entityId === entityIds[key] && !deviceSensorKey,
+      );
+    const entityId = hubSensor?.entityId ?? entityIds[key];
+    const knownOwnership = metricStore.getState().entityOwnership[entityId];
+    recordEntity(
+      metricStore,
+      key,
+      entityId,
+      determineOwnership(pushQueue, knownOwnership, hubSensor),
+    );
+    hubSensorsByKey.set(key, hubSensor);
+  }
+  return hubSensorsByKey;
+}
+
+function reconcileSensor(
+  pushQueue: PushQueue,
+  sensorKey: SensorKey,
+  hubSensor: HubSensor | undefined,
+): void {
+  const { pushes, deliveries } = pushQueue.getState();
+  const push = pushes[sensorKey];
+  const delivery = deliveries[sensorKey];
+  const hasDelivery = delivery && hubSensor?.pushId === pushQueue.getHubPushId(delivery.pushId);
+
+  if (push) {
+    const isEnabledAgain = push.failure === 'entityDisabled' && hubSensor !== undefined;
+    if (isEnabledAgain || push.failure === 'attemptsExhausted') pushQueue.queueResend(sensorKey);
+    else if (!hasDelivery) pushQueue.requireRegistration({ ...push, sensorKey });
+  } else if (delivery?.state.value === null && !hubSensor) {
+    pushQueue.deleteSensor(sensorKey);
+  } else if (!hasDelivery) {
+    // A command's value is not kept current, so restoring it could bring back an outdated one.
+    if (delivery?.state.isOneOff) pushQueue.deleteSensor(sensorKey);
+    else pushQueue.queueResend(sensorKey);
+  }
+}
+
+/**
+ * Compares the hub with the deliveries, and queues what is missing or older there: after a restart,
+ * a crash or a restored backup. With no sensor to compare, its request still tests the connection.
+ */
+export async function reconcileSensors(
+  dependencies: Dependencies & Pick<SyncDependencies, 'isAllowed'>,
+  signal: AbortSignal,
+): Promise<void> {
+  const { pushQueue, isAllowed } = dependencies;
+  const sensorKeys = SENSORS.filter(
+    ({ key, metricKey }) =>
+      metricKey === null || (isAllowed(metricKey) && pushQueue.getNewestState(key)),
+  ).map((sensor) => sensor.key);
+
+  for (const [sensorKey, hubSensor] of await verifyEntities(dependencies, sensorKeys, signal)) {
+    reconcileSensor(pushQueue, sensorKey, hubSensor);
+  }
+}

@@ -1,0 +1,99 @@
+import { createDemoHubClient } from '@/demo/createDemoHubClient';
+import type { HubClient } from '@/hub/hubClient';
+import type { StatisticMetadata } from '@/hub/statisticsSession';
+import { HOUR_MS, SECOND_MS } from '@/time/durations';
+
+import { FakeClock } from '../support/FakeClock';
+
+const ENTITY_ID = 'sensor.health_steps';
+const UPDATE = { state: '8432', attributes: { unit_of_measurement: 'steps' } };
+
+let clock: FakeClock;
+let hubClient: HubClient;
+
+beforeEach(() => {
+  clock = new FakeClock();
+  hubClient = createDemoHubClient(clock);
+});
+
+function completeRequest<Result>(request: Promise<Result>) {
+  clock.advanceTime(SECOND_MS);
+  return request;
+}
+
+describe('the demo hub', () => {
+  it('lists a scale for the entity picker', async () => {
+    expect(await completeRequest(hubClient.listStates())).toContainEqual(
+      expect.objectContaining({ entityId: 'sensor.scale_weight', state: '71.4', unit: 'kg' }),
+    );
+  });
+
+  it('returns a pushed state', async () => {
+    await completeRequest(hubClient.postState(ENTITY_ID, UPDATE));
+
+    expect(await completeRequest(hubClient.getState(ENTITY_ID))).toMatchObject({
+      state: '8432',
+      unit: 'steps',
+      isPushed: true,
+    });
+  });
+
+  it('reports an entity as created by its first push only', async () => {
+    const requests = [
+      hubClient.postState(ENTITY_ID, UPDATE),
+      hubClient.postState(ENTITY_ID, UPDATE),
+    ];
+
+    expect(await completeRequest(Promise.all(requests))).toEqual([
+      { wasCreated: true },
+      { wasCreated: false },
+    ]);
+  });
+
+  it('rejects a request that is aborted while pending', async () => {
+    const controller = new AbortController();
+    const request = hubClient.postState(ENTITY_ID, UPDATE, controller.signal);
+
+    controller.abort();
+
+    await expect(request).rejects.toMatchObject({ code: 'cancelled' });
+  });
+
+  it('rejects a request whose signal is already aborted', async () => {
+    await expect(hubClient.getConfig(AbortSignal.abort())).rejects.toMatchObject({
+      code: 'cancelled',
+    });
+  });
+});
+
+describe('the statistics of the demo hub', () => {
+  const statisticId = 'vitalume:health_steps';
+  const metadata: StatisticMetadata = {
+    statisticId,
+    name: 'Steps',
+    kind: 'total',
+    unit: 'steps',
+    unitClass: null,
+  };
+  const openSession = () => completeRequest(hubClient.openStatisticsSession());
+
+  beforeEach(async () => {
+    const session = await openSession();
+    await completeRequest(
+      session.importRows(metadata, [
+        { startTime: 0, sum: 100 },
+        { startTime: HOUR_MS, sum: 200 },
+      ]),
+    );
+    session.close();
+  });
+
+  it('overwrites only the hours that a later session imports', async () => {
+    const session = await openSession();
+
+    await completeRequest(session.importRows(metadata, [{ startTime: HOUR_MS, sum: 250 }]));
+
+    const rows = await session.listTotalRows(statisticId, { startTime: 0, endTime: 2 * HOUR_MS });
+    expect(rows.map((row) => row.sum)).toEqual([100, 250]);
+  });
+});
