@@ -100,7 +100,7 @@ export interface HealthStore {
   writeSample(metric: MetricDef, measurement: Measurement, metadata: SampleMetadata): Promise<void>;
   /** Validates every write first, and stores none when one is an `invalidSample`. */
   writeSamples(metric: MetricDef, writes: readonly SampleWrite[]): Promise<void>;
-  /** Deletes own samples, and ignores an unknown identifier. Not defined for blood pressure. */
+  /** Deletes the app's own samples. An identifier without a sample is ignored. */
   deleteSamples(metric: MetricDef, syncIdentifiers: readonly string[]): Promise<void>;
 
   /** Calls `callback` when the metric's samples change. Returns a function that unsubscribes. */

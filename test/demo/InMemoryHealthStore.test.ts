@@ -96,13 +96,13 @@ describe('writeSamples', () => {
 describe('deleteSamples', () => {
   it.each([
     ['id', []],
-    ['other', [250]],
-  ])('with the identifier %p leaves the values %p', async (syncIdentifier, expected) => {
-    await writeVersion('water', { value: 250 });
+    ['other', [80]],
+  ])('of blood pressure %s leaves the diastolic values %p', async (syncIdentifier, expected) => {
+    await writeVersion('blood_pressure_systolic', { value: 120, diastolicValue: 80 });
 
-    await fixture.healthStore.deleteSamples(getMetric('water'), [syncIdentifier]);
+    await fixture.healthStore.deleteSamples(getMetric('blood_pressure_systolic'), [syncIdentifier]);
 
-    expect(await getValues('water')).toEqual(expected);
+    expect(await getValues('blood_pressure_diastolic')).toEqual(expected);
   });
 });
 
