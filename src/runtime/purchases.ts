@@ -129,11 +129,6 @@ export function createPurchaseActions({
       const { pendingActions } = entitlementStore.getState();
       return saveChange({ pendingActions: pendingActions.filter((other) => other !== action) });
     },
-    async discardDeclinedActions() {
-      const { pro, isPurchasePending, hasStartedPurchase } = entitlementStore.getState();
-      if (!pro && !isPurchasePending && !hasStartedPurchase) {
-        await saveChange({ pendingActions: [] });
-      }
-    },
+    discardDeclinedActions,
   };
 }
