@@ -1,5 +1,6 @@
 import { isFeatureAllowed } from '@/billing/features';
 import { METRIC_KEYS } from '@/metrics/catalog';
+import { HOUR_MS } from '@/time/durations';
 
 import { app } from '../support/testAppFixture';
 import { waitUntil } from '../support/waitUntil';
@@ -20,7 +21,7 @@ it('allows five metrics and no other feature without Pro', () => {
   ]);
 });
 
-it('does not contact the store before a purchase or a restore', async () => {
+it('does not query StoreKit before a purchase or a restore', async () => {
   await app.relaunchApp();
 
   expect(app.billing.callCount).toBe(0);
@@ -83,6 +84,68 @@ it('restores a purchase from another installation', async () => {
   await app.runtime.restorePurchases();
 
   expect(getEntitlement().pro).toBe(true);
+});
+
+it('queries Google Play without an earlier purchase, which finds a promo code', async () => {
+  app.billing.provider = 'googlePlay';
+  app.billing.ownership = 'owned';
+
+  await app.runtime.refreshEntitlement();
+
+  expect(getEntitlement().pro).toBe(true);
+});
+
+it.each([
+  ['storeKit', 23, true],
+  ['storeKit', 25, false],
+  ['googlePlay', 1, false],
+] as const)(
+  'when %s reports a pending purchase as notOwned after %i hours, has isPurchasePending=%s',
+  async (provider, elapsedHours, expectedPending) => {
+    app.billing.provider = provider;
+    app.billing.purchaseOutcome = 'pending';
+    await app.runtime.buyPro();
+    app.billing.ownership = 'notOwned';
+    await app.advanceTime(elapsedHours * HOUR_MS);
+
+    await app.runtime.refreshEntitlement();
+
+    expect(getEntitlement().isPurchasePending).toBe(expectedPending);
+  },
+);
+
+it('rejects a restore that finds no purchase while offline', async () => {
+  app.networkMonitor.setNetwork('offline');
+
+  await expect(app.runtime.restorePurchases()).rejects.toThrow('the network type is "none"');
+});
+
+describe('the action that opened the Paywall', () => {
+  beforeEach(() => app.runtime.addPendingAction({ name: 'openBindings' }));
+
+  it('is discarded when the Paywall closes before a purchase starts', async () => {
+    await app.runtime.discardDeclinedActions();
+
+    expect(getEntitlement().pendingActions).toEqual([]);
+  });
+
+  it('is discarded when the purchase is cancelled', async () => {
+    app.billing.purchaseOutcome = 'cancelled';
+
+    await app.runtime.buyPro();
+
+    expect(getEntitlement().pendingActions).toEqual([]);
+  });
+
+  it('persists across a relaunch while the purchase is pending', async () => {
+    app.billing.purchaseOutcome = 'pending';
+    await app.runtime.buyPro();
+    await app.runtime.discardDeclinedActions();
+
+    await app.relaunchApp();
+
+    expect(getEntitlement().pendingActions).toEqual([{ name: 'openBindings' }]);
+  });
 });
 
 describe('with Pro', () => {

@@ -17,6 +17,13 @@ async function buyFromDistanceToggle(page: Page, outcome: FakePurchaseOutcome) {
   await getBuyButton(page).click();
 }
 
+function approvePurchase(page: Page) {
+  return page.evaluate(() => {
+    devControls.setProOwned(true);
+    devControls.services.billing.emitChange();
+  });
+}
+
 test.beforeEach(({ app }) => app.launchConnected({ path: '/metrics' }));
 
 test('returns after a purchase and pushes the metric that opened it', async ({ page, hub }) => {
@@ -40,19 +47,100 @@ test('returns with the metric still off after a cancelled purchase', async ({ pa
   await expect(getDistanceToggle(page)).not.toBeChecked();
 });
 
-test('keeps Buy available while a purchase is pending, and unlocks on approval', async ({
-  page,
-}) => {
-  await buyFromDistanceToggle(page, 'pending');
-  await expect(page.getByText('Purchase pending')).toBeVisible();
-  await expect(getBuyButton(page)).toBeEnabled();
-
-  await page.evaluate(() => {
-    devControls.setProOwned(true);
-    devControls.services.billing.emitChange();
+test.describe('a pending purchase', () => {
+  test.beforeEach(async ({ page }) => {
+    await buyFromDistanceToggle(page, 'pending');
+    await page.getByText('Purchase pending').waitFor();
   });
 
+  test('keeps Buy enabled', async ({ page }) => {
+    await expect(getBuyButton(page)).toBeEnabled();
+  });
+
+  test('enables the push when it is approved while the Paywall is open', async ({ page }) => {
+    await approvePurchase(page);
+
+    await expect(getDistanceToggle(page)).toBeChecked();
+  });
+
+  test('enables the push when it is approved after a relaunch', async ({ page, app }) => {
+    await app.launchApp('/metrics');
+
+    await approvePurchase(page);
+
+    await expect(getDistanceToggle(page)).toBeChecked();
+  });
+});
+
+test('enables the push after a purchase from the page of its metric', async ({ page }) => {
+  await page.getByRole('button', { name: /^Distance/ }).click();
+  await page.getByRole('button', { name: 'Unlock Pro' }).click();
+
+  await getBuyButton(page).click();
+
   await expect(getDistanceToggle(page)).toBeChecked();
+});
+
+test('enables the push when the purchase completes after the Paywall has closed', async ({
+  page,
+}) => {
+  await getDistanceToggle(page).click();
+  await getBuyButton(page).waitFor();
+  const responseGate = await page.evaluateHandle(() => {
+    const gate = Promise.withResolvers<void>();
+    devControls.services.billing.responseGate = gate.promise;
+    return gate;
+  });
+  await getBuyButton(page).click();
+  await page.getByRole('button', { name: 'Close' }).click();
+
+  await responseGate.evaluate((gate) => gate.resolve());
+
+  await expect(getDistanceToggle(page)).toBeChecked();
+});
+
+test('pushes a metric that was unlocked in the demo once the hub is connected', async ({
+  page,
+  hub,
+}) => {
+  await page.evaluate(() => devControls.runtime.setDemoMode(true));
+  await buyFromDistanceToggle(page, 'purchased');
+  await getDistanceToggle(page).waitFor();
+
+  await page.evaluate(() => devControls.runtime.setDemoMode(false));
+
+  await expect.poll(() => hub.getEntity('sensor.health_distance')).toBeTruthy();
+});
+
+test('leaves the push off when its Paywall was closed before a later purchase', async ({
+  page,
+}) => {
+  await getDistanceToggle(page).click();
+  await page.getByRole('button', { name: 'Close' }).click();
+
+  await page.getByRole('button', { name: 'Unlock' }).click();
+  await getBuyButton(page).click();
+
+  await expect(page.getByText('5 of 38 pushing')).toBeVisible();
+  await expect(getDistanceToggle(page)).not.toBeChecked();
+});
+
+test('displays the price without scrolling at 320 pt', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await getDistanceToggle(page).click();
+
+  await expect(page.getByText('$9.99', { exact: true })).toBeInViewport({ ratio: 1 });
+});
+
+test('removes "Nothing to restore" from Settings after a purchase', async ({ page, app }) => {
+  await page.getByRole('button', { name: 'Settings', exact: true }).click();
+  await page.getByRole('button', { name: 'Restore purchases' }).click();
+  await page.getByText('Nothing to restore').waitFor();
+
+  await app.buyPro();
+
+  await expect(page.getByText('Nothing to restore')).toBeHidden();
 });
 
 test('replaces a purchase error with the outcome of a restore', async ({ page }) => {

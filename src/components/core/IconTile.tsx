@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { applyOpacity } from '@/theme/colors';
+import { blendColors } from '@/theme/colors';
 import { useTheme } from '@/theme/theme';
 import { type ColorName, OPACITIES } from '@/theme/tokens';
 
@@ -16,10 +16,10 @@ interface IconTileProps {
   size?: IconTileSize;
 }
 
-/** An icon on a translucent rounded square of the same color. */
+/** An icon on a rounded square in a tint of the same color. */
 export function IconTile({ icon, color, size = 'medium' }: IconTileProps): ReactElement {
   const { colors } = useTheme();
-  const backgroundColor = applyOpacity(colors[color], OPACITIES.iconTile);
+  const backgroundColor = blendColors(colors.surface, colors[color], OPACITIES.iconTile);
   return (
     <View style={[styles.tile, styles[size], { backgroundColor }]}>
       <Icon icon={icon} color={color} size={size} />

@@ -7,9 +7,9 @@ import { Screen } from '@/components/layout/Screen';
 import { HubDashboardCard } from '@/screens/hub/HubDashboardCard';
 
 import { CardRow } from './cards/CardRow';
-import type { GridRow } from './createGridRows';
 import { DashboardHeader } from './DashboardHeader';
 import { EmptyDashboard } from './EmptyDashboard';
+import type { GridRow } from './gridRows';
 import { GroupHeading } from './GroupHeading';
 import { useMetricGrid } from './useMetricGrid';
 import { usePullToRefresh } from './usePullToRefresh';

@@ -6,12 +6,7 @@ import { useRuntime } from '@/data/runtime';
 import type { MetricCategory } from '@/metrics/MetricProperties';
 import { useIsLargeText } from '@/theme/textScale';
 
-import {
-  type CategoryFilter,
-  createGridRows,
-  getFilterCategories,
-  type GridRow,
-} from './createGridRows';
+import { type CategoryFilter, createGridRows, getFilterCategories, type GridRow } from './gridRows';
 
 export interface MetricGrid {
   rows: GridRow[];

@@ -3,7 +3,7 @@ import { preventLineBreaks } from '@/i18n/text';
 import type { MetricDef } from '@/metrics/catalog';
 import type { Reading } from '@/metrics/Reading';
 import type { Series } from '@/metrics/Series';
-import { formatReadingTime } from '@/screens/shared/formatReadingTime';
+import { formatReadingTime } from '@/screens/shared/readings';
 import { HOUR_MS, MINUTE_MS } from '@/time/durations';
 
 export interface TextContext {

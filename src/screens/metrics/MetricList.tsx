@@ -8,7 +8,7 @@ import { useLocalizer } from '@/data/runtime';
 import type { MetricDef } from '@/metrics/catalog';
 import { GroupedList } from '@/screens/shared/GroupedList';
 
-import { searchMetrics } from './searchMetrics';
+import { searchMetrics } from './metricSearch';
 
 interface MetricListProps {
   metrics: readonly MetricDef[];

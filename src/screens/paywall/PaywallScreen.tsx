@@ -5,6 +5,7 @@ import { Logo } from '@/components/brand/Logo';
 import { PageTitle } from '@/components/layout/PageTitle';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { StackHeader } from '@/components/layout/StackHeader';
+import { useAppMode } from '@/data/app';
 import { useEntitlement, usePurchaseActions } from '@/data/entitlement';
 import { useLocalizer } from '@/data/runtime';
 import { useGoBack } from '@/screens/shared/navigation';
@@ -23,6 +24,7 @@ export function PaywallScreen(): ReactElement {
   const { discardDeclinedActions } = usePurchaseActions();
   const showErrorOnFailure = useErrorToast();
   const handleUnmount = useEffectEvent(() => showErrorOnFailure(discardDeclinedActions()));
+  const isDemo = useAppMode() === 'demo';
   const goBack = useGoBack();
   const header = (
     <StackHeader closeAction={{ label: translate('common.close'), onPress: goBack }} />
@@ -52,7 +54,7 @@ export function PaywallScreen(): ReactElement {
       <PageTitle
         align="center"
         title={translate('paywall.title')}
-        description={translate('paywall.description')}
+        description={translate(isDemo ? 'paywall.demoDescription' : 'paywall.description')}
       />
       <ProOffer />
     </ScrollScreen>

@@ -2,7 +2,7 @@ import { createLocalizer } from '@/i18n/localizer';
 import { getMetric } from '@/metrics/catalog';
 import { DEFAULT_UNITS } from '@/metrics/units';
 import { describeRun } from '@/screens/dashboard/status/describeRun';
-import { formatReadingTime } from '@/screens/shared/formatReadingTime';
+import { formatReadingTime } from '@/screens/shared/readings';
 import { formatLastSync } from '@/screens/sync-status/statusText';
 import type { SyncRunSummary } from '@/stores/statusStore';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/time/durations';

@@ -61,7 +61,7 @@ function createCompoundAxis(
   metric: MetricDef,
   axisRange: ValueRange,
   { majorUnit, minorUnit }: CompoundUnit,
-  { formatNumber, formatValue }: Localizer,
+  { formatNumber, formatValueParts }: Localizer,
 ): ValueAxis {
   function listWholeValues(unit: string): number[] {
     return createRoundValues(metric, axisRange, unit)
@@ -69,11 +69,19 @@ function createCompoundAxis(
       .map(({ value }) => value);
   }
 
+  /** Omits the second unit, which would take width from the plot: "7 h 27". */
+  function formatTick(value: number): string {
+    if (value === 0) return formatNumber(0);
+    return formatValueParts(metric, value)
+      .map(({ number, unit }, index) => (index === 0 ? `${number} ${unit}` : number))
+      .join(' ');
+  }
+
   const majorValues = listWholeValues(majorUnit);
   return {
     roundValues:
       majorValues.length >= MIN_MAJOR_TICK_COUNT ? majorValues : listWholeValues(minorUnit),
-    formatTick: (value) => (value === 0 ? formatNumber(0) : formatValue(metric, value)),
+    formatTick,
     unitCaption: '',
   };
 }

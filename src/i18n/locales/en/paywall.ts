@@ -1,6 +1,7 @@
 export const paywall = {
   title: 'Vitalume Pro',
   description: 'Let your home see the whole picture.',
+  demoDescription: 'You’re in the demo, but this purchase is real.',
   benefits: {
     metrics: {
       title: 'All {{count}} metrics',

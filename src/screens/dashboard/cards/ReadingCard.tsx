@@ -5,7 +5,7 @@ import { ValueText } from '@/components/core/ValueText';
 import { useIsEntitled } from '@/data/entitlement';
 import { useLocalizer, useNow } from '@/data/runtime';
 import type { Reading } from '@/metrics/Reading';
-import { formatReadingTime } from '@/screens/shared/formatReadingTime';
+import { formatReadingTime } from '@/screens/shared/readings';
 import { SyncStatusBadge } from '@/screens/shared/SyncStatusBadge';
 import { useMetricSyncStatus } from '@/screens/shared/useMetricSyncStatus';
 

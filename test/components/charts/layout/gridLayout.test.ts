@@ -17,8 +17,8 @@ describe('value axis', () => {
     ['weight', 70, 72, 'us', ['154', '155', '156', '157', '158.7']],
     ['body_temperature', 36.5, 37.5, 'us', ['97.5', '98', '98.5', '99', '99.5']],
     ['stand_time', 60, 240, 'metric', ['0', '1 h', '2 h', '3 h', '4 h']],
-    ['weight', 69.4, 71.7, 'uk', ['10 st 12 lb', '11 st', '11 st 2 lb', '11 st 4 lb']],
-    ['height', 178, 178, 'us', ['5 ft 7 in', '5 ft 8 in', '5 ft 9 in', '5 ft 10 in']],
+    ['weight', 69.4, 71.7, 'uk', ['10 st 12', '11 st', '11 st 2', '11 st 4']],
+    ['height', 178, 178, 'us', ['5 ft 7', '5 ft 8', '5 ft 9', '5 ft 10']],
     ['floors_climbed', 1, 1, 'metric', ['0', '1']],
   ] as const)(
     'labels %s from %d to %d in %s units',

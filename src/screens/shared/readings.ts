@@ -1,7 +1,13 @@
 import type { Localizer } from '@/i18n/localizer';
-import type { MetricDef } from '@/metrics/catalog';
+import { getMetric, type MetricDef } from '@/metrics/catalog';
 import type { Reading } from '@/metrics/Reading';
 import { DAY_MS } from '@/time/durations';
+
+/** Displayed together wherever both are available. */
+export const BLOOD_PRESSURE_METRICS = [
+  getMetric('blood_pressure_systolic'),
+  getMetric('blood_pressure_diastolic'),
+];
 
 export function formatReadingTime(
   { aggregation }: MetricDef,

@@ -1,5 +1,5 @@
 import { FREE_METRICS, METRICS } from '@/metrics/catalog';
-import { createGridRows, getFilterCategories } from '@/screens/dashboard/createGridRows';
+import { createGridRows, getFilterCategories } from '@/screens/dashboard/gridRows';
 
 const OPTIONS = { filter: 'all', columnCount: 2, isPro: false } as const;
 
@@ -65,3 +65,18 @@ it.each([
     expect(getFilterCategories(METRICS.slice(0, metricCount))).toEqual(expectedCategories);
   },
 );
+
+it.each([
+  [[]],
+  [['vo2_max']],
+  [['heart_rate', 'vo2_max']],
+  [['heart_rate', 'resting_heart_rate', 'vo2_max']],
+] as const)('keeps the halves of a blood pressure in one row beside %j', (otherKeys) => {
+  const metrics = METRICS.filter(
+    ({ key }) => key.startsWith('blood_pressure') || otherKeys.some((otherKey) => otherKey === key),
+  );
+
+  const rowKeys = createGridRows(metrics, OPTIONS).map((row) => row.key);
+
+  expect(rowKeys).toContain('blood_pressure_systolic,blood_pressure_diastolic');
+});

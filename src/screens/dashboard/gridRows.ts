@@ -1,8 +1,9 @@
-import { difference, intersection, range } from 'd3-array';
+import { difference, intersection, sort } from 'd3-array';
 
 import type { PlainTranslationKey } from '@/i18n/translation';
 import { getMetric, type MetricDef } from '@/metrics/catalog';
 import { METRIC_CATEGORIES, type MetricCategory } from '@/metrics/MetricProperties';
+import { BLOOD_PRESSURE_METRICS } from '@/screens/shared/readings';
 
 const MAX_UNGROUPED_CARD_COUNT = 8;
 
@@ -58,19 +59,26 @@ function createGroups(metrics: MetricDef[], { filter, isPro }: GridOptions): Met
   ];
 }
 
-function createCardRow(type: 'cards' | 'wideCard', metrics: MetricDef[]): GridRow {
-  return { type, key: metrics.map((metric) => metric.key).join(), metrics };
+/** The halves of a blood pressure share a row. An odd number of other cards starts with a wide one. */
+function createTwoColumnRows(metrics: MetricDef[]): MetricDef[][] {
+  const hasBloodPressure = BLOOD_PRESSURE_METRICS.every((metric) => metrics.includes(metric));
+  const rows = hasBloodPressure ? [BLOOD_PRESSURE_METRICS] : [];
+  const otherMetrics = [...difference(metrics, rows.flat())];
+  if (otherMetrics.length % 2 === 1) rows.push(otherMetrics.splice(0, 1));
+  while (otherMetrics.length > 0) rows.push(otherMetrics.splice(0, 2));
+  return sort(rows, (row) => metrics.findIndex((metric) => row.includes(metric)));
 }
 
-function createCardRows(metrics: MetricDef[], columnCount: number): GridRow[] {
-  const wideCardCount = metrics.length % columnCount;
-  const rows = range(wideCardCount, metrics.length, columnCount).map((startIndex) =>
-    createCardRow('cards', metrics.slice(startIndex, startIndex + columnCount)),
-  );
-  return wideCardCount > 0 ? [createCardRow('wideCard', metrics.slice(0, 1)), ...rows] : rows;
+function createCardRows(metrics: MetricDef[], columnCount: 1 | 2): GridRow[] {
+  const rows = columnCount === 1 ? metrics.map((metric) => [metric]) : createTwoColumnRows(metrics);
+  return rows.map((row) => ({
+    type: row.length < columnCount ? 'wideCard' : 'cards',
+    key: row.map((metric) => metric.key).join(),
+    metrics: row,
+  }));
 }
 
-/** Returns the headings and card rows. In two columns, an odd group starts with a wide card. */
+/** Returns the headings and card rows. */
 export function createGridRows(metrics: MetricDef[], options: GridOptions): GridRow[] {
   return createGroups(metrics, options)
     .filter((group) => group.metrics.length > 0)
