@@ -1,13 +1,8 @@
 import { useCallback, useSyncExternalStore } from 'react';
 
-import type { AppMode } from '@/runtime/contextManager';
 import type { Clock } from '@/time/clock';
 
-import { useRuntime, useSyncContext } from './runtime';
-
-export function useAppMode(): AppMode {
-  return useSyncContext().mode;
-}
+import { useRuntime } from './runtime';
 
 export function useClock(): Clock {
   return useRuntime().services.clock;

@@ -1,4 +1,4 @@
-import { getMetricSynonyms } from '@/commands/shortcutActions';
+import { getMetricSynonyms } from '@/commands/commandCatalog';
 import { normalizeSearchText } from '@/i18n/text';
 import type { Translate } from '@/i18n/translation';
 import type { MetricDef } from '@/metrics/catalog';

@@ -8,8 +8,7 @@ import { AppText } from '@/components/core/AppText';
 import { Badge } from '@/components/core/Badge';
 import { IconButton } from '@/components/core/IconButton';
 import { StackHeader } from '@/components/layout/StackHeader';
-import { useAppMode } from '@/data/app';
-import { useLocalizer } from '@/data/runtime';
+import { useAppMode, useLocalizer } from '@/data/runtime';
 import { SPACING } from '@/theme/tokens';
 
 import { useGoBack } from './navigation';

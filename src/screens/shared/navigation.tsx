@@ -2,7 +2,7 @@ import { type Href, useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ListRow, type ListRowContentProps } from '@/components/core/ListRow';
-import { useAppMode } from '@/data/app';
+import { useAppMode } from '@/data/runtime';
 import type { AppMode } from '@/runtime/contextManager';
 
 const START_PATHS = {

@@ -1,14 +1,16 @@
 import { playErrorHaptic } from '@/components/core/feedback';
 import { useShowToast } from '@/components/core/Toast';
-import { useLocalizer, useRuntime, useSyncContext } from '@/data/runtime';
+import { useLocalizer, useReportError, useRuntime, useSyncContext } from '@/data/runtime';
 import type { Preferences } from '@/stores/preferenceStore';
 
 /** Returns a function that shows a toast when the user's `action` rejects. */
 export function useErrorToast(): (action: Promise<unknown>) => void {
   const { translate } = useLocalizer();
   const showToast = useShowToast();
+  const reportError = useReportError();
   return (action) => {
-    action.catch(() => {
+    action.catch((error: unknown) => {
+      reportError(error, 'userAction');
       playErrorHaptic();
       showToast({ message: translate('common.actionFailed') });
     });
