@@ -46,7 +46,9 @@ export interface Diagnostics {
 function describeError(error: unknown): string {
   if (!(error instanceof Error)) return typeof error;
   const { code, httpStatus } = errorFieldsSchema.parse(error);
-  const functionNames = [...(error.stack ?? '').matchAll(STACK_FRAME_PATTERN)]
+  const functionNames = [
+    ...(error.stack ?? '').replace(error.message, '').matchAll(STACK_FRAME_PATTERN),
+  ]
     .slice(0, MAX_FUNCTION_NAME_COUNT)
     .map(([, functionName]) => `at ${functionName}`);
   return [error.name, code, httpStatus, ...functionNames].filter(Boolean).join(' ');

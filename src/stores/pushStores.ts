@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { DEFERRAL_CODES } from '@/health/HealthStoreError';
-import { METRIC_KEYS, metricKeySchema } from '@/metrics/catalog';
+import { METRIC_KEYS, type MetricKey, metricKeySchema } from '@/metrics/catalog';
 import { sensorKeySchema } from '@/metrics/sensors';
 
 import { createPersistedStore, type PersistedStore } from './persistedStore';
@@ -88,12 +88,18 @@ export interface PushStores {
 
 function convertVersion1Reading(
   { state, unit, value, sampleEnd, period, date }: Version1Reading,
+  metricKey: MetricKey,
   { pushEnabled }: Version1Setting,
 ): SensorState {
+  const attributes: SensorState['attributes'] = { sample_end: new Date(sampleEnd).toISOString() };
+  if (period && metricKey === 'sleep_duration') {
+    attributes.sleep_start = new Date(period.startTime).toISOString();
+    attributes.sleep_end = new Date(period.endTime).toISOString();
+  }
   return {
     value: Number(state),
     unit,
-    attributes: { sample_end: new Date(sampleEnd).toISOString() },
+    attributes,
     catalogValue: value,
     day: period && date ? { date, startTime: period.startTime } : undefined,
     isOneOff: pushEnabled ? undefined : true,
@@ -109,7 +115,7 @@ function migrateVersion1Queue(state: unknown): QueueState {
     if (!reading) continue;
     pushes[key] = {
       id: pendingPush?.id ?? key,
-      state: convertVersion1Reading(reading, settings[key]),
+      state: convertVersion1Reading(reading, key, settings[key]),
       attemptCount: pendingPush?.attemptCount ?? 0,
       nextAttemptAt: pendingPush?.nextAttemptAt ?? 0,
       requiresRegistration: true,
@@ -129,7 +135,7 @@ function migrateVersion1Deliveries(state: unknown): DeliveryState {
     deliveries[key] = {
       // The hub's state has no push ID, so reconciliation sends the reading again.
       pushId: key,
-      state: convertVersion1Reading(lastDelivery.reading, settings[key]),
+      state: convertVersion1Reading(lastDelivery.reading, key, settings[key]),
       deliveredAt: lastDelivery.deliveredAt,
     };
   }

@@ -1,6 +1,6 @@
-import { HOUR_MS } from '@/time/durations';
+import { HOUR_MS, SECOND_MS } from '@/time/durations';
 
-import { app } from '../support/testAppFixture';
+import { app, hub } from '../support/testAppFixture';
 
 function setBackgroundEnabled(backgroundEnabled: boolean) {
   return app.runtime.preferenceStore.commitChange(() => ({ backgroundEnabled }));
@@ -107,5 +107,82 @@ describe('with background sync off', () => {
     await app.advanceTime(250);
 
     expect(app.getHubState('steps')).toBe('500');
+  });
+});
+
+it('sends 60 changes in 4 s with five requests', async () => {
+  for (let changeCount = 1; changeCount < 60; changeCount += 1) {
+    await app.advanceTime(66);
+    app.addSample('steps', 1);
+  }
+  await app.advanceTime(SECOND_MS);
+
+  expect(app.getPushRequests()).toHaveLength(5);
+});
+
+it('makes one run when the background task launches the app', async () => {
+  app.appState.setForeground(false);
+  const previousRunCount = app.getRuns().length;
+  await app.restartProcess();
+
+  await app.backgroundScheduler.runTask();
+
+  expect(app.getRuns().length - previousRunCount).toBe(1);
+});
+
+it('repeats a deferred read while the app is open', async () => {
+  app.healthStore.setReadError('steps', 'deferred');
+  await app.advanceTime(SECOND_MS);
+  app.healthStore.setReadError('steps', null);
+
+  await app.advanceTime(30 * SECOND_MS);
+
+  expect(app.getHubState('steps')).toBe('500');
+});
+
+it('repeats a deferred read at the next notification of another metric', async () => {
+  app.appState.setForeground(false);
+  app.healthStore.setDeviceLocked(true);
+  await app.advanceTime(SECOND_MS);
+  app.healthStore.setDeviceLocked(false);
+
+  app.addSample('heart_rate', 68);
+  await app.advanceTime(SECOND_MS);
+
+  expect(app.getHubState('steps')).toBe('500');
+});
+
+it('contacts an unreachable hub on the backoff schedule, with nothing pending', async () => {
+  await app.advanceTime(SECOND_MS);
+  hub.setConnectionDropped(true);
+  await app.runSync();
+  const failureTime = app.clock.getTime();
+
+  for (let stepCount = 0; stepCount < 30; stepCount += 1) await app.advanceTime(30 * SECOND_MS);
+
+  const retries = app.getRuns().filter(({ trigger }) => trigger === 'retryDue');
+  expect(retries.map(({ finishedAt }) => (finishedAt - failureTime) / SECOND_MS)).toEqual([
+    750, 150, 30,
+  ]);
+});
+
+describe('when the background registration fails', () => {
+  beforeEach(async () => {
+    jest
+      .spyOn(app.backgroundScheduler, 'setEnabled')
+      .mockRejectedValueOnce(new Error('Unavailable'));
+    await app.relaunchApp();
+  });
+
+  it('reports the failure', () => {
+    expect(app.context.activityStore.getState().hasBackgroundRegistrationFailed).toBe(true);
+  });
+
+  it('clears the failure after a later registration', async () => {
+    app.appState.setForeground(false);
+    app.appState.setForeground(true);
+    await app.waitUntilIdle();
+
+    expect(app.context.activityStore.getState().hasBackgroundRegistrationFailed).toBe(false);
   });
 });
