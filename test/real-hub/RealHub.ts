@@ -127,8 +127,9 @@ export class RealHub {
       'GET',
       '/api/states',
     )) {
-      if (entityId.startsWith('sensor.'))
+      if (entityId.startsWith('sensor.')) {
         await this.sendRequest('DELETE', `/api/states/${entityId}`);
+      }
       if (entityId.startsWith('automation.') && attributes.id?.startsWith('vitalume_')) {
         await this.sendRequest('DELETE', `/api/config/automation/config/${attributes.id}`);
       }
