@@ -14,7 +14,7 @@ it('records an error without its message', async () => {
   );
 
   app.runtime.diagnostics.reportError(error, 'publishCatalog');
-  await app.relaunchApp();
+  await app.runtime.diagnostics.store.saveState();
 
   expect(app.keyValueStorage.items.get('vitalume.diagnostics')).not.toMatch(
     /71\.4|Anna|192\.168|secret/,

@@ -99,9 +99,10 @@ it('does not call a metric sent between its change notification and its read', (
 
 describe('after a read error', () => {
   beforeEach(async () => {
-    app.healthStore.setReadError('weight', 'unknown');
-    await app.runSync();
-    app.healthStore.setReadError('weight', null);
+    jest
+      .spyOn(app.healthStore, 'queryLatestSample')
+      .mockRejectedValueOnce(new Error('Query failed'));
+    await app.context.engine.syncMetrics(['weight']);
   });
 
   it('keeps the error while only another metric is read', async () => {
