@@ -51,7 +51,7 @@ export function getDefaultEntityId(sensorKey: SensorKey, personName: string | nu
   return `sensor.health_${getNameSlug(personName)}_${sensorKey}`;
 }
 
-function getNameSlug(name: string): string {
+export function getNameSlug(name: string): string {
   return slugify(name.normalize('NFKC'), { separator: '_', allowedChars: 'a-zA-Z0-9' });
 }
 
