@@ -136,6 +136,11 @@ export interface FakeHub
     FaultControls {
   /** The origin, without a trailing slash. */
   readonly url: string;
+  /**
+   * Gives `url` to another household's hub, which knows no token or device of this one. Closing that
+   * hub gives `url` back.
+   */
+  startOtherHub(): FakeHub;
   /** Stops the server and closes every connection. */
   close(): Promise<void>;
 }

@@ -1,4 +1,4 @@
-import { createServer } from 'node:http';
+import { createServer, type RequestListener } from 'node:http';
 
 import { WebSocketServer } from 'ws';
 
@@ -20,24 +20,52 @@ interface FakeHubOptions {
   getTime?: () => number;
 }
 
+interface HubInstance {
+  hubState: HubState;
+  socketServer: WebSocketServer;
+  handleRequest: RequestListener;
+}
+
 export async function startFakeHub({
   host = '127.0.0.1',
   port = 0,
   allowedOrigins = [],
   getTime = () => Date.now(),
 }: FakeHubOptions = {}): Promise<FakeHub> {
+  const homeInstance = createInstance(getTime, allowedOrigins);
+  let activeInstance = homeInstance;
+
+  const server = createServer((request, response) =>
+    activeInstance.handleRequest(request, response),
+  );
+  server.on('upgrade', (request, _socket, head) => {
+    void handleUpgrade(activeInstance.socketServer, activeInstance.hubState, request, head);
+  });
+  const { url, close } = await startServer(server, host, port);
+
+  function activateInstance(instance: HubInstance): void {
+    activeInstance.hubState.dropSockets();
+    activeInstance = instance;
+  }
+
+  function startOtherHub(): FakeHub {
+    activateInstance(createInstance(getTime, allowedOrigins));
+    const controls = createControls(activeInstance.hubState);
+    for (const token of controls.listTokens()) controls.revokeToken(token.accessToken);
+    return { ...controls, url, startOtherHub, close: async () => activateInstance(homeInstance) };
+  }
+
+  return { ...createControls(homeInstance.hubState), url, startOtherHub, close };
+}
+
+function createInstance(getTime: () => number, allowedOrigins: string[]): HubInstance {
   const socketServer = new WebSocketServer({ noServer: true, path: '/api/websocket' });
   const hubState = new HubState(getTime, socketServer.clients);
   seedEntities(hubState.entityStore);
-
-  const server = createServer(createHttpApp(hubState, allowedOrigins));
-  server.on('upgrade', (request, _socket, head) => {
-    void handleUpgrade(socketServer, hubState, request, head);
-  });
-  return { ...createControls(hubState), ...(await startServer(server, host, port)) };
+  return { hubState, socketServer, handleRequest: createHttpApp(hubState, allowedOrigins) };
 }
 
-function createControls(hubState: HubState): Omit<FakeHub, 'url' | 'close'> {
+function createControls(hubState: HubState): Omit<FakeHub, 'url' | 'startOtherHub' | 'close'> {
   const { requestLog, authStore, entityStore, statisticsStore, faults } = hubState;
   const { deviceRegistry, sensorRegistry, automationStore, dashboardsByUrlPath } = hubState;
   return {

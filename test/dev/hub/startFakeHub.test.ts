@@ -285,3 +285,18 @@ it('gives a saved automation an entity', async () => {
     attributes: { id: 'goal' },
   });
 });
+
+describe('another hub at the same address', () => {
+  it('receives the requests and rejects the token', async () => {
+    const otherHub = hub.startOtherHub();
+
+    expect((await pushSteps()).status).toBe(401);
+    expect([hub.requests.length, otherHub.requests.length]).toEqual([0, 1]);
+  });
+
+  it('gives the address back when it closes', async () => {
+    await hub.startOtherHub().close();
+
+    expect((await pushSteps()).status).toBe(201);
+  });
+});
