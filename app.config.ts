@@ -11,6 +11,7 @@ import { COLORS } from './src/theme/tokens';
 
 const APP_ID = 'app.vitalume';
 const buildNumber = process.env.BUILD_NUMBER ?? '1';
+const exportComplianceCode = process.env.EXPORT_COMPLIANCE_CODE;
 
 const ios: ExpoConfig['ios'] = {
   bundleIdentifier: APP_ID,
@@ -18,8 +19,14 @@ const ios: ExpoConfig['ios'] = {
   buildNumber,
   deploymentTarget: '17.0',
   supportsTablet: true,
-  config: { usesNonExemptEncryption: false },
   infoPlist: {
+    // The app includes its own cipher. Without a code, App Store Connect asks about each build.
+    ...(exportComplianceCode && {
+      ITSAppUsesNonExemptEncryption: true,
+      ITSEncryptionExportComplianceCode: exportComplianceCode,
+    }),
+    BGTaskSchedulerPermittedIdentifiers: ['app.vitalume.refresh'],
+    UIBackgroundModes: ['fetch'],
     // A local hub serves plain http under any name (hub.lan, a Tailscale address), which
     // NSAllowsLocalNetworking does not cover. iOS ignores this key when that one is also present.
     NSAppTransportSecurity: { NSAllowsArbitraryLoads: true },
@@ -47,6 +54,7 @@ const android: ExpoConfig['android'] = {
     'android.permission.READ_EXTERNAL_STORAGE',
     'android.permission.SYSTEM_ALERT_WINDOW',
     'android.permission.WRITE_EXTERNAL_STORAGE',
+    'com.google.android.c2dm.permission.RECEIVE',
   ],
 };
 
@@ -82,9 +90,11 @@ const plugins: ExpoConfig['plugins'] = [
   './plugins/withAndroidResources.ts',
   './plugins/withAppIntents.ts',
   './plugins/withBackgroundLaunch.ts',
+  './plugins/withLocalNotifications.ts',
   './plugins/withNetworkSecurityConfig.ts',
   './plugins/withStaticShortcuts.ts',
   './plugins/withStringCatalogs.ts',
+  './plugins/withWatchIcons.ts',
   './plugins/withWearApp.ts',
   './plugins/withoutHttpCache.ts',
 ];

@@ -20,6 +20,8 @@ export async function setUpBrowser(): Promise<void> {
     document.documentElement.style.colorScheme =
       colorScheme === 'unspecified' ? 'light dark' : colorScheme;
   };
+  // A focused field draws its own border.
+  document.head.insertAdjacentHTML('beforeend', '<style>input, textarea { outline: none }</style>');
   // Skia's WebAssembly build is served as an asset, so the preview contacts no CDN.
   await LoadSkiaWeb({
     locateFile: () => require('canvaskit-wasm/bin/full/canvaskit.wasm') as string,

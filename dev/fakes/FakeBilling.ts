@@ -5,6 +5,7 @@ import { ChangeEmitter } from './ChangeEmitter';
 export type FakePurchaseOutcome = PurchaseOutcome | 'failed';
 
 export class FakeBilling extends ChangeEmitter implements Billing {
+  provider: Billing['provider'] = 'storeKit';
   purchaseOutcome: FakePurchaseOutcome = 'purchased';
   /** The state of the store account. */
   ownership: Ownership = 'notOwned';
@@ -34,6 +35,8 @@ export class FakeBilling extends ChangeEmitter implements Billing {
 
   async getOwnership(): Promise<Ownership> {
     await this.simulateStoreRequest();
+    // StoreKit does not list a purchase that awaits approval.
+    if (this.ownership === 'pending' && this.provider === 'storeKit') return 'notOwned';
     return this.ownership;
   }
 

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { generateSamples } from '@/demo/demoHealthStore';
+import { generateSamples, generateWorkouts } from '@/demo/demoHealthStore';
 import type { AccessRequest, SampleWrite } from '@/health/HealthStore';
 import { getMetric, type MetricDef, type MetricKey } from '@/metrics/catalog';
 import type { Workout } from '@/metrics/workouts';
@@ -34,7 +34,9 @@ export class PersistentHealthStore extends FakeHealthStore {
     if (text !== null) this.journal = JSON.parse(text) as Journal;
 
     if (this.journal.isSeeded) {
-      this.addSamples(generateSamples(this.clock.getTime(), this.clock.getTimeZone()));
+      const now = this.clock.getTime();
+      this.addSamples(generateSamples(now, this.clock.getTimeZone()));
+      this.workouts.push(...generateWorkouts(now, this.clock.getTimeZone()));
     }
     this.addSamples(this.journal.addedSamples);
     this.workouts.push(...this.journal.addedWorkouts);

@@ -25,6 +25,9 @@ interface EntryDefinition {
 const INTENT_NAMES = ['runSync', 'getLatestReading', 'pushMetric', 'pullBinding'];
 const APP_NAME_TOKEN = '${applicationName}';
 
+/** App Store Connect rejects a build whose App Intents text has one of these (ITMS-90626). */
+const RESERVED_WORD_PATTERN = /apple|iphone|ipad|siri/i;
+
 const MESSAGE_KEYS_BY_INFO_PLIST_KEY = {
   NSHealthShareUsageDescription: 'healthReadUsage',
   NSHealthUpdateUsageDescription: 'healthWriteUsage',
@@ -101,9 +104,20 @@ function getText({ language, messages }: Translation, messageKey: string): strin
   if (message === undefined) {
     throw new Error(`Language "${language}" has no message native.${messageKey}`);
   }
+  assertNoReservedWord(language, messageKey, message);
   return message
     .replaceAll('{{appName}}', APP_NAME_TOKEN)
     .replace(/\{\{(\w+)\}\}/g, (_placeholder, name: string) => `\${${name}}`);
+}
+
+function assertNoReservedWord(language: string, messageKey: string, message: string): void {
+  const isIntentText = [...INTENT_NAMES, 'entity'].some((name) =>
+    messageKey.startsWith(`${name}.`),
+  );
+  const reservedWord = RESERVED_WORD_PATTERN.exec(message)?.[0];
+  if (isIntentText && reservedWord) {
+    throw new Error(`native.${messageKey} (${language}) must not contain "${reservedWord}"`);
+  }
 }
 
 function getSourceTranslation(translations: Translation[]): Translation {

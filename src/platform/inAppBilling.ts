@@ -1,4 +1,5 @@
 import { requireNativeModule } from 'expo';
+import { Platform } from 'react-native';
 
 import { type Billing, PRO_PRODUCT_ID } from '@/billing/Billing';
 
@@ -9,6 +10,7 @@ export function createInAppBilling(): Billing {
   const nativeModule = requireNativeModule<StoreBillingModule>('StoreBilling');
 
   return {
+    provider: Platform.OS === 'android' ? 'googlePlay' : 'storeKit',
     getProduct: async () => ({ displayPrice: await nativeModule.getDisplayPrice(PRO_PRODUCT_ID) }),
     buyProduct: () => nativeModule.buyProduct(PRO_PRODUCT_ID),
     restorePurchases: () => nativeModule.restorePurchases(PRO_PRODUCT_ID),

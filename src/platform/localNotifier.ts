@@ -3,6 +3,8 @@ import { Linking, Platform } from 'react-native';
 
 import type { NotificationPermission, Notifier } from '@/runtime/Services';
 
+import { showSystemPrompt } from './appStateMonitor';
+
 const CHANNEL_ID = 'sync';
 
 function toPermission({
@@ -15,7 +17,8 @@ function toPermission({
 
 export const localNotifier: Notifier = {
   getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
-  requestPermission: async () => toPermission(await Notifications.requestPermissionsAsync()),
+  requestPermission: async () =>
+    toPermission(await showSystemPrompt(() => Notifications.requestPermissionsAsync())),
 
   async scheduleNotification({ id, title, body, channelName, deliveryTime }) {
     if (Platform.OS === 'android') {

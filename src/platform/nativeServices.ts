@@ -7,38 +7,47 @@ import { Platform } from 'react-native';
 
 import { createHealthConnectStore } from '@/health/health-connect/healthConnectStore';
 import { createHealthKitStore } from '@/health/healthkit/healthKitStore';
-import type { HealthStore } from '@/health/HealthStore';
 import type { DeviceInfo, Services } from '@/runtime/Services';
 import { systemClock } from '@/time/clock';
 
+import type { BackgroundSyncModule } from '../../modules/companion-bridge/BackgroundSyncModule';
 import type { HealthConnectSupportModule } from '../../modules/health-connect-support/HealthConnectSupportModule';
 import { appStateMonitor, showSystemPrompt } from './appStateMonitor';
-import { createBackgroundScheduler } from './backgroundScheduler';
+import { createAndroidScheduler, createIosScheduler } from './backgroundScheduler';
 import { createCompanionBridge } from './companionBridge';
 import { createInAppBilling } from './inAppBilling';
 import { keychainStorage } from './keychainStorage';
 import { localNotifier } from './localNotifier';
 import { networkMonitor } from './networkMonitor';
-import { createAndroidPowerRestrictions, iosPowerRestrictions } from './powerRestrictions';
+import { createAndroidPowerRestrictions, createIosPowerRestrictions } from './powerRestrictions';
 import { getSystemLocales } from './systemLocales';
 
-function getPackageName(): string {
-  const packageName = Constants.expoConfig?.android?.package;
-  if (!packageName) throw new Error('expoConfig.android.package is undefined');
-  return packageName;
+type PlatformServices = Pick<Services, 'healthStore' | 'backgroundScheduler' | 'powerRestrictions'>;
+
+function createIosServices(backgroundModule: BackgroundSyncModule): PlatformServices {
+  return {
+    healthStore: createHealthKitStore({ clock: systemClock }),
+    backgroundScheduler: createIosScheduler(backgroundModule),
+    powerRestrictions: createIosPowerRestrictions(backgroundModule),
+  };
 }
 
-function createHealthStore(): HealthStore {
-  if (Platform.OS === 'ios') return createHealthKitStore({ clock: systemClock });
-  return createHealthConnectStore({
-    clock: systemClock,
-    appState: appStateMonitor,
-    packageName: getPackageName(),
-    storage: AsyncStorage,
-    createUuid: randomUUID,
-    supportModule: requireNativeModule<HealthConnectSupportModule>('HealthConnectSupport'),
-    showSystemPrompt,
-  });
+function createAndroidServices(backgroundModule: BackgroundSyncModule): PlatformServices {
+  const packageName = Constants.expoConfig?.android?.package;
+  if (!packageName) throw new Error('expoConfig.android.package is undefined');
+  return {
+    healthStore: createHealthConnectStore({
+      clock: systemClock,
+      appState: appStateMonitor,
+      packageName,
+      storage: AsyncStorage,
+      createUuid: randomUUID,
+      supportModule: requireNativeModule<HealthConnectSupportModule>('HealthConnectSupport'),
+      showSystemPrompt,
+    }),
+    backgroundScheduler: createAndroidScheduler(backgroundModule),
+    powerRestrictions: createAndroidPowerRestrictions(backgroundModule),
+  };
 }
 
 function getDeviceInfo(): DeviceInfo {
@@ -53,18 +62,14 @@ function getDeviceInfo(): DeviceInfo {
 }
 
 export function createNativeServices(): Services {
+  const createPlatformServices = Platform.OS === 'ios' ? createIosServices : createAndroidServices;
   return {
-    healthStore: createHealthStore(),
+    ...createPlatformServices(requireNativeModule<BackgroundSyncModule>('BackgroundSync')),
     billing: createInAppBilling(),
     secureStorage: keychainStorage,
     keyValueStorage: AsyncStorage,
     networkMonitor,
     appState: appStateMonitor,
-    backgroundScheduler: createBackgroundScheduler(),
-    powerRestrictions:
-      Platform.OS === 'ios'
-        ? iosPowerRestrictions
-        : createAndroidPowerRestrictions(getPackageName()),
     notifier: localNotifier,
     companionBridge: createCompanionBridge(),
     deviceInfo: getDeviceInfo(),

@@ -1,19 +1,25 @@
-import { requireNativeModule } from 'expo';
 import { isBatteryOptimizationEnabledAsync } from 'expo-battery';
 import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import type { PowerRestriction, PowerRestrictions } from '@/runtime/Services';
 
 import type { BackgroundSyncModule } from '../../modules/companion-bridge/BackgroundSyncModule';
 
-export const iosPowerRestrictions: PowerRestrictions = {
-  getActiveRestrictions: async () => [],
-  openSettings: () => Linking.openSettings(),
-};
+const ANDROID_12_API_LEVEL = 31;
 
-export function createAndroidPowerRestrictions(packageName: string): PowerRestrictions {
-  const nativeModule = requireNativeModule<BackgroundSyncModule>('BackgroundSync');
+export function createIosPowerRestrictions(nativeModule: BackgroundSyncModule): PowerRestrictions {
+  return {
+    getActiveRestrictions: async () =>
+      (await nativeModule.isAppRefreshDenied()) ? ['backgroundRefresh'] : [],
+    openSettings: () => Linking.openSettings(),
+  };
+}
+
+/** Google Play restricts the permission for the one-tap battery dialog, so settings are opened. */
+export function createAndroidPowerRestrictions(
+  nativeModule: BackgroundSyncModule,
+): PowerRestrictions {
   return {
     async getActiveRestrictions() {
       const restrictions: PowerRestriction[] = [];
@@ -21,10 +27,16 @@ export function createAndroidPowerRestrictions(packageName: string): PowerRestri
       if (await nativeModule.hasUnusedAppRestrictions()) restrictions.push('unusedApp');
       return restrictions;
     },
-    async openSettings() {
-      await startActivityAsync(ActivityAction.APPLICATION_DETAILS_SETTINGS, {
-        data: `package:${packageName}`,
-      });
+    async openSettings(restriction) {
+      // From Android 12, the app's own settings page has both switches.
+      if (
+        restriction === 'batteryOptimization' &&
+        Number(Platform.Version) < ANDROID_12_API_LEVEL
+      ) {
+        await startActivityAsync(ActivityAction.IGNORE_BATTERY_OPTIMIZATION_SETTINGS);
+      } else {
+        await Linking.openSettings();
+      }
     },
   };
 }

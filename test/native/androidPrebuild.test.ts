@@ -50,7 +50,7 @@ describe('manifest', () => {
     const componentPattern = /<(?:activity|activity-alias|service|receiver|provider)\s([^>]+)>/g;
 
     const exportedComponents = findCaptures(manifests, componentPattern)
-      .filter((attributes) => !attributes.includes('android:exported="false"'))
+      .filter((attributes) => !/android:exported="false"|tools:node="remove"/.test(attributes))
       .map((attributes) => findCaptures(attributes, /android:(?:name|permission)="(.+?)"/g));
 
     expect(exportedComponents).toEqual([
@@ -67,6 +67,51 @@ describe('manifest', () => {
   ])('receives %s, which the privacy link module names too', (action) => {
     expect(readText('app/src/main/AndroidManifest.xml')).toContain(`"${action}"`);
     expect(readSources('modules/health-connect-support/*.kt')).toContain(`"${action}"`);
+  });
+});
+
+describe('notifications', () => {
+  it.each([
+    'com.google.android.c2dm.permission.RECEIVE',
+    'com.google.firebase.provider.FirebaseInitProvider',
+    'com.google.firebase.iid.FirebaseInstanceIdReceiver',
+    'com.google.firebase.messaging.FirebaseMessagingService',
+    'expo.modules.notifications.service.ExpoFirebaseMessagingService',
+  ])('removes %s from the merged manifest', (name) => {
+    expect(readText('app/src/main/AndroidManifest.xml')).toContain(
+      `android:name="${name}" tools:node="remove"`,
+    );
+  });
+
+  it('has no Firebase project to register with', () => {
+    expect(readText('build.gradle') + readText('app/build.gradle')).not.toContain(
+      'google-services',
+    );
+  });
+
+  it('has a monochrome icon', async () => {
+    expect(getMainApplicationOrThrow(await readManifest())['meta-data']).toContainEqual({
+      $: {
+        'android:name': 'expo.modules.notifications.default_notification_icon',
+        'android:resource': '@drawable/lucide_refresh_cw',
+      },
+    });
+  });
+});
+
+describe('Wear OS app', () => {
+  it('has a generated icon table', () => {
+    expect(readText('wear-src/MetricIcons.kt')).toContain('"weight" -> R.drawable.lucide_scale');
+  });
+
+  it('launches with the splash theme', async () => {
+    const manifest = await readAndroidManifestAsync(
+      resolvePath('native/wear/src/main/AndroidManifest.xml'),
+    );
+
+    expect(AndroidConfig.Manifest.getRunnableActivity(manifest)?.$).toMatchObject({
+      'android:theme': '@style/Theme.Vitalume.Splash',
+    });
   });
 });
 
@@ -120,7 +165,9 @@ describe('Gradle build', () => {
 
 describe('resources', () => {
   function findReferences(resourceType: string) {
-    const source = readSources('modules/*.kt', 'modules/*.xml', 'native/*.kt', 'native/*.xml');
+    const source =
+      readText('wear-src/MetricIcons.kt') +
+      readSources('modules/*.kt', 'modules/*.xml', 'native/*.kt', 'native/*.xml');
     const pattern = new RegExp(`(?:(?<!android\\.)R\\.|@)${resourceType}[./](\\w+)`, 'g');
     return findCaptures(source, pattern);
   }
@@ -135,7 +182,7 @@ describe('resources', () => {
     const filePaths = [
       ...readdirSync(resolvePath('android/shared-res/drawable')),
       ...readdirSync(resolvePath('android/wear-res/drawable-nodpi')),
-      ...listFiles('modules/*/res/drawable/*'),
+      ...listFiles('modules/*/res/drawable/*', 'native/wear/*/res/drawable/*'),
     ];
 
     const names = filePaths.map((filePath) => path.parse(filePath).name);

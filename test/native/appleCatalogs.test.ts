@@ -68,3 +68,15 @@ it('names the language and the key of a missing message', () => {
     'Language "de" has no message native.healthReadUsage',
   );
 });
+
+it.each([
+  ['getLatestReading.description', 'Dein iPhone muss entsperrt sein.', 'iPhone'],
+  ['pullBinding.description', '保存到Apple健康', 'Apple'],
+  ['entity.metricPrompt', 'Sag Siri den Messwert', 'Siri'],
+])('rejects the %s "%s", which the App Store refuses', (messageKey, message, reservedWord) => {
+  const translations = createTranslations('de', { [messageKey]: message });
+
+  expect(() => buildLocalizableCatalog(translations)).toThrow(
+    `native.${messageKey} (de) must not contain "${reservedWord}"`,
+  );
+});

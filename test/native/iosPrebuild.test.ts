@@ -11,7 +11,11 @@ import type { StringCatalog } from '../../plugins/strings/appleCatalogs';
 import { findCaptures, listFiles, readSources } from './projectFiles';
 import { setUpPrebuild } from './setUpPrebuild';
 
-const resolvePath = setUpPrebuild('ios', { APPLE_TEAM_ID: 'ABCDE12345', BUILD_NUMBER: '42' });
+const resolvePath = setUpPrebuild('ios', {
+  APPLE_TEAM_ID: 'ABCDE12345',
+  BUILD_NUMBER: '42',
+  EXPORT_COMPLIANCE_CODE: 'compliance-code',
+});
 
 const readText = (filePath: string) => readFileSync(resolvePath(filePath), 'utf8');
 const readCatalog = (filePath: string): StringCatalog => JSON.parse(readText(filePath));
@@ -39,7 +43,7 @@ function listPhaseFileNames(targetName: string, phaseType: string) {
 }
 
 describe('iPhone app', () => {
-  it('is entitled only to HealthKit with background delivery', () => {
+  it('is entitled only to HealthKit with background delivery, and not to push', () => {
     expect(getConfiguration('Vitalume').getEntitlements()).toEqual({
       'com.apple.developer.healthkit': true,
       'com.apple.developer.healthkit.background-delivery': true,
@@ -62,8 +66,21 @@ describe('iPhone app', () => {
     ]);
   });
 
-  it('permits background processing', () => {
-    expect(getConfiguration('Vitalume').getInfoPlist().UIBackgroundModes).toContain('processing');
+  it('permits its two background tasks, and no remote notification', () => {
+    expect(getConfiguration('Vitalume').getInfoPlist()).toMatchObject({
+      UIBackgroundModes: ['fetch', 'processing'],
+      BGTaskSchedulerPermittedIdentifiers: [
+        'app.vitalume.refresh',
+        'com.expo.modules.backgroundtask.processing',
+      ],
+    });
+  });
+
+  it('declares its encryption with the code in EXPORT_COMPLIANCE_CODE', () => {
+    expect(getConfiguration('Vitalume').getInfoPlist()).toMatchObject({
+      ITSAppUsesNonExemptEncryption: true,
+      ITSEncryptionExportComplianceCode: 'compliance-code',
+    });
   });
 
   it('adopts the scene life cycle', () => {
@@ -103,6 +120,10 @@ describe('iPhone app', () => {
 });
 
 describe('targets', () => {
+  it('generates the table of SF Symbols', () => {
+    expect(readText('targets/_shared/MetricSymbols.swift')).toContain('"weight": "scalemass",');
+  });
+
   it('compiles every App Intents file into the iPhone app', () => {
     const fileNames = listFiles('native/ios').map((filePath) => path.basename(filePath));
 

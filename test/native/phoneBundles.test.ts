@@ -39,7 +39,7 @@ afterAll(() => rmSync(outputDirectory, { recursive: true, force: true }));
 
 describe.each(['ios', 'android'])('the %s bundle', (platform) => {
   it('holds the native services', () => {
-    expect(listSourcePaths(platform)).toContain('/src/platform/createNativeServices.ts');
+    expect(listSourcePaths(platform)).toContain('/src/platform/nativeServices.ts');
   });
 
   it('holds no module from dev/, test/ or bench/', () => {

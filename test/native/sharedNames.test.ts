@@ -3,22 +3,25 @@ import { native } from '@/i18n/locales/en/native';
 import { findCaptures, readSources } from './projectFiles';
 
 describe('module definitions', () => {
-  it.each([
-    ['store-billing', 'swift', null],
-    ['store-billing', 'kt', null],
-    ['companion-bridge', 'swift', 'pinShortcut'],
-    ['companion-bridge', 'kt', 'finishCommand'],
+  it.each<[string, string, string[]]>([
+    ['StoreBillingModule', 'swift', []],
+    ['StoreBillingModule', 'kt', []],
+    ['CompanionBridgeModule', 'swift', ['pinShortcut']],
+    ['CompanionBridgeModule', 'kt', ['finishCommand']],
+    ['BackgroundSyncModule', 'swift', ['hasUnusedAppRestrictions']],
+    ['BackgroundSyncModule', 'kt', ['finishAppRefresh', 'isAppRefreshDenied']],
+    ['HealthConnectSupportModule', 'kt', []],
   ])(
-    '%s defines in .%s the functions that TypeScript declares for that platform',
-    (moduleName, extension, otherPlatformName) => {
+    '%s.%s defines the functions that TypeScript declares, except %j',
+    (moduleName, extension, otherPlatformNames) => {
       const declaredNames = findCaptures(
-        readSources(`modules/${moduleName}/*.ts`),
+        readSources(`modules/*/${moduleName}.ts`),
         /^ {2}(?!on)(\w+)\(/gm,
       );
-      const nativeSource = readSources(`modules/${moduleName}/*.${extension}`);
+      const nativeSource = readSources(`modules/*/${moduleName}.${extension}`);
 
-      expect(findCaptures(nativeSource, /Function\("(\w+)"\)/g).sort()).toEqual(
-        declaredNames.filter((name) => name !== otherPlatformName).sort(),
+      expect(findCaptures(nativeSource, /Function(?:<\w+>)?\("(\w+)"\)/g).sort()).toEqual(
+        declaredNames.filter((name) => !otherPlatformNames.includes(name)).sort(),
       );
     },
   );
@@ -27,8 +30,12 @@ describe('module definitions', () => {
 it.each([
   ['onCommand', '*/CompanionBridgeModule.swift', 'src/*/companionBridge.ts'],
   ['CompanionCommand', '*/CommandRunner.kt', 'src/*/companionBridge.ts'],
-  ['onOwnershipChange', '*/StoreBillingModule.swift', 'src/*/createInAppBilling.ts'],
-  ['onOwnershipChange', '*/StoreBillingModule.kt', 'src/*/createInAppBilling.ts'],
+  ['onOwnershipChange', '*/StoreBillingModule.swift', 'src/*/inAppBilling.ts'],
+  ['onOwnershipChange', '*/StoreBillingModule.kt', 'src/*/inAppBilling.ts'],
+  ['onAppRefresh', '*/BackgroundSyncModule.swift', 'src/*/backgroundScheduler.ts'],
+  ['KeepTimersRunning', '*/BackgroundSyncModule.kt', 'src/*/backgroundScheduler.ts'],
+  ['PeriodicSync', '*/SyncWorker.kt', 'src/*/backgroundScheduler.ts'],
+  ['app.vitalume.refresh', '*/AppRefreshScheduler.swift', 'app.config.ts'],
   ['snapshotJson', '*/WatchConnection.swift', '*/PhoneConnection.swift'],
   ['/vitalume/snapshot', '*/WatchConnection.kt', '*/PhoneConnection.kt'],
   ['/vitalume/command', '*/PhoneConnection.kt', 'modules/*/AndroidManifest.xml'],

@@ -3,6 +3,7 @@ import { requireNativeModule } from 'expo';
 import { createInAppBilling } from '@/platform/inAppBilling';
 
 jest.mock('expo', () => ({ requireNativeModule: jest.fn() }));
+jest.mock('react-native', () => ({ Platform: { OS: 'ios' } }));
 
 function createBilling(nativeModule: object) {
   jest.mocked(requireNativeModule).mockReturnValue(nativeModule);

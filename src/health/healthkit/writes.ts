@@ -1,6 +1,7 @@
 import {
   type BaseSample,
   deleteObjects,
+  type SampleTypeIdentifierWriteable,
   saveCategorySample,
   saveCorrelationSample,
   saveQuantitySample,
@@ -12,6 +13,12 @@ import type { MetricDef } from '@/metrics/catalog';
 
 import { validateMeasurement } from '../measurements';
 import { DIASTOLIC_MAPPING, getUnitFactor, MAPPING_TABLE, SYSTOLIC_MAPPING } from './mappingTable';
+
+const BLOOD_PRESSURE_IDENTIFIER = 'HKCorrelationTypeIdentifierBloodPressure';
+
+/** A correlation and each of its members need distinct sync identifiers. */
+const SYSTOLIC_SUFFIX = ':systolic';
+const DIASTOLIC_SUFFIX = ':diastolic';
 
 function convertMetadata(
   metadata: SampleMetadata,
@@ -33,8 +40,8 @@ function saveBloodPressure(
 ): Promise<BaseSample | undefined> {
   const date = new Date(endTime);
   const members = [
-    { mapping: SYSTOLIC_MAPPING, quantity: value, identifierSuffix: ':systolic' },
-    { mapping: DIASTOLIC_MAPPING, quantity: diastolicValue, identifierSuffix: ':diastolic' },
+    { mapping: SYSTOLIC_MAPPING, quantity: value, identifierSuffix: SYSTOLIC_SUFFIX },
+    { mapping: DIASTOLIC_MAPPING, quantity: diastolicValue, identifierSuffix: DIASTOLIC_SUFFIX },
   ].map(({ mapping, quantity, identifierSuffix }) => ({
     quantityType: mapping.identifier,
     unit: mapping.unit,
@@ -43,8 +50,17 @@ function saveBloodPressure(
     endDate: date,
     metadata: convertMetadata(metadata, identifierSuffix),
   }));
-  const identifier = 'HKCorrelationTypeIdentifierBloodPressure';
-  return saveCorrelationSample(identifier, members, date, date, convertMetadata(metadata));
+  return saveCorrelationSample(
+    BLOOD_PRESSURE_IDENTIFIER,
+    members,
+    date,
+    date,
+    convertMetadata(metadata),
+  );
+}
+
+function createReadOnlyError(metric: MetricDef): HealthStoreError {
+  return new HealthStoreError('unavailable', `${metric.key} is not writable in HealthKit`);
 }
 
 function saveMeasurement(
@@ -53,9 +69,7 @@ function saveMeasurement(
   metadata: SampleMetadata,
 ): Promise<BaseSample | undefined> {
   const mapping = MAPPING_TABLE[metric.key];
-  if (mapping.isReadOnly) {
-    throw new HealthStoreError('unavailable', `${metric.key} is not writable in HealthKit`);
-  }
+  if (mapping.isReadOnly) throw createReadOnlyError(metric);
   if (metric.kind === 'correlation') return saveBloodPressure(measurement, metadata);
 
   const start = new Date(measurement.startTime);
@@ -85,17 +99,28 @@ export async function writeSamples(
 }
 
 /** HealthKit deletes only the objects that this app saved. */
+async function deleteSample(
+  identifier: SampleTypeIdentifierWriteable,
+  syncIdentifier: string,
+): Promise<void> {
+  await deleteObjects(identifier, {
+    metadata: { withMetadataKey: 'HKMetadataKeySyncIdentifier', value: syncIdentifier },
+  });
+}
+
 export async function deleteSamples(
   metric: MetricDef,
   syncIdentifiers: readonly string[],
 ): Promise<void> {
   const mapping = MAPPING_TABLE[metric.key];
-  if (mapping.isReadOnly || metric.kind === 'correlation') {
-    throw new HealthStoreError('unavailable', `${metric.key} is not deletable in HealthKit`);
-  }
-  for (const value of syncIdentifiers) {
-    await deleteObjects(mapping.identifier, {
-      metadata: { withMetadataKey: 'HKMetadataKeySyncIdentifier', value },
-    });
+  if (mapping.isReadOnly) throw createReadOnlyError(metric);
+  for (const syncIdentifier of syncIdentifiers) {
+    if (metric.kind === 'correlation') {
+      await deleteSample(BLOOD_PRESSURE_IDENTIFIER, syncIdentifier);
+      await deleteSample(SYSTOLIC_MAPPING.identifier, syncIdentifier + SYSTOLIC_SUFFIX);
+      await deleteSample(DIASTOLIC_MAPPING.identifier, syncIdentifier + DIASTOLIC_SUFFIX);
+    } else {
+      await deleteSample(mapping.identifier, syncIdentifier);
+    }
   }
 }

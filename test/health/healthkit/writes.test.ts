@@ -95,6 +95,16 @@ describe('writeSamples', () => {
 });
 
 describe('deleteSamples', () => {
+  it('deletes a blood pressure correlation and both of its members', async () => {
+    await store.deleteSamples(getMetric('blood_pressure_systolic'), ['cuff']);
+
+    expect(healthKit.deleteObjects.mock.calls).toMatchObject([
+      ['HKCorrelationTypeIdentifierBloodPressure', { metadata: { value: 'cuff' } }],
+      ['HKQuantityTypeIdentifierBloodPressureSystolic', { metadata: { value: 'cuff:systolic' } }],
+      ['HKQuantityTypeIdentifierBloodPressureDiastolic', { metadata: { value: 'cuff:diastolic' } }],
+    ]);
+  });
+
   it('deletes by the sync identifier', async () => {
     await store.deleteSamples(getMetric('steps'), ['treadmill:1']);
 

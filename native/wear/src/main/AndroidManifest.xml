@@ -11,7 +11,8 @@
     <activity
       android:name="app.vitalume.wear.MainActivity"
       android:exported="true"
-      android:taskAffinity="">
+      android:taskAffinity=""
+      android:theme="@style/Theme.Vitalume.Splash">
       <intent-filter>
         <action android:name="android.intent.action.MAIN" />
         <category android:name="android.intent.category.LAUNCHER" />

@@ -1,12 +1,13 @@
 /**
  * Text that the config plugins compile into the native projects. Every Siri phrase contains
  * {{appName}} once and keeps the parameter of its English source. App Intents accepts only string
- * literals, so native/ios repeats the English phrases and summaries; a test compares them.
+ * literals, so native/ios repeats the English phrases and summaries; a test compares them. The App
+ * Store rejects an intent or entity whose text names Apple, iPhone, iPad or Siri.
  */
 export const native = {
   localNetworkUsage: 'Vitalume connects to Home Assistant on your local network.',
   healthReadUsage:
-    'Vitalume reads the metrics you choose to show their trends and send them to your own Home Assistant.',
+    'Vitalume reads the metrics and workouts you choose to show their trends and send them to your own Home Assistant.',
   healthWriteUsage:
     'Vitalume saves readings from the Home Assistant sensors you choose, such as a scale or a blood pressure cuff.',
   runSync: {
@@ -20,7 +21,7 @@ export const native = {
   },
   getLatestReading: {
     title: 'Get latest reading',
-    description: 'Returns a metric’s latest value, unit and time. Your iPhone must be unlocked.',
+    description: 'Returns a metric’s latest value, unit and time. Your phone must be unlocked.',
     summary: 'Get latest {{metric}}',
     phrases: {
       first: 'Get my {{metric}} from {{appName}}',
@@ -40,7 +41,7 @@ export const native = {
   },
   pullBinding: {
     title: 'Pull binding',
-    description: 'Saves a Home Assistant sensor’s new readings to Apple Health.',
+    description: 'Saves a Home Assistant sensor’s new readings to the Health app.',
     summary: 'Pull binding {{binding}}',
     phrases: {
       first: 'Pull {{binding}} with {{appName}}',
