@@ -7,6 +7,16 @@ import { showSystemPrompt } from './appStateMonitor';
 
 const CHANNEL_ID = 'sync';
 
+// Without a handler, a notification that is due while the app is open would be dropped.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: false,
+    shouldShowList: true,
+    shouldPlaySound: false,
+    shouldSetBadge: false,
+  }),
+});
+
 function toPermission({
   granted,
   canAskAgain,

@@ -101,10 +101,13 @@ it.each([
   },
 );
 
-it('Command in Swift has the fields of every command', () => {
+it('Command in Swift has the fields of every command, and the caller', () => {
   const fieldNames = commandSchema.options.flatMap((option) => Object.keys(option.shape));
 
-  expect(Object.keys(getNativeFields(BRIDGE_SWIFT, 'Command'))).toEqual([...new Set(fieldNames)]);
+  expect(Object.keys(getNativeFields(BRIDGE_SWIFT, 'Command'))).toEqual([
+    ...new Set(fieldNames),
+    'caller',
+  ]);
 });
 
 it('CommandName in Swift has the name of every command', () => {

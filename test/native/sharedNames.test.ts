@@ -36,6 +36,7 @@ it.each([
   ['KeepTimersRunning', '*/BackgroundSyncModule.kt', 'src/*/backgroundScheduler.ts'],
   ['PeriodicSync', '*/SyncWorker.kt', 'src/*/backgroundScheduler.ts'],
   ['app.vitalume.refresh', '*/AppRefreshScheduler.swift', 'app.config.ts'],
+  ['siri', '*/Reply.swift', 'src/*/commandHandler.ts'],
   ['snapshotJson', '*/WatchConnection.swift', '*/PhoneConnection.swift'],
   ['/vitalume/snapshot', '*/WatchConnection.kt', '*/PhoneConnection.kt'],
   ['/vitalume/command', '*/PhoneConnection.kt', 'modules/*/AndroidManifest.xml'],

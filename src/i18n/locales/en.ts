@@ -1,4 +1,5 @@
 import { automations } from './en/automations';
+import { background } from './en/background';
 import { bindings } from './en/bindings';
 import { common } from './en/common';
 import { connect } from './en/connect';
@@ -32,6 +33,7 @@ import { welcome } from './en/welcome';
 /** The source text. Its keys and placeholders are the types that `translate` checks. */
 export const en = {
   automations,
+  background,
   bindings,
   common,
   connect,
