@@ -46,6 +46,10 @@ export const HUB_ERROR_POLICIES = {
   offline: { ...NOT_SENT, action: 'retry' },
   /** No saved address may be used on this network. */
   awayFromHome: { ...NOT_SENT, action: 'addHomeNetwork' },
+  /** The hub no longer has this phone's device. */
+  deviceRemoved: { ...NOT_SENT, status: 'failed', action: 'openHubSettings' },
+  /** Over plain http on a home network, another hub and a removed device give the same response. */
+  deviceUnknown: { ...NOT_SENT, triesNextAddress: true, action: 'openHubSettings' },
   /** The caller aborted the request. */
   cancelled: { ...NOT_SENT, action: 'retry' },
   /** A timeout, a network error or a dropped connection. */

@@ -27,13 +27,16 @@ const hubErrorBodySchema = z.union([
   z.string().regex(/^\d{3}: /),
 ]);
 
-/** One address of a hub, with the token that it accepts. */
-export interface HubEndpoint {
+export interface HubAddress {
   /** An http or https origin, without a trailing slash. */
   baseUrl: string;
-  token: string;
   /** The total time allowed for one request. Defaults to `DEFAULT_TIMEOUT_MS`. */
   timeoutMs?: number;
+}
+
+/** One address of a hub, with the token that it accepts. */
+export interface HubEndpoint extends HubAddress {
+  token: string;
 }
 
 export interface HubRequest {
@@ -61,7 +64,7 @@ export function parseJsonOrText(text: string): unknown {
 
 /** Resolves for every HTTP status. Rejects with `HubError` when there is no usable response. */
 export async function sendHubRequest(
-  { baseUrl, token, timeoutMs = DEFAULT_TIMEOUT_MS }: HubEndpoint,
+  { baseUrl, token, timeoutMs = DEFAULT_TIMEOUT_MS }: HubAddress & { token?: string },
   { method = 'GET', path, query, body, signal }: HubRequest,
 ): Promise<HubResponse> {
   if (signal?.aborted) throw new HubError('cancelled');
@@ -78,7 +81,7 @@ export async function sendHubRequest(
       url: baseUrl + path,
       params: query,
       data: body,
-      headers: { Authorization: `Bearer ${token}` },
+      headers: { Authorization: token && `Bearer ${token}` },
       responseType: 'text',
       validateStatus: null,
       signal: controller.signal,

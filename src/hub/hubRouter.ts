@@ -1,3 +1,5 @@
+import type { z } from 'zod';
+
 import type { Clock } from '@/time/clock';
 import { MINUTE_MS } from '@/time/durations';
 
@@ -7,6 +9,7 @@ import { HubError, type HubErrorCode, requireHubError } from './HubError';
 import type { HubEndpoint } from './hubHttp';
 import type { NetworkMonitor } from './NetworkMonitor';
 import { type HubRoute, selectRoutes } from './routes';
+import { sendWebhookMessage, type WebhookMessage } from './webhook';
 
 /** A failed address is tried last for this long, so each request does not wait for its timeout. */
 const ROUTE_BACKOFF_MS = 5 * MINUTE_MS;
@@ -25,6 +28,14 @@ export interface HubRouter {
     operation: (endpoint: HubEndpoint) => Promise<Result>,
     signal: AbortSignal | undefined,
   ) => Promise<Result>;
+  /** Sends `message` to the device's webhook, which needs no token. Rejects with `HubError`. */
+  callWebhook: <Result>(
+    message: WebhookMessage,
+    resultSchema: z.ZodType<Result>,
+    signal: AbortSignal | undefined,
+  ) => Promise<Result>;
+  /** Routes the `callHub` calls with `signal` as without a device, to replace a removed one. */
+  skipChallenge: (signal: AbortSignal) => void;
 }
 
 interface HubRouterOptions {
@@ -32,6 +43,7 @@ interface HubRouterOptions {
   networkMonitor: NetworkMonitor;
   clock: Clock;
   pause: SyncPause;
+  getRandomBytes: (byteCount: number) => Uint8Array;
   /** Receives the kind of each address that responds. */
   onRouteUsed: (kind: ConnectionKind) => void;
 }
@@ -41,6 +53,7 @@ export function createHubRouter({
   networkMonitor,
   clock,
   pause,
+  getRandomBytes,
   onRouteUsed,
 }: HubRouterOptions): HubRouter {
   const backoffEndByUrl = new Map<string, number>();
@@ -49,7 +62,15 @@ export function createHubRouter({
     return clock.getTime() < (backoffEndByUrl.get(baseUrl) ?? 0);
   }
 
-  return {
+  const router: HubRouter = {
+    skipChallenge: () => undefined,
+    callWebhook: (message, resultSchema, signal) =>
+      router.callHub(({ baseUrl }) => {
+        const device = getConnection()?.device;
+        if (!device) throw new HubError('cancelled');
+        const webhook = { address: { baseUrl }, device, getRandomBytes };
+        return sendWebhookMessage(webhook, message, resultSchema, signal);
+      }, signal),
     async callHub(operation, signal) {
       const failedUrls: string[] = [];
       let lastError: HubError | undefined;
@@ -84,4 +105,5 @@ export function createHubRouter({
       }
     },
   };
+  return router;
 }

@@ -1,10 +1,10 @@
 import { union } from 'd3-array';
 
 import type { Connection } from '@/hub/connection';
-import { HubError } from '@/hub/HubError';
 import { getWifiSubnet } from '@/hub/routes';
-import { testConnection } from '@/hub/testConnection';
+import { type HubAccount, testConnection } from '@/hub/testConnection';
 import type { MetricKey } from '@/metrics/catalog';
+import { requireConnection, updateConnection } from '@/stores/connectionStore';
 import { deleteSyncData } from '@/sync/syncContext';
 
 import type { ContextManager } from './contextManager';
@@ -31,6 +31,7 @@ export interface ConnectionActions {
 function mergeCredentials(
   previous: Connection | null,
   credentials: HubCredentials,
+  account: HubAccount,
   subnet: string | null,
 ): Connection {
   const isLocal = credentials.kind === 'local';
@@ -38,7 +39,11 @@ function mergeCredentials(
   const isSameHub = hasSameAddress || previous?.token === credentials.token;
   return {
     ...credentials,
-    isAdministrator: true,
+    ...account,
+    customHeaders: [],
+    isTokenCreatedByApp: false,
+    device: isSameHub ? previous.device : null,
+    shouldAddDevice: isSameHub && previous.shouldAddDevice,
     remoteUrl: isLocal && isSameHub ? previous.remoteUrl : null,
     homeSubnets: [
       ...union(hasSameAddress ? previous.homeSubnets : [], isLocal && subnet ? [subnet] : []),
@@ -46,12 +51,6 @@ function mergeCredentials(
     // Another hub can have someone else's entities, about which the setup asks.
     isSetupComplete: isSameHub && previous.isSetupComplete,
   };
-}
-
-/** Throws after a disconnect, so that an action in progress writes nothing back to the keychain. */
-function requireConnection({ connection }: { connection: Connection | null }): Connection {
-  if (!connection) throw new HubError('cancelled');
-  return connection;
 }
 
 export function createConnectionActions(
@@ -65,15 +64,6 @@ export function createConnectionActions(
   }: RuntimeDependencies,
   { replaceContext, waitForContext }: ContextManager,
 ): ConnectionActions {
-  function updateConnection(
-    getChange: (connection: Connection) => Partial<Connection>,
-  ): Promise<void> {
-    return connectionStore.commitChange((state) => {
-      const connection = requireConnection(state);
-      return { connection: { ...connection, ...getChange(connection) } };
-    });
-  }
-
   async function getCurrentSubnet(): Promise<string | null> {
     return getWifiSubnet(await networkMonitor.getNetworkState());
   }
@@ -86,11 +76,11 @@ export function createConnectionActions(
 
   return {
     async connectHub(credentials, signal) {
-      await testConnection(credentials, signal);
+      const account = await testConnection(credentials, signal);
       const subnet = await getCurrentSubnet();
       await replaceContext(async () => {
         await connectionStore.commitChange(({ connection }) => ({
-          connection: mergeCredentials(connection, credentials, subnet),
+          connection: mergeCredentials(connection, credentials, account, subnet),
         }));
         await preferenceStore.commitChange(() => ({ demoMode: false }));
       });
@@ -103,20 +93,20 @@ export function createConnectionActions(
     completeSetup: (metricKeys) =>
       replaceContext(async (context) => {
         await context.metrics.enableInitialPushes(metricKeys);
-        await updateConnection(() => ({ isSetupComplete: true }));
+        await updateConnection(connectionStore, () => ({ isSetupComplete: true }));
       }),
 
     async setRemoteUrl(remoteUrl) {
       const { token } = requireConnection(connectionStore.getState());
       if (remoteUrl !== null) await testConnection({ baseUrl: remoteUrl, token });
-      await updateConnection(() => ({ remoteUrl }));
+      await updateConnection(connectionStore, () => ({ remoteUrl }));
       await startSyncRun();
     },
 
     async addHomeNetwork() {
       const subnet = await getCurrentSubnet();
       if (subnet === null) return false;
-      await updateConnection(({ homeSubnets }) => ({
+      await updateConnection(connectionStore, ({ homeSubnets }) => ({
         homeSubnets: [...union(homeSubnets, [subnet])],
       }));
       await startSyncRun();
@@ -124,7 +114,7 @@ export function createConnectionActions(
     },
 
     async removeHomeNetwork(subnet) {
-      await updateConnection(({ homeSubnets }) => ({
+      await updateConnection(connectionStore, ({ homeSubnets }) => ({
         homeSubnets: homeSubnets.filter((other) => other !== subnet),
       }));
       await startSyncRun();

@@ -47,7 +47,7 @@ function getAppMode({ preferenceStore, connectionStore }: RuntimeDependencies): 
 }
 
 function createHub(
-  { connectionStore, networkMonitor, networkStore, clock }: RuntimeDependencies,
+  { connectionStore, networkMonitor, networkStore, clock, getRandomBytes }: RuntimeDependencies,
   pause: SyncPause,
 ): Hub {
   const router = createHubRouter({
@@ -55,6 +55,7 @@ function createHub(
     networkMonitor,
     clock,
     pause,
+    getRandomBytes,
     onRouteUsed: (activeRoute) => networkStore.setState({ activeRoute }),
   });
   return { client: createHubClient(router), transport: createStatesTransport(router) };

@@ -25,6 +25,16 @@ export const hubError = {
     hint: 'Join your home Wi-Fi, or add a remote address in Settings.',
     reply: 'You’re away from home. Join your home Wi-Fi or add a remote address.',
   },
+  deviceRemoved: {
+    title: 'This phone was removed from your hub',
+    hint: 'Register it again to keep syncing.',
+    reply: 'Your phone was removed from your hub. Open Vitalume on it to register again.',
+  },
+  deviceUnknown: {
+    title: 'Away from home',
+    hint: 'The hub at this address doesn’t know this phone. If you’re at home, register again.',
+    reply: 'The hub on this network doesn’t know your phone. If you’re at home, open Vitalume.',
+  },
   serverError: {
     title: 'Your hub is not ready',
     hint: 'It may be restarting. Try again in a minute.',
