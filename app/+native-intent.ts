@@ -1,1 +1,1 @@
-export { resolveDeepLink as redirectSystemPath } from '@/screens/navigation/resolveDeepLink';
+export { resolveDeepLink as redirectSystemPath } from '@/screens/navigation/deepLinks';

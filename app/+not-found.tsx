@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/screens/navigation/NotFoundScreen';
+export { NotFoundScreen as default } from '@/screens/navigation/errorScreens';

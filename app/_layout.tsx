@@ -1,2 +1,2 @@
-export { RenderErrorScreen as ErrorBoundary } from '@/screens/navigation/RenderErrorScreen';
+export { RenderErrorScreen as ErrorBoundary } from '@/screens/navigation/errorScreens';
 export { RootNavigator as default } from '@/screens/navigation/RootNavigator';

@@ -1,1 +1,1 @@
-export { SettingsNavigator as default } from '@/screens/navigation/SettingsNavigator';
+export { SettingsNavigator as default } from '@/screens/navigation/RootNavigator';

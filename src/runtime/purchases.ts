@@ -1,5 +1,6 @@
 import type { Billing, Ownership, PurchaseOutcome } from '@/billing/Billing';
 import type { NetworkMonitor } from '@/hub/NetworkMonitor';
+import type { ReportError } from '@/stores/diagnostics';
 import type { Entitlement, EntitlementStore, ProAction } from '@/stores/entitlementStore';
 import type { Clock } from '@/time/clock';
 import { DAY_MS } from '@/time/durations';
@@ -27,6 +28,7 @@ interface PurchaseDependencies {
   entitlementStore: EntitlementStore;
   networkMonitor: NetworkMonitor;
   clock: Clock;
+  diagnostics: { reportError: ReportError };
 }
 
 export function createPurchaseActions({
@@ -34,6 +36,7 @@ export function createPurchaseActions({
   entitlementStore,
   networkMonitor,
   clock,
+  diagnostics,
 }: PurchaseDependencies): PurchaseActions {
   let isBuying = false;
   let ownershipRevision = 0;
@@ -85,7 +88,10 @@ export function createPurchaseActions({
   async function buyPro(): Promise<PurchaseOutcome> {
     isBuying = true;
     try {
-      await Promise.allSettled([saveChange({ hasStartedPurchase: true })]);
+      // A failed write must not prevent the purchase.
+      await saveChange({ hasStartedPurchase: true }).catch((error: unknown) =>
+        diagnostics.reportError(error, 'savePurchaseStart'),
+      );
       const outcome = await billing.buyProduct();
       if (outcome === 'cancelled') {
         await saveChange({ hasStartedPurchase: false });

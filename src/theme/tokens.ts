@@ -220,6 +220,8 @@ export const TYPOGRAPHY = {
     letterSpacing: 1.2,
     textTransform: 'uppercase',
   },
+  /** Nested in a `label`, whose line height it inherits. */
+  proMark: { ...bold, fontSize: 9, letterSpacing: 0.8, textTransform: 'uppercase' },
   tabLabel: { ...semiBold, fontSize: 10, lineHeight: 14 },
   mono: { ...mono, fontSize: 12, lineHeight: 17 },
 } as const;

@@ -6,9 +6,13 @@ import type { Action } from '@/components/core/PressableScale';
 import { TextLink } from '@/components/core/TextLink';
 import { SIZES, SPACING, type TextVariant } from '@/theme/tokens';
 
+export interface SectionAction extends Action {
+  'aria-label'?: string;
+}
+
 interface SectionLabelProps {
   title: string;
-  action?: Action;
+  action?: SectionAction;
 }
 
 /** A section's heading, including the space above and below it. In a `ScrollScreen`, use `Section`. */

@@ -10,22 +10,19 @@ import { ListGroup } from '@/components/core/ListGroup';
 import { ListRow } from '@/components/core/ListRow';
 import { useShowToast } from '@/components/core/Toast';
 import { useIsEntitled } from '@/data/entitlement';
-import { useMetricSetting } from '@/data/metrics';
+import { useEntityId } from '@/data/metrics';
 import { useLocalizer } from '@/data/runtime';
 import type { MetricDef } from '@/metrics/catalog';
+import { getSensor, getSensorKeys, type SensorKey } from '@/metrics/sensors';
 import { PushToggle } from '@/screens/shared/PushToggle';
 import { useErrorToast } from '@/screens/shared/userActions';
 
 import { EntityIdSheet } from './EntityIdSheet';
 
-/** The push toggle and the entity that receives the pushes. */
-export function PushSection({ metric }: { metric: MetricDef }): ReactElement {
+function CopyButton({ entityId, label }: { entityId: string; label: string }): ReactElement {
   const { translate } = useLocalizer();
-  const { entityId } = useMetricSetting(metric.key);
-  const isAllowed = useIsEntitled(metric.key);
   const showToast = useShowToast();
   const showErrorOnFailure = useErrorToast();
-  const [isEditing, setIsEditing] = useState(false);
 
   async function copyEntityId(): Promise<void> {
     await setStringAsync(entityId);
@@ -33,12 +30,50 @@ export function PushSection({ metric }: { metric: MetricDef }): ReactElement {
   }
 
   return (
+    <IconButton
+      variant="plain"
+      icon={Copy}
+      label={label}
+      onPress={() => showErrorOnFailure(copyEntityId())}
+    />
+  );
+}
+
+function FurtherSensorRow({ sensorKey }: { sensorKey: SensorKey }): ReactElement {
+  const { translate } = useLocalizer();
+  const entityId = useEntityId(sensorKey);
+  const sensor = translate(getSensor(sensorKey).labelKey);
+
+  return (
+    <ListRow
+      title={sensor}
+      subtitle={entityId}
+      isSubtitleMono
+      control={
+        <CopyButton
+          entityId={entityId}
+          label={translate('metricDetail.entity.copySensor', { sensor })}
+        />
+      }
+    />
+  );
+}
+
+/** The push toggle and the entities that receive the pushes. */
+export function PushSection({ metric }: { metric: MetricDef }): ReactElement {
+  const { translate } = useLocalizer();
+  const entityId = useEntityId(metric.key);
+  const isEntitled = useIsEntitled(metric.key);
+  const [isEditing, setIsEditing] = useState(false);
+  const furtherSensorKeys = getSensorKeys(metric.key).filter((key) => key !== metric.key);
+
+  return (
     <>
       <ListGroup>
         <ListRow
           title={translate('metricDetail.pushToHub')}
           accessory={
-            !isAllowed && <Badge icon={Lock} tone="neutral" label={translate('common.pro')} />
+            !isEntitled && <Badge icon={Lock} tone="neutral" label={translate('common.pro')} />
           }
           control={<PushToggle metric={metric} />}
         />
@@ -49,15 +84,11 @@ export function PushSection({ metric }: { metric: MetricDef }): ReactElement {
           isSubtitleMono
           aria-label={translate('metricDetail.entity.edit', { entityId })}
           onPress={() => setIsEditing(true)}
-          control={
-            <IconButton
-              variant="plain"
-              icon={Copy}
-              label={translate('metricDetail.entity.copy')}
-              onPress={() => showErrorOnFailure(copyEntityId())}
-            />
-          }
+          control={<CopyButton entityId={entityId} label={translate('metricDetail.entity.copy')} />}
         />
+        {furtherSensorKeys.map((key) => (
+          <FurtherSensorRow key={key} sensorKey={key} />
+        ))}
       </ListGroup>
       <EntityIdSheet
         metricKey={metric.key}

@@ -1,46 +1,98 @@
+import { useRouter } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/core/AppText';
+import { Banner } from '@/components/core/Banner';
+import { ChipRow } from '@/components/core/Chip';
 import { MetricIcon } from '@/components/core/MetricIcon';
 import { ValueText } from '@/components/core/ValueText';
 import { useReading } from '@/data/readings';
-import type { MetricDef } from '@/metrics/catalog';
-import { SyncStatusBadge } from '@/screens/shared/SyncStatusBadge';
-import { useMetricSyncStatus } from '@/screens/shared/useMetricSyncStatus';
+import { useLocalizer } from '@/data/runtime';
+import type { ValuePart } from '@/i18n/valueFormatter';
+import { getMetric, type MetricDef, type MetricKey } from '@/metrics/catalog';
+import { useMetricStatus } from '@/screens/shared/metricStatus';
+import { MetricStatusBadge, STATUS_TONES } from '@/screens/shared/MetricStatusBadge';
+import { BLOOD_PRESSURE_METRICS } from '@/screens/shared/readings';
 import { SPACING } from '@/theme/tokens';
 
-import { describeReadingAge } from './readingText';
-import { useTextContext } from './useTextContext';
+import { describeReadingAge, useTextContext } from './readingText';
 
 const NO_VALUE_PARTS = [{ number: '–', unit: '' }];
+
+const PRESSURE_OPTIONS = [
+  { value: 'blood_pressure_systolic', labelKey: 'metricDetail.bloodPressure.systolic' },
+  { value: 'blood_pressure_diastolic', labelKey: 'metricDetail.bloodPressure.diastolic' },
+] as const;
+
+/** Switches the page between the halves of a blood pressure. */
+function PressureChips({ metric }: { metric: MetricDef }): ReactElement {
+  const { translate } = useLocalizer();
+  const router = useRouter();
+
+  return (
+    <ChipRow<MetricKey>
+      label={translate('metricDetail.bloodPressure.label')}
+      options={PRESSURE_OPTIONS.map(({ value, labelKey }) => ({
+        value,
+        label: translate(labelKey),
+      }))}
+      value={metric.key}
+      onChange={(key) => router.setParams({ key })}
+    />
+  );
+}
+
+/** Returns "121/79 mmHg", or null unless both halves of one measurement have been read. */
+function usePressureParts(isEnabled: boolean): ValuePart[] | null {
+  const { formatNumber, formatUnit } = useLocalizer();
+  const { data: systolic } = useReading(getMetric('blood_pressure_systolic'), isEnabled);
+  const { data: diastolic } = useReading(getMetric('blood_pressure_diastolic'), isEnabled);
+  if (!isEnabled || !systolic || systolic.sampleEnd !== diastolic?.sampleEnd) return null;
+
+  const numbers = [systolic, diastolic].map(({ value }) => formatNumber(Math.round(value)));
+  return [{ number: numbers.join('/'), unit: formatUnit('mmHg') }];
+}
 
 /** The metric's current value, its age and its sync status. */
 export function ReadingHeader({ metric }: { metric: MetricDef }): ReactElement {
   const textContext = useTextContext();
   const { translate, formatValueParts } = textContext.localizer;
   const { data, isError } = useReading(metric);
-  const status = useMetricSyncStatus(metric.key);
   const reading = isError ? null : data;
+  const status = useMetricStatus(metric, reading);
+  const isBloodPressure = BLOOD_PRESSURE_METRICS.includes(metric);
+  const pressureParts = usePressureParts(isBloodPressure);
   return (
-    <View style={styles.header}>
-      <MetricIcon metricKey={metric.key} size="huge" isMuted={isError} />
-      <View style={styles.content}>
-        <View accessible style={styles.value}>
-          <ValueText
-            size="detail"
-            parts={reading ? formatValueParts(metric, reading.value) : NO_VALUE_PARTS}
-            color={reading ? 'textPrimary' : 'textTertiary'}
-          />
-          <AppText variant="caption" color="textTertiary">
-            {reading
-              ? describeReadingAge(metric, reading, textContext)
-              : translate(`metric.aggregations.${metric.aggregation}`)}
-          </AppText>
+    <>
+      <View style={styles.header}>
+        <MetricIcon metricKey={metric.key} size="huge" isMuted={isError} />
+        <View style={styles.content}>
+          <View accessible style={styles.value}>
+            <ValueText
+              size="detail"
+              parts={
+                reading
+                  ? (pressureParts ?? formatValueParts(metric, reading.value))
+                  : NO_VALUE_PARTS
+              }
+              color={reading ? 'textPrimary' : 'textTertiary'}
+            />
+            <AppText variant="caption" color="textTertiary">
+              {reading
+                ? describeReadingAge(metric, reading, textContext)
+                : translate(`metric.aggregations.${metric.aggregation}`)}
+            </AppText>
+          </View>
+          {status && <MetricStatusBadge status={status} />}
         </View>
-        {status && !isError && <SyncStatusBadge status={status} />}
       </View>
-    </View>
+      {status?.reasonText && !isError && (
+        <Banner tone={STATUS_TONES[status.name]} icon={CircleAlert} title={status.reasonText} />
+      )}
+      {isBloodPressure && <PressureChips metric={metric} />}
+    </>
   );
 }
 

@@ -11,9 +11,7 @@ import { preventLineBreaks } from '@/i18n/text';
 import type { MetricDef } from '@/metrics/catalog';
 import { SPACING } from '@/theme/tokens';
 
-import { describeSyncTimes } from './describeSyncTimes';
-import { describeWeekComparison } from './readingText';
-import { useTextContext } from './useTextContext';
+import { describeSyncTimes, describeWeekComparison, useTextContext } from './readingText';
 
 const STATEMENT_SEPARATOR = preventLineBreaks(' ·');
 

@@ -1,20 +1,71 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import type { ChartSeries } from '@/components/charts/layout/ChartLayout';
 import { TrendChart } from '@/components/charts/TrendChart';
+import { AppText } from '@/components/core/AppText';
 import { Card } from '@/components/core/Card';
 import { Divider } from '@/components/core/Divider';
 import { Entrance } from '@/components/core/Entrance';
 import { SegmentedControl } from '@/components/core/SegmentedControl';
+import { ValueText } from '@/components/core/ValueText';
 import { useSeries } from '@/data/readings';
-import { useLocalizer, useSyncContext } from '@/data/runtime';
+import { useLocalizer, useTimeZone } from '@/data/runtime';
+import type { metricDetail } from '@/i18n/locales/en/metricDetail';
+import type { Localizer } from '@/i18n/localizer';
+import type { ValuePart } from '@/i18n/valueFormatter';
 import type { MetricDef } from '@/metrics/catalog';
 import { SERIES_RANGES, type SeriesRange } from '@/metrics/Series';
 import { SPACING } from '@/theme/tokens';
 
-import { SeriesStatistics } from './SeriesStatistics';
-import { TrendNotice } from './TrendNotice';
-import { TrendSkeleton } from './TrendSkeleton';
+import { TrendNotice, TrendSkeleton } from './TrendNotice';
+
+const SUMMARY_NAMES = ['min', 'average', 'max'] as const;
+
+interface Statistic {
+  name: keyof typeof metricDetail.statistics;
+  parts: ValuePart[];
+}
+
+interface SeriesStatisticsProps {
+  metric: MetricDef;
+  series: ChartSeries;
+}
+
+function getStatistics(
+  metric: MetricDef,
+  series: ChartSeries,
+  { formatValueParts, formatTime }: Localizer,
+): Statistic[] {
+  if (series.kind !== 'timeline') {
+    return SUMMARY_NAMES.map((name) => ({
+      name,
+      parts: formatValueParts(metric, series.summary[name]),
+    }));
+  }
+  return [
+    { name: 'bedtime', parts: [{ number: formatTime(series.bedtime, 'time'), unit: '' }] },
+    { name: 'total', parts: formatValueParts(metric, series.summary.average) },
+    { name: 'wakeTime', parts: [{ number: formatTime(series.wakeTime, 'time'), unit: '' }] },
+  ];
+}
+
+/** Min, average and max. For a single night, where those are equal, its bedtime and wake time. */
+function SeriesStatistics({ metric, series }: SeriesStatisticsProps): ReactElement {
+  const localizer = useLocalizer();
+  return (
+    <View style={styles.row}>
+      {getStatistics(metric, series, localizer).map(({ name, parts }) => (
+        <View key={name} accessible style={styles.statistic}>
+          <AppText variant="caption" color="textTertiary">
+            {localizer.translate(`metricDetail.statistics.${name}`)}
+          </AppText>
+          <ValueText size="row" parts={parts} />
+        </View>
+      ))}
+    </View>
+  );
+}
 
 /** The card's height with a chart, so that the sections below it do not move between states. */
 const MIN_CARD_HEIGHT = 335;
@@ -27,19 +78,14 @@ function getInitialRange({ key, category }: MetricDef): SeriesRange {
 
 function TrendContent({ metric, range }: { metric: MetricDef; range: SeriesRange }): ReactElement {
   const localizer = useLocalizer();
-  const { clock } = useSyncContext();
+  const timeZone = useTimeZone();
   const { data: series, error } = useSeries(metric, range);
   if (error || series?.kind === 'empty') return <TrendNotice metric={metric} error={error} />;
   if (!series) return <TrendSkeleton />;
   return (
     // The key clears the chart's selection when the time axis changes.
     <Entrance key={series.startTime} style={styles.content}>
-      <TrendChart
-        metric={metric}
-        series={series}
-        localizer={localizer}
-        timeZone={clock.getTimeZone()}
-      />
+      <TrendChart metric={metric} series={series} localizer={localizer} timeZone={timeZone} />
       <Divider />
       <SeriesStatistics metric={metric} series={series} />
     </Entrance>
@@ -69,6 +115,8 @@ export function TrendSection({ metric }: { metric: MetricDef }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.small, columnGap: SPACING.tiny },
+  statistic: { flexGrow: 1, minWidth: '30%', alignItems: 'center', gap: SPACING.micro },
   card: { minHeight: MIN_CARD_HEIGHT },
   content: { gap: SPACING.medium },
 });

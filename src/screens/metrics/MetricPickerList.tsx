@@ -8,8 +8,7 @@ import { SelectionMark } from '@/components/core/SelectionMark';
 import { useLocalizer } from '@/data/runtime';
 import type { MetricDef, MetricKey } from '@/metrics/catalog';
 
-import { MetricList } from './MetricList';
-import { MetricSearchField } from './MetricSearchField';
+import { MetricList, MetricSearchField } from './MetricList';
 
 interface MetricPickerListProps {
   metrics: readonly MetricDef[];

@@ -2,13 +2,31 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ToastProvider } from '@/components/core/Toast';
-import { useSyncContext } from '@/data/runtime';
-import { ProGateProvider } from '@/screens/shared/proGate';
+import { usePreference } from '@/data/preferences';
+import { useAppMode } from '@/data/runtime';
+import { ProGateProvider, useUnlockedAction } from '@/screens/shared/proGate';
+import { useEnablePushes } from '@/screens/shared/PushToggle';
 import { useTheme } from '@/theme/theme';
+
+/** Completes the actions that opened the Paywall and that need no particular screen. */
+function UnlockedActions(): null {
+  const isConnected = useAppMode() === 'connected';
+  const enablePushes = useEnablePushes();
+
+  // The demo already pushes every metric, so this action waits for a real hub.
+  useUnlockedAction(
+    'enablePushes',
+    ({ metricKeys }) => enablePushes(metricKeys),
+    () => isConnected,
+  );
+  return null;
+}
 
 /** When the mode changes, the router leaves guarded screens for the first one that is allowed. */
 export function RootNavigator(): ReactElement {
-  const { mode } = useSyncContext();
+  const mode = useAppMode();
+  const isDisclaimerAccepted = usePreference('disclaimerAcceptedAt') !== null;
+  const isOnboarded = mode === 'connected' || mode === 'demo';
   const { colorScheme, colors } = useTheme();
   const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
 
@@ -19,21 +37,29 @@ export function RootNavigator(): ReactElement {
       <ToastProvider>
         <ProGateProvider>
           <Stack screenOptions={{ headerShown: false }}>
-            <Stack.Protected guard={mode === 'connected' || mode === 'demo'}>
+            <Stack.Protected guard={isOnboarded}>
               <Stack.Screen name="(tabs)" />
               <Stack.Screen name="metric/[key]" />
               <Stack.Screen name="settings" />
               <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
             </Stack.Protected>
-            <Stack.Protected guard={mode === 'setup'}>
+            <Stack.Protected guard={mode === 'setup' && isDisclaimerAccepted}>
               <Stack.Screen name="permissions" />
             </Stack.Protected>
-            <Stack.Protected guard={mode === 'disconnected' || mode === 'setup'}>
+            <Stack.Protected guard={!isOnboarded}>
               <Stack.Screen name="welcome" />
             </Stack.Protected>
+            <Stack.Protected guard={isOnboarded || isDisclaimerAccepted}>
+              <Stack.Screen name="connect" />
+            </Stack.Protected>
           </Stack>
+          {isOnboarded && <UnlockedActions />}
         </ProGateProvider>
       </ToastProvider>
     </ThemeProvider>
   );
+}
+
+export function SettingsNavigator(): ReactElement {
+  return <Stack screenOptions={{ headerShown: false }} />;
 }

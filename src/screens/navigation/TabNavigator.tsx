@@ -1,16 +1,17 @@
-import { Tabs } from 'expo-router';
+import { Tabs, useIsFocused } from 'expo-router';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Link2 from 'lucide-react-native/icons/link-2';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import { useToastClearance } from '@/components/core/Toast';
 import { useTabBarClearance } from '@/components/layout/insets';
 import { TabBar } from '@/components/layout/TabBar';
+import { useIsEntitled } from '@/data/entitlement';
 import { useLocalizer, useSyncContext } from '@/data/runtime';
-import { useProGate } from '@/screens/shared/proGate';
+import { useSyncStatusValue } from '@/data/syncStatus';
+import { useOpenPaywall, useUnlockedAction } from '@/screens/shared/proGate';
 
 import { useManualSync } from '../shared/useManualSync';
 
@@ -28,15 +29,24 @@ interface AppTabBarProps {
 
 function AppTabBar({ selectedRouteName, onNavigate }: AppTabBarProps): ReactElement {
   const { translate } = useLocalizer();
-  const { activityStore, bindingStore } = useSyncContext();
-  const isSyncing = useStore(activityStore, (activity) => activity.isSyncing);
+  const { bindingStore } = useSyncContext();
+  const isSyncing = useSyncStatusValue((status) => status.isSyncing);
   const runManualSync = useManualSync();
-  const { runWithFeature } = useProGate();
+  const isEntitled = useIsEntitled('bindings');
+  const openPaywall = useOpenPaywall();
+  const isFocused = useIsFocused();
+
+  useUnlockedAction(
+    'openBindings',
+    () => onNavigate('bindings'),
+    () => isFocused,
+  );
 
   function handleSelect(routeName: string): void {
     // A user who has lost Pro still opens the tab, which says that their bindings are paused.
-    const isGated = routeName === 'bindings' && bindingStore.getState().bindings.length === 0;
-    if (isGated) runWithFeature('bindings', () => onNavigate(routeName));
+    const isGated =
+      routeName === 'bindings' && !isEntitled && bindingStore.getState().bindings.length === 0;
+    if (isGated) openPaywall({ name: 'openBindings' });
     else onNavigate(routeName);
   }
 

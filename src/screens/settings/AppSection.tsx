@@ -6,8 +6,9 @@ import type { ReactElement } from 'react';
 
 import { ListGroup } from '@/components/core/ListGroup';
 import { Section } from '@/components/layout/Section';
+import { useSetDemoMode } from '@/data/app';
 import { usePreference } from '@/data/preferences';
-import { useLocalizer, useRuntime } from '@/data/runtime';
+import { useLocalizer } from '@/data/runtime';
 import { LANGUAGES } from '@/i18n/languages';
 import { NavigationRow } from '@/screens/shared/navigation';
 import { useErrorToast } from '@/screens/shared/userActions';
@@ -15,8 +16,8 @@ import { useErrorToast } from '@/screens/shared/userActions';
 import { ToggleRow } from './ToggleRow';
 
 export function AppSection(): ReactElement {
-  const { translate, units } = useLocalizer();
-  const { setDemoMode } = useRuntime();
+  const { translate, units, formatUnit } = useLocalizer();
+  const setDemoMode = useSetDemoMode();
   const language = usePreference('language');
   const appearance = usePreference('appearance');
   const demoMode = usePreference('demoMode');
@@ -37,7 +38,9 @@ export function AppSection(): ReactElement {
           icon={Ruler}
           iconColor="body"
           title={translate('settings.units.title')}
-          value={[units.weight, units.distance, units.temperature].join(', ')}
+          value={[units.weight, units.distance, units.temperature]
+            .map((unit) => formatUnit(unit))
+            .join(', ')}
         />
         <NavigationRow
           href="/settings/appearance"

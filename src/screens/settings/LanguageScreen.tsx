@@ -6,9 +6,9 @@ import { ListRow } from '@/components/core/ListRow';
 import { SelectionMark } from '@/components/core/SelectionMark';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { Footnote } from '@/components/layout/Section';
-import { usePreference } from '@/data/preferences';
-import { useLocalizer, useRuntime } from '@/data/runtime';
-import { type Language, LANGUAGE_CODES, LANGUAGES, resolveLocale } from '@/i18n/languages';
+import { usePreference, useSystemLanguage } from '@/data/preferences';
+import { useLocalizer } from '@/data/runtime';
+import { type Language, LANGUAGE_CODES, LANGUAGES } from '@/i18n/languages';
 import { BackHeader } from '@/screens/shared/headers';
 import { useSavePreferences } from '@/screens/shared/userActions';
 
@@ -20,7 +20,7 @@ interface LanguageOption {
 
 export function LanguageScreen(): ReactElement {
   const { translate } = useLocalizer();
-  const systemLanguage = resolveLocale(useRuntime().services.getLocales(), null).language;
+  const systemLanguage = useSystemLanguage();
   const selectedLanguage = usePreference('language');
   const savePreferences = useSavePreferences();
   const options: LanguageOption[] = [

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Divider } from '@/components/core/Divider';
 import { SheetScrollView } from '@/components/core/sheetDrag';
-import { SectionLabel } from '@/components/layout/Section';
+import { type SectionAction, SectionLabel } from '@/components/layout/Section';
 import { createThemedStyles } from '@/theme/theme';
 import { RADII, SIZES } from '@/theme/tokens';
 
@@ -33,6 +33,7 @@ interface GroupedListProps<GroupKey, Row> extends Pick<
 > {
   groups: ReadonlyMap<GroupKey, readonly Row[]>;
   formatHeading: (groupKey: GroupKey) => string;
+  getHeadingAction?: (groupKey: GroupKey, rows: readonly Row[]) => SectionAction | undefined;
   getRowKey: (row: Row) => string;
   renderRow: (row: Row) => ReactElement;
 }
@@ -41,6 +42,7 @@ interface GroupedListProps<GroupKey, Row> extends Pick<
 export function GroupedList<GroupKey extends string | number, Row>({
   groups,
   formatHeading,
+  getHeadingAction,
   getRowKey,
   renderRow,
   ...listProps
@@ -52,7 +54,10 @@ export function GroupedList<GroupKey extends string | number, Row>({
   }
 
   function renderItem({ item }: { item: GroupedItem<GroupKey, Row> }): ReactElement {
-    if (item.type === 'heading') return <SectionLabel title={formatHeading(item.groupKey)} />;
+    if (item.type === 'heading') {
+      const action = getHeadingAction?.(item.groupKey, groups.get(item.groupKey) ?? []);
+      return <SectionLabel title={formatHeading(item.groupKey)} action={action} />;
+    }
     return (
       <GroupedRow isFirst={item.isFirst} isLast={item.isLast}>
         {renderRow(item.row)}

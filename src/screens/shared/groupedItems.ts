@@ -1,4 +1,3 @@
-
 export type GroupedItem<GroupKey, Row> =
   | { type: 'heading'; groupKey: GroupKey }
   | { type: 'row'; row: Row; isFirst: boolean; isLast: boolean };

@@ -22,3 +22,13 @@ export function formatReadingTime(
   if (sampleEnd === period?.startTime) return formatDay(sampleEnd, now);
   return formatAge(sampleEnd, now);
 }
+
+/** Returns why a read that succeeded can have found no value, which selects the hint. */
+export function getNoDataCause(
+  metric: MetricDef,
+  platformName: 'ios' | 'android',
+): 'noData' | 'noDataOrAccess' | 'totalCaloriesOnly' {
+  // HealthKit responds to a denied read with no samples.
+  if (platformName === 'ios') return 'noDataOrAccess';
+  return metric.key === 'active_energy' ? 'totalCaloriesOnly' : 'noData';
+}

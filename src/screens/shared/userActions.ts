@@ -1,6 +1,8 @@
 import { playErrorHaptic } from '@/components/core/feedback';
 import { useShowToast } from '@/components/core/Toast';
-import { useLocalizer, useReportError, useRuntime, useSyncContext } from '@/data/runtime';
+import { useHealthSettings } from '@/data/metricAccess';
+import { useUpdatePreferences } from '@/data/preferences';
+import { useLocalizer, useReportError } from '@/data/runtime';
 import type { Preferences } from '@/stores/preferenceStore';
 
 /** Returns a function that shows a toast when the user's `action` rejects. */
@@ -19,13 +21,13 @@ export function useErrorToast(): (action: Promise<unknown>) => void {
 
 /** Returns a function that stores `change`, and shows a toast when the write fails. */
 export function useSavePreferences(): (change: Partial<Preferences>) => void {
-  const { preferenceStore } = useRuntime();
+  const updatePreferences = useUpdatePreferences();
   const showErrorOnFailure = useErrorToast();
-  return (change) => showErrorOnFailure(preferenceStore.commitChange(() => change));
+  return (change) => showErrorOnFailure(updatePreferences(change));
 }
 
 export function useOpenHealthSettings(): () => void {
-  const { healthStore } = useSyncContext();
+  const { openSettings } = useHealthSettings();
   const showErrorOnFailure = useErrorToast();
-  return () => showErrorOnFailure(healthStore.openSettings());
+  return () => showErrorOnFailure(openSettings());
 }

@@ -1,5 +1,5 @@
 import { HealthStoreError } from '@/health/HealthStoreError';
-import { getNoticeName } from '@/screens/metric-detail/getNoticeName';
+import { getNoticeName } from '@/screens/metric-detail/TrendNotice';
 
 it.each([
   ['accessDenied', 'denied', 'noAccess'],

@@ -2,8 +2,11 @@ import { querySeries } from '@/health/series';
 import { createLocalizer } from '@/i18n/localizer';
 import { getMetric } from '@/metrics/catalog';
 import { DEFAULT_UNITS } from '@/metrics/units';
-import { describeSyncTimes } from '@/screens/metric-detail/describeSyncTimes';
-import { describeReadingAge, describeWeekComparison } from '@/screens/metric-detail/readingText';
+import {
+  describeReadingAge,
+  describeSyncTimes,
+  describeWeekComparison,
+} from '@/screens/metric-detail/readingText';
 import { EMPTY_PUSH_STATE } from '@/stores/metricStore';
 
 import { createHealthFixture } from '../../support/createHealthFixture';

@@ -61,8 +61,17 @@ export const metricDetail = {
       title: 'No data yet',
       description: 'If you expected readings here, check that Vitalume is allowed to read them.',
     },
+    totalCaloriesOnly: {
+      title: 'No data yet',
+      description:
+        'Samsung Health and Google Fit write only total calories to Health Connect, not active energy.',
+    },
+    noDataSource: {
+      title: 'Health Connect has no total',
+      description: 'Add the app that records this to the data sources in Health Connect.',
+    },
     notRequested: {
-      title: 'Allow access to see your trend',
+      title: 'Your trend needs health access',
       description: 'Nothing goes to your hub unless “Push to hub” is on.',
     },
     noAccess: {
@@ -78,7 +87,11 @@ export const metricDetail = {
       description: 'This is usually temporary.',
     },
   },
-  allowAccess: 'Allow access',
+  bloodPressure: { label: 'Blood pressure', systolic: 'Systolic', diastolic: 'Diastolic' },
+  paused: {
+    title: 'Paused without Pro',
+    description: 'Your settings are kept. It syncs again as soon as Pro is active.',
+  },
   locked: {
     title: 'This metric is part of Pro',
     description: 'Unlock it to see its trend and push it to your hub.',
@@ -93,6 +106,7 @@ export const metricDetail = {
     title: 'Hub entity',
     edit: 'Edit hub entity {{entityId}}',
     copy: 'Copy entity ID',
+    copySensor: 'Copy the ID of {{sensor}}',
     copied: 'Entity ID copied',
     fieldLabel: 'Entity ID',
     help: 'After a change, update the dashboards and automations that use the old ID.',

@@ -6,18 +6,20 @@ import { Card } from '@/components/core/Card';
 import { TextLink } from '@/components/core/TextLink';
 import { useLocalizer } from '@/data/runtime';
 import type { MetricDef } from '@/metrics/catalog';
-import { SyncStatusBadge } from '@/screens/shared/SyncStatusBadge';
-import { useMetricSyncStatus } from '@/screens/shared/useMetricSyncStatus';
+import { useMetricStatus } from '@/screens/shared/metricStatus';
+import { MetricStatusBadge } from '@/screens/shared/MetricStatusBadge';
 import { useOpenHealthSettings } from '@/screens/shared/userActions';
 import { SPACING } from '@/theme/tokens';
 
-import { CardTitle } from './CardTitle';
-import { MetricLink } from './MetricLink';
+import { CardTitle, MetricLink } from './CardLayout';
 
 const NOTICES = {
-  noAccess: { titleKey: 'common.noAccess', hasSettingsLink: true },
+  accessDenied: { titleKey: 'common.noAccess', hasSettingsLink: true },
   noData: { titleKey: 'common.noData', hasSettingsLink: false },
   noDataOrAccess: { titleKey: 'common.noData', hasSettingsLink: true },
+  totalCaloriesOnly: { titleKey: 'common.noData', hasSettingsLink: false },
+  noDataSource: { titleKey: 'dashboard.card.readFailed', hasSettingsLink: true },
+  paused: { titleKey: 'metrics.statuses.paused', hasSettingsLink: false },
   deferred: { titleKey: 'dashboard.card.deferred', hasSettingsLink: false },
   readFailed: { titleKey: 'dashboard.card.readFailed', hasSettingsLink: true },
 } as const;
@@ -33,20 +35,25 @@ interface NoticeCardProps {
 export function NoticeCard({ metric, noticeName }: NoticeCardProps): ReactElement {
   const { translate } = useLocalizer();
   const openHealthSettings = useOpenHealthSettings();
-  const status = useMetricSyncStatus(metric.key);
+  const status = useMetricStatus(metric);
 
   const { titleKey, hasSettingsLink } = NOTICES[noticeName];
   const metricName = translate(metric.labelKey);
   const title = translate(titleKey);
   const hint = translate(`dashboard.card.${noticeName}Hint`, { metric: metricName });
   const summary = translate('dashboard.card.noticeSummary', { metric: metricName, title, hint });
-  const showsStatus = !hasSettingsLink || status?.name === 'pending' || status?.name === 'failed';
+  // Any other push status would repeat the notice.
+  const showsStatus =
+    status?.direction === 'pull' || status?.name === 'pending' || status?.reason === 'pushFailed';
 
   return (
     <Card style={styles.card}>
       <MetricLink metric={metric} summary={summary}>
         <View style={styles.text}>
-          <CardTitle metric={metric} isMuted={noticeName === 'noAccess'} />
+          <CardTitle
+            metric={metric}
+            isMuted={noticeName === 'accessDenied' || noticeName === 'paused'}
+          />
           <AppText variant="heading" style={styles.title}>
             {title}
           </AppText>
@@ -55,7 +62,7 @@ export function NoticeCard({ metric, noticeName }: NoticeCardProps): ReactElemen
           </AppText>
         </View>
       </MetricLink>
-      {status && showsStatus && <SyncStatusBadge status={status} variant="plain" />}
+      {status && showsStatus && <MetricStatusBadge status={status} variant="plain" />}
       {hasSettingsLink && (
         <View style={styles.settingsLink}>
           <TextLink label={translate('common.openSettings')} onPress={openHealthSettings} />

@@ -1,4 +1,4 @@
-import { resolveDeepLink } from '@/screens/navigation/resolveDeepLink';
+import { resolveDeepLink } from '@/screens/navigation/deepLinks';
 
 const UNLISTED_LINKS = [
   'vitalume://connect?baseUrl=http://127.0.0.1:8123&token=abc',

@@ -4,37 +4,39 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import type { ReactElement } from 'react';
 
 import { Badge } from '@/components/core/Badge';
-import { useLocalizer } from '@/data/runtime';
 import type { Tone } from '@/theme/tokens';
 
-import type { MetricSyncStatus } from './useMetricSyncStatus';
+import type { DisplayedStatus, MetricStatusName } from './metricStatus';
 
 const ICONS = { push: ArrowUp, pull: ArrowDown, both: ArrowUpDown };
 
-const TONES: Record<MetricSyncStatus['name'], Tone> = {
+export const STATUS_TONES: Record<MetricStatusName, Tone> = {
   sent: 'success',
   saved: 'success',
   bothWays: 'success',
   pending: 'warning',
+  waiting: 'warning',
   skipped: 'warning',
+  noAccess: 'warning',
+  paused: 'warning',
+  disabled: 'warning',
   failed: 'error',
   notSynced: 'neutral',
   demo: 'info',
 };
 
-interface SyncStatusBadgeProps {
-  status: MetricSyncStatus;
+interface MetricStatusBadgeProps {
+  status: DisplayedStatus;
   variant?: 'tinted' | 'plain';
 }
 
 /** A metric's sync direction as an arrow, and its last result as a word. */
-export function SyncStatusBadge({ status, variant }: SyncStatusBadgeProps): ReactElement {
-  const { translate } = useLocalizer();
+export function MetricStatusBadge({ status, variant }: MetricStatusBadgeProps): ReactElement {
   return (
     <Badge
-      label={translate(`syncStatus.${status.name}`)}
+      label={status.label}
       icon={ICONS[status.direction]}
-      tone={TONES[status.name]}
+      tone={STATUS_TONES[status.name]}
       variant={variant}
     />
   );
