@@ -202,3 +202,9 @@ it('removes the HTTP disk cache before React Native loads', () => {
     /setOkHttpClientFactory.*loadReactNative\(this\)/s,
   );
 });
+
+it('follows no redirect of a WebSocket handshake', () => {
+  expect(readText('app/src/main/java/app/vitalume/MainApplication.kt')).toContain(
+    'createClientBuilder().followRedirects(false).build()',
+  );
+});

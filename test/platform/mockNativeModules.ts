@@ -1,7 +1,7 @@
 // Mocks the native modules that jest-expo lacks. The libraries' JavaScript stays real.
 import { NativeModules } from 'react-native';
 
-import { FakeHealthConnect } from '../../dev/fakes/FakeHealthConnect';
+import { FakeHealthConnect } from '../support/FakeHealthConnect';
 
 const keychain = new Map<string, string>();
 
@@ -63,22 +63,15 @@ const mockHealthKit = createModule({
 });
 
 const healthConnect = new FakeHealthConnect();
-healthConnect.addRecord({
-  recordType: 'Weight',
-  time: weighedAt.toISOString(),
-  weight: { inKilograms: 71.4 },
+healthConnect.addSample('weight', 71.4, {
+  startTime: weighedAt.getTime(),
+  endTime: weighedAt.getTime(),
 });
-NativeModules.HealthConnect = createModule({
-  getSdkStatus: async () => 3,
-  getGrantedPermissions: async () =>
-    ['Weight', 'BackgroundAccessPermission'].map((recordType) => ({
-      accessType: 'read',
-      recordType,
-    })),
-  getChanges: (request) => healthConnect.getChanges(request),
-  readRecords: (recordType, options) => healthConnect.readRecords(recordType, options),
-  aggregateGroupByDuration: async () => [],
-});
+healthConnect.grantedPermissions = ['Weight', 'BackgroundAccessPermission'].map((recordType) => ({
+  accessType: 'read',
+  recordType,
+}));
+NativeModules.HealthConnect = healthConnect;
 
 jest.mock('react-native-nitro-modules', () => ({
   NitroModules: { createHybridObject: () => mockHealthKit },

@@ -134,7 +134,7 @@ describe('a rejected token', () => {
 
 it.each([
   ['the switch is turned off', () => setEnabled(false)],
-  ['the last metric is turned off', () => app.context.metrics.disablePush('weight')],
+  ['the last metric is turned off', () => app.context.metrics.disablePushes(['weight'])],
   ['the hub is disconnected', () => app.runtime.disconnectHub()],
 ])('cancels the notification when %s', async (_condition, applyChange) => {
   await applyChange();

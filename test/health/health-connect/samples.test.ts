@@ -1,7 +1,7 @@
 import { getMetric } from '@/metrics/catalog';
 import { MINUTE_MS } from '@/time/durations';
 
-import { FakeHealthConnect } from '../../../dev/fakes/FakeHealthConnect';
+import { FakeHealthConnect } from '../../support/FakeHealthConnect';
 import { NOON, TODAY } from '../sampleFixtures';
 import {
   createNativeError,
@@ -193,7 +193,7 @@ describe('the latest sample of another app, behind 5,000 own records', () => {
 
     function addWeight(inKilograms: number, time: number, dataOrigin?: string) {
       const record = createWeightRecord(inKilograms, dataOrigin);
-      fake.addRecord({ ...record, recordType: 'Weight', time: new Date(time).toISOString() });
+      fake.records.push({ ...record, recordType: 'Weight', time: new Date(time).toISOString() });
     }
 
     addWeight(71, NOON - 6000 * MINUTE_MS);
