@@ -10,14 +10,14 @@ import { useActiveRoute } from './useActiveRoute';
  * Returns a function that opens the hub in the browser. It follows the home network rules, because
  * the browser gives its stored login to any machine that answers at the hub's address.
  */
-export function useOpenHub(): () => void {
+export function useOpenHub(): (path?: string) => void {
   const { translate } = useLocalizer();
   const route = useActiveRoute();
   const showToast = useShowToast();
   const showErrorOnFailure = useErrorToast();
 
-  return () => {
-    if (route) showErrorOnFailure(openURL(route.baseUrl));
+  return (path = '') => {
+    if (route) showErrorOnFailure(openURL(route.baseUrl + path));
     else showToast({ message: translate('hubError.awayFromHome.hint') });
   };
 }
