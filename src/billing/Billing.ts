@@ -16,7 +16,7 @@ export interface Billing {
    * Google Play refunds a purchase that no query acknowledges, such as a promo code. StoreKit
    * reports a purchase that awaits approval as `notOwned`.
    */
-  readonly provider?: 'storeKit' | 'googlePlay';
+  readonly provider: 'storeKit' | 'googlePlay';
   getProduct(): Promise<Product>;
   buyProduct(): Promise<PurchaseOutcome>;
   /** Can prompt for the store account, which the user can cancel. Call it only from a button. */

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import * as illustration from '@/screens/welcome/OrbitIllustration';
 
 import { renderApp } from '../support/renderApp';
+import { app } from '../support/testAppFixture';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -47,3 +48,16 @@ it.each(['/connect', '/settings'])(
     expect(await screen.findByText('Try demo')).toBeOnTheScreen();
   },
 );
+
+it('shows Welcome instead of resuming a setup after the disclaimer was unchecked', async () => {
+  await app.connectHub();
+  await app.runtime.connectionStore.commitChange(({ connection }) => ({
+    connection: { ...connection!, isSetupComplete: false },
+  }));
+  await app.runtime.preferenceStore.commitChange(() => ({ disclaimerAcceptedAt: null }));
+  await app.relaunchApp();
+
+  renderApp('/');
+
+  expect(await screen.findByText('Try demo')).toBeOnTheScreen();
+});

@@ -1,35 +1,32 @@
 import type { PlainTranslationKey } from '@/i18n/translation';
+import { DAY_MS } from '@/time/durations';
 
-import { getLocalUrl } from '../e2e/support/hubAddresses';
 import { SCALE_BINDING } from '../support/TestApp';
 import { type CaptureFixtures, captureState } from './captureState';
 
-/** Captures the dashboard once `reachState` has made the text of `textKey` appear. */
+/** Captures the dashboard once `setUpState` has made the text of `textKey` appear. */
 function captureDashboard(
   stateName: string,
   textKey: PlainTranslationKey,
-  reachState: (fixtures: CaptureFixtures) => Promise<unknown>,
+  setUpState: (fixtures: CaptureFixtures) => Promise<unknown>,
 ) {
   captureState(`dashboard-${stateName}`, async (fixtures) => {
-    await reachState(fixtures);
+    await setUpState(fixtures);
+    await fixtures.page.evaluate(() =>
+      devControls.runtime.preferenceStore.setState({ hasOfferedNotification: true }),
+    );
     await fixtures.page.getByText(fixtures.translate(textKey)).first().waitFor();
   });
 }
 
-function pressSyncButton({ page, translate }: CaptureFixtures) {
-  return page.getByRole('button', { name: translate('common.syncNow') }).click();
-}
+captureDashboard('connected', 'syncStatus.upToDate', ({ app }) => app.launchConnected());
 
-captureDashboard('connected', 'dashboard.status.titles.upToDate', ({ app }) =>
-  app.launchConnected(),
-);
-
-captureDashboard('demo', 'dashboard.status.titles.demo', ({ app }) => app.launchDemo());
+captureDashboard('demo', 'common.demoData', ({ app }) => app.launchDemo());
 
 captureDashboard('demo-pro-groups', 'metric.names.resting_heart_rate', async ({ page, app }) => {
   await app.launchDemo();
   await page.getByTestId('metric-card-steps').waitFor();
-  await page.getByTestId('dashboard-list').evaluate((list) => list.scrollBy(0, 1250));
+  await page.getByTestId('dashboard-list').evaluate((list) => list.scrollBy(0, 1400));
 });
 
 captureDashboard('demo-filtered', 'metric.names.blood_oxygen', async ({ page, app, translate }) => {
@@ -41,23 +38,16 @@ captureDashboard('empty', 'dashboard.empty.title', ({ app }) =>
   app.launchConnected({ metricKeys: [] }),
 );
 
-captureDashboard('loading', 'dashboard.status.titles.syncing', async ({ page, app }) => {
+captureDashboard('loading', 'common.syncing', async ({ page, app }) => {
   await app.launchConnected({ metricKeys: [] });
-  await page.evaluate(() => {
-    devControls.services.healthStore.querySamples = () => new Promise(() => {});
-    return devControls.runtime.completeSetup(['steps', 'heart_rate', 'sleep_duration']);
-  });
-});
-
-captureDashboard('syncing', 'dashboard.status.titles.syncing', async ({ page, app }) => {
-  await app.launchConnected();
   await page.evaluate(async () => {
-    const { activityStore } = await devControls.runtime.waitForContext();
-    activityStore.setState({ isSyncing: true });
+    const { healthStore, metrics } = await devControls.runtime.waitForContext();
+    healthStore.querySamples = () => new Promise(() => {});
+    await metrics.enablePushes(['steps', 'heart_rate', 'sleep_duration']);
   });
 });
 
-captureDashboard('offline', 'syncStatus.pending', async ({ page, app }) => {
+captureDashboard('offline', 'metrics.statuses.pending', async ({ page, app }) => {
   await app.launchConnected({ metricKeys: ['steps', 'heart_rate', 'sleep_duration', 'weight'] });
   await page.evaluate(() => {
     devControls.setOffline(true);
@@ -66,43 +56,7 @@ captureDashboard('offline', 'syncStatus.pending', async ({ page, app }) => {
   await app.addSample('steps', 500);
 });
 
-const HUB_FAULTS = [
-  { stateName: 'unreachable', httpStatus: 503, status: 'waiting' },
-  { stateName: 'unauthorized', httpStatus: 401, status: 'paused' },
-  { stateName: 'banned', httpStatus: 403, status: 'paused' },
-  { stateName: 'push-failed', httpStatus: 400, status: 'failed' },
-] as const;
-
-for (const { stateName, httpStatus, status } of HUB_FAULTS) {
-  captureDashboard(stateName, `dashboard.status.titles.${status}`, async ({ app, hub }) => {
-    await app.launchConnected();
-    hub.setForcedStatus(httpStatus);
-    await app.addSample('steps', 500);
-  });
-}
-
-captureDashboard('away', 'dashboard.banners.awayFromHome.action', async ({ page, app, hub }) => {
-  await app.launchConnected({ baseUrl: getLocalUrl(hub) });
-  await page.evaluate(() => devControls.services.networkMonitor.setNetwork('otherWifi'));
-  await app.addSample('steps', 500);
-});
-
-captureDashboard('storage-full', 'dashboard.banners.storageFailed.title', async ({ page, app }) => {
-  await app.launchConnected();
-  await page.evaluate(async () => {
-    const { metricStore } = await devControls.runtime.waitForContext();
-    metricStore.saveState = () => Promise.reject(new Error('No space left on device'));
-  });
-  await app.addSample('steps', 500);
-});
-
-captureDashboard('overwritten', 'dashboard.banners.overwritten.title', async (fixtures) => {
-  await fixtures.app.launchConnected({ metricKeys: ['weight'] });
-  fixtures.hub.setEntity('sensor.health_weight', '58.2');
-  await pressSyncButton(fixtures);
-});
-
-captureDashboard('no-data', 'dashboard.card.readFailed', async ({ page, app }) => {
+captureDashboard('no-data', 'dashboard.card.readFailedHint', async ({ page, app }) => {
   await app.launchConnected({ hasSamples: false });
   await page.evaluate(() => {
     devControls.services.healthStore.setReadError('heart_rate', 'unknown');
@@ -110,24 +64,29 @@ captureDashboard('no-data', 'dashboard.card.readFailed', async ({ page, app }) =
   });
 });
 
-captureDashboard('pulled', 'syncStatus.bothWays', async ({ page, app }) => {
-  await app.launchConnected({ isPro: true, metricKeys: ['weight'] });
-  await page.evaluate(async (binding) => {
-    const { saveBinding } = await devControls.runtime.waitForContext();
-    await saveBinding(binding);
-    await saveBinding({ ...binding, id: 'lean-mass', metricKey: 'lean_body_mass' });
-  }, SCALE_BINDING);
+captureDashboard('skipped-and-paused', 'metrics.statuses.skipped', async ({ page, app }) => {
+  await app.launchConnected({
+    isPro: true,
+    hasSamples: false,
+    metricKeys: ['steps', 'heart_rate', 'weight', 'distance'],
+  });
+  await page.evaluate(
+    (time) => {
+      devControls.addSample({ metricKey: 'steps', value: 8432, startTime: time, endTime: time });
+      devControls.setProOwned(false);
+      return devControls.runtime.refreshEntitlement();
+    },
+    new Date(Date.now() - DAY_MS).toISOString(),
+  );
+  await app.addSample('heart_rate', 68);
+  await app.addSample('weight', 708);
 });
 
-captureDashboard('recent-runs', 'dashboard.background.accessOff.title', async (fixtures) => {
-  const { page, app } = fixtures;
-  await app.launchConnected();
-  await pressSyncButton(fixtures);
-  await page.evaluate(async () => {
-    devControls.setDeviceLocked(true);
-    await devControls.runBackgroundTask();
-    devControls.setDeviceLocked(false);
-    devControls.services.healthStore.setBackgroundAccess(false);
-  });
-  await page.getByTestId('sync-status-card').click();
+captureDashboard('pulled', 'metrics.statuses.bothWays', async ({ page, app }) => {
+  await app.launchConnected({ isPro: true, metricKeys: ['weight'] });
+  await page.evaluate(async (binding) => {
+    const { bindings } = await devControls.runtime.waitForContext();
+    await bindings.saveBinding(binding);
+    await bindings.saveBinding({ ...binding, id: 'lean-mass', metricKey: 'lean_body_mass' });
+  }, SCALE_BINDING);
 });

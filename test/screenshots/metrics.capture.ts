@@ -12,6 +12,21 @@ captureState('metrics-pro', async ({ page, app }) => {
   await page.getByRole('switch').first().waitFor();
 });
 
+captureState('metrics-demo', async ({ page, app }) => {
+  await app.launchDemo({ path: '/metrics' });
+  await page.getByRole('switch').first().waitFor();
+});
+
+captureState('metrics-skipped-and-paused', async ({ page, app, translate }) => {
+  await app.launchConnected({ path: '/metrics', isPro: true, metricKeys: ['steps', 'distance'] });
+  await page.evaluate(() => {
+    devControls.setProOwned(false);
+    return devControls.runtime.refreshEntitlement();
+  });
+  await app.addSample('steps', 9_000_000);
+  await page.getByText(translate('metrics.statuses.skipped')).waitFor();
+});
+
 captureState('metrics-no-match', async ({ page, app }) => {
   await app.launchDemo({ path: '/metrics' });
   await page.getByRole('searchbox').fill('cholesterol');

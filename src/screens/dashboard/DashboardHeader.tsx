@@ -6,6 +6,7 @@ import { Entrance } from '@/components/core/Entrance';
 import { useDayStart } from '@/data/app';
 import { useLocalizer } from '@/data/runtime';
 import type { MetricCategory } from '@/metrics/MetricProperties';
+import { NotificationOffer } from '@/screens/background/NotificationOffer';
 import { TabHeader } from '@/screens/shared/headers';
 import { StatusCard } from '@/screens/sync-status/StatusCard';
 import { SPACING } from '@/theme/tokens';
@@ -58,6 +59,7 @@ export function DashboardHeader(props: DashboardHeaderProps): ReactElement {
       />
       <Entrance style={styles.sections}>
         <StatusCard />
+        <NotificationOffer />
         {props.categories.length > 0 && <CategoryChips {...props} />}
       </Entrance>
     </>

@@ -61,8 +61,7 @@ export function getNoticeName(
   if (errorCode === 'noDataSource') return errorCode;
   if (errorCode) return 'readFailed';
   if (hasReading) return 'emptyRange';
-  const cause = getNoDataCause(metric, PLATFORM_NAME);
-  return cause === 'noDataOrAccess' && accessStatus === 'granted' ? 'noData' : cause;
+  return getNoDataCause(metric, PLATFORM_NAME);
 }
 
 type ActionName = 'requestAccess' | 'openSettings' | 'retry';

@@ -1,4 +1,5 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Lock from 'lucide-react-native/icons/lock';
 import Mic from 'lucide-react-native/icons/mic';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -6,17 +7,19 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Watch from 'lucide-react-native/icons/watch';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
 
 import { Badge } from '@/components/core/Badge';
 import { Banner } from '@/components/core/Banner';
 import { ListGroup } from '@/components/core/ListGroup';
 import { Footnote, Section } from '@/components/layout/Section';
+import { useBackgroundSync } from '@/data/background';
 import { useIsEntitled } from '@/data/entitlement';
 import { usePreference } from '@/data/preferences';
 import { useLocalizer } from '@/data/runtime';
+import { NotificationRow } from '@/screens/background/NotificationRow';
 import { NavigationRow } from '@/screens/shared/navigation';
-import { useBackgroundSync } from '@/screens/shared/useBackgroundSync';
+import { PLATFORM_NAME } from '@/screens/shared/platformName';
+import { useErrorToast, useOpenHealthSettings } from '@/screens/shared/userActions';
 
 import { ToggleRow } from './ToggleRow';
 
@@ -25,11 +28,14 @@ export function SyncSection(): ReactElement {
   const backgroundSync = useBackgroundSync();
   const watchMetrics = usePreference('watchMetrics');
   const canSendHistory = useIsEntitled('statistics');
-  const isAndroid = Platform.OS === 'android';
+  const openHealthSettings = useOpenHealthSettings();
+  const showErrorOnFailure = useErrorToast();
+  const isAndroid = PLATFORM_NAME === 'android';
+  const noteName = backgroundSync.access === 'unsupported' ? 'unsupported' : PLATFORM_NAME;
 
   return (
     <Section title={translate('settings.sections.sync')}>
-      {backgroundSync.isAccessMissing && (
+      {backgroundSync.isEnabled && backgroundSync.access === 'denied' && (
         <Banner
           tone="warning"
           icon={TriangleAlert}
@@ -37,7 +43,7 @@ export function SyncSection(): ReactElement {
           description={translate('syncCheck.background.accessOff.description')}
           action={{
             label: translate('common.openSettings'),
-            onPress: backgroundSync.openAccessSettings,
+            onPress: openHealthSettings,
           }}
         />
       )}
@@ -47,7 +53,14 @@ export function SyncSection(): ReactElement {
           iconColor="activity"
           title={translate('settings.backgroundSync.title')}
           isOn={backgroundSync.isEnabled}
-          onChange={backgroundSync.setEnabled}
+          onChange={(isOn) => showErrorOnFailure(backgroundSync.setEnabled(isOn))}
+        />
+        <NotificationRow />
+        <NavigationRow
+          href="/sync-check"
+          icon={ListChecks}
+          iconColor="info"
+          title={translate('syncCheck.title')}
         />
         <NavigationRow
           href="/settings/history"
@@ -72,11 +85,7 @@ export function SyncSection(): ReactElement {
           title={translate(isAndroid ? 'settings.shortcutsAndroid' : 'settings.shortcutsIos')}
         />
       </ListGroup>
-      <Footnote
-        text={translate(
-          isAndroid ? 'settings.backgroundSync.noteAndroid' : 'settings.backgroundSync.noteIos',
-        )}
-      />
+      <Footnote text={translate(`settings.backgroundSync.notes.${noteName}`)} />
     </Section>
   );
 }

@@ -7,7 +7,6 @@ import {
   describeSyncTimes,
   describeWeekComparison,
 } from '@/screens/metric-detail/readingText';
-import { EMPTY_PUSH_STATE } from '@/stores/metricStore';
 
 import { createHealthFixture } from '../../support/createHealthFixture';
 import { parseInterval, parseTime } from '../../support/januaryTimes';
@@ -21,8 +20,11 @@ const READING = {
   sourceName: 'Apple Watch',
   isOwn: false,
 };
-const HUB_READING = { ...READING, state: '68', unit: 'bpm', date: null };
-const PENDING_PUSH = { id: '1', reading: HUB_READING, attemptCount: 1 };
+const EMPTY_PUSH_STATE = {
+  pushStatus: 'off',
+  deliveredAt: undefined,
+  nextAttemptAt: undefined,
+} as const;
 
 const localizer = createLocalizer(LOCALE, DEFAULT_UNITS.metric, 'Europe/Berlin');
 const context = { localizer, now: NOW, timeZone: 'Europe/Berlin' };
@@ -61,10 +63,10 @@ describe('describeWeekComparison', () => {
 
 describe('describeSyncTimes', () => {
   it.each([
-    ['Sent 06:41', { lastDelivery: { reading: HUB_READING, deliveredAt: parseTime('8 06:41') } }],
-    ['Next retry 09:43', { pendingPush: { ...PENDING_PUSH, nextAttemptAt: parseTime('8 09:43') } }],
-    ['Waiting to send', { pendingPush: { ...PENDING_PUSH, nextAttemptAt: NOW } }],
-    ['Not delivered', { lastFailure: { reading: HUB_READING, reason: 'rejected' } }],
+    ['Sent 06:41', { pushStatus: 'sent', deliveredAt: parseTime('8 06:41') }],
+    ['Next retry 09:43', { pushStatus: 'pending', nextAttemptAt: parseTime('8 09:43') }],
+    ['Waiting to send', { pushStatus: 'pending', nextAttemptAt: NOW }],
+    ['Not delivered', { pushStatus: 'failed' }],
   ] as const)('ends with the push state "%s"', (expectedText, pushState) => {
     expect(describeSyncTimes(READING, NOW, { ...EMPTY_PUSH_STATE, ...pushState }, context)).toEqual(
       ['Measured 06:40 by Apple Watch', 'Checked 09:41', expectedText],

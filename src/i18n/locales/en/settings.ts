@@ -3,10 +3,12 @@ export const settings = {
   system: 'System',
   backgroundSync: {
     title: 'Background sync',
-    noteIos:
-      'iOS decides when Vitalume runs in the background: steps arrive hourly at most, and nothing can be read while your iPhone is locked. Vitalume adds no delay of its own.',
-    noteAndroid:
-      'Android decides when Vitalume runs in the background: about every 15 minutes, and only with internet access. Vitalume adds no delay of its own.',
+    notes: {
+      ios: 'iOS decides when Vitalume runs in the background: steps arrive hourly at most, and nothing can be read while your iPhone is locked. Vitalume adds no delay of its own.',
+      android:
+        'Android decides when Vitalume runs in the background: about every 15 minutes. Vitalume adds no delay of its own.',
+      unsupported: 'On this phone, Health Connect can be read only while Vitalume is open.',
+    },
   },
   history: 'Send history',
   watch: 'Watch',
