@@ -1,8 +1,9 @@
+import './mockNativeModules';
+
 import * as Notifications from 'expo-notifications';
 
 import { localNotifier } from '@/platform/localNotifier';
 
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-notifications');
 
 const NOW = Date.parse('2027-01-08T12:00Z');
