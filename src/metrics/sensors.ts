@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { createMetricRecord, type MetricDef, type MetricKey, METRICS } from './catalog';
+import { UNIT_CHOICES } from './units';
 
 /** The sensors whose state is a time. Each follows the switch and the Pro rule of its metric. */
 const TIMESTAMP_SENSOR_TABLE = {
@@ -50,6 +51,12 @@ export const SENSORS: readonly SensorDef[] = [
 export const SENSOR_KEYS = SENSORS.map((sensor) => sensor.key);
 
 export const sensorKeySchema = z.enum(SENSOR_KEYS);
+
+/** Every unit in which a sensor's value can be sent. */
+export const unitSchema = z.enum([
+  ...METRICS.map((metric) => metric.unit),
+  ...Object.values(UNIT_CHOICES).flat(),
+]);
 
 /** Returns an object with one entry per sensor. */
 export function createSensorRecord<Value>(

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { HUB_ERROR_CODES } from '@/hub/HubError';
 import { metricKeySchema } from '@/metrics/catalog';
-import { sensorKeySchema } from '@/metrics/sensors';
+import { sensorKeySchema, unitSchema } from '@/metrics/sensors';
 
 import {
   createPersistedLog,
@@ -47,7 +47,7 @@ const entrySchema = z.object({
   value: z.number().nullable(),
   diastolicValue: z.number().optional(),
   /** The unit in which the value was sent. */
-  unit: z.string().optional(),
+  unit: unitSchema.optional(),
   /** Set when the entry is about a further sensor of the metric. */
   sensorKey: sensorKeySchema.optional(),
   result: z.enum(['ok', 'failed', 'skipped']),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { DEFERRAL_CODES } from '@/health/HealthStoreError';
 import { METRIC_KEYS, type MetricKey, metricKeySchema } from '@/metrics/catalog';
-import { sensorKeySchema } from '@/metrics/sensors';
+import { sensorKeySchema, unitSchema } from '@/metrics/sensors';
 
 import { createPersistedStore, type PersistedStore } from './persistedStore';
 import type { KeyValueStorage } from './storage';
@@ -11,7 +11,7 @@ import { version1MetricsSchema, type Version1Reading, type Version1Setting } fro
 const sensorStateSchema = z.object({
   /** A number in `unit`, or an ISO 8601 time. Null is the hub's `unknown`. */
   value: z.union([z.number(), z.string()]).nullable(),
-  unit: z.string().nullable(),
+  unit: unitSchema.nullable(),
   attributes: z.record(z.string(), z.union([z.number(), z.string()])),
   /** A numeric `value` in its metric's catalog unit. */
   catalogValue: z.number().optional(),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { metricKeySchema } from '@/metrics/catalog';
+import { unitSchema } from '@/metrics/sensors';
 
 import type { KeyValueStorage } from './storage';
 
@@ -13,7 +14,7 @@ const SPLIT_KEYS = {
 const readingSchema = z.object({
   value: z.number(),
   state: z.string(),
-  unit: z.string(),
+  unit: unitSchema,
   sampleEnd: z.number(),
   period: z.object({ startTime: z.number(), endTime: z.number() }).nullable(),
   date: z.string().nullable(),

@@ -137,6 +137,14 @@ function getConnectionCode({
   return failureCode === 'offline' || failureCode === 'cancelled' ? 'notSynced' : failureCode;
 }
 
+/** Returns the metrics whose push or pull has the status `code`. */
+export function findMetricsWithStatus(
+  { pushStatuses, pullStatuses }: Pick<SyncStatus, 'pushStatuses' | 'pullStatuses'>,
+  code: string,
+): MetricKey[] {
+  return METRIC_KEYS.filter((key) => pushStatuses[key] === code || pullStatuses[key] === code);
+}
+
 /** The one definition of whether the hub is up to date and, if it is not, why. */
 export function getSyncStatus(inputs: StatusInputs): SyncStatus {
   const pushStatuses = createMetricRecord((key) => getPushStatus(inputs, getMetric(key)));
@@ -144,7 +152,7 @@ export function getSyncStatus(inputs: StatusInputs): SyncStatus {
 
   function findMetricKeys(code: string): MetricKey[] {
     if (code === 'proRequired') return inputs.pausedMetrics.map((metric) => metric.key);
-    return METRIC_KEYS.filter((key) => pushStatuses[key] === code || pullStatuses[key] === code);
+    return findMetricsWithStatus({ pushStatuses, pullStatuses }, code);
   }
 
   function getMetricsCode(): SyncStatusCode {

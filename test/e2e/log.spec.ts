@@ -9,32 +9,40 @@ test.beforeEach(async ({ page, app }) => {
   await page.getByText('2 entries').waitFor();
 });
 
-test('shows only the entries of the selected result', async ({ page }) => {
-  const rows = page.getByRole('button', { name: 'Push at' });
+for (const [filterName, expectedRow] of [
+  ['OK', /Heart rate · 68\sbpm.*Sent to your hub/],
+  ['Skipped', /Steps.*No access/],
+] as const) {
+  test(`shows only the entries of the filter ${filterName}`, async ({ page }) => {
+    await page.getByRole('radio', { name: filterName }).click();
 
-  await page.getByRole('radio', { name: 'OK' }).click();
-  await expect(rows).toHaveText([/Heart rate · 68\sbpm.*Sent to your hub/]);
+    await expect(page.getByRole('button', { name: 'Push at' })).toHaveText([expectedRow]);
+  });
+}
 
-  await page.getByRole('radio', { name: 'Skipped' }).click();
-  await expect(rows).toHaveText([/Steps.*No access/]);
-
+test('leaves an empty filter with "Show all entries"', async ({ page }) => {
   await page.getByRole('radio', { name: 'Failed' }).click();
+
   await page.getByRole('button', { name: 'Show all entries' }).click();
-  await expect(rows).toHaveCount(2);
+
+  await expect(page.getByRole('button', { name: 'Push at' })).toHaveCount(2);
 });
 
-test('deletes the stored entries only after a confirmation', async ({ page, app }) => {
+test('keeps the entries when clearing is cancelled', async ({ page }) => {
+  await page.getByLabel('Clear log').click();
+
+  await page.getByRole('dialog').getByRole('button', { name: 'Cancel' }).click();
+
+  await expect(page.getByRole('button', { name: 'Push at' })).toHaveCount(2);
+});
+
+test('deletes the stored entries after a confirmation', async ({ page, app }) => {
   await page.evaluate(() => devControls.setAccessDenied('steps', false));
-  const dialog = page.getByRole('dialog');
-
   await page.getByLabel('Clear log').click();
-  await dialog.getByRole('button', { name: 'Cancel' }).click();
-  await expect(page.getByText('2 entries')).toBeVisible();
-
-  await page.getByLabel('Clear log').click();
-  await dialog.getByRole('button', { name: 'Clear log' }).click();
-  await expect(page.getByText('0 entries')).toBeVisible();
+  await page.getByRole('dialog').getByRole('button', { name: 'Clear log' }).click();
+  await page.getByText('0 entries').waitFor();
 
   await app.launchApp('/log');
+
   await expect(page.getByText('Nothing in the log yet')).toBeVisible();
 });

@@ -5,9 +5,14 @@ captureState('log-list', async ({ page, app }) => {
   await page.getByRole('radiogroup').waitFor();
 });
 
-captureState('log-failed', async ({ page, app, translate }) => {
-  await app.launchDemo({ path: '/log' });
-  await page.getByRole('radio', { name: translate('log.results.failed') }).click();
+captureState('log-failed', async ({ page, app, hub, translate }) => {
+  await app.launchConnected({ path: '/log' });
+  hub.setProxyStatus(502);
+  await page.evaluate(() => devControls.setAccessDenied('sleep_duration', true));
+  await app.addSample('weight', 708);
+  await app.addSample('steps', 500);
+  await page.evaluate(() => devControls.runBackgroundTask());
+  await page.getByRole('button', { name: translate('common.syncNow') }).click();
 });
 
 captureState('log-empty', async ({ page, app, translate }) => {

@@ -1,13 +1,38 @@
 import { group } from 'd3-array';
 
+import { isHubErrorCode } from '@/hub/HubError';
 import type { Localizer } from '@/i18n/localizer';
 import { preventLineBreaks } from '@/i18n/text';
 import { getMetric } from '@/metrics/catalog';
 import { getSensor } from '@/metrics/sensors';
-import { formatLogMessage } from '@/screens/shared/formatLogMessage';
-import type { SyncLogEntry } from '@/stores/logStore';
+import { formatHubCause } from '@/screens/sync-status/statusText';
+import type { LogEvent, SyncLogEntry } from '@/stores/logStore';
 import { getTrailingDays } from '@/time/days';
 import type { Interval } from '@/time/intervals';
+
+function formatCause(entry: LogEvent, { translate, formatRange }: Localizer): string {
+  const { code, range, httpStatus } = entry;
+  if (isHubErrorCode(code)) {
+    const cause = formatHubCause(code, translate);
+    return httpStatus && httpStatus >= 400
+      ? translate('log.withStatus', { cause, httpStatus })
+      : cause;
+  }
+  return translate(`logMessage.${code}`, {
+    bindingName: entry.bindingName ?? '',
+    range: range
+      ? preventLineBreaks(formatRange(getMetric(entry.metricKey), range, entry.unit))
+      : '',
+    unit: entry.sourceUnit ?? '',
+    attemptCount: entry.attemptCount ?? '',
+  });
+}
+
+export function formatLogMessage(entry: LogEvent, localizer: Localizer): string {
+  const message = formatCause(entry, localizer);
+  const { count = 1 } = entry;
+  return count > 1 ? localizer.translate('log.repeated', { message, count }) : message;
+}
 
 export type LogFilter = 'all' | SyncLogEntry['result'];
 
@@ -37,12 +62,23 @@ interface LogEntryDescription {
   summary: string;
 }
 
-function formatTitle(entry: SyncLogEntry, { translate, formatValue }: Localizer): string {
-  const metric = getMetric(entry.metricKey);
-  const name = translate(getSensor(entry.sensorKey ?? metric.key).labelKey);
-  if (entry.value === null) return name;
-  const value = preventLineBreaks(formatValue(metric, entry.value));
-  return translate('log.metricAndValue', { metric: name, value });
+/** Uses the unit that was sent, and gives a blood pressure both halves: "131/84 mmHg". */
+export function formatLogValue(
+  { metricKey, value, diastolicValue, unit }: LogEvent,
+  { formatValue, formatNumber }: Localizer,
+): string | null {
+  if (value === null) return null;
+  const metric = getMetric(metricKey);
+  if (diastolicValue === undefined) return formatValue(metric, value, unit);
+  return `${formatNumber(Math.round(value))}/${formatValue(metric, diastolicValue)}`;
+}
+
+function formatTitle(entry: SyncLogEntry, localizer: Localizer): string {
+  const { translate } = localizer;
+  const name = translate(getSensor(entry.sensorKey ?? entry.metricKey).labelKey);
+  const value = formatLogValue(entry, localizer);
+  if (value === null) return name;
+  return translate('log.metricAndValue', { metric: name, value: preventLineBreaks(value) });
 }
 
 export function describeLogEntry(entry: SyncLogEntry, localizer: Localizer): LogEntryDescription {

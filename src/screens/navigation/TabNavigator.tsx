@@ -14,6 +14,8 @@ import { useSyncStatusValue } from '@/data/syncStatus';
 import { useOpenPaywall, useUnlockedAction } from '@/screens/shared/proGate';
 
 import { useManualSync } from '../shared/useManualSync';
+import { useProGate } from '@/screens/shared/proGate';
+import { useManualSync } from '@/screens/shared/syncActions';
 
 const TABS = [
   { routeName: 'index', labelKey: 'navigation.tabs.dashboard', icon: LayoutGrid },

@@ -10,14 +10,14 @@ import { IconButton } from '@/components/core/IconButton';
 import { ListRow } from '@/components/core/ListRow';
 import { useIsEntitled } from '@/data/entitlement';
 import { useLocalizer } from '@/data/runtime';
-import { useProGate } from '@/screens/shared/proGate';
+import { useOpenPaywall } from '@/screens/shared/proGate';
 import { SPACING } from '@/theme/tokens';
 
 /** Replaces the "Pull binding" action until there is a binding to pull. */
 export function NoBindingsCard(): ReactElement {
   const { translate } = useLocalizer();
   const router = useRouter();
-  const { openPaywall } = useProGate();
+  const openPaywall = useOpenPaywall();
   const isAllowed = useIsEntitled('bindings');
   const title = translate('native.pullBinding.title');
 
@@ -35,7 +35,7 @@ export function NoBindingsCard(): ReactElement {
       icon={Lock}
       color="textTertiary"
       label={translate('shortcuts.unlock', { action: title })}
-      onPress={() => openPaywall()}
+      onPress={() => openPaywall({ name: 'openBindings' })}
     />
   );
   return (

@@ -1,10 +1,11 @@
-import { createLauncherShortcut, type ShortcutAction } from '@/commands/commandCatalog';
+import type { ShortcutAction } from '@/commands/commandCatalog';
 import type { Reply } from '@/commands/commandSchema';
 import { useShowToast } from '@/components/core/Toast';
+import { useCommandActions } from '@/data/commands';
 import { useIsEntitled } from '@/data/entitlement';
-import { useLocalizer, useRuntime, useSyncContext } from '@/data/runtime';
-import { useProGate } from '@/screens/shared/proGate';
-import { useCommand } from '@/screens/shared/useCommand';
+import { useLocalizer } from '@/data/runtime';
+import { useOpenPaywall, useUnlockedAction } from '@/screens/shared/proGate';
+import { useCommand } from '@/screens/shared/syncActions';
 import { useErrorToast } from '@/screens/shared/userActions';
 
 interface ShortcutActionControls {
@@ -17,40 +18,41 @@ interface ShortcutActionControls {
 
 export function useShortcutAction(action: ShortcutAction): ShortcutActionControls {
   const { translate } = useLocalizer();
-  const { companionBridge } = useRuntime().services;
-  const { healthStore } = useSyncContext();
-  const { openPaywall } = useProGate();
+  const { pinShortcut, requestMissingAccess } = useCommandActions();
+  const openPaywall = useOpenPaywall();
   const showToast = useShowToast();
   const showErrorOnFailure = useErrorToast();
   const { mutateAsync: runCommand, data: reply, isPending } = useCommand(action.command);
   const isLocked = !useIsEntitled('shortcuts') && action.command.name !== 'runSync';
 
-  /** A command that runs outside the app cannot show the system's prompt. */
-  async function requestMissingAccess(): Promise<void> {
-    const { metric } = action;
-    if (!metric) return;
-    const status = await healthStore.getAccessStatus(metric, 'read');
-    if (status === 'notRequested' || status === 'denied') {
-      await healthStore.requestAccess({ read: [metric] });
+  const commandName = action.command.name;
+
+  async function runAction(): Promise<void> {
+    if (action.metric) await requestMissingAccess(action.metric);
+    await runCommand();
+  }
+
+  async function pinAction(): Promise<void> {
+    if (action.metric) await requestMissingAccess(action.metric);
+    if (!(await pinShortcut(action))) {
+      showToast({ message: translate('shortcuts.android.pinUnsupported') });
     }
   }
 
-  async function pinShortcut(): Promise<void> {
-    const isSupported = await companionBridge.pinShortcut(createLauncherShortcut(action));
-    if (!isSupported) showToast({ message: translate('shortcuts.android.pinUnsupported') });
-  }
-
-  function runWhenPermitted(task: () => Promise<unknown>): void {
-    const startTask = (): void => showErrorOnFailure(requestMissingAccess().then(task));
-    if (isLocked) openPaywall(startTask);
-    else startTask();
-  }
+  useUnlockedAction('runShortcut', runAction, (pending) => pending.commandName === commandName);
+  useUnlockedAction('pinShortcut', pinAction, (pending) => pending.commandName === commandName);
 
   return {
     isLocked,
     isRunning: isPending,
     reply,
-    runAction: () => runWhenPermitted(runCommand),
-    pinAction: () => runWhenPermitted(pinShortcut),
+    runAction: () =>
+      isLocked
+        ? openPaywall({ name: 'runShortcut', commandName })
+        : showErrorOnFailure(runAction()),
+    pinAction: () =>
+      isLocked
+        ? openPaywall({ name: 'pinShortcut', commandName })
+        : showErrorOnFailure(pinAction()),
   };
 }

@@ -136,7 +136,7 @@ function DemoStatusCard({ status }: { status: SyncStatus }): ReactElement {
 function HubStatusCard({ status }: { status: SyncStatus }): ReactElement {
   const { translate } = useLocalizer();
   const { tone, title, hint, actionName } = describeStatus(status, translate);
-  const action = useStatusAction(actionName, status.metricKeys[0]);
+  const action = useStatusAction(actionName);
   const route = useRespondingRoute();
   const { syncedMetrics } = useMetricSelection();
   const hasRegistrationFailed = useHasBackgroundRegistrationFailed();

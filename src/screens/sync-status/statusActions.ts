@@ -1,24 +1,24 @@
-import { useRouter } from 'expo-router';
+import { type Href, useRouter } from 'expo-router';
 
 import type { Action } from '@/components/core/PressableScale';
 import { useShowToast } from '@/components/core/Toast';
 import { useConnection } from '@/data/connection';
 import { useLocalizer, useRuntime, useSyncContext } from '@/data/runtime';
-import type { MetricKey } from '@/metrics/catalog';
-import { useManualSync } from '@/screens/shared/useManualSync';
+import { useSyncStatusValue } from '@/data/syncStatus';
+import { useOpenPaywall } from '@/screens/shared/proGate';
+import { useManualSync } from '@/screens/shared/syncActions';
 import { useErrorToast, useOpenHealthSettings } from '@/screens/shared/userActions';
 
 import type { StatusActionName } from './statusText';
 
-/** Returns the action named `actionName`, or null for none. `metricKey` is the metric that it concerns. */
-export function useStatusAction(
-  actionName: StatusActionName | null,
-  metricKey?: MetricKey,
-): Action | null {
+/** Returns the action named `actionName`, or null for none. */
+export function useStatusAction(actionName: StatusActionName | null): Action | null {
   const { translate } = useLocalizer();
   const { addHomeNetwork } = useRuntime();
   const { claimEntities } = useSyncContext().household;
   const router = useRouter();
+  const metricKey = useSyncStatusValue((status) => status.metricKeys[0]);
+  const openPaywall = useOpenPaywall();
   const runManualSync = useManualSync();
   const openHealthSettings = useOpenHealthSettings();
   const showErrorOnFailure = useErrorToast();
@@ -28,17 +28,23 @@ export function useStatusAction(
     if (!(await addHomeNetwork())) showToast({ message: translate('syncStatus.noWifi') });
   }
 
+  /** From a screen above the tabs, navigating would add a second tab navigator. */
+  function openTab(href: Href): void {
+    if (router.canDismiss()) router.dismissTo(href);
+    else router.navigate(href);
+  }
+
   const handlers: Record<StatusActionName, () => void> = {
     retry: () => void runManualSync(),
     updateToken: () => router.navigate('/connect?focus=token'),
     addHomeNetwork: () => showErrorOnFailure(addHomeNetworkOrShowReason()),
     resolveConflict: () => showErrorOnFailure(claimEntities()),
     openHubSettings: () => router.navigate('/settings/hub'),
-    openLog: () => router.navigate('/log'),
+    openLog: () => openTab('/log'),
     openMetric: () => router.navigate(`/metric/${metricKey}`),
-    openMetrics: () => router.navigate('/metrics'),
-    openBindings: () => router.navigate('/bindings'),
-    openPaywall: () => router.navigate('/paywall'),
+    openMetrics: () => openTab('/metrics'),
+    openBindings: () => openTab('/bindings'),
+    openPaywall: () => openPaywall(),
     openHealthSettings,
   };
   return (

@@ -5,8 +5,9 @@ import {
   type HubErrorCode,
   isHubErrorCode,
 } from '@/hub/HubError';
+import { syncStatus } from '@/i18n/locales/en/syncStatus';
 import type { Translate } from '@/i18n/translation';
-import { getMetric } from '@/metrics/catalog';
+import { getMetric, type MetricKey } from '@/metrics/catalog';
 import { describeHubError } from '@/screens/shared/describeHubError';
 import { isAwaitingRun, type SyncStatus, type SyncStatusCode } from '@/sync/status';
 import type { Tone } from '@/theme/tokens';
@@ -82,31 +83,45 @@ const PRESENTATIONS: Record<
   nothingEnabled: { tone: 'neutral', actionName: 'openMetrics' },
 };
 
+/** The texts of these codes in `hubError` are written for a form. */
+function hasStatusText(code: HubErrorCode): code is keyof typeof syncStatus.hubCauses {
+  return code in syncStatus.hubCauses;
+}
+
+/** Returns a few words for a hub error, such as "Hub unreachable". */
+export function formatHubCause(code: HubErrorCode, translate: Translate): string {
+  return translate(
+    hasStatusText(code) ? `syncStatus.hubCauses.${code}.title` : `hubError.${code}.title`,
+  );
+}
+
 function describeHubStatus(
   code: HubErrorCode,
   pendingCount: number,
   translate: Translate,
 ): StatusDescription {
   const { status, action: actionName } = HUB_ERROR_POLICIES[code];
-  const tone = status === 'waiting' ? 'warning' : 'error';
-  // The texts of these codes in `hubError` are written for a form.
-  const hasOwnText =
-    code === 'offline' ||
-    code === 'unreachable' ||
-    code === 'awayFromHome' ||
-    code === 'unauthorized';
-  const cause = hasOwnText
-    ? translate(`syncStatus.hubCauses.${code}.title`)
-    : translate(`hubError.${code}.title`);
-  const hint = hasOwnText
-    ? translate(`syncStatus.hubCauses.${code}.hint`)
-    : describeHubError(new HubError(code), translate).hint;
-
+  const cause = formatHubCause(code, translate);
   const showsCount = code === 'offline' || (status !== 'paused' && pendingCount > 0);
-  const title = showsCount
-    ? translate('syncStatus.withPending', { cause, count: pendingCount })
-    : cause;
-  return { tone, actionName, title, hint };
+  return {
+    tone: status === 'waiting' ? 'warning' : 'error',
+    actionName,
+    title: showsCount ? translate('syncStatus.withPending', { cause, count: pendingCount }) : cause,
+    hint: hasStatusText(code)
+      ? translate(`syncStatus.hubCauses.${code}.hint`)
+      : describeHubError(new HubError(code), translate).hint,
+  };
+}
+
+/** Returns "Steps", or "Steps and 2 more". */
+export function formatMetricNames(
+  [firstKey, ...otherKeys]: readonly MetricKey[],
+  translate: Translate,
+): string {
+  const metric = firstKey ? translate(getMetric(firstKey).labelKey) : '';
+  return otherKeys.length > 0
+    ? translate('syncStatus.metricAndOthers', { metric, count: otherKeys.length })
+    : metric;
 }
 
 /** Returns what the screens say about `status`, and the one action that they offer. */
@@ -118,15 +133,9 @@ export function describeStatus(status: SyncStatus, translate: Translate): Status
   }
   if (isHubErrorCode(code)) return describeHubStatus(code, pendingCount, translate);
 
-  const [metricKey] = metricKeys;
-  const metric = metricKey ? translate(getMetric(metricKey).labelKey) : '';
-  const otherCount = metricKeys.length - 1;
   const parameters = {
     count: metricKeys.length,
-    metrics:
-      otherCount > 0
-        ? translate('syncStatus.metricAndOthers', { metric, count: otherCount })
-        : metric,
+    metrics: formatMetricNames(metricKeys, translate),
   };
   return {
     ...PRESENTATIONS[code],

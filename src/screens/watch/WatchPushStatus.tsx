@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { WatchSnapshot } from '@/commands/watchSnapshotSchema';
 import { AppText } from '@/components/core/AppText';
 import { IconCaption } from '@/components/core/IconCaption';
-import { useLocalizer, useRuntime } from '@/data/runtime';
+import { useLocalizer, useTimeZone } from '@/data/runtime';
 import { getDayStart } from '@/time/days';
 
 interface WatchPushStatusProps {
@@ -15,11 +15,11 @@ interface WatchPushStatusProps {
 
 export function WatchPushStatus({ snapshot, now }: WatchPushStatusProps): ReactElement {
   const { formatTime } = useLocalizer();
-  const { clock } = useRuntime().services;
+  const timeZone = useTimeZone();
   const { isDemo, lastPushAt, labels } = snapshot;
 
   function formatPushTime(time: number): string {
-    return formatTime(time, time >= getDayStart(now, clock.getTimeZone()) ? 'time' : 'shortDate');
+    return formatTime(time, time >= getDayStart(now, timeZone) ? 'time' : 'shortDate');
   }
 
   return (

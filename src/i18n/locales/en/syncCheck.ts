@@ -1,5 +1,62 @@
 export const syncCheck = {
   title: 'Sync check',
+  checksTitle: 'Checks',
+  checkAgain: 'Check again',
+  checks: {
+    hub: 'Hub',
+    token: 'Token',
+    healthAccess: 'Health access',
+    readings: 'Readings',
+    background: 'Background access',
+    battery: 'Battery restrictions',
+    lastBackgroundSync: 'Last background sync',
+  },
+  /** Read by screen readers. */
+  results: { passed: 'OK', failed: 'Needs attention', unknown: 'Not confirmed' },
+  details: {
+    notChecked: 'Not checked yet',
+    hubResponds: 'Your hub answers',
+    tokenAccepted: 'Accepted by your hub',
+    tokenUnchecked: 'Can’t be checked until your hub answers',
+    accessGranted: 'Every enabled metric can be read',
+    noData: 'No data: {{metrics}}. If you expect some, check Vitalume’s access.',
+    backgroundOn: 'Vitalume may sync while it’s closed',
+    backgroundOff: 'Background sync is off, so your hub only updates while Vitalume is open.',
+    backgroundDenied: 'Allow background access in Health Connect to sync while Vitalume is closed.',
+    backgroundUnsupported: 'This phone shares health data only while Vitalume is open.',
+    noRestrictions: 'None found',
+    noBackgroundRun: 'None yet. Your phone decides when it runs.',
+    backgroundStalled: {
+      one: 'None for {{count}} hour. Don’t force-quit Vitalume, and allow it to run in the background.',
+      other:
+        'None for {{count}} hours. Don’t force-quit Vitalume, and allow it to run in the background.',
+    },
+  },
+  restrictions: {
+    batteryOptimization: 'Your phone delays Vitalume. Under Battery, choose “Unrestricted”.',
+    unusedApp:
+      'Your phone pauses apps that you rarely open. Turn off “Pause app activity if unused”.',
+    backgroundRefresh: 'Background App Refresh is off for Vitalume, or Low Power Mode is on.',
+  },
+  turnOn: 'Turn on',
+  timeline: {
+    title: 'Last 24 hours',
+    summary: 'Vitalume ran in {{count}} of 24 hours',
+    showMore: 'Show more',
+  },
+  outcomes: { complete: 'Complete', incomplete: 'Waiting', failed: 'Failed' },
+  causes: {
+    storageFailed: 'Progress not saved',
+    unexpected: 'Unexpected error',
+    deviceLocked: 'Phone was locked',
+    deferred: 'Read was postponed',
+  },
+  nothingNew: 'Nothing new',
+  diagnostics: {
+    copy: 'Copy diagnostics',
+    copied: 'Diagnostics copied',
+    footnote: 'For a bug report. It contains no address, token, name or health value.',
+  },
   triggers: {
     healthChange: 'New health data',
     foreground: 'App opened',

@@ -114,4 +114,18 @@ export const syncStatus = {
   },
   routes: { local: 'Local', remote: 'Remote' },
   cardHint: 'Opens Sync check',
+  unreadable: {
+    title: 'Some saved data was damaged',
+    description:
+      'Vitalume kept what it could read. Your health data and your hub are not affected.',
+    data: {
+      connection: { title: 'Hub connection', hint: 'Check it in Settings, or connect again.' },
+      preferences: { title: 'Settings', hint: 'Check your units and language.' },
+      entitlement: { title: 'Pro', hint: 'Choose Restore purchases in Settings.' },
+      metrics: { title: 'Metrics', hint: 'Check which are on, and their entity IDs.' },
+      bindings: { title: 'Bindings', hint: 'Add any that are missing.' },
+      log: { title: 'Sync log', hint: 'Some entries are gone.' },
+      progress: { title: 'Sync progress', hint: 'Vitalume sends your readings again.' },
+    },
+  },
 } as const;

@@ -1,0 +1,1 @@
+export { SyncCheckScreen as default } from '@/screens/sync-check/SyncCheckScreen';
