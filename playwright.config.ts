@@ -15,7 +15,8 @@ export default defineConfig({
     baseURL: `http://127.0.0.1:${PREVIEW_PORT}`,
     viewport: { width: 393, height: 852 },
     hasTouch: true,
-    locale: 'en-US',
+    // Without a region the preview starts in metric units.
+    locale: 'en',
     timezoneId: 'Europe/Berlin',
     colorScheme: 'dark',
     contextOptions: { reducedMotion: 'reduce' },

@@ -36,6 +36,8 @@ async function createReply(
   command: Command,
 ): Promise<Reply> {
   if (command.name === 'getWatchSnapshot') {
+    // The samples can have changed since the last sync run.
+    context.watchReadingStore.setState({ fingerprints: {} });
     const message = context.localizer.translate('replies.watchUpdated');
     return { ok: true, message, watchSnapshot: await dependencies.refreshWatchSnapshot() };
   }

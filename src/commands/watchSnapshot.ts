@@ -19,6 +19,20 @@ export interface WatchReading {
   /** After a temporary error, the reading that the watch showed before. */
   reading: Pick<Reading, 'value' | 'sampleEnd'> | null;
   errorCode: ReadErrorCode | 'proRequired' | null;
+  fingerprint?: string;
+}
+
+function getSavedReading(
+  { watchReadingStore, clock }: CommandContext,
+  metric: MetricDef,
+): WatchReading['reading'] {
+  const reading = watchReadingStore
+    .getState()
+    .readings.find(({ metricKey }) => metricKey === metric.key);
+  const midnight = getLocalDay(clock.getTime(), clock.getTimeZone()).startTime;
+  const isEarlierTotal =
+    reading && metric.aggregation === 'daily_sum' && reading.sampleEnd < midnight;
+  return isEarlierTotal ? { value: 0, sampleEnd: midnight } : (reading ?? null);
 }
 
 async function queryWatchReading(
@@ -29,18 +43,22 @@ async function queryWatchReading(
     return { metric, reading: null, errorCode: 'proRequired' };
   }
 
-  const { reading, errorCode } = await queryReadingResult(context, metric);
-  if (reading || errorCode === 'noData' || errorCode === 'accessDenied') {
-    return { metric, reading, errorCode };
+  // Health Connect limits the number of queries, so an unchanged metric is not read again.
+  const fingerprint = context.pushQueue.getState().reads[metric.key]?.fingerprint;
+  if (
+    fingerprint &&
+    fingerprint === context.watchReadingStore.getState().fingerprints[metric.key]
+  ) {
+    return { metric, reading: getSavedReading(context, metric), errorCode: null, fingerprint };
   }
 
-  const { readings } = context.watchReadingStore.getState();
-  const savedReading = readings.find(({ metricKey }) => metricKey === metric.key);
-  const { startTime: midnight } = getLocalDay(context.clock.getTime(), context.clock.getTimeZone());
-  if (savedReading && metric.aggregation === 'daily_sum' && savedReading.sampleEnd < midnight) {
-    return { metric, reading: { value: 0, sampleEnd: midnight }, errorCode };
-  }
-  return { metric, reading: savedReading ?? null, errorCode };
+  const { reading, errorCode } = await queryReadingResult(context, metric);
+  if (reading || errorCode === 'noData') return { metric, reading, errorCode, fingerprint };
+  return {
+    metric,
+    reading: errorCode === 'accessDenied' ? null : getSavedReading(context, metric),
+    errorCode,
+  };
 }
 
 export async function queryWatchReadings(
@@ -55,11 +73,16 @@ export async function saveWatchReadings(
   { watchReadingStore }: CommandContext,
   watchReadings: WatchReading[],
 ): Promise<void> {
-  const readings = watchReadings.flatMap(({ metric, reading }) =>
-    reading ? { metricKey: metric.key, value: reading.value, sampleEnd: reading.sampleEnd } : [],
-  );
-  if (JSON.stringify(readings) === JSON.stringify(watchReadingStore.getState().readings)) return;
-  watchReadingStore.setState({ readings });
+  const state = {
+    readings: watchReadings.flatMap(({ metric, reading }) =>
+      reading ? { metricKey: metric.key, value: reading.value, sampleEnd: reading.sampleEnd } : [],
+    ),
+    fingerprints: Object.fromEntries(
+      watchReadings.map(({ metric, fingerprint }) => [metric.key, fingerprint]),
+    ),
+  };
+  if (JSON.stringify(state) === JSON.stringify(watchReadingStore.getState())) return;
+  watchReadingStore.setState(state);
   await watchReadingStore.saveState();
 }
 
@@ -81,7 +104,7 @@ function createRow(
     category: metric.category,
     title: translate(metric.key === 'sleep_duration' ? 'watch.face.sleepTitle' : metric.labelKey),
     valueParts: reading ? formatValueParts(metric, reading.value) : [],
-    placeholder: !reading && errorCode ? translate(PLACEHOLDER_KEYS[errorCode]) : null,
+    placeholder: reading ? null : translate(PLACEHOLDER_KEYS[errorCode ?? 'noData']),
     sampleEnd: reading?.sampleEnd ?? null,
   };
 }

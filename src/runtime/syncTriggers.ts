@@ -8,7 +8,7 @@ import {
   type StopFunction,
   subscribeToField,
 } from '@/scheduling/subscriptions';
-import type { SyncRunSummary } from '@/stores/statusStore';
+import type { FailureCode, SyncRunSummary } from '@/stores/statusStore';
 import { getRetryDelayMs, getWaitTimeMs } from '@/sync/push/pushQueue';
 import { getWaitingPushes } from '@/sync/push/sendStep';
 import { getHealthQueryKey } from '@/sync/queryKeys';
@@ -61,6 +61,16 @@ function startHealthChangeTrigger({
   );
 }
 
+/**
+ * Returns whether only a regained network or the user can end the failure, each of which starts a
+ * run. A VPN can make an address usable without any event.
+ */
+function endsWithTrigger(failureCode: FailureCode): boolean {
+  if (!isHubErrorCode(failureCode) || failureCode === 'cancelled') return false;
+  const { retry, triesNextAddress } = HUB_ERROR_POLICIES[failureCode];
+  return retry === 'wait' && !triesNextAddress;
+}
+
 /** Repeats a run that failed or could not read, and sends each queued push when it is due. */
 function startRetryTrigger(context: SyncContext): StopFunction {
   const { engine, clock, appState, statusStore } = context;
@@ -70,13 +80,7 @@ function startRetryTrigger(context: SyncContext): StopFunction {
   function getDelayMs({ readDeferral }: SyncRunSummary): number | undefined {
     const { failureCode } = statusStore.getState();
     failedRunCount = failureCode || readDeferral ? failedRunCount + 1 : 0;
-    // A network change or the user ends these conditions, and each starts its own run.
-    const isWaiting =
-      failureCode &&
-      failureCode !== 'cancelled' &&
-      isHubErrorCode(failureCode) &&
-      HUB_ERROR_POLICIES[failureCode].retry === 'wait';
-    if (isWaiting) return undefined;
+    if (failureCode && endsWithTrigger(failureCode)) return undefined;
 
     // A push that is due right after a run could not be attempted, so it waits as the run does.
     const runDelayMs = getRetryDelayMs(Math.max(failedRunCount, 1));

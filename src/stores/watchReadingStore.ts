@@ -12,7 +12,11 @@ const readingSchema = z.object({
   sampleEnd: z.number(),
 });
 
-const schema = z.object({ readings: createListSchema(readingSchema) });
+const schema = z.object({
+  readings: createListSchema(readingSchema),
+  /** The fingerprint of each metric's last sync read at the time of its watch reading. */
+  fingerprints: z.partialRecord(metricKeySchema, z.string()).catch({}),
+});
 
 export type WatchReadingStore = PersistedStore<z.infer<typeof schema>>;
 

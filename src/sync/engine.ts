@@ -1,7 +1,7 @@
 import { sum } from 'd3-array';
 
 import { HubError } from '@/hub/HubError';
-import { getMetric, METRIC_KEYS, type MetricKey } from '@/metrics/catalog';
+import { getMetric, type MetricKey } from '@/metrics/catalog';
 import { getSensor } from '@/metrics/sensors';
 import type { StopFunction } from '@/scheduling/subscriptions';
 import type { FailureCode, SyncRunSummary, SyncTrigger } from '@/stores/statusStore';
@@ -145,18 +145,22 @@ export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
 
   async function runSync(trigger: SyncTrigger): Promise<SyncStatus> {
     await scheduler.requestRun({ trigger, metricKeys: null });
+    // The samples that a pull writes cause change notifications too.
+    await syncChangedMetrics();
     const status = readSyncStatus(dependencies);
     return isStopped ? { ...status, code: 'notSynced', pendingCount: 0 } : status;
   }
 
-  function syncChangedMetrics(): void {
+  async function syncChangedMetrics(): Promise<void> {
     const { unreadChangeCounts } = activityStore.getState();
-    const metricKeys = METRIC_KEYS.filter((key) => unreadChangeCounts[key]);
+    const { pushedMetrics } = dependencies.selectionStore.getState();
+    const metricKeys = pushedMetrics.map(({ key }) => key).filter((key) => unreadChangeCounts[key]);
+    cancelChangeTimer?.();
     cancelChangeTimer = undefined;
     // Another run, such as the launch's, can have read the changes in the meantime.
     if (metricKeys.length === 0) return;
     lastChangeRunAt = clock.getTime();
-    void scheduler.requestRun({ trigger: 'healthChange', metricKeys });
+    await scheduler.requestRun({ trigger: 'healthChange', metricKeys });
   }
 
   return {
@@ -171,7 +175,7 @@ export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
       }));
       const sinceLastRunMs = Math.abs(clock.getTime() - lastChangeRunAt);
       const delayMs = Math.max(COALESCING_WINDOW_MS, MIN_CHANGE_RUN_INTERVAL_MS - sinceLastRunMs);
-      cancelChangeTimer ??= clock.startTimer(syncChangedMetrics, delayMs);
+      cancelChangeTimer ??= clock.startTimer(() => void syncChangedMetrics(), delayMs);
     },
 
     pushMetric: (metricKey) =>

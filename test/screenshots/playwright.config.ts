@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 
 import baseConfig from '../../playwright.config';
 
-const LOCALES = { en: 'en-US', de: 'de-DE', zh: 'zh-CN' };
+const LOCALES = { en: 'en', de: 'de-DE', zh: 'zh-CN' };
 
 export default defineConfig({
   ...baseConfig,

@@ -1,3 +1,4 @@
+import { getLocalUrl } from '../e2e/support/hubAddresses';
 import { type CaptureFixtures, captureState, disableTimeouts } from './captureState';
 
 function runSync({ page }: CaptureFixtures) {
@@ -8,6 +9,19 @@ function runSync({ page }: CaptureFixtures) {
 
 const FAULTS: Record<string, (fixtures: CaptureFixtures) => unknown> = {
   'server-error': ({ hub }) => hub.setProxyStatus(502),
+  unreachable: ({ hub }) => hub.setConnectionDropped(true),
+  unauthorized: ({ hub }) => hub.setForcedStatus(401),
+  banned: ({ hub }) => hub.setForcedStatus(403),
+  conflict: ({ hub }) =>
+    hub.setEntity('sensor.health_weight', '58.2', { push_id: 'other-phone.1' }),
+  async 'storage-failed'({ page, app }) {
+    await app.addSample('steps', 500);
+    await page.evaluate(() => {
+      devControls.services.keyValueStorage.setItem = () =>
+        Promise.reject(new Error('No space left on device'));
+      devControls.setAccessDenied('heart_rate', true);
+    });
+  },
   'proxy-refused': ({ hub }) => hub.setProxyStatus(403),
   'no-access': ({ page }) =>
     page.evaluate(() => {
@@ -37,6 +51,13 @@ for (const [faultName, injectFault] of Object.entries(FAULTS)) {
     await runSync(fixtures);
   });
 }
+
+captureState('sync-status-away', async (fixtures) => {
+  await fixtures.app.launchConnected({ baseUrl: getLocalUrl(fixtures.hub) });
+  await fixtures.page.evaluate(() => devControls.services.networkMonitor.setNetwork('otherWifi'));
+  await fixtures.app.addSample('steps', 500);
+  await runSync(fixtures);
+});
 
 captureState('sync-status-unreadable-data', async ({ page, app }) => {
   await app.launchConnected();

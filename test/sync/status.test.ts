@@ -175,3 +175,11 @@ it('is not up to date while a binding’s entity is missing', async () => {
 
   expect((await app.runSync()).code).toBe('failed');
 });
+
+it('is up to date after a run whose pull changed a pushed metric', async () => {
+  await app.saveBinding();
+  await app.advanceTime(HOUR_MS);
+  hub.setEntity('sensor.scale_weight', '70.8', undefined, app.clock.getTime());
+
+  expect((await getSurfaces()).reply).toBe('Synced. Your hub is up to date.');
+});

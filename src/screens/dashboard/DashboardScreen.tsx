@@ -12,7 +12,7 @@ import { useAppMode, useLocalizer } from '@/data/runtime';
 import type { PlainTranslationKey } from '@/i18n/translation';
 import { METRICS } from '@/metrics/catalog';
 import { HubDashboardCard } from '@/screens/hub/HubDashboardCard';
-import { useManualSync } from '@/screens/shared/useManualSync';
+import { useManualSync } from '@/screens/shared/syncActions';
 import { useIsLargeText } from '@/theme/textScale';
 import { useTheme } from '@/theme/theme';
 import { SPACING } from '@/theme/tokens';

@@ -13,7 +13,7 @@ import { Skeleton } from '@/components/core/Skeleton';
 import { Section } from '@/components/layout/Section';
 import { useLogEntries } from '@/data/log';
 import { getMetric, type MetricDef } from '@/metrics/catalog';
-import { formatLogMessage } from '@/screens/shared/formatLogMessage';
+import { formatLogMessage } from '@/screens/log/logEntries';
 import type { SyncLogEntry } from '@/stores/logStore';
 import { SIZES } from '@/theme/tokens';
 import { getCachedDayStart } from '@/time/days';

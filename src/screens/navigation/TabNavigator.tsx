@@ -12,9 +12,6 @@ import { useIsEntitled } from '@/data/entitlement';
 import { useLocalizer, useSyncContext } from '@/data/runtime';
 import { useSyncStatusValue } from '@/data/syncStatus';
 import { useOpenPaywall, useUnlockedAction } from '@/screens/shared/proGate';
-
-import { useManualSync } from '../shared/useManualSync';
-import { useProGate } from '@/screens/shared/proGate';
 import { useManualSync } from '@/screens/shared/syncActions';
 
 const TABS = [
