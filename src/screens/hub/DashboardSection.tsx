@@ -1,25 +1,29 @@
-import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
+import Workflow from 'lucide-react-native/icons/workflow';
 import type { ReactElement } from 'react';
 
 import { ListGroup } from '@/components/core/ListGroup';
-import { ListRow } from '@/components/core/ListRow';
 import { Section } from '@/components/layout/Section';
+import { useIsDashboardOnHub } from '@/data/hubDashboard';
 import { useLocalizer } from '@/data/runtime';
+import { NavigationRow } from '@/screens/shared/navigation';
 
-import { DashboardActions } from './DashboardActions';
+import { DashboardCard } from './DashboardCard';
 
+/** What the app can add to the hub: the dashboard and the automations. */
 export function DashboardSection(): ReactElement {
   const { translate } = useLocalizer();
+  const isOnHub = useIsDashboardOnHub();
   return (
-    <Section title={translate('hubSettings.dashboard.title')}>
+    <Section title={translate('hubDashboard.title')}>
+      <DashboardCard title={translate('hubDashboard.heading')} isOnHub={isOnHub} />
       <ListGroup>
-        <ListRow
-          icon={LayoutDashboard}
-          iconColor="hub"
-          title={translate('hubSettings.dashboard.heading')}
-          subtitle={translate('hubSettings.dashboard.description')}
+        <NavigationRow
+          href="/settings/automations"
+          icon={Workflow}
+          iconColor="vitals"
+          title={translate('automations.title')}
+          subtitle={translate('automations.summary')}
         />
-        <DashboardActions />
       </ListGroup>
     </Section>
   );

@@ -1,46 +1,37 @@
-import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 
 import { IconButton } from '@/components/core/IconButton';
-import { ListGroup } from '@/components/core/ListGroup';
-import { ListRow } from '@/components/core/ListRow';
-import { usePushState } from '@/data/metrics';
+import { useMetricSelection, usePushState } from '@/data/metrics';
 import { usePreference } from '@/data/preferences';
-import { useLocalizer, useSyncContext } from '@/data/runtime';
+import { useAppMode, useLocalizer } from '@/data/runtime';
 import { useSavePreferences } from '@/screens/shared/userActions';
 
-import { DashboardActions } from './DashboardActions';
+import { DashboardCard } from './DashboardCard';
 
 /** Offers the hub dashboard from the first delivered push until the user dismisses it. */
 export function HubDashboardCard(): ReactElement | null {
   const { translate } = useLocalizer();
-  const context = useSyncContext();
+  const mode = useAppMode();
   const isDismissed = usePreference('isHubDashboardCardDismissed');
   const savePreferences = useSavePreferences();
-  const sensorCount = usePushState(
-    ({ deliveries }) =>
-      context.selectionStore.getState().pushedMetrics.filter(({ key }) => deliveries[key]).length,
+  const { pushedMetrics } = useMetricSelection();
+  const metricCount = usePushState(
+    ({ deliveries }) => pushedMetrics.filter(({ key }) => deliveries[key]).length,
   );
-  if (context.mode !== 'connected' || isDismissed || sensorCount === 0) return null;
+  if (mode !== 'connected' || isDismissed || metricCount === 0) return null;
 
   return (
-    <ListGroup>
-      <ListRow
-        icon={LayoutDashboard}
-        iconColor="hub"
-        title={translate('hubSettings.dashboard.sensorCount', { count: sensorCount })}
-        subtitle={translate('hubSettings.dashboard.description')}
-        control={
-          <IconButton
-            variant="plain"
-            icon={X}
-            label={translate('hubSettings.dashboard.dismiss')}
-            onPress={() => savePreferences({ isHubDashboardCardDismissed: true })}
-          />
-        }
-      />
-      <DashboardActions />
-    </ListGroup>
+    <DashboardCard
+      title={translate('hubDashboard.metricCount', { count: metricCount })}
+      control={
+        <IconButton
+          variant="plain"
+          icon={X}
+          label={translate('hubDashboard.dismiss')}
+          onPress={() => savePreferences({ isHubDashboardCardDismissed: true })}
+        />
+      }
+    />
   );
 }

@@ -1,13 +1,14 @@
 export const hubDashboard = {
   title: 'On your hub',
-  sensorCount: {
-    one: '{{count}} sensor is on your hub',
-    other: '{{count}} sensors are on your hub',
+  metricCount: {
+    one: '{{count}} metric is on your hub',
+    other: '{{count}} metrics are on your hub',
   },
   heading: 'See your health at home',
   description: 'Get a ready-made Home Assistant dashboard of your metrics.',
   add: 'Add to Home Assistant',
   copy: 'Copy dashboard',
+  copying: 'Copying…',
   openHub: 'Open Home Assistant',
   dismiss: 'Dismiss',
   added: 'Dashboard added',
@@ -43,4 +44,5 @@ export const hubDashboard = {
     },
   },
   viewTitle: 'Health',
+  boundTile: '{{metric}} ({{binding}})',
 } as const;

@@ -6,40 +6,41 @@ import { Button } from '@/components/core/Button';
 import { ListGroup } from '@/components/core/ListGroup';
 import { ListRow } from '@/components/core/ListRow';
 import { SelectionMark } from '@/components/core/SelectionMark';
-import { useLocalizer } from '@/data/runtime';
-
-import { useOpenHub } from './useOpenHub';
+import { useAppMode, useLocalizer } from '@/data/runtime';
+import { useOpenHub } from '@/screens/hub/useOpenHub';
 
 const STEP_NAMES = ['create', 'edit', 'paste'] as const;
 
-interface DashboardCopiedSheetProps {
+interface CopiedSheetProps {
+  /** The translations that describe what was copied. */
+  namespace: 'automations' | 'hubDashboard';
   isVisible: boolean;
   onClose: () => void;
 }
 
-/** Says where to paste the dashboard. */
-export function DashboardCopiedSheet({
-  isVisible,
-  onClose,
-}: DashboardCopiedSheetProps): ReactElement {
+/** Shows where to paste copied YAML on the hub. */
+export function CopiedSheet({ namespace, isVisible, onClose }: CopiedSheetProps): ReactElement {
   const { translate } = useLocalizer();
   const openHub = useOpenHub();
+  const isDemo = useAppMode() === 'demo';
 
   return (
     <BottomSheet
       isVisible={isVisible}
-      title={translate('hubSettings.dashboard.copied')}
+      title={translate(`${namespace}.copied`)}
       closeLabel={translate('common.close')}
       onClose={onClose}
       footer={
-        <Button
-          icon={ArrowUpRight}
-          label={translate('hubSettings.dashboard.open')}
-          onPress={() => {
-            onClose();
-            openHub();
-          }}
-        />
+        isDemo ? undefined : (
+          <Button
+            icon={ArrowUpRight}
+            label={translate('hubDashboard.openHub')}
+            onPress={() => {
+              onClose();
+              openHub();
+            }}
+          />
+        )
       }
     >
       <ListGroup>
@@ -47,8 +48,8 @@ export function DashboardCopiedSheet({
           <ListRow
             key={name}
             leading={<SelectionMark isSelected position={index + 1} />}
-            title={translate(`hubSettings.dashboard.steps.${name}.title`)}
-            subtitle={translate(`hubSettings.dashboard.steps.${name}.hint`)}
+            title={translate(`${namespace}.steps.${name}.title`)}
+            subtitle={translate(`${namespace}.steps.${name}.hint`)}
           />
         ))}
       </ListGroup>
