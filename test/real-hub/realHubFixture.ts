@@ -8,6 +8,13 @@ import type { FakeHub } from '../../dev/hub/FakeHub';
 import { TestApp } from '../support/TestApp';
 import { RealHub } from './RealHub';
 
+export const TRANSPORTS = ['states'] as const;
+
+interface SetupOptions {
+  transport?: (typeof TRANSPORTS)[number];
+  personName?: string;
+}
+
 const CLOCK_TICK_MS = 10;
 const START_HOUR = 11;
 
@@ -55,7 +62,7 @@ export class RealHubApp extends TestApp {
   }
 
   /** Connects as the administrator, enables `metricKeys`, and waits for the first sync run. */
-  async setUpSync(metricKeys: readonly MetricKey[], { personName }: { personName?: string } = {}) {
+  async setUpSync(metricKeys: readonly MetricKey[], { personName }: SetupOptions = {}) {
     await this.startSetup();
     if (personName) await this.context.household.setPersonName(personName);
     await this.runtime.completeSetup(metricKeys);
