@@ -1,1 +1,1 @@
-export { HistoryScreen as default } from '@/screens/history/HistoryScreen';
+export { StatisticsScreen as default } from '@/screens/statistics/StatisticsScreen';

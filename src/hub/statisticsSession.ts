@@ -1,7 +1,5 @@
 import { z } from 'zod';
 
-import type { Interval } from '@/time/intervals';
-
 import type { HubSocket } from './hubSocket';
 
 export interface StatisticMetadata {
@@ -44,8 +42,8 @@ export interface StatisticsSession {
   importRows(metadata: StatisticMetadata, rows: readonly StatisticRow[]): Promise<void>;
   /** Returns null when the hub has no such statistic. */
   getMetadata(statisticId: string): Promise<StatisticMetadata | null>;
-  /** Returns the rows of a `total` statistic that start inside `interval`, oldest first. */
-  listTotalRows(statisticId: string, interval: Interval): Promise<TotalRow[]>;
+  /** Returns the rows from `startTime` on, oldest first. */
+  listRows(statisticId: string, startTime: number): Promise<StatisticRow[]>;
   /** Closes the socket. Pending calls reject with `cancelled`. */
   close(): void;
 }
@@ -71,11 +69,27 @@ const metadataListSchema = z.array(
     })),
 );
 
-/** A statistic without rows in the period has no key. */
+const totalRowSchema = z
+  .object({ start: z.number(), sum: z.number() })
+  .transform(({ start, sum }): TotalRow => ({ startTime: start, sum }));
+
+const measurementRowSchema = z
+  .object({ start: z.number(), min: z.number(), mean: z.number(), max: z.number() })
+  .transform(({ start, ...values }): MeasurementRow => ({ startTime: start, ...values }));
+
+/** A statistic without rows in the period has no key. A row of neither kind is null. */
 const rowsByStatisticIdSchema = z.record(
   z.string(),
-  z.array(z.object({ start: z.number(), sum: z.number().nullish() })),
+  z.array(z.union([totalRowSchema, measurementRowSchema]).nullable().catch(null)),
 );
+
+/** Includes the rows that a phone with a wrong clock dated in the future. */
+const MAX_ROW_TIME = Date.UTC(2100, 0);
+
+/** Returns "vitalume:health_steps" for "sensor.health_steps". */
+export function getStatisticId(entityId: string): string {
+  return entityId.replace(/^\w+\./, 'vitalume:');
+}
 
 export function createStatisticsSession(socket: HubSocket): StatisticsSession {
   return {
@@ -94,20 +108,17 @@ export function createStatisticsSession(socket: HubSocket): StatisticsSession {
       return metadata ?? null;
     },
 
-    async listTotalRows(statisticId, interval) {
+    async listRows(statisticId, startTime) {
       const command = {
         type: 'recorder/statistics_during_period',
         statistic_ids: [statisticId],
-        start_time: new Date(interval.startTime).toISOString(),
-        end_time: new Date(interval.endTime).toISOString(),
+        start_time: new Date(startTime).toISOString(),
+        end_time: new Date(MAX_ROW_TIME).toISOString(),
         period: 'hour',
-        types: ['sum'],
+        types: ['min', 'mean', 'max', 'sum'],
       };
       const rowsByStatisticId = await socket.sendCommand(command, rowsByStatisticIdSchema);
-      const rows = rowsByStatisticId[statisticId] ?? [];
-      return rows.flatMap(({ start, sum }) =>
-        typeof sum === 'number' ? { startTime: start, sum } : [],
-      );
+      return rowsByStatisticId[statisticId]?.filter((row) => row !== null) ?? [];
     },
 
     close: () => socket.close(),

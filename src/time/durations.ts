@@ -17,3 +17,12 @@ export function getAge(time: number, now: number): Age {
   if (ageMs < DAY_MS) return { unit: 'hours', count: Math.floor(ageMs / HOUR_MS) };
   return { unit: 'days', count: Math.floor(ageMs / DAY_MS) };
 }
+
+/** A time in the future counts as elapsed, because it was stored by a clock that was ahead. */
+export function hasElapsed(
+  since: number | null | undefined,
+  durationMs: number,
+  now: number,
+): boolean {
+  return since === null || since === undefined || since > now || now - since >= durationMs;
+}

@@ -48,8 +48,26 @@ export function getImportState() {
   return app.context.statisticsStore.getState();
 }
 
-export function getHandshakeCount() {
-  return hub.requests.filter(({ path }) => path === '/api/websocket').length;
+/** Returns whether an attempt has started at the clock's current time. */
+export function hasStartedAttempt() {
+  return getImportState().lastAttemptAt === app.clock.getTime();
+}
+
+export function getImportCommands() {
+  return hub.socketMessages.filter(({ type }) => type === 'recorder/import_statistics');
+}
+
+export function removeAdministratorRights() {
+  app.runtime.connectionStore.setState(({ connection }) => ({
+    connection: connection && { ...connection, isAdministrator: false },
+  }));
+}
+
+/** Returns a function that lists the metrics of the hourly queries made since this call. */
+export function spyOnHourlyQueries() {
+  const { mock } = jest.spyOn(app.healthStore, 'queryStatistics');
+  return () =>
+    mock.calls.filter(([, query]) => query.bucketSize === 'hour').map(([{ key }]) => key);
 }
 
 /** Makes the next hourly query of `metricKey` never settle. Resolves when that query starts. */
