@@ -4,6 +4,7 @@ import { isPushEnabled } from '@/stores/metricStore';
 import type { SyncDependencies } from './dependencies';
 import type { SyncEngine } from './engine';
 import { findPushConflict, type PushConflict } from './entityRules';
+import { resetImportResults } from './statistics/checkpoints';
 
 /** An action that returns a conflict has changed nothing. */
 export interface MetricActions {
@@ -71,6 +72,7 @@ export function createMetricActions(
       await pushQueue.saveState();
       await metricStore.commitChange(() => ({ entityOwnership: {} }));
       await statusStore.commitChange(statusStore.getInitialState);
+      await resetImportResults(dependencies.statisticsStore);
     },
   };
 }

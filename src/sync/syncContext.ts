@@ -24,10 +24,7 @@ import { createMetricActions, type MetricActions } from './metrics';
 import { PushQueue } from './push/pushQueue';
 import { HEALTH_QUERY_KEY } from './queryKeys';
 import { createSelectionStore } from './selection';
-import {
-  createStatisticsImporter,
-  type StatisticsImporter,
-} from './statistics/createStatisticsImporter';
+import { createStatisticsImporter, type StatisticsImporter } from './statistics/importer';
 import { createStatusMonitor, type StatusMonitor } from './status';
 
 /** The stores, the engine and the actions over one health store and one hub. */

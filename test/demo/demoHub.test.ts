@@ -65,7 +65,7 @@ describe('the statistics of the demo hub', () => {
 
     await completeRequest(session.importRows(metadata, [{ startTime: HOUR_MS, sum: 250 }]));
 
-    const rows = await session.listTotalRows(statisticId, { startTime: 0, endTime: 2 * HOUR_MS });
+    const rows = await session.listRows(statisticId, 0);
     expect(rows.map((row) => row.sum)).toEqual([100, 250]);
   });
 });

@@ -6,7 +6,6 @@ import { connect } from './en/connect';
 import { dashboard } from './en/dashboard';
 import { device } from './en/device';
 import { format } from './en/format';
-import { history } from './en/history';
 import { household } from './en/household';
 import { hubDashboard } from './en/hubDashboard';
 import { hubEntity } from './en/hubEntity';
@@ -25,6 +24,7 @@ import { permissions } from './en/permissions';
 import { replies } from './en/replies';
 import { settings } from './en/settings';
 import { shortcuts } from './en/shortcuts';
+import { statistics } from './en/statistics';
 import { syncCheck } from './en/syncCheck';
 import { syncStatus } from './en/syncStatus';
 import { watch } from './en/watch';
@@ -40,7 +40,7 @@ export const en = {
   dashboard,
   device,
   format,
-  history,
+  statistics,
   household,
   hubDashboard,
   hubEntity,
