@@ -13,10 +13,10 @@ import {
 } from '@/automations/hubDashboard';
 import { formatHubYaml } from '@/automations/hubYaml';
 import { formatPersonalTitle } from '@/automations/personalNames';
+import { getStatisticId } from '@/hub/statisticsSession';
 import { getSensor, getSensorKeys } from '@/metrics/sensors';
 import type { ActiveContext } from '@/runtime/contextManager';
 import { getActiveBindings } from '@/sync/selection';
-import { getStatisticId } from '@/sync/statistics/statisticId';
 import type { SyncContext } from '@/sync/syncContext';
 import { SECOND_MS } from '@/time/durations';
 
