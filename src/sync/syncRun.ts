@@ -7,7 +7,7 @@ import { type MetricDef, type MetricKey, METRICS } from '@/metrics/catalog';
 import { getSensor, getSensorKeys } from '@/metrics/sensors';
 import type { ReadOutcome } from '@/stores/pushStores';
 import type { SyncTrigger } from '@/stores/statusStore';
-import { MINUTE_MS } from '@/time/durations';
+import { hasElapsed, MINUTE_MS } from '@/time/durations';
 
 import type { SyncDependencies } from './dependencies';
 import { pullBinding, type PullOutcome } from './pull/pullBindings';
@@ -50,11 +50,6 @@ export interface RunOutcomes {
 
 /** The result of the command "Push metric". */
 export type PushOutcome = Exclude<ReadOutcome, 'read'> | PushResult['status'] | 'fromHub';
-
-/** A time in the future counts as elapsed, because it was stored by a clock that was ahead. */
-function hasElapsed(since: number | null | undefined, durationMs: number, now: number): boolean {
-  return since === null || since === undefined || since > now || now - since >= durationMs;
-}
 
 /** Returns whether a run for changed metrics has to be a full run. */
 export function isFullRunDue({

@@ -76,8 +76,18 @@ describe.each(LANGUAGE_CODES.filter((code) => code !== 'en'))('the %s translatio
 });
 
 describe.each(LANGUAGE_CODES)('the %s messages', (language) => {
-  const { metric, hubEntity, hubSettings, replies, native, shortcuts, watch, navigation } =
-    LANGUAGES[language].messages;
+  const {
+    metric,
+    hubEntity,
+    hubDashboard,
+    hubError,
+    automations,
+    replies,
+    native,
+    shortcuts,
+    watch,
+    navigation,
+  } = LANGUAGES[language].messages;
 
   it('have every CLDR plural category', () => {
     const { pluralCategories } = new Intl.PluralRules(language).resolvedOptions();
@@ -111,8 +121,8 @@ describe.each(LANGUAGE_CODES)('the %s messages', (language) => {
 
   it('have no soft hyphen in text for the hub, Siri or native code', () => {
     const { metricNames, metricSynonyms, actions } = shortcuts;
-    const { viewTitle, personalViewTitle } = hubSettings.dashboard;
-    const hubMessages = [metric, hubEntity, viewTitle, personalViewTitle];
+    const { viewTitle, boundTile } = hubDashboard;
+    const hubMessages = [metric, hubEntity, hubError, viewTitle, boundTile, automations];
     const nativeMessages = [native, replies, metricNames, metricSynonyms, actions, watch.face];
 
     expect(JSON.stringify([hubMessages, nativeMessages])).not.toContain(SOFT_HYPHEN);

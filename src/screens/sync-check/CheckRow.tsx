@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import BatteryMedium from 'lucide-react-native/icons/battery-medium';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
@@ -10,17 +11,16 @@ import House from 'lucide-react-native/icons/house';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Button } from '@/components/core/Button';
 import { Icon } from '@/components/core/Icon';
-import { ListRow } from '@/components/core/ListRow';
+import { ListRow, ListRowLink } from '@/components/core/ListRow';
 import type { Action } from '@/components/core/PressableScale';
 import { useBackgroundSync, usePowerRestrictions } from '@/data/background';
 import { useLocalizer } from '@/data/runtime';
 import { useErrorToast } from '@/screens/shared/userActions';
 import { useStatusAction } from '@/screens/sync-status/statusActions';
-import { type ColorName, SPACING } from '@/theme/tokens';
+import type { ColorName } from '@/theme/tokens';
 
 import type { Check, CheckFix, CheckName } from './checks';
 
@@ -79,15 +79,7 @@ export function CheckRow({ name, result, detail, fix }: Check & { name: CheckNam
           </View>
         }
       />
-      {fixAction && (
-        <View style={styles.fix}>
-          <Button variant={result === 'failed' ? 'primary' : 'secondary'} {...fixAction} />
-        </View>
-      )}
+      {fixAction && <ListRowLink {...fixAction} trailingIcon={ChevronRight} />}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  fix: { paddingHorizontal: SPACING.cardPadding, paddingBottom: SPACING.cardPadding },
-});

@@ -1,13 +1,14 @@
 import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
-import type { ReactElement } from 'react';
+import CopyCheck from 'lucide-react-native/icons/copy-check';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/core/AppText';
 import { Button } from '@/components/core/Button';
 import { Card } from '@/components/core/Card';
+import { playSuccessHaptic } from '@/components/core/feedback';
 import { ListGroup } from '@/components/core/ListGroup';
-import { useShowToast } from '@/components/core/Toast';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { Footnote, Section } from '@/components/layout/Section';
 import { useBackgroundSync, usePowerRestrictions } from '@/data/background';
@@ -49,7 +50,7 @@ export function SyncCheckScreen(): ReactElement {
   const now = useNow(LAST_SYNC_RESOLUTION_MS);
   const runManualSync = useManualSync();
   const createReport = useDiagnosticReport();
-  const showToast = useShowToast();
+  const [wasCopied, setWasCopied] = useState(false);
   const showErrorOnFailure = useErrorToast();
 
   const checks = createChecks({
@@ -71,7 +72,8 @@ export function SyncCheckScreen(): ReactElement {
     if (!(await setStringAsync(report))) {
       throw new Error('The clipboard refused the diagnostic report');
     }
-    showToast({ message: translate('syncCheck.diagnostics.copied') });
+    setWasCopied(true);
+    playSuccessHaptic();
   }
 
   return (
@@ -90,8 +92,8 @@ export function SyncCheckScreen(): ReactElement {
       <RunTimeline runs={runs} now={now} />
       <Button
         variant="secondary"
-        icon={Copy}
-        label={translate('syncCheck.diagnostics.copy')}
+        icon={wasCopied ? CopyCheck : Copy}
+        label={translate(`syncCheck.diagnostics.${wasCopied ? 'copied' : 'copy'}`)}
         onPress={() => showErrorOnFailure(copyDiagnostics())}
       />
       <Footnote text={translate('syncCheck.diagnostics.footnote')} />

@@ -152,7 +152,7 @@ function HubStatusCard({ status }: { status: SyncStatus }): ReactElement {
       ) : (
         <LastSyncCaption lastSyncAt={status.lastSyncAt} />
       )}
-      <TextLink {...action} />
+      <TextLink {...action} align="flex-end" />
     </>
   );
   const badge = !hint && route && (

@@ -25,7 +25,7 @@ export const syncCheck = {
     backgroundDenied: 'Allow background access in Health Connect to sync while Vitalume is closed.',
     backgroundUnsupported: 'This phone shares health data only while Vitalume is open.',
     noRestrictions: 'None found',
-    noBackgroundRun: 'None yet. Your phone decides when it runs.',
+    noBackgroundRun: 'None yet. Your phone picks the time.',
     backgroundStalled: {
       one: 'None for {{count}} hour. Don’t force-quit Vitalume, and allow it to run in the background.',
       other:
