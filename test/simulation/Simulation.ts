@@ -1,43 +1,74 @@
+import { setImmediate } from 'node:timers/promises';
+
+import type { Command, Reply } from '@/commands/commandSchema';
+import { HubError } from '@/hub/HubError';
 import { MINUTE_MS, SECOND_MS } from '@/time/durations';
 
 import type { FakeHub } from '../../dev/hub/FakeHub';
-import type { SampleInput } from '../support/FakeHealthStore';
+import { startFakeHub } from '../../dev/hub/startFakeHub';
+import { ADMIN_TOKEN } from '../../dev/hub/tokens';
+import { FakeClock } from '../support/FakeClock';
 import { TestApp } from '../support/TestApp';
 import { waitUntil } from '../support/waitUntil';
-import type { HUB_FAULTS, SimulationEvent } from './eventArbitrary';
+import type { SimulationEvent } from './events';
+import { ReadingModel, SAMPLED_METRIC_KEYS, type SampledMetricKey } from './ReadingModel';
+import { SimulatedHub } from './SimulatedHub';
 
-const FORCED_STATUSES: Record<string, number> = {
-  unavailable: 503,
-  unauthorized: 401,
-  rejected: 422,
-};
+export type Transport = 'states' | 'device';
 
-/** Each hub sensor value is unique and at least this, above every value recorded on the phone. */
-export const MIN_SENSOR_VALUE = 100;
+const MAX_FOLLOW_UP_RUN_COUNT = 3;
 
-/** Applies events to a real runtime, and records the phone's samples for the invariants. */
+/** Starts a hub and an app that has Pro, is connected and has two bindings. */
+export async function startSimulation(transport: Transport) {
+  let getHubTime = () => new FakeClock().getTime();
+  const simulation = new Simulation(await startFakeHub({ getTime: () => getHubTime() }), transport);
+  getHubTime = () => simulation.app.clock.getTime() - simulation.clockOffsetMs;
+
+  await simulation.app.waitUntilIdle();
+  await simulation.applyEvent({ type: 'setProRevoked', isRevoked: false });
+  await simulation.applyEvent({ type: 'connectHub' });
+  return simulation;
+}
+
+/** Applies events to a real runtime, and records what the invariants compare it with. */
 export class Simulation {
   readonly app: TestApp;
-  readonly samples: (SampleInput & { deleteSample: () => void })[] = [];
-  sensorValue = MIN_SENSOR_VALUE;
-  private isProcessDead = false;
+  readonly hub: SimulatedHub;
+  readonly readings: ReadingModel;
+  readonly deniedMetricKeys = new Set<SampledMetricKey>();
+  /** The values of the bound sensors since the bindings were last deleted or paused. */
+  boundValues: number[] = [];
+  /** The reply to the last event, if that was a command. */
+  reply: Reply | null = null;
+  /** How far the phone's clock is ahead of the hub's. */
+  clockOffsetMs = 0;
+  isDeviceLocked = false;
+  private hasProcessEnded = false;
+  private sampleCount = 0;
 
-  constructor(hub: FakeHub) {
+  constructor(
+    hub: FakeHub,
+    private readonly transport: Transport,
+  ) {
     this.app = new TestApp(hub);
-    this.setSensorStates(String(this.sensorValue));
+    this.hub = new SimulatedHub(hub);
+    this.readings = new ReadingModel(this.app.clock);
   }
 
   /** Applies `event` and waits for the sync runs that it causes. */
   async applyEvent(event: SimulationEvent) {
+    this.reply = null;
     try {
       await this.executeEvent(event);
     } catch (error) {
       // An action may reject while storage or the hub fails; the user then sees an error.
-      if (!/Cannot (write|remove) key|Hub request failed/.test(String(error))) throw error;
+      const isExpected = error instanceof HubError || /StorageError|Cannot (write|remove) key/.test(String(error));
+ if (!isExpected) throw error;
     }
     await this.waitUntilSettled();
-    if (this.isProcessDead) {
-      this.isProcessDead = false;
+    if (this.hasProcessEnded) {
+      this.hasProcessEnded = false;
+      this.reply = null;
       await this.app.restartProcess();
       await this.waitUntilSettled();
     }
@@ -47,60 +78,85 @@ export class Simulation {
   async stopFaults() {
     this.app.keyValueStorage.interceptWrite = undefined;
     await this.applyEvent({ type: 'setStorageFull', isFull: false });
-    // Offline, these start no request, so exactly one sync run follows the last fault.
-    await this.applyEvent({ type: 'setOffline', isOffline: true });
-    await this.applyEvent({ type: 'setHubFault', fault: 'none' });
-    await this.applyEvent({ type: 'setDeviceLocked', isLocked: false });
-    await this.applyEvent({ type: 'setDemoMode', isOn: false });
-    await this.applyEvent({ type: 'setPro', isPro: true });
+    await this.applyEvent({ type: 'setHubFault', fault: null });
+    await this.applyEvent({ type: 'setProRevoked', isRevoked: false });
     await this.applyEvent({ type: 'connectHub' });
-    this.app.networkMonitor.networkName = 'homeWifi';
+    // Offline, these start no request, so one sync run has to recover from all of them.
+    await this.applyEvent({ type: 'setOffline', isOffline: true });
+    await this.applyEvent({ type: 'setClockOffset', offsetMs: 0 });
+    await this.applyEvent({ type: 'setDeviceLocked', isLocked: false });
+    await this.applyEvent({ type: 'setForeground', isForeground: true });
+    for (const metricKey of this.deniedMetricKeys) {
+      await this.applyEvent({ type: 'setAccessDenied', metricKey, isDenied: false });
+    }
+    await this.applyEvent({ type: 'changeSensors' });
+    await this.applyEvent({ type: 'setOffline', isOffline: false });
+    // Only the user ends a pause or repeats a push that the hub has refused.
+    if (['unauthorized', 'failed'].includes(this.app.getStatus().code)) {
+      await this.applyEvent({ type: 'runSync', trigger: 'manual' });
+    }
   }
 
   private async executeEvent(event: SimulationEvent) {
-    const { app } = this;
+    const { app, hub, readings } = this;
     switch (event.type) {
-      case 'addSample': {
-        const time = app.clock.getTime() - event.ageMs;
-        const sample = {
-          metricKey: event.metricKey,
-          value: event.value,
-          startTime: time,
-          endTime: time,
-        };
-        return this.samples.push({ ...sample, deleteSample: app.healthStore.addSample(sample) });
-      }
+      case 'addSample':
+        return this.addSample(event.metricKey, event.value, event.ageMs);
       case 'deleteSample':
-        return this.samples.splice(-1 - event.indexFromEnd, 1)[0]?.deleteSample();
+        return readings.samples.splice(-1 - event.indexFromEnd, 1)[0]?.deleteSample();
+      case 'setAccessDenied':
+        this.deniedMetricKeys[event.isDenied ? 'add' : 'delete'](event.metricKey);
+        return app.healthStore.setAccessDenied(event.metricKey, event.isDenied);
+
       case 'changeSensors':
-        app.clock.advanceTime(2 * MINUTE_MS);
-        return this.setSensorStates(String(++this.sensorValue));
+        await this.advanceTime(2 * MINUTE_MS);
+        this.boundValues.push(++hub.sensorValue);
+        return hub.setSensorStates(String(hub.sensorValue));
       case 'setHubFault':
-        return this.setHubFault(event.fault);
+        // REST states cannot tell the hub from another host on a home network.
+        return (
+          (event.fault !== 'otherHost' || this.transport === 'device') && hub.setFault(event.fault)
+        );
       case 'restartHub':
-        app.hub.restart();
-        this.setSensorStates('unavailable');
-        app.clock.advanceTime(2 * MINUTE_MS);
-        return this.setSensorStates(String(this.sensorValue));
-      case 'runSync':
-        return void app.context.engine.runSync(event.trigger);
-      case 'resumeSync':
-        return void app.context.engine.runSync('manual');
+        return this.restartHub();
+      case 'crashHub':
+        await this.advanceTime(2 * MINUTE_MS);
+        return hub.restart('crash');
+
       case 'advanceTime':
         return app.clock.advanceTime(event.durationMs);
-      case 'scheduleProcessDeath':
-        return this.scheduleProcessDeath(event.writeCount, event.isWriteApplied);
+      case 'setClockOffset':
+        app.clock.advanceTime(event.offsetMs - this.clockOffsetMs);
+        this.clockOffsetMs = event.offsetMs;
+        return readings.recordClockSetting();
       case 'setTimeZone':
-        return app.clock.setTimeZone(event.timeZone);
+        app.clock.setTimeZone(event.timeZone);
+        return readings.recordClockSetting();
       case 'setDeviceLocked':
+        this.isDeviceLocked = event.isLocked;
         return app.healthStore.setDeviceLocked(event.isLocked);
       case 'setOffline':
         return app.networkMonitor.setNetwork(event.isOffline ? 'offline' : 'homeWifi');
       case 'setStorageFull':
         app.keyValueStorage.canWrite = !event.isFull;
         return;
-      case 'setPro':
-        app.billing.ownership = event.isPro ? 'owned' : 'revoked';
+      case 'setForeground':
+        return app.appState.setForeground(event.isForeground);
+      case 'scheduleProcessDeath':
+        return this.scheduleProcessDeath(event.writeCount, event.isWriteApplied);
+
+      case 'runSync':
+        readings.recordSync();
+        return void app.context.engine.runSync(event.trigger);
+      case 'runSyncCommand':
+        readings.recordSync();
+        return this.runCommand({ name: 'runSync' });
+      case 'runPushCommand':
+        return this.runCommand({ name: 'pushMetric', metricKey: event.metricKey });
+      case 'setPushEnabled':
+        return this.setPushEnabled(event.metricKey, event.isEnabled);
+      case 'setProRevoked':
+        app.billing.ownership = event.isRevoked ? 'revoked' : 'owned';
         return app.runtime.restorePurchases();
       case 'setDemoMode':
         return event.isOn !== (app.context.mode === 'demo') && app.runtime.setDemoMode(event.isOn);
@@ -113,23 +169,60 @@ export class Simulation {
 
   /** The demo hub responds only as the clock advances, so its run stays active across events. */
   private async waitUntilSettled() {
-    const { mode } = await this.app.runtime.waitForContext();
-    this.app.clock.advanceTime(SECOND_MS);
-    if (mode !== 'demo') await this.app.waitUntilIdle();
+    const { app } = this;
+    const { mode } = await app.runtime.waitForContext();
+    // The run for a change notification starts within a second, and a pull causes another.
+    for (let runCount = 0; runCount < MAX_FOLLOW_UP_RUN_COUNT; runCount += 1) {
+    app.clock.advanceTime(SECOND_MS);
+    await setImmediate();
+    if (mode !== 'demo') await app.waitUntilIdle();
+    if (!app.getStatus().isSyncing) break;
+    }
+    await app.runtime.waitForWatchSnapshot();
+    this.readings.recordClockState();
+    if (mode !== 'demo' && !this.hasActiveBindings()) this.boundValues = [];
   }
 
-  private setSensorStates(state: string) {
-    const { hub, clock } = this.app;
-    hub.setEntity('sensor.scale', state, { unit_of_measurement: 'kg' }, clock.getTime());
-    hub.setEntity('sensor.bottle', state, { unit_of_measurement: 'mL' }, clock.getTime());
+  private async advanceTime(durationMs: number) {
+    this.app.clock.advanceTime(durationMs);
+    await this.waitUntilSettled();
   }
 
-  private setHubFault(fault: (typeof HUB_FAULTS)[number]) {
-    const { hub } = this.app;
-    hub.setForcedStatus(FORCED_STATUSES[fault] ?? null);
-    hub.setConnectionDropped(fault === 'connectionDropped');
-    hub.setResponseDropped(fault === 'responseDropped');
-    hub.setLoginPage(fault === 'loginPage');
+  private hasActiveBindings() {
+    const { bindingStore, isAllowed } = this.app.context;
+    return isAllowed('bindings') && bindingStore.getState().bindings.length === 2;
+  }
+
+  /** The bound sensors are unavailable until their integration has started. */
+  private async restartHub() {
+    const { state } = this.app.hub.getEntity('sensor.scale')!;
+    this.hub.restart('restart');
+    this.hub.setSensorStates('unavailable');
+    await this.advanceTime(2 * MINUTE_MS);
+    this.hub.setSensorStates(state);
+  }
+
+  private addSample(metricKey: SampledMetricKey, value: number, ageMs: number) {
+    // Subtracting the count makes each time unique, so that one sample is the latest.
+    const time = this.app.clock.getTime() - ageMs - ++this.sampleCount;
+    const deleteSample = this.app.healthStore.addSample({
+      metricKey,
+      value,
+      startTime: time,
+      endTime: time,
+    });
+    this.readings.samples.push({ metricKey, value, time, deleteSample });
+  }
+
+  private async runCommand(command: Command) {
+    if (this.app.context.mode === 'demo') return;
+    this.reply = await this.app.companionBridge.runCommand(command);
+  }
+
+  private async setPushEnabled(metricKey: SampledMetricKey, isEnabled: boolean) {
+    const { mode, metrics } = this.app.context;
+    if (mode !== 'connected') return;
+    await (isEnabled ? metrics.enablePushes([metricKey]) : metrics.disablePushes([metricKey]));
   }
 
   /** Ends the process during the storage write that follows `writeCount` others. */
@@ -139,7 +232,7 @@ export class Simulation {
     keyValueStorage.interceptWrite = (applyWrite) => {
       if (remainingCount-- > 0) return applyWrite();
       if (isWriteApplied) applyWrite();
-      this.isProcessDead = true;
+      this.hasProcessEnded = true;
       keyValueStorage.canWrite = false;
       secureStorage.canWrite = false;
       void this.app.context.stopContext();
@@ -152,16 +245,25 @@ export class Simulation {
     const releaseRequests = hub.holdRequests();
     const requestCount = hub.requests.length;
     let hasRunEnded = context.mode === 'demo';
-    void context.engine.runSync('manual').then(() => (hasRunEnded = true));
+    void context.engine.runSync('backgroundTask').then(() => (hasRunEnded = true));
     await waitUntil(() => hasRunEnded || hub.requests.length > requestCount);
-    await runtime.disconnectHub().finally(releaseRequests);
+    const disconnection = runtime.disconnectHub();
+    releaseRequests();
+    await disconnection;
   }
 
   /** Performs the steps of connecting and binding that are missing. */
   private async completeConnection() {
     const { app } = this;
-    if (app.context.mode !== 'connected' || !app.getSetting('steps').pushEnabled) {
-      await app.connectHub(['steps', 'weight', 'blood_oxygen', 'water']);
+    // Test has no secret with which to recognize the hub, so users connect at home.
+    if (this.hub.otherHub) return;
+    if (app.context.mode === 'demo') await app.runtime.setDemoMode(false);
+    if (app.context.mode !== 'connected' || !app.getSetting('water').pushEnabled) {
+      app.networkMonitor.setNetwork('homeWifi');
+      await app.acceptDisclaimer();
+      await app.runtime.connectHub({ kind: 'local', baseUrl: app.hub.url, token: ADMIN_TOKEN });
+      await app.context.household.claimEntities();
+      await app.runtime.completeSetup([...SAMPLED_METRIC_KEYS, 'water']);
     }
     if (app.context.bindingStore.getState().bindings.length === 2) return;
     await app.saveBinding({ entityId: 'sensor.scale' });

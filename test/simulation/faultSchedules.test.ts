@@ -1,53 +1,23 @@
 import fc from 'fast-check';
+import { WebSocket } from 'ws';
 
-import { startFakeHub } from '../../dev/hub/startFakeHub';
-import { eventArbitrary, type SimulationEvent } from './eventArbitrary';
-import {
-  assertEachValueWrittenOnce,
-  assertHubHasCurrentReadings,
-  assertNoOwnSampleOnHub,
-  assertSecretsOnlyInKeychain,
-  isRequestForbidden,
-} from './invariants';
-import { Simulation } from './Simulation';
+import { eventArbitrary } from './events';
+import { runSchedule } from './schedule';
 
 const SCHEDULE_COUNT = Number(process.env.SIMULATION_SCHEDULES ?? 100);
 const SEED = Number(process.env.SIMULATION_SEED ?? 1);
 const TIMEOUT_PER_SCHEDULE_MS = 2000;
 
-async function runSchedule(simulation: Simulation, events: SimulationEvent[]) {
-  const { app } = simulation;
-  await app.waitUntilIdle();
-  await simulation.applyEvent({ type: 'setPro', isPro: true });
-  await simulation.applyEvent({ type: 'connectHub' });
+// Node 20 has no global WebSocket.
+Object.assign(globalThis, { WebSocket });
 
-  for (const event of events) {
-    const isForbidden = isRequestForbidden(simulation, event);
-    app.hub.clearRequests();
-    await simulation.applyEvent(event);
-
-    expect(isForbidden ? app.hub.requests : []).toEqual([]);
-    assertNoOwnSampleOnHub(simulation);
-    assertSecretsOnlyInKeychain(simulation);
-  }
-
-  await simulation.stopFaults();
-  await app.context.engine.runSync('manual');
-}
-
-it(
-  'converges after any schedule of faults, once they stop and one sync runs',
-  async () => {
+it.each(['states'] as const)(
+  'keeps every status true during any schedule of faults, and then converges, with the %s transport',
+  async (transport) => {
     const scheduleArbitrary = fc.array(eventArbitrary, { maxLength: 40, size: 'max' });
-    const property = fc.asyncProperty(scheduleArbitrary, async (events) => {
-      const hub = await startFakeHub();
-      const simulation = new Simulation(hub);
-      await runSchedule(simulation, events).finally(() => hub.close());
-
-      assertHubHasCurrentReadings(simulation);
-      assertEachValueWrittenOnce(simulation);
-      assertNoOwnSampleOnHub(simulation);
-    });
+    const property = fc.asyncProperty(scheduleArbitrary, (events) =>
+      runSchedule(transport, events),
+    );
 
     await fc.assert(property, { seed: SEED, numRuns: SCHEDULE_COUNT, includeErrorInReport: true });
   },
