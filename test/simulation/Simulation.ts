@@ -36,6 +36,8 @@ export class Simulation {
   readonly hub: SimulatedHub;
   readonly readings: ReadingModel;
   readonly deniedMetricKeys = new Set<SampledMetricKey>();
+  /** The metrics that "Push metric" was asked for since their push was turned off. */
+  readonly oneOffMetricKeys = new Set<SampledMetricKey>();
   /** The values of the bound sensors since the bindings were last deleted or paused. */
   boundValues: number[] = [];
   /** The reply to the last event, if that was a command. */
@@ -62,8 +64,9 @@ export class Simulation {
       await this.executeEvent(event);
     } catch (error) {
       // An action may reject while storage or the hub fails; the user then sees an error.
-      const isExpected = error instanceof HubError || /StorageError|Cannot (write|remove) key/.test(String(error));
- if (!isExpected) throw error;
+      const isExpected =
+        error instanceof HubError || /StorageError|Cannot (write|remove) key/.test(String(error));
+      if (!isExpected) throw error;
     }
     await this.waitUntilSettled();
     if (this.hasProcessEnded) {
@@ -152,6 +155,7 @@ export class Simulation {
         readings.recordSync();
         return this.runCommand({ name: 'runSync' });
       case 'runPushCommand':
+        this.oneOffMetricKeys.add(event.metricKey);
         return this.runCommand({ name: 'pushMetric', metricKey: event.metricKey });
       case 'setPushEnabled':
         return this.setPushEnabled(event.metricKey, event.isEnabled);
@@ -173,10 +177,10 @@ export class Simulation {
     const { mode } = await app.runtime.waitForContext();
     // The run for a change notification starts within a second, and a pull causes another.
     for (let runCount = 0; runCount < MAX_FOLLOW_UP_RUN_COUNT; runCount += 1) {
-    app.clock.advanceTime(SECOND_MS);
-    await setImmediate();
-    if (mode !== 'demo') await app.waitUntilIdle();
-    if (!app.getStatus().isSyncing) break;
+      app.clock.advanceTime(SECOND_MS);
+      await setImmediate();
+      if (mode !== 'demo') await app.waitUntilIdle();
+      if (!app.getStatus().isSyncing) break;
     }
     await app.runtime.waitForWatchSnapshot();
     this.readings.recordClockState();
@@ -222,7 +226,9 @@ export class Simulation {
   private async setPushEnabled(metricKey: SampledMetricKey, isEnabled: boolean) {
     const { mode, metrics } = this.app.context;
     if (mode !== 'connected') return;
+    const wasEnabled = this.app.getSetting(metricKey).pushEnabled;
     await (isEnabled ? metrics.enablePushes([metricKey]) : metrics.disablePushes([metricKey]));
+    if (wasEnabled) this.oneOffMetricKeys.delete(metricKey);
   }
 
   /** Ends the process during the storage write that follows `writeCount` others. */

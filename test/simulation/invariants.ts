@@ -60,12 +60,14 @@ export function assertOtherHostLearnsNothing({ hub: { otherHub } }: Simulation) 
 }
 
 /** Holds once the faults have stopped. */
-export function assertHubHasCurrentReadings({ app, hub, readings }: Simulation) {
+export function assertHubHasCurrentReadings({ app, hub, readings, oneOffMetricKeys }: Simulation) {
   const { code, pushStatuses } = app.getStatus();
   assert(['upToDate', 'outOfRange', 'earlierDate'].includes(code), `Sync ended with code=${code}`);
 
   for (const metricKey of SAMPLED_METRIC_KEYS) {
     const isEnabled = app.getSetting(metricKey).pushEnabled;
+    if (!isEnabled && oneOffMetricKeys.has(metricKey)) continue;
+
     const expectedValue = isEnabled ? Number(readings.getCurrentState(metricKey) ?? 0) : 0;
     const hasTraveledWest =
       pushStatuses[metricKey] === 'earlierDate' && readings.isDateLaterInKolkata();
@@ -103,5 +105,8 @@ export function assertNoPulledValueLost(simulation: Simulation) {
     assert(weights.includes(value), `Lost value=${value}, with weights=${weights}`);
   }
   const waterTotal = sum(listWrittenValues(simulation, 'water'));
-  assert(waterTotal >= boundValues.length, `Wrote only waterTotal=${waterTotal} for ${boundValues.length} increases`);
+  assert(
+    waterTotal >= boundValues.length,
+    `Wrote only waterTotal=${waterTotal} for ${boundValues.length} increases`,
+  );
 }

@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 
 import type { SimulationEvent } from './events';
 import {
-  assertEachValueWrittenOnce,
   assertHubHasCurrentReadings,
+  assertNoPulledValueInvented,
+  assertNoPulledValueLost,
   assertNoWithheldValueOnHub,
   assertOtherHostLearnsNothing,
   assertSecretsOnlyInKeychain,
@@ -27,6 +28,7 @@ async function runStep(simulation: Simulation, event: SimulationEvent) {
   const [request] = app.hub.requests;
   assert(!(isForbidden && request), `Sent a forbidden request with path=${request?.path}`);
   assertNoWithheldValueOnHub(simulation);
+  assertNoPulledValueInvented(simulation);
   assertSecretsOnlyInKeychain(simulation);
   assertOtherHostLearnsNothing(simulation);
   if (app.context.mode !== 'connected') return;
@@ -45,7 +47,8 @@ export async function runSchedule(transport: Transport, events: SimulationEvent[
     for (const event of events) await runStep(simulation, event);
     await simulation.stopFaults();
     assertHubHasCurrentReadings(simulation);
-    assertEachValueWrittenOnce(simulation);
+    assertNoPulledValueInvented(simulation);
+    assertNoPulledValueLost(simulation);
     assertNoWithheldValueOnHub(simulation);
   } finally {
     await simulation.app.hub.close();
