@@ -107,6 +107,7 @@ export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
   ): Promise<{ outcomes: Outcomes | null; failureCode: FailureCode | null }> {
     try {
       const outcomes = await steps();
+      await dependencies.metricStore.saveState();
       await pushQueue.saveState();
       await dependencies.bindingStore.saveState();
       return { outcomes, failureCode: outcomes.hubError?.code ?? null };

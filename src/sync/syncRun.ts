@@ -19,7 +19,7 @@ import {
   findConnectionError,
   getWaitingPushes,
   type PushResult,
-  saveResults,
+  recordResults,
   sendPushes,
 } from './push/sendStep';
 import { createTimestampState, getLocalDay } from './push/sensorStates';
@@ -170,7 +170,7 @@ export async function runFullSync(
   const pushes = ignoresBackoff ? getWaitingPushes(dependencies) : getDuePushes(dependencies);
   if (hubError?.policy.endsRun) {
     const pushResults = createFailedResults(pushes, hubError);
-    await saveResults(dependencies, pushResults);
+    await recordResults(dependencies, pushResults);
     return { pushResults, pullOutcomes: [], hubError };
   }
 

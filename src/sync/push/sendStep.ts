@@ -45,7 +45,7 @@ function recordError(
 }
 
 /** Applies `result` to the queue, and returns what the log says about it. */
-function recordResult(
+function applyResult(
   { pushQueue, metricStore }: SyncDependencies,
   result: PushResult,
 ): LogDetails | null {
@@ -66,16 +66,16 @@ function recordResult(
   }
 }
 
-/** Records and logs `results`. The log is written first, so that no delivery lacks its entry. */
-export async function saveResults(
+/** Writes only the log. If the process ends before the run saves the queue, the pushes are repeated. */
+export async function recordResults(
   dependencies: SyncDependencies,
   results: PushResult[],
 ): Promise<void> {
-  const { log, clock, pushQueue, metricStore } = dependencies;
+  const { log, clock } = dependencies;
   for (const result of results) {
     const { sensorKey, state } = result.push;
     const { metricKey } = getSensor(sensorKey);
-    const details = recordResult(dependencies, result);
+    const details = applyResult(dependencies, result);
     // Sleep's start and end are sent with its duration, whose entry stands for all three.
     const isImplied =
       metricKey === 'sleep_duration' && sensorKey !== metricKey && result.status !== 'conflict';
@@ -92,8 +92,6 @@ export async function saveResults(
     });
   }
   await log.saveEntries();
-  await metricStore.saveState();
-  await pushQueue.saveState();
 }
 
 export function createFailedResults(pushes: QueuedPush[], error: HubError): PushResult[] {
@@ -133,7 +131,9 @@ export async function sendPushes(
   signal: AbortSignal,
 ): Promise<PushResult[]> {
   // The OS can end the process during the request, and does not repeat a change notification.
-  await dependencies.pushQueue.saveState();
+  if (pushes.some((push) => push.sensorKey !== 'last_sync')) {
+    await dependencies.pushQueue.saveState();
+  }
 
   let results: PushResult[];
   try {
@@ -141,7 +141,7 @@ export async function sendPushes(
   } catch (error) {
     results = createFailedResults(pushes, requireHubError(error));
   }
-  await saveResults(dependencies, results);
+  await recordResults(dependencies, results);
   return results;
 }
 
