@@ -21,11 +21,11 @@ function pressButton(page: Page, name: string) {
   return getCard(page).getByRole('button', { name }).click();
 }
 
-test('Add to Home Assistant saves a recipe with its setting', async ({ page, app, hub }) => {
+test('Add automation saves a recipe with its setting', async ({ page, app, hub }) => {
   await app.launchConnected({ path: PATH });
   await pressButton(page, 'Increase: Daily goal');
 
-  await pressButton(page, 'Add to Home Assistant');
+  await pressButton(page, 'Add automation');
 
   await expect(getCard(page).getByRole('status')).toContainText('Added');
   expect(hub.listAutomations()).toMatchObject([
@@ -69,9 +69,9 @@ test('Remove deletes the automation after a confirmation', async ({ page, app, h
   await app.launchConnected({ path: PATH });
   await pressButton(page, 'Remove');
 
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Remove' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Remove' }).click();
 
-  await expect(getCard(page)).toContainText('Add to Home Assistant');
+  await expect(getCard(page)).toContainText('Add automation');
   expect(hub.listAutomations()).toEqual([]);
 });
 
@@ -79,7 +79,7 @@ test('a failed save shows its cause on the card', async ({ page, app, hub }) => 
   await app.launchConnected({ path: PATH });
   hub.failRequests(({ name }) => name.includes('/api/config/automation'), 500);
 
-  await pressButton(page, 'Add to Home Assistant');
+  await pressButton(page, 'Add automation');
 
   await expect(getCard(page).getByRole('alert')).toBeVisible();
   await expect(getCard(page).getByText('Added')).toBeHidden();

@@ -50,7 +50,7 @@ for (const [answer, expectedTitle] of [
 
     await pressButton(page, answer);
 
-    await expect(page.getByRole('alertdialog')).toBeHidden();
+    await expect(page.getByRole('dialog')).toBeHidden();
     await expect.poll(() => getConfig(hub)).toMatchObject({ title: expectedTitle });
   });
 }

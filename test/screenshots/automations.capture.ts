@@ -39,7 +39,7 @@ captureState('automations-remove-confirmation', async (fixtures) => {
   const { page, translate } = fixtures;
   await addStepGoal(fixtures);
   await page.getByRole('button', { name: translate('automations.remove') }).click();
-  await page.getByRole('alertdialog').waitFor();
+  await page.getByRole('dialog').waitFor();
 });
 
 captureState('automations-other-sensor', async ({ page, app, hub, translate }) => {
@@ -91,7 +91,7 @@ captureState('hub-dashboard-replace-confirmation', async (fixtures) => {
   await addDashboard(fixtures);
   hub.editDashboard('vitalume-health', { views: [] });
   await page.getByRole('button', { name: translate('hubDashboard.update') }).click();
-  await page.getByRole('alertdialog').waitFor();
+  await page.getByRole('dialog').waitFor();
 });
 
 captureState('hub-dashboard-not-administrator', async (fixtures) => {

@@ -1,15 +1,21 @@
-import Bell from 'lucide-react-native/icons/bell';
+import Blinds from 'lucide-react-native/icons/blinds';
+import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import Footprints from 'lucide-react-native/icons/footprints';
+import House from 'lucide-react-native/icons/house';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import MoonStar from 'lucide-react-native/icons/moon-star';
+import Music from 'lucide-react-native/icons/music';
 import ShieldUser from 'lucide-react-native/icons/shield-user';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RECIPES } from '@/automations/recipes';
-import { AppText } from '@/components/core/AppText';
 import { Banner } from '@/components/core/Banner';
-import { Card } from '@/components/core/Card';
 import { Entrance } from '@/components/core/Entrance';
+import { Icon } from '@/components/core/Icon';
 import { IconTile } from '@/components/core/IconTile';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { InsetText } from '@/components/layout/Section';
@@ -21,15 +27,13 @@ import { SPACING } from '@/theme/tokens';
 
 import { RecipeCard } from './RecipeCard';
 
-const EXAMPLE_STEP_COUNT = '10240';
-
 export function AutomationsScreen(): ReactElement {
   const { translate } = useLocalizer();
   const { data: automations, isLoading } = useHubAutomations();
 
   return (
     <ScrollScreen header={<BackHeader title={translate('automations.title')} />}>
-      <NotificationIllustration />
+      <FlowIllustration />
       <InsetText>{translate('automations.introduction')}</InsetText>
       <HubBanner />
       {Object.values(RECIPES).map((recipe, index) => (
@@ -45,23 +49,27 @@ export function AutomationsScreen(): ReactElement {
   );
 }
 
-/** A stack of hub notifications, with the step goal's on top. */
-function NotificationIllustration(): ReactElement {
-  const { translate } = useLocalizer();
+/** Health events lead through the hub to devices in the home. */
+function FlowIllustration(): ReactElement {
   return (
-    <View aria-hidden style={styles.stack}>
-      <Card style={styles.lowerCard} />
-      <Card tint="hub" style={styles.notification}>
-        <IconTile icon={Bell} color="hub" size="large" />
-        <View style={styles.notificationText}>
-          <AppText variant="caption" color="textSecondary">
-            {translate('automations.notificationSource')}
-          </AppText>
-          <AppText variant="row">
-            {translate('automations.recipes.step_goal.message', { steps: EXAMPLE_STEP_COUNT })}
-          </AppText>
+    <View aria-hidden style={styles.illustration}>
+      <View style={styles.tileGroup}>
+        <IconTile icon={Footprints} color="activity" />
+        <View style={styles.tileRow}>
+          <IconTile icon={MoonStar} color="sleep" />
+          <IconTile icon={Dumbbell} color="heart" />
         </View>
-      </Card>
+      </View>
+      <Icon icon={ChevronsRight} color="textTertiary" />
+      <IconTile icon={House} color="hub" size="huge" />
+      <Icon icon={ChevronsRight} color="textTertiary" />
+      <View style={styles.tileGroup}>
+        <IconTile icon={Lightbulb} color="hub" />
+        <View style={styles.tileRow}>
+          <IconTile icon={Blinds} color="vitals" />
+          <IconTile icon={Music} color="wellbeing" />
+        </View>
+      </View>
     </View>
   );
 }
@@ -106,14 +114,12 @@ function HubBanner(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  stack: { paddingBottom: SPACING.small },
-  lowerCard: {
-    position: 'absolute',
-    top: SPACING.large,
-    bottom: 0,
-    left: SPACING.large,
-    right: SPACING.large,
+  illustration: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-evenly',
+    paddingVertical: SPACING.medium,
   },
-  notification: { flexDirection: 'row', alignItems: 'center', gap: SPACING.medium },
-  notificationText: { flex: 1, gap: SPACING.micro },
+  tileGroup: { alignItems: 'center', gap: SPACING.tiny },
+  tileRow: { flexDirection: 'row', gap: SPACING.tiny },
 });

@@ -9,7 +9,6 @@ import { playSelectionHaptic } from '@/components/core/feedback';
 import { IconButton } from '@/components/core/IconButton';
 import { WrappingRow } from '@/components/core/WrappingRow';
 import { useLocalizer } from '@/data/runtime';
-import { getMetric } from '@/metrics/catalog';
 import { createThemedStyles } from '@/theme/theme';
 import { RADII } from '@/theme/tokens';
 
@@ -31,16 +30,14 @@ export function SettingStepper({
   isDisabled,
   onChange,
 }: SettingStepperProps): ReactElement {
-  const { translate, formatNumber, formatValue, formatHourOfDay } = useLocalizer();
+  const { translate, formatNumber, formatDuration, formatHourOfDay } = useLocalizer();
   const styles = useStyles();
   const { name, unit, min, max, step } = setting;
   const label = translate(`automations.settings.${name}`);
 
   function formatSetting(amount: number): string {
     if (unit === 'hourOfDay') return formatHourOfDay(amount);
-    return unit === 'minutes'
-      ? formatValue(getMetric('sleep_duration'), amount)
-      : formatNumber(amount);
+    return unit === 'minutes' ? formatDuration(amount) : formatNumber(amount);
   }
 
   function changeValue(difference: number): void {

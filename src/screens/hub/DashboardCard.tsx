@@ -5,7 +5,6 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Copy from 'lucide-react-native/icons/copy';
 import Info from 'lucide-react-native/icons/info';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
-import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -96,7 +95,7 @@ export function DashboardCard({
         {role === 'administrator' ? (
           <Button
             variant="secondary"
-            icon={isAdded ? RefreshCw : Plus}
+            icon={isAdded ? RefreshCw : undefined}
             label={translate(isAdded ? 'hubDashboard.update' : 'hubDashboard.add')}
             isLoading={saveMutation.isPending}
             onPress={() => saveAndOpen({ discardsEdits: false })}

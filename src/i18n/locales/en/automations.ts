@@ -5,7 +5,6 @@ export const automations = {
     'Each automation starts as a notification on your hub. Open it there to add lights, blinds or music.',
   /** The name of an automation on the hub, for a person with a name. */
   personalTitle: '{{title}} ({{personName}})',
-  notificationSource: 'Home Assistant',
   recipes: {
     step_goal: {
       title: 'Step goal',
@@ -45,7 +44,7 @@ export const automations = {
   },
   decrease: 'Decrease: {{setting}}',
   increase: 'Increase: {{setting}}',
-  add: 'Add to Home Assistant',
+  add: 'Add automation',
   saveChanges: 'Save changes',
   open: 'Open in editor',
   remove: 'Remove',
