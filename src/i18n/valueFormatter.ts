@@ -128,7 +128,8 @@ export function createValueFormatter(
     const minParts = createParts(metric, range.min, unit);
     const maxParts = createParts(metric, range.max, unit);
     const hasOneUnit = new Set([...minParts, ...maxParts].map((part) => part.unit)).size === 1;
-    const minText = hasOneUnit || range.min === 0 ? minParts[0]?.number : joinParts(minParts);
+    const minNumber = minParts[0]?.number;
+    const minText = hasOneUnit || minNumber === formatNumber(0) ? minNumber : joinParts(minParts);
     return `${minText}–${joinParts(maxParts)}`;
   }
 

@@ -3,7 +3,7 @@ import type { NetworkMonitor } from '@/hub/NetworkMonitor';
 import type { ReportError } from '@/stores/diagnostics';
 import type { Entitlement, EntitlementStore, ProAction } from '@/stores/entitlementStore';
 import type { Clock } from '@/time/clock';
-import { DAY_MS } from '@/time/durations';
+import { DAY_MS, hasElapsed } from '@/time/durations';
 
 /** An Ask to Buy request expires after this time. StoreKit reports neither that nor a refusal. */
 const APPROVAL_TIMEOUT_MS = DAY_MS;
@@ -59,10 +59,8 @@ export function createPurchaseActions({
 
   function isAwaitingApproval(): boolean {
     const { isPurchasePending, verifiedAt } = entitlementStore.getState();
-    if (billing.provider === 'googlePlay' || !isPurchasePending || verifiedAt === null) {
-      return false;
-    }
-    return clock.getTime() - verifiedAt < APPROVAL_TIMEOUT_MS;
+    if (billing.provider === 'googlePlay' || !isPurchasePending) return false;
+    return !hasElapsed(verifiedAt, APPROVAL_TIMEOUT_MS, clock.getTime());
   }
 
   /** Offline, the stores respond from a cache that can omit a valid purchase. */

@@ -202,6 +202,7 @@ export const TYPOGRAPHY = {
   // Values have no lineHeight: a nested smaller unit would inherit it and displace the line.
   detailValue: { ...bold, fontSize: 40, letterSpacing: -1.4 },
   cardValue: { ...bold, fontSize: 27, letterSpacing: -0.9 },
+  narrowCardValue: { ...bold, fontSize: 22, letterSpacing: -0.8 },
   rowValue: { ...bold, fontSize: 17, letterSpacing: -0.2 },
   button: { ...bold, fontSize: 16, lineHeight: 21 },
   row: { ...semiBold, fontSize: 15, lineHeight: 20 },

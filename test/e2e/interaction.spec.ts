@@ -51,3 +51,27 @@ for (const path of ['/', '/metrics', '/bindings', '/log']) {
     await expect(page).toHaveURL('/settings');
   });
 }
+
+test('a failed sync from a tab without the status card displays its cause', async ({
+  page,
+  app,
+}) => {
+  await app.launchConnected({ path: '/log' });
+  await page.evaluate(() => devControls.setOffline(true));
+
+  await page.getByRole('button', { name: 'Sync now' }).click();
+
+  await expect(page.getByRole('status')).toContainText('offline');
+});
+
+test('a toast is displayed above a pinned button', async ({ page, app, context }) => {
+  await context.grantPermissions(['clipboard-read']);
+  await app.launchDemo();
+  await page.getByRole('button', { name: 'Connect hub' }).click();
+
+  await page.getByRole('button', { name: 'Paste' }).click();
+
+  const toastBox = await page.getByRole('status').boundingBox();
+  const buttonBox = await page.getByRole('button', { name: 'Test' }).boundingBox();
+  expect(toastBox!.y + toastBox!.height).toBeLessThan(buttonBox!.y);
+});

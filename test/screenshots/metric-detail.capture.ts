@@ -134,6 +134,14 @@ captureDetail('entity-sheet', async ({ app, detail }) => {
   await detail.openEntitySheet();
 });
 
+captureDetail('entity-discard', async ({ page, app, detail, translate }) => {
+  await app.launchConnected({ path: '/metric/steps' });
+  await detail.openEntitySheet();
+  await detail.sheet.getByRole('textbox').fill('sensor.my_steps');
+  await page.getByRole('button', { name: translate('common.close') }).click();
+  await page.getByRole('alertdialog').waitFor();
+});
+
 const ENTITY_IDS_BY_STATE = {
   'entity-invalid': 'sensor.my weight',
   'entity-conflict': 'sensor.health_steps',

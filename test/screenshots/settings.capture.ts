@@ -20,7 +20,7 @@ captureState(
     hub.setForcedStatus(401);
     await page.evaluate(() => devControls.services.healthStore.setBackgroundAccess(false));
     await page.evaluate(() => devControls.runBackgroundTask());
-    await page.getByText(translate('dashboard.background.accessOff.title')).waitFor();
+    await page.getByText(translate('settings.backgroundSync.accessOff.title')).waitFor();
   },
 );
 

@@ -54,7 +54,7 @@ export function Sparkline({
           {variant === 'bars' ? (
             <BarSeries
               bars={createBars(values, valueRange.max, { x: 0, y: 0, width, height })}
-              highlightedIndex={values.length - 1}
+              highlightedIndex={values.findLastIndex((value) => value !== null)}
               hexColor={hexColor}
             />
           ) : (

@@ -94,6 +94,8 @@ interface ListRowProps extends ListRowContentProps {
   role?: 'button' | 'link' | 'radio' | 'checkbox';
   /** The state of a radio or checkbox row. */
   isChecked?: boolean;
+  /** The state of a row that shows or hides the content after it. */
+  isExpanded?: boolean;
   isDisabled?: boolean;
   'aria-label'?: string;
 }
@@ -104,6 +106,7 @@ export function ListRow({
   onPress,
   role = 'button',
   isChecked,
+  isExpanded,
   isDisabled,
   'aria-label': ariaLabel,
   ...contentProps
@@ -117,6 +120,7 @@ export function ListRow({
           role={role}
           aria-label={ariaLabel}
           aria-checked={isChecked}
+          aria-expanded={isExpanded}
           disabled={isDisabled}
           onPress={onPress}
           style={contentStyle}

@@ -10,6 +10,7 @@ import { AppText } from './AppText';
 const VARIANTS_BY_SIZE = {
   row: { numberVariant: 'rowValue', unitVariant: 'captionStrong' },
   card: { numberVariant: 'cardValue', unitVariant: 'captionStrong' },
+  narrowCard: { numberVariant: 'narrowCardValue', unitVariant: 'tabLabel' },
   detail: { numberVariant: 'detailValue', unitVariant: 'row' },
 } satisfies Record<string, Record<string, TextVariant>>;
 

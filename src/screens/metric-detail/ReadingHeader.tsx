@@ -68,24 +68,22 @@ export function ReadingHeader({ metric }: { metric: MetricDef }): ReactElement {
     <>
       <View style={styles.header}>
         <MetricIcon metricKey={metric.key} size="huge" isMuted={isError} />
-        <View style={styles.content}>
-          <View accessible style={styles.value}>
-            <ValueText
-              size="detail"
-              parts={
-                reading
-                  ? (pressureParts ?? formatValueParts(metric, reading.value))
-                  : NO_VALUE_PARTS
-              }
-              color={reading ? 'textPrimary' : 'textTertiary'}
-            />
+        <View accessible style={styles.content}>
+          <ValueText
+            size="detail"
+            parts={
+              reading ? (pressureParts ?? formatValueParts(metric, reading.value)) : NO_VALUE_PARTS
+            }
+            color={reading ? 'textPrimary' : 'textTertiary'}
+          />
+          <View style={styles.captionRow}>
             <AppText variant="caption" color="textTertiary">
               {reading
                 ? describeReadingAge(metric, reading, textContext)
                 : translate(`metric.aggregations.${metric.aggregation}`)}
             </AppText>
+            {status && <MetricStatusBadge status={status} />}
           </View>
-          {status && <MetricStatusBadge status={status} />}
         </View>
       </View>
       {status?.reasonText && !isError && (
@@ -103,12 +101,13 @@ const styles = StyleSheet.create({
     gap: SPACING.medium,
     paddingHorizontal: SPACING.textInset,
   },
-  content: {
-    flex: 1,
+  content: { flex: 1 },
+  captionRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: SPACING.tiny,
+    marginTop: -SPACING.tiny,
   },
-  value: { flexGrow: 1, maxWidth: '100%' },
 });

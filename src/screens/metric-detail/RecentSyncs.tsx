@@ -12,8 +12,9 @@ import { ListRow } from '@/components/core/ListRow';
 import { Skeleton } from '@/components/core/Skeleton';
 import { Section } from '@/components/layout/Section';
 import { useLogEntries } from '@/data/log';
-import { getMetric, type MetricDef } from '@/metrics/catalog';
-import { formatLogMessage } from '@/screens/log/logEntries';
+import type { MetricDef } from '@/metrics/catalog';
+import { getSensor } from '@/metrics/sensors';
+import { formatLogMessage, formatLogValue } from '@/screens/log/logEntries';
 import type { SyncLogEntry } from '@/stores/logStore';
 import { SIZES } from '@/theme/tokens';
 import { getCachedDayStart } from '@/time/days';
@@ -32,8 +33,11 @@ interface RecentSyncRowProps extends TextContext {
 
 /** A log entry's result, value and time. A delivered push, the usual case, needs no message. */
 function RecentSyncRow({ entry, localizer, now, timeZone }: RecentSyncRowProps): ReactElement {
-  const { translate, formatTime, formatDay, formatValueWithUnit } = localizer;
-  const { at, value, result, metricKey } = entry;
+  const { translate, formatTime, formatDay } = localizer;
+  const { at, result, sensorKey } = entry;
+  const subject = sensorKey
+    ? translate(getSensor(sensorKey).labelKey)
+    : formatLogValue(entry, localizer);
   const message = formatLogMessage(entry, localizer);
   return (
     <ListRow
@@ -42,8 +46,8 @@ function RecentSyncRow({ entry, localizer, now, timeZone }: RecentSyncRowProps):
           <Icon {...RESULT_ICONS[result]} />
         </View>
       }
-      title={value === null ? message : formatValueWithUnit(getMetric(metricKey), value)}
-      subtitle={value === null || entry.code === 'sent' ? undefined : message}
+      title={subject ?? message}
+      subtitle={subject === null || entry.code === 'sent' ? undefined : message}
       accessory={
         <View>
           {at < getCachedDayStart(now, timeZone, 0) && (

@@ -13,9 +13,11 @@ import { useSeries } from '@/data/readings';
 import { useLocalizer, useTimeZone } from '@/data/runtime';
 import type { metricDetail } from '@/i18n/locales/en/metricDetail';
 import type { Localizer } from '@/i18n/localizer';
-import type { ValuePart } from '@/i18n/valueFormatter';
+import { COMPOUND_UNITS, type ValuePart } from '@/i18n/valueFormatter';
 import type { MetricDef } from '@/metrics/catalog';
 import { SERIES_RANGES, type SeriesRange } from '@/metrics/Series';
+import { getPreferredUnit } from '@/metrics/units';
+import { useIsNarrowWindow } from '@/theme/textScale';
 import { SPACING } from '@/theme/tokens';
 
 import { TrendNotice, TrendSkeleton } from './TrendNotice';
@@ -53,6 +55,10 @@ function getStatistics(
 /** Min, average and max. For a single night, where those are equal, its bedtime and wake time. */
 function SeriesStatistics({ metric, series }: SeriesStatisticsProps): ReactElement {
   const localizer = useLocalizer();
+  // Three values with a unit such as mmHg would wrap, and the axis has the same unit.
+  const omitsUnit =
+    useIsNarrowWindow() && !COMPOUND_UNITS[getPreferredUnit(metric, localizer.units)];
+
   return (
     <View style={styles.row}>
       {getStatistics(metric, series, localizer).map(({ name, parts }) => (
@@ -60,7 +66,10 @@ function SeriesStatistics({ metric, series }: SeriesStatisticsProps): ReactEleme
           <AppText variant="caption" color="textTertiary">
             {localizer.translate(`metricDetail.statistics.${name}`)}
           </AppText>
-          <ValueText size="row" parts={parts} />
+          <ValueText
+            size="row"
+            parts={omitsUnit ? parts.map((part) => ({ ...part, unit: '' })) : parts}
+          />
         </View>
       ))}
     </View>

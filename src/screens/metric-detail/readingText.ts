@@ -2,7 +2,7 @@ import type { MetricResource } from '@/data/metrics';
 import { useLocalizer, useNow, useTimeZone } from '@/data/runtime';
 import type { Localizer } from '@/i18n/localizer';
 import { preventLineBreaks } from '@/i18n/text';
-import type { MetricDef } from '@/metrics/catalog';
+import { isInRange, type MetricDef } from '@/metrics/catalog';
 import type { Reading } from '@/metrics/Reading';
 import type { Series } from '@/metrics/Series';
 import { formatReadingTime } from '@/screens/shared/readings';
@@ -32,7 +32,7 @@ export function describeReadingAge(
   return translate('metricDetail.age.minutesAgo', { count: Math.floor(ageMs / MINUTE_MS) });
 }
 
-/** Compares `value` with the average of `weekSeries`. Returns null with fewer than two days of data. */
+/** Compares a plausible `value` with the average of a `weekSeries` of at least two days, else null. */
 export function describeWeekComparison(
   metric: MetricDef,
   value: number,
@@ -40,6 +40,7 @@ export function describeWeekComparison(
   { translate, formatValueWithUnit }: Localizer,
 ): string | null {
   if (!('buckets' in weekSeries) || weekSeries.buckets.length < 2) return null;
+  if (!isInRange(value, metric.plausibleRange)) return null;
 
   const formattedAverage = formatValueWithUnit(metric, weekSeries.summary.average);
   const average = preventLineBreaks(formattedAverage);

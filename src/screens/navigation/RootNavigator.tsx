@@ -2,16 +2,21 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ToastProvider } from '@/components/core/Toast';
+import { useWatchActions } from '@/data/commands';
 import { usePreference } from '@/data/preferences';
 import { useAppMode } from '@/data/runtime';
+import { useStatisticsActions } from '@/data/statistics';
 import { ProGateProvider, useUnlockedAction } from '@/screens/shared/proGate';
 import { useEnablePushes } from '@/screens/shared/PushToggle';
+import { UnreadableDataSheet } from '@/screens/sync-status/UnreadableDataSheet';
 import { useTheme } from '@/theme/theme';
 
 /** Completes the actions that opened the Paywall and that need no particular screen. */
 function UnlockedActions(): null {
   const isConnected = useAppMode() === 'connected';
   const enablePushes = useEnablePushes();
+  const { addMetric } = useWatchActions();
+  const { startImport } = useStatisticsActions();
 
   // The demo already pushes every metric, so this action waits for a real hub.
   useUnlockedAction(
@@ -19,6 +24,8 @@ function UnlockedActions(): null {
     ({ metricKeys }) => enablePushes(metricKeys),
     () => isConnected,
   );
+  useUnlockedAction('addWatchMetric', ({ metricKey }) => addMetric(metricKey));
+  useUnlockedAction('sendHistory', ({ range }) => startImport(range));
   return null;
 }
 
@@ -41,6 +48,7 @@ export function RootNavigator(): ReactElement {
               <Stack.Screen name="(tabs)" />
               <Stack.Screen name="metric/[key]" />
               <Stack.Screen name="settings" />
+              <Stack.Screen name="sync-check" />
               <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
             </Stack.Protected>
             <Stack.Protected guard={mode === 'setup' && isDisclaimerAccepted}>
@@ -54,6 +62,7 @@ export function RootNavigator(): ReactElement {
             </Stack.Protected>
           </Stack>
           {isOnboarded && <UnlockedActions />}
+          <UnreadableDataSheet />
         </ProGateProvider>
       </ToastProvider>
     </ThemeProvider>

@@ -5,7 +5,7 @@ import Link2 from 'lucide-react-native/icons/link-2';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactElement } from 'react';
 
-import { useToastClearance } from '@/components/core/Toast';
+import { useShowToast, useToastClearance } from '@/components/core/Toast';
 import { useTabBarClearance } from '@/components/layout/insets';
 import { TabBar } from '@/components/layout/TabBar';
 import { useIsEntitled } from '@/data/entitlement';
@@ -13,6 +13,7 @@ import { useLocalizer, useSyncContext } from '@/data/runtime';
 import { useSyncStatusValue } from '@/data/syncStatus';
 import { useOpenPaywall, useUnlockedAction } from '@/screens/shared/proGate';
 import { useManualSync } from '@/screens/shared/syncActions';
+import { useErrorToast } from '@/screens/shared/userActions';
 
 const TABS = [
   { routeName: 'index', labelKey: 'navigation.tabs.dashboard', icon: LayoutGrid },
@@ -33,6 +34,8 @@ function AppTabBar({ selectedRouteName, onNavigate }: AppTabBarProps): ReactElem
   const runManualSync = useManualSync();
   const isEntitled = useIsEntitled('bindings');
   const openPaywall = useOpenPaywall();
+  const showToast = useShowToast();
+  const showErrorOnFailure = useErrorToast();
   const isFocused = useIsFocused();
 
   useUnlockedAction(
@@ -40,6 +43,12 @@ function AppTabBar({ selectedRouteName, onNavigate }: AppTabBarProps): ReactElem
     () => onNavigate('bindings'),
     () => isFocused,
   );
+
+  async function syncAndReport(): Promise<void> {
+    const { ok, message } = await runManualSync();
+    // The dashboard's status card already displays the cause.
+    if (!ok && selectedRouteName !== 'index') showToast({ message });
+  }
 
   function handleSelect(routeName: string): void {
     // A user who has lost Pro still opens the tab, which says that their bindings are paused.
@@ -58,7 +67,10 @@ function AppTabBar({ selectedRouteName, onNavigate }: AppTabBarProps): ReactElem
       }))}
       selectedValue={selectedRouteName}
       onSelect={handleSelect}
-      syncAction={{ label: translate('common.syncNow'), onPress: () => void runManualSync() }}
+      syncAction={{
+        label: translate('common.syncNow'),
+        onPress: () => showErrorOnFailure(syncAndReport()),
+      }}
       isSyncing={isSyncing}
     />
   );

@@ -2,6 +2,7 @@ import { METRIC_KEYS } from '@/metrics/catalog';
 
 const SETTINGS_PAGES = [
   'hub',
+  'automations',
   'history',
   'watch',
   'shortcuts',
@@ -17,6 +18,7 @@ const ALLOWED_PATHS = new Set([
   '/metrics',
   '/bindings',
   '/log',
+  '/sync-check',
   '/paywall',
   '/privacy',
   '/terms',

@@ -1,6 +1,5 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import Lock from 'lucide-react-native/icons/lock';
 import Mic from 'lucide-react-native/icons/mic';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -8,12 +7,10 @@ import Watch from 'lucide-react-native/icons/watch';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
 
-import { Badge } from '@/components/core/Badge';
 import { Banner } from '@/components/core/Banner';
 import { ListGroup } from '@/components/core/ListGroup';
 import { Footnote, Section } from '@/components/layout/Section';
 import { useBackgroundSync } from '@/data/background';
-import { useIsEntitled } from '@/data/entitlement';
 import { usePreference } from '@/data/preferences';
 import { useLocalizer } from '@/data/runtime';
 import { NotificationRow } from '@/screens/background/NotificationRow';
@@ -27,7 +24,7 @@ export function SyncSection(): ReactElement {
   const { translate } = useLocalizer();
   const backgroundSync = useBackgroundSync();
   const watchMetrics = usePreference('watchMetrics');
-  const canSendHistory = useIsEntitled('statistics');
+
   const openHealthSettings = useOpenHealthSettings();
   const showErrorOnFailure = useErrorToast();
   const isAndroid = PLATFORM_NAME === 'android';
@@ -39,8 +36,8 @@ export function SyncSection(): ReactElement {
         <Banner
           tone="warning"
           icon={TriangleAlert}
-          title={translate('syncCheck.background.accessOff.title')}
-          description={translate('syncCheck.background.accessOff.description')}
+          title={translate('settings.backgroundSync.accessOff.title')}
+          description={translate('settings.backgroundSync.accessOff.description')}
           action={{
             label: translate('common.openSettings'),
             onPress: openHealthSettings,
@@ -66,10 +63,7 @@ export function SyncSection(): ReactElement {
           href="/settings/history"
           icon={ChartColumn}
           iconColor="sleep"
-          title={translate('settings.history')}
-          accessory={
-            !canSendHistory && <Badge tone="neutral" icon={Lock} label={translate('common.pro')} />
-          }
+          title={translate('statistics.title')}
         />
         <NavigationRow
           href="/settings/watch"

@@ -3,6 +3,10 @@ export const settings = {
   system: 'System',
   backgroundSync: {
     title: 'Background sync',
+    accessOff: {
+      title: 'Background access is off',
+      description: 'Allow it in Health Connect to sync while Vitalume is closed.',
+    },
     notes: {
       ios: 'iOS decides when Vitalume runs in the background: steps arrive hourly at most, and nothing can be read while your iPhone is locked. Vitalume adds no delay of its own.',
       android:

@@ -13,7 +13,7 @@ import { useIsLargeText, useIsNarrowWindow } from '@/theme/textScale';
 import { SPACING, TYPOGRAPHY } from '@/theme/tokens';
 
 /** Returns whether a card lacks the width for a name beside its icon, or a status beside its time. */
-function useIsNarrowCard(): boolean {
+export function useIsNarrowCard(): boolean {
   const isSingleColumn = useIsLargeText();
   return useIsNarrowWindow() && !isSingleColumn;
 }

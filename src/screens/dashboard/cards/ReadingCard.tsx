@@ -16,7 +16,13 @@ import { useMetricStatus } from '@/screens/shared/metricStatus';
 import { MetricStatusBadge } from '@/screens/shared/MetricStatusBadge';
 import { formatReadingTime } from '@/screens/shared/readings';
 
-import { CardLayout, getChartHeight, type MetricCardProps, MetricLink } from './CardLayout';
+import {
+  CardLayout,
+  getChartHeight,
+  type MetricCardProps,
+  MetricLink,
+  useIsNarrowCard,
+} from './CardLayout';
 
 function WeekdayLabels(): ReactElement {
   const { formatTime } = useLocalizer();
@@ -80,6 +86,7 @@ export function ReadingCard({ metric, isWide, reading }: ReadingCardProps): Reac
   const { translate, formatValue, formatValueParts } = useLocalizer();
   const status = useMetricStatus(metric, reading);
   const needsPro = !useIsEntitled(metric.key);
+  const valueSize = useIsNarrowCard() && !isWide ? 'narrowCard' : 'card';
   const caption = useReadingCaption(metric, reading);
   const summary = translate(needsPro ? 'dashboard.card.proSummary' : 'dashboard.card.summary', {
     metric: translate(metric.labelKey),
@@ -94,7 +101,7 @@ export function ReadingCard({ metric, isWide, reading }: ReadingCardProps): Reac
       <CardLayout
         metric={metric}
         isWide={isWide}
-        value={<ValueText parts={formatValueParts(metric, reading.value)} />}
+        value={<ValueText size={valueSize} parts={formatValueParts(metric, reading.value)} />}
         note={reasonText}
         chart={<WeekChart metric={metric} isWide={isWide} />}
         footer={

@@ -55,11 +55,13 @@ function getDrawnValues(metric: MetricDef, chart: Awaited<ReturnType<typeof quer
 }
 
 it.each(PERCENTAGE_METRICS)('draws nothing outside 0–100 for any $key samples', async (metric) => {
+  // Implausible samples are excluded, and a series without samples has no chart.
+  const plausibleValueArbitrary = fc.double({ ...metric.plausibleRange, noNaN: true });
   const rangeArbitrary = fc.constantFrom(...SERIES_RANGES);
 
   await fc.assert(
     fc.asyncProperty(
-      valueArbitrary,
+      plausibleValueArbitrary,
       samplesArbitrary,
       rangeArbitrary,
       async (latestValue, samples, range) => {
