@@ -86,7 +86,7 @@ export const shortcuts = {
     active_energy: 'active calories|calories burned',
     resting_energy: 'resting calories',
     floors_climbed: 'floors|flights climbed|stairs',
-    exercise_time: 'exercise|exercise minutes',
+    exercise_time: 'exercise|exercise minutes|workout',
     stand_time: 'standing time',
     wheelchair_pushes: 'pushes',
     heart_rate: 'pulse|heartbeat',

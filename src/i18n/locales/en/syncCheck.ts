@@ -75,16 +75,4 @@ export const syncCheck = {
     failedCount: '{{count}} failed',
     pendingCount: '{{count}} pending',
   },
-  background: {
-    syncOff: {
-      title: 'Background sync is off',
-      description: 'Your hub only updates while Vitalume is open.',
-      action: 'Turn on',
-    },
-    accessOff: {
-      title: 'Background access is off',
-      description: 'Allow it in Health Connect to sync while Vitalume is closed.',
-      action: 'Open settings',
-    },
-  },
 } as const;
