@@ -12,7 +12,7 @@ export interface DashboardMetric {
   metric: MetricDef;
   pushedTiles: Tile[];
   boundTiles: Tile[];
-  /** The app's hourly statistic. Null when the metric is not pushed. */
+  /** The app's hourly statistic. Null when the app keeps none. */
   statisticId: string | null;
 }
 

@@ -74,16 +74,11 @@ export function hasDashboard(client: HubClient, urlPath: string): Promise<boolea
   return runWithSocket(client, (socket) => isListed(socket, urlPath));
 }
 
-/** Returns the ID of every entity and every statistic on the hub. */
-export async function fetchHubIds(client: HubClient): Promise<Set<string>> {
-  const states = await client.listStates();
+export async function fetchStatisticIds(client: HubClient): Promise<string[]> {
   const statistics = await runWithSocket(client, (socket) =>
     fetchOptional(socket, { type: 'recorder/list_statistic_ids' }, statisticListSchema),
   );
-  return new Set([
-    ...states.map((state) => state.entityId),
-    ...(statistics ?? []).map((statistic) => statistic.statistic_id),
-  ]);
+  return (statistics ?? []).map((statistic) => statistic.statistic_id);
 }
 
 /** Creates or replaces the dashboard. It changes nothing when it returns `edited`. */

@@ -6,13 +6,14 @@ import {
   type DashboardMetric,
 } from '@/automations/dashboardConfig';
 import {
-  fetchHubIds,
+  fetchStatisticIds,
   getDashboardPath,
   hasDashboard,
   saveDashboard,
 } from '@/automations/hubDashboard';
 import { formatHubYaml } from '@/automations/hubYaml';
 import { formatPersonalTitle } from '@/automations/personalNames';
+import type { HubClient } from '@/hub/hubClient';
 import { getStatisticId } from '@/hub/statisticsSession';
 import { getSensor, getSensorKeys } from '@/metrics/sensors';
 import type { ActiveContext } from '@/runtime/contextManager';
@@ -40,6 +41,7 @@ const SYNC_WAIT_TIMEOUT_MS = 10 * SECOND_MS;
 function listDashboardMetrics(context: SyncContext): DashboardMetric[] {
   const { translate } = context.getLocalizer();
   const { entityIds } = context.metricStore.getState();
+  const { checkpoints } = context.statisticsStore.getState();
   const { syncedMetrics, pushedMetrics } = context.selectionStore.getState();
   const boundTiles = getActiveBindings(context).flatMap(
     ({ name, metricKey, entityId, diastolicEntityId }) =>
@@ -68,9 +70,17 @@ function listDashboardMetrics(context: SyncContext): DashboardMetric[] {
             binding: name,
           }),
         })),
-      statisticId: isPushed ? getStatisticId(entityIds[metric.key]) : null,
+      statisticId:
+        isPushed && checkpoints[metric.key] ? getStatisticId(entityIds[metric.key]) : null,
     };
   });
+}
+
+async function fetchHubIds(client: HubClient, metrics: DashboardMetric[]): Promise<Set<string>> {
+  const entityIds = (await client.listStates()).map((state) => state.entityId);
+  // Behind a proxy that blocks WebSockets the app has no statistics, and the query would fail.
+  if (metrics.every(({ statisticId }) => statisticId === null)) return new Set(entityIds);
+  return new Set([...entityIds, ...(await fetchStatisticIds(client))]);
 }
 
 /** Returns the dashboard of what the hub holds after the current sync run. */
@@ -85,7 +95,7 @@ export async function buildDashboard(context: ActiveContext): Promise<DashboardC
   const metrics = listDashboardMetrics(context);
   // The demo's hub does not list the sensors that were pushed to it.
   if (context.mode === 'demo') return createDashboardConfig(title, metrics, () => true, translate);
-  const hubIds = await fetchHubIds(context.hub.client);
+  const hubIds = await fetchHubIds(context.hub.client, metrics);
   return createDashboardConfig(title, metrics, (id) => hubIds.has(id), translate);
 }
 

@@ -89,6 +89,13 @@ test("Copy dashboard names the pushed sensors, and a binding's own sensor", asyn
   ]);
 });
 
+test('Copy dashboard works behind a proxy that blocks WebSockets', async ({ page, app, hub }) => {
+  hub.setBlockedRouteStatus(404);
+  await app.launchConnected({ path: PATH, metricKeys: ['weight'] });
+
+  expect(await copyEntityIds(page)).toEqual(['sensor.health_weight']);
+});
+
 test('demo mode copies the dashboard', async ({ page, app }) => {
   await app.launchDemo({ path: PATH });
 

@@ -12,7 +12,7 @@ export const hubDashboard = {
   openHub: 'Open Home Assistant',
   dismiss: 'Dismiss',
   added: 'Dashboard added',
-  addedDescription: 'It is in your hub’s sidebar. Update it after you change metrics or bindings.',
+  addedDescription: 'It is in your hub’s sidebar. Update it to include new metrics and graphs.',
   open: 'Open dashboard',
   update: 'Update dashboard',
   empty: {
