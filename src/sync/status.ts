@@ -102,7 +102,7 @@ function getPushStatus(inputs: StatusInputs, metric: MetricDef): PushStatus {
     if (inputs.pausedMetrics.includes(metric) && isPushEnabled(inputs, metric.key)) {
       return 'proRequired';
     }
-    return queueStatuses.includes('pending') ? 'pending' : 'off';
+    return queueStatuses.find((status) => status === 'pending' || status === 'failed') ?? 'off';
   }
 
   const readOutcome = inputs.reads[metric.key]?.outcome ?? 'notSynced';

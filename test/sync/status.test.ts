@@ -183,3 +183,12 @@ it('is up to date after a run whose pull changed a pushed metric', async () => {
 
   expect((await getSurfaces()).reply).toBe('Synced. Your hub is up to date.');
 });
+
+it('is not up to date when the hub refuses to clear a metric that was turned off', async () => {
+  hub.setForcedStatus(422);
+
+  await app.context.metrics.disablePushes(['weight']);
+  await app.waitUntilIdle();
+
+  expect(app.getStatus()).toMatchObject({ code: 'failed', metricKeys: ['weight'] });
+});

@@ -79,7 +79,8 @@ export async function recordResults(
     // Sleep's start and end are sent with its duration, whose entry stands for all three.
     const isImplied =
       metricKey === 'sleep_duration' && sensorKey !== metricKey && result.status !== 'conflict';
-    if (!details || !metricKey || state.value === null || isImplied) continue;
+    const isCleared = state.value === null && details?.result !== 'failed';
+    if (!details || !metricKey || isCleared || isImplied) continue;
 
     log.addEntry({
       ...details,
