@@ -1,24 +1,42 @@
+import type { BindingSettings } from '@/bindings/settings';
 import type { Localizer } from '@/i18n/localizer';
-import type { Binding } from '@/stores/bindingStore';
+import type { Translate } from '@/i18n/translation';
 import type { PullOutcome } from '@/sync/pull/pullBindings';
 
 import type { Reply } from './commandSchema';
-import { createFailure } from './replies';
 
+function describeSkips(
+  { savedCount, skippedCount, skipCode }: PullOutcome,
+  bindingName: string,
+  translate: Translate,
+): string[] {
+  if (!skipCode) return [];
+  return [
+    savedCount > 0
+      ? translate('bindings.reply.alsoSkipped', { count: skippedCount })
+      : translate('bindings.reply.skipped', { binding: bindingName, count: skippedCount }),
+    translate(
+      skippedCount === 1 ? `bindings.reply.skipReason.${skipCode}` : 'bindings.reply.seeReadings',
+    ),
+  ];
+}
+
+/** Reports what a pull saved, what it skipped, and what it could not finish. */
 export function createPullReply(
-  { code }: PullOutcome,
-  binding: Binding,
+  outcome: PullOutcome,
+  { name }: BindingSettings,
   { translate }: Localizer,
 ): Reply {
-  const parameters = { binding: binding.name };
-  if (code === 'saved') return { ok: true, message: translate('replies.pulled', parameters) };
-  if (code === 'unchanged') {
-    return { ok: true, message: translate('replies.pullUnchanged', parameters) };
+  const { savedCount, skipCode, hasUnreadChanges, error } = outcome;
+  const parameters = { binding: name };
+  const sentences = describeSkips(outcome, name, translate);
+  if (savedCount > 0) {
+    sentences.unshift(translate('bindings.reply.saved', { ...parameters, count: savedCount }));
   }
-  if (code === 'deferred') return createFailure(code, translate);
-  return {
-    ok: false,
-    errorCode: code,
-    message: translate(`replies.bindingErrors.${code}`, parameters),
-  };
+  if (error) sentences.push(translate(`bindings.reply.errors.${error}`, parameters));
+  else if (hasUnreadChanges) sentences.push(translate('bindings.reply.unread', parameters));
+
+  const message = sentences.join(' ') || translate('bindings.reply.unchanged', parameters);
+  const errorCode = error ?? (savedCount === 0 ? skipCode : null);
+  return errorCode ? { ok: false, errorCode, message } : { ok: true, message };
 }

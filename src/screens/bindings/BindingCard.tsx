@@ -1,122 +1,150 @@
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
+import type { Binding } from '@/bindings/binding';
 import { AppText } from '@/components/core/AppText';
 import { Card } from '@/components/core/Card';
+import { playImpactHaptic } from '@/components/core/feedback';
 import { Icon } from '@/components/core/Icon';
-import { MetricIcon } from '@/components/core/MetricIcon';
 import { PressableScale } from '@/components/core/PressableScale';
 import { Toggle } from '@/components/core/Toggle';
-import { ValueText } from '@/components/core/ValueText';
+import { useAreBindingsPaused } from '@/data/bindings';
+import { useIsEntitled } from '@/data/entitlement';
 import { useLocalizer } from '@/data/runtime';
-import type { ValuePart } from '@/i18n/valueFormatter';
-import { getMetric } from '@/metrics/catalog';
-import { type Binding, getBoundEntityIds } from '@/stores/bindingStore';
-import { SIZES, SPACING } from '@/theme/tokens';
+import type { Localizer } from '@/i18n/localizer';
+import { getTint } from '@/theme/colors';
+import { createThemedStyles } from '@/theme/theme';
+import { RADII, SIZES, SPACING } from '@/theme/tokens';
 
-import { BindingStatusRow } from './BindingStatusRow';
-import { EntityIdText } from './EntityIdText';
-import { formatBoundMetric, formatConvertedValue, formatHubValue } from './formatBindingValues';
+import { BindingStatusList } from './BindingStatusList';
+import { BindingHeading, ValuePanel } from './BindingSummary';
+import { formatBoundMetric, formatHubValue, formatReadingValue } from './bindingText';
+import { useBindingControls } from './useBindingControls';
 
-export interface BindingCardProps {
+const MIN_ACTION_WIDTH = 84;
+
+interface CardContentProps {
   binding: Binding;
+  onPress: () => void;
+}
+
+interface BindingCardProps {
+  binding: Binding;
+  /** Called on a press with Pro. Without Pro, a press shows the binding's readings. */
   onEdit: () => void;
-  onToggle: (isEnabled: boolean) => void;
-  onDelete: () => void;
 }
 
-interface LabeledValueProps {
-  label: string;
-  parts: ValuePart[];
-  align: 'left' | 'right';
-  isMuted: boolean;
+function formatCardLabel(
+  { name, metricKey, recentReadings: [reading] }: Binding,
+  localizer: Localizer,
+): string {
+  const { translate } = localizer;
+  const metric = formatBoundMetric(metricKey, translate);
+  if (!reading) return translate('bindings.card.labelWithoutValue', { name, metric });
+
+  const hubValue = formatHubValue(metricKey, reading.hubValue, localizer).text;
+  const value = formatReadingValue(metricKey, reading, localizer).text;
+  return translate('bindings.card.label', { name, hubValue, value, metric });
 }
 
-function LabeledValue({ label, parts, align, isMuted }: LabeledValueProps): ReactElement {
-  return (
-    <View style={styles.column}>
-      <AppText variant="caption" color="textTertiary" align={align}>
-        {label}
-      </AppText>
-      <ValueText
-        parts={parts}
-        size="row"
-        align={align}
-        color={isMuted ? 'textTertiary' : 'textPrimary'}
-      />
-    </View>
-  );
-}
-
-/** A binding with the last value pulled from the hub, that value converted, and its result. */
-export function BindingCard({
-  binding,
-  onEdit,
-  onToggle,
-  onDelete,
-}: BindingCardProps): ReactElement {
+function CardContent({ binding, onPress }: CardContentProps): ReactElement {
   const localizer = useLocalizer();
   const { translate } = localizer;
-  const { name, metricKey, cursor } = binding;
-  const isMuted = !binding.enabled;
-  const metric = formatBoundMetric(metricKey, translate);
-  const hubValue = formatHubValue(cursor, localizer);
-  const value = formatConvertedValue(binding, cursor, localizer);
-  const label = cursor
-    ? translate('bindings.card.label', { name, hubValue: hubValue.text, value: value.text, metric })
-    : translate('bindings.card.labelWithoutValue', { name, metric });
+  const styles = useStyles();
+  const { setEnabled, deleteWithUndo } = useBindingControls();
+  const isEntitled = useIsEntitled('bindings');
+  const { id, name } = binding;
+  const isMuted = useAreBindingsPaused() || !binding.enabled;
 
   return (
     <Card style={styles.stack}>
       <PressableScale
-        aria-label={label}
-        accessibilityHint={translate('bindings.card.editHint')}
+        aria-label={formatCardLabel(binding, localizer)}
+        accessibilityHint={isEntitled ? translate('bindings.card.editHint') : undefined}
         accessibilityActions={[{ name: 'delete', label: translate('bindings.card.delete') }]}
         onAccessibilityAction={({ nativeEvent }) => {
-          if (nativeEvent.actionName === 'delete') onDelete();
+          if (nativeEvent.actionName === 'delete') deleteWithUndo(id);
         }}
-        onPress={onEdit}
+        onPress={onPress}
         style={styles.stack}
       >
-        <View style={[styles.row, styles.header]}>
-          <MetricIcon metricKey={metricKey} size="large" isMuted={isMuted} />
-          <View style={styles.column}>
-            <AppText variant="row">{name}</AppText>
-            {getBoundEntityIds(binding).map((entityId) => (
-              <EntityIdText key={entityId} entityId={entityId} />
-            ))}
-          </View>
+        <View style={styles.header}>
+          <BindingHeading binding={binding} title={name} isMuted={isMuted} />
         </View>
-        <Card variant="inset" style={[styles.row, styles.values]}>
-          <LabeledValue
-            label={translate('bindings.card.hubValue')}
-            parts={hubValue.parts}
-            align="left"
-            isMuted={isMuted}
-          />
-          <Icon icon={ArrowRight} color={isMuted ? 'neutral' : getMetric(metricKey).category} />
-          <LabeledValue label={metric} parts={value.parts} align="right" isMuted={isMuted} />
-        </Card>
+        <ValuePanel binding={binding} isMuted={isMuted} />
       </PressableScale>
-      <BindingStatusRow binding={binding} />
+      <BindingStatusList binding={binding} />
       {/* A sibling of the pressable, because a screen reader cannot reach a nested control. */}
       <View style={styles.toggle}>
         <Toggle
           label={translate('bindings.card.toggle', { name })}
           isOn={binding.enabled}
-          onChange={onToggle}
+          onChange={(isEnabled) => setEnabled(binding, isEnabled)}
         />
       </View>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
+/** A binding with its last reading and its status. A swipe to the left reveals a delete button. */
+export function BindingCard({ binding, onEdit }: BindingCardProps): ReactElement {
+  const { translate } = useLocalizer();
+  const styles = useStyles();
+  const { deleteWithUndo, showReadings } = useBindingControls();
+  const isEntitled = useIsEntitled('bindings');
+  const [isSwiped, setIsSwiped] = useState(false);
+
+  // The release of a swipe, and the tap that closes it, also reach the card as presses.
+  function handlePress(): void {
+    if (isSwiped) return;
+    if (isEntitled) onEdit();
+    else showReadings(binding.id);
+  }
+
+  function renderDeleteButton(): ReactElement {
+    return (
+      <PressableScale
+        aria-hidden={!isSwiped}
+        disabled={!isSwiped}
+        onPress={() => deleteWithUndo(binding.id)}
+        style={styles.deleteButton}
+      >
+        <Icon icon={Trash2} size="large" color="error" />
+        <AppText variant="label" color="error">
+          {translate('bindings.card.delete')}
+        </AppText>
+      </PressableScale>
+    );
+  }
+
+  return (
+    <Swipeable
+      overshootRight={false}
+      renderRightActions={renderDeleteButton}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableWillOpen={playImpactHaptic}
+      onSwipeableClose={() => setIsSwiped(false)}
+      containerStyle={styles.container}
+    >
+      <CardContent binding={binding} onPress={handlePress} />
+    </Swipeable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  container: { overflow: 'visible' },
   stack: { gap: SPACING.medium },
-  row: { flexDirection: 'row', alignItems: 'center' },
-  column: { flex: 1, gap: SPACING.micro },
-  header: { gap: SPACING.medium, paddingRight: SIZES.touchTarget + SPACING.medium },
-  values: { gap: SPACING.tiny, paddingVertical: SPACING.rowPadding },
+  header: { paddingRight: SIZES.touchTarget + SPACING.medium },
   toggle: { position: 'absolute', top: SPACING.cardPadding, right: SPACING.cardPadding },
-});
+  deleteButton: {
+    minWidth: MIN_ACTION_WIDTH,
+    alignItems: 'center',
+    gap: SPACING.tiny,
+    marginLeft: SPACING.medium,
+    paddingHorizontal: SPACING.medium,
+    borderRadius: RADII.card,
+    backgroundColor: getTint(colors, 'error'),
+  },
+}));

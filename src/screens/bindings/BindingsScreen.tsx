@@ -1,42 +1,48 @@
+import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { Banner } from '@/components/core/Banner';
+import { Entrance } from '@/components/core/Entrance';
 import { IconButton } from '@/components/core/IconButton';
 import { useTabContentInsets } from '@/components/layout/insets';
 import { Screen } from '@/components/layout/Screen';
-import { useIsEntitled } from '@/data/entitlement';
-import { useLocalizer, useSyncContext } from '@/data/runtime';
+import { useAreBindingsPaused, useBindings } from '@/data/bindings';
+import { useLocalizer } from '@/data/runtime';
 import { TabHeader } from '@/screens/shared/headers';
-import type { Binding } from '@/stores/bindingStore';
+import { PLATFORM_NAME } from '@/screens/shared/platformName';
+import { useOpenPaywall } from '@/screens/shared/proGate';
+import { SPACING } from '@/theme/tokens';
 
-import { PLATFORM_NAME } from '../shared/platformName';
-import { BindingList } from './BindingList';
-import { BindingsGate } from './BindingsGate';
-import { BindingSheet } from './sheet/BindingSheet';
+import { BindingCard } from './BindingCard';
+import { EmptyBindings } from './EmptyBindings';
+import { useBindingSheet } from './sheet/BindingSheet';
 
-/** Kept after the sheet closes, so that its content stays during the closing animation. */
-interface SheetState {
-  /** Differs for each opening, which gives the sheet a new form. */
-  key: string;
-  binding: Binding | null;
-  isVisible: boolean;
+/** For a user who has lost Pro. The cards stay, so that a binding can be turned off or deleted. */
+function PausedBanner({ bindingCount }: { bindingCount: number }): ReactElement {
+  const { translate } = useLocalizer();
+  const openPaywall = useOpenPaywall();
+  return (
+    <Banner
+      tone="warning"
+      icon={CirclePause}
+      title={translate('bindings.gate.pausedTitle', { count: bindingCount })}
+      description={translate('bindings.gate.pausedDescription')}
+      action={{ label: translate('bindings.gate.action'), onPress: () => openPaywall() }}
+    />
+  );
 }
 
 export function BindingsScreen(): ReactElement {
   const { translate } = useLocalizer();
-  const { bindingStore, createUuid } = useSyncContext();
-  const bindings = useStore(bindingStore, (state) => state.bindings);
-  const isAllowed = useIsEntitled('bindings');
+  const bindings = useBindings();
+  const isPaused = useAreBindingsPaused();
   const contentInsets = useTabContentInsets();
-  const [sheet, setSheet] = useState<SheetState | null>(null);
+  const { sheet, openSheet } = useBindingSheet();
+  const enabledCount = bindings.filter(({ enabled }) => enabled).length;
 
-  function openSheet(binding: Binding | null): void {
-    setSheet({ key: createUuid(), binding, isVisible: true });
-  }
-
-  const addButton = isAllowed && bindings.length > 0 && (
+  const addButton = bindings.length > 0 && !isPaused && (
     <IconButton icon={Plus} label={translate('bindings.add')} onPress={() => openSheet(null)} />
   );
 
@@ -48,22 +54,19 @@ export function BindingsScreen(): ReactElement {
           title={translate('navigation.tabs.bindings')}
           actions={addButton}
         />
-        {isAllowed ? (
-          <BindingList bindings={bindings} onAdd={() => openSheet(null)} onEdit={openSheet} />
-        ) : (
-          <BindingsGate bindingCount={bindings.length} />
-        )}
+        {bindings.length === 0 && <EmptyBindings onAdd={() => openSheet(null)} />}
+        <View style={styles.list}>
+          {isPaused && enabledCount > 0 && <PausedBanner bindingCount={enabledCount} />}
+          {bindings.map((binding, index) => (
+            <Entrance key={binding.id} index={index}>
+              <BindingCard binding={binding} onEdit={() => openSheet(binding)} />
+            </Entrance>
+          ))}
+        </View>
       </ScrollView>
-      {sheet && (
-        <BindingSheet
-          key={sheet.key}
-          binding={sheet.binding}
-          isVisible={sheet.isVisible}
-          onClose={() => setSheet({ ...sheet, isVisible: false })}
-        />
-      )}
+      {sheet}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });
+const styles = StyleSheet.create({ content: { flexGrow: 1 }, list: { gap: SPACING.medium } });

@@ -1,28 +1,46 @@
-import { HealthStoreError, isDeferralCode } from '@/health/HealthStoreError';
-import { HubError } from '@/hub/HubError';
-import { getMetric } from '@/metrics/catalog';
-import type { Binding } from '@/stores/bindingStore';
-import type { LogEvent } from '@/stores/logStore';
-import { isSupportedTimeZone } from '@/time/days';
+import { min } from 'd3-array';
+
+import {
+  type Binding,
+  type BindingError,
+  EMPTY_SUMMARY,
+  MAX_RECENT_READING_COUNT,
+} from '@/bindings/binding';
+import { type Cursor, listUnreadSources, shortenInterval } from '@/bindings/cursor';
+import type { SkipReason } from '@/bindings/pulledReadings';
+import { hasUnpairedValue } from '@/bindings/sensorReadings';
+import { PAIRING_WINDOW_MS } from '@/bindings/sourceChanges';
+import { HealthStoreError } from '@/health/HealthStoreError';
+import { HubError, requireHubError } from '@/hub/HubError';
+import { commitBinding } from '@/stores/bindingStore';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/time/durations';
 
 import type { SyncDependencies } from '../dependencies';
-import { isStillActive, updateUneditedBinding } from './bindingEdits';
-import { dropSupersededTotals } from './dropSupersededTotals';
-import { fetchCandidates } from './fetchCandidates';
-import { processCandidate } from './processCandidate';
+import { BindingChangedError, BindingProgress } from './BindingProgress';
+import {
+  type FetchContext,
+  fetchHistory,
+  fetchSources,
+  hasHistoryExpired,
+  processObservedChanges,
+} from './fetch';
+import { prepareCursor } from './preparation';
+import { logPullFailure, logReadings } from './pullLog';
+import { classifyWriteError } from './write';
 
-export type PullRun = SyncDependencies & { signal: AbortSignal };
-
-export type PullCode =
-  | NonNullable<Binding['lastResult']>['outcome']
-  | NonNullable<Binding['error']>
-  | 'unchanged'
-  | 'deferred'
-  | 'hubFailed';
+/** Updating `caughtUpAt` at every pull would rewrite the store although nothing has changed. */
+const CAUGHT_UP_PRECISION_MS = 6 * HOUR_MS;
+/** Leaves room for pushes and commands between the pulls of a long history. */
+const CATCH_UP_DELAY_MS = SECOND_MS;
+const RETRY_DELAY_MS = 2 * MINUTE_MS;
 
 export interface PullOutcome {
-  code: PullCode;
   savedCount: number;
+  skippedCount: number;
+  /** The reason of the newest skipped reading. */
+  skipCode: SkipReason['code'] | null;
+  hasUnreadChanges: boolean;
+  error: BindingError | null;
   hubError: HubError | null;
 }
 
@@ -31,98 +49,171 @@ export type PullStatus = 'saved' | 'skipped' | 'idle' | 'notSynced' | 'accessDen
 
 export function getPullStatus({
   error,
-  lastResult,
-  cursor,
-  historyStartTime,
+  hasUnreadChanges,
+  recentReadings: [reading],
 }: Binding): PullStatus {
-  if (error) return error === 'noAccess' ? 'accessDenied' : 'failed';
-  if (lastResult) return lastResult.outcome === 'saved' ? 'saved' : 'skipped';
-  return cursor || historyStartTime ? 'idle' : 'notSynced';
+  if (error === 'noAccess') return 'accessDenied';
+  if (error && error !== 'deferred') return 'failed';
+  if (error || hasUnreadChanges) return 'notSynced';
+  if (!reading) return 'idle';
+  return reading.status === 'accepted' ? 'saved' : 'skipped';
 }
 
-/** Writes the binding's new values to the health store. Rejects only when storage fails. */
+/** Returns when a further pull can finish what the last ones left, or undefined when they left nothing. */
+export function getNextPullDelayMs(bindings: Binding[]): number | undefined {
+  return min(bindings, ({ error, hasUnreadChanges, cursor }) => {
+    if (error === 'deferred' || error === 'historyFailed') return RETRY_DELAY_MS;
+    if (error || !hasUnreadChanges || !cursor) return undefined;
+    return hasUnpairedValue(cursor.sourceState)
+      ? PAIRING_WINDOW_MS + CATCH_UP_DELAY_MS
+      : CATCH_UP_DELAY_MS;
+  });
+}
+
+/** Writes the binding's new readings to the health store. Rejects only when storage fails. */
 export async function pullBinding(
   dependencies: SyncDependencies,
   binding: Binding,
   signal: AbortSignal,
 ): Promise<PullOutcome> {
-  const run = { ...dependencies, signal };
+  const progress = new BindingProgress(dependencies, binding);
+  let hubError: HubError | null = null;
   try {
-    const code = await pullCandidates(run, binding);
-    return { code, savedCount: code === 'saved' ? 1 : 0, hubError: null };
+    await pullChanges(dependencies, progress, signal);
   } catch (error) {
-    const hubError = error instanceof HubError ? error : null;
-    return { code: handlePullError(run, binding, error), savedCount: 0, hubError };
+    if (error instanceof HubError) hubError = error;
+    await recordFailure(dependencies, progress, error);
   }
+
+  const { unloggedReadings, hasUnreadChanges, error } = progress.binding;
+  const { accepted, skipped } = unloggedReadings;
+  if (accepted.count + skipped.count > 0) {
+    logReadings(dependencies, binding, unloggedReadings);
+    await dependencies.log.saveEntries();
+    await commitBinding(dependencies.bindingStore, binding.id, (storedBinding) => ({
+      ...storedBinding,
+      unloggedReadings: EMPTY_SUMMARY,
+    }));
+  }
+  return {
+    savedCount: accepted.count,
+    skippedCount: skipped.count,
+    skipCode:
+      skipped.readings.findLast((reading) => reading.status === 'skipped')?.skipReason.code ?? null,
+    hasUnreadChanges,
+    error: hubError ? 'hubFailed' : error,
+    hubError,
+  };
 }
 
-async function pullCandidates(run: PullRun, binding: Binding): Promise<PullCode> {
-  const candidates = await fetchCandidates(run, binding);
-  if (!candidates) return recordBindingError(run, binding, 'entityMissing');
-
-  const hasNewTotal =
-    candidates.length > 0 && getMetric(binding.metricKey).aggregation === 'daily_sum';
-  const timeZone = hasNewTotal ? await fetchHubTimeZone(run) : run.clock.getTimeZone();
-  const relevantCandidates = hasNewTotal
-    ? dropSupersededTotals(binding, candidates, timeZone)
-    : candidates;
-
-  const outcomes: PullCode[] = [];
-  for (const candidate of relevantCandidates) {
-    if (run.signal.aborted) throw new HubError('cancelled');
-    if (!isStillActive(run, binding)) break;
-    outcomes.push(await processCandidate(run, binding, candidate, timeZone));
-  }
-  if (binding.error) updateUneditedBinding(run, binding, { error: null });
-  return outcomes.includes('saved') ? 'saved' : (outcomes.at(-1) ?? 'unchanged');
-}
-
-/** Returns the phone's time zone when the hub's has a name that the phone does not support. */
-async function fetchHubTimeZone({ hub, clock, signal }: PullRun): Promise<string> {
-  const { timeZone } = await hub.client.getConfig(signal);
-  return isSupportedTimeZone(timeZone) ? timeZone : clock.getTimeZone();
-}
-
-function handlePullError(run: PullRun, binding: Binding, error: unknown): PullCode {
-  if (error instanceof HubError) {
-    const wasSent = error.policy.retry !== 'wait' || error.policy.status === 'paused';
-    if (wasSent) logPullError(run, binding, error.code, error.httpStatus);
-    return 'hubFailed';
-  }
-  if (!(error instanceof HealthStoreError)) throw error;
-  if (isDeferralCode(error.code)) return 'deferred';
-  return recordBindingError(
-    run,
+async function pullChanges(
+  dependencies: SyncDependencies,
+  progress: BindingProgress,
+  signal: AbortSignal,
+): Promise<void> {
+  const { binding } = progress;
+  const { context, missingRoles } = await fetchSources(
+    dependencies.hub.client,
+    dependencies.clock,
     binding,
-    error.code === 'accessDenied' ? 'noAccess' : 'writeFailed',
+    signal,
   );
-}
+  if (!context) {
+    logPullFailure(dependencies, binding, 'entityMissing');
+    return progress.updateBinding({ error: 'entityMissing', missingRoles });
+  }
 
-function recordBindingError(
-  run: PullRun,
-  binding: Binding,
-  error: NonNullable<Binding['error']>,
-): PullCode {
-  updateUneditedBinding(run, binding, { error });
-  logPullError(run, binding, error === 'noAccess' ? 'accessDenied' : error);
-  return error;
-}
-
-function logPullError(
-  run: PullRun,
-  binding: Binding,
-  code: LogEvent['code'],
-  httpStatus?: number | null,
-): void {
-  run.log.addEntry({
-    at: run.clock.getTime(),
-    direction: 'pull',
-    metricKey: binding.metricKey,
-    bindingId: binding.id,
-    bindingName: binding.name,
-    value: null,
-    result: code === 'accessDenied' ? 'skipped' : 'failed',
-    code,
-    httpStatus,
+  const unavailableRoles = context.sources
+    .filter(({ entity }) => entity.state === 'unavailable')
+    .map(({ role }) => role);
+  const initialCursor = await prepareCursor(dependencies, binding, context);
+  await progress.updateBinding({
+    cursor: initialCursor,
+    missingRoles,
+    unavailableRoles,
+    hasUnreadChanges:
+      binding.hasUnreadChanges || listUnreadSources(initialCursor, context.sources).length > 0,
   });
+
+  const { cursor, isComplete, historyError } = await pullHistory(
+    dependencies,
+    progress,
+    context,
+    initialCursor,
+  );
+  // While history is being caught up, the current state waits for its turn.
+  const result =
+    isComplete || historyError
+      ? await processObservedChanges(context, cursor)
+      : { cursor, updates: [] };
+  await progress.applyFinalUpdates(cursor, result.updates);
+
+  if (historyError?.policy.retry === 'wait') throw historyError;
+  if (historyError) logPullFailure(dependencies, binding, 'historyFailed', historyError.httpStatus);
+  await progress.updateBinding({
+    error: historyError ? 'historyFailed' : null,
+    hasUnreadChanges: !isComplete || hasUnpairedValue(result.cursor.sourceState),
+  });
+}
+
+/** Applies the unread history, and returns the cursor after the part that it could read. */
+async function pullHistory(
+  dependencies: SyncDependencies,
+  progress: BindingProgress,
+  context: FetchContext,
+  initialCursor: Cursor,
+): Promise<{ cursor: Cursor; isComplete: boolean; historyError: HubError | null }> {
+  let cursor = initialCursor;
+  try {
+    if (await hasHistoryExpired(context, cursor)) {
+      logPullFailure(dependencies, progress.binding, 'historyExpired');
+    }
+    const isComplete = await fetchHistory(context, cursor, async (result) => {
+      cursor = await progress.applyHistory(result);
+      return cursor;
+    });
+    const isCaughtUpAtStale =
+      isComplete && context.now - cursor.caughtUpAt > CAUGHT_UP_PRECISION_MS;
+    return {
+      cursor: isCaughtUpAtStale ? { ...cursor, caughtUpAt: context.now } : cursor,
+      isComplete,
+      historyError: null,
+    };
+  } catch (error) {
+    const historyError = requireHubError(error);
+    if (historyError.code === 'cancelled') throw historyError;
+    if (historyError.policy.endsRun || cursor.observedChanges.length < MAX_RECENT_READING_COUNT) {
+      return { cursor: shortenInterval(cursor), isComplete: false, historyError };
+    }
+  }
+
+  // The hub has refused this history at so many pulls that it counts as lost.
+  logPullFailure(dependencies, progress.binding, 'historyExpired');
+  cursor = await progress.applyHistory(await processObservedChanges(context, cursor));
+  return { cursor, isComplete: true, historyError: null };
+}
+
+async function recordFailure(
+  dependencies: SyncDependencies,
+  progress: BindingProgress,
+  error: unknown,
+): Promise<void> {
+  if (error instanceof BindingChangedError) return;
+  if (error instanceof HealthStoreError) {
+    const failure = classifyWriteError(error);
+    if (failure === 'writeFailed') dependencies.reportError(error, 'writeSamples');
+    if (failure !== 'deferred') {
+      logPullFailure(
+        dependencies,
+        progress.binding,
+        failure === 'noAccess' ? 'accessDenied' : failure,
+      );
+    }
+    return progress.updateBinding({ error: failure });
+  }
+
+  const { code, httpStatus, policy } = requireHubError(error);
+  const wasSent = policy.retry !== 'wait' || policy.status === 'paused';
+  if (wasSent) logPullFailure(dependencies, progress.binding, code, httpStatus);
+  if (code !== 'cancelled') await progress.updateBinding({ error: 'hubFailed' });
 }

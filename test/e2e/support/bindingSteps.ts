@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import type { BindingSettings } from '@/stores/bindingStore';
+import type { BindingSettings } from '@/bindings/settings';
 
 import { SCALE_BINDING } from '../../support/TestApp';
 

@@ -1,5 +1,5 @@
 import { app } from '../../support/testAppFixture';
-import { changeScale, getBinding, getWrittenValues } from './pullFixture';
+import { changeScale, getWrittenValues } from './pullFixture';
 
 beforeEach(() => changeScale('71.4', '07:00'));
 
@@ -15,9 +15,9 @@ it('writes no duplicate when a binding is deleted and added again', async () => 
 });
 
 it('writes no duplicate when the process ends just after a write', async () => {
-  const writeSample = app.healthStore.writeSample.bind(app.healthStore);
-  jest.spyOn(app.healthStore, 'writeSample').mockImplementationOnce(async (...parameters) => {
-    await writeSample(...parameters);
+  const writeSamples = app.healthStore.writeSamples.bind(app.healthStore);
+  jest.spyOn(app.healthStore, 'writeSamples').mockImplementationOnce(async (...parameters) => {
+    await writeSamples(...parameters);
     app.keyValueStorage.canWrite = false;
   });
   await app.saveBinding();
@@ -47,12 +47,11 @@ it('writes nothing when only the name is edited', async () => {
 
 it('keeps the cursor when a deletion is undone', async () => {
   await app.saveBinding();
-  const binding = getBinding()!;
-  await app.context.bindings.deleteBinding('scale');
+  const deletion = await app.context.bindings.deleteBinding('scale');
   changeScale('71.9', '12:00');
   changeScale('72.3', '19:00');
 
-  await app.context.bindings.restoreBinding(binding, 0);
+  await app.context.bindings.restoreBinding(deletion!);
   await app.runSync();
 
   expect(getWrittenValues()).toEqual([71.4, 71.9, 72.3]);

@@ -1,12 +1,10 @@
+import { startFakeHub } from '../../../dev/hub/startFakeHub';
+import { parseClockTime } from '../../bindings/bindingFixtures';
 import { app, hub } from '../../support/testAppFixture';
 
-/** Returns the time of `clockTime` ("19:00" or "19:00:05") in Berlin on January `day`, 2027. */
-export function parseTime(clockTime: string, day = 9) {
-  return Date.parse(`2027-01-${String(day).padStart(2, '0')}T${clockTime}+01:00`);
-}
-
-/** Moves the clock to `time`, and changes the entity's state there. */
+/** Moves the clock to `time` without a sync run, and changes the entity's state there. */
 export function changeState(entityId: string, state: string, time: number, unit?: string) {
+  app.clock.cancelTimers();
   app.clock.advanceTime(time - app.clock.getTime());
   hub.setEntity(
     entityId,
@@ -17,11 +15,20 @@ export function changeState(entityId: string, state: string, time: number, unit?
 }
 
 export function changeScale(state: string, clockTime: string, unit?: string) {
-  changeState('sensor.scale_weight', state, parseTime(clockTime), unit);
+  changeState('sensor.scale_weight', state, parseClockTime(clockTime), unit);
 }
 
 export function getWrittenValues() {
   return app.healthStore.getWrittenSamples().map((sample) => sample.value);
+}
+
+/** Returns the log's pull rows, oldest first: "saved 71.4", "outOfRange 0 ×12". */
+export function getPullLog() {
+  return app
+    .getLogEntries()
+    .filter(({ direction }) => direction === 'pull')
+    .map(({ code, value, count }) => [code, value ?? [], count ? `×${count}` : []].flat().join(' '))
+    .reverse();
 }
 
 export function getBinding() {
@@ -29,7 +36,10 @@ export function getBinding() {
 }
 
 beforeEach(async () => {
+  // On the real clock, the hub's seeded states could fall into the history that a test reads.
+  await hub.close();
+  Object.assign(hub, await startFakeHub({ getTime: () => app.clock.getTime() }));
   await app.buyPro();
   await app.connectHub();
-  await app.advanceTime(parseTime('00:01') - app.clock.getTime());
+  await app.advanceTime(parseClockTime('00:01') - app.clock.getTime());
 });

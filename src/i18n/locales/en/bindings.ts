@@ -17,6 +17,8 @@ export const bindings = {
   },
   card: {
     hubValue: 'On your hub',
+    /** Above the amount by which a total last rose. */
+    increase: '{{metric}} added',
     toggle: 'Pull {{name}}',
     label: '{{name}}. {{hubValue}} on your hub is {{value}} for {{metric}}.',
     labelWithoutValue: '{{name}}. No value yet for {{metric}}.',
@@ -29,15 +31,57 @@ export const bindings = {
     savedToday: 'Saved today, {{time}}',
     savedYesterday: 'Saved yesterday, {{time}}',
     savedOnDay: 'Saved {{day}}, {{time}}',
-    disabled: 'Off. New readings are not saved.',
-    waiting: 'Waiting for the first reading',
-    entityMissing: 'This sensor is not on your hub. If it was renamed, choose it again.',
+    skipped: 'Skipped: {{reason}}',
+    disabled: 'Off. Readings taken now are not saved.',
+    paused: 'Paused until Pro is back',
+    waiting: 'Waiting for the next reading',
+    reading: 'Catching up with your hub…',
+    pairing: 'Waiting up to 2 minutes for the rest of a reading',
+    hubFailed: 'Your hub could not be read. The next sync tries again.',
+    historyFailed: 'Earlier readings could not be read from your hub. The next sync tries again.',
     noAccess: 'Vitalume is not allowed to save this metric.',
-    writeFailed: 'The last reading could not be saved. The next sync tries again.',
-    outOfRange: 'Skipped: outside the possible range of {{range}}',
-    outsideAcceptedRange: 'Skipped: outside your range of {{range}}',
-    unconvertibleUnit: 'Skipped: the sensor’s unit has changed. Choose the sensor again.',
-    invalidSample: 'Skipped: your phone does not accept this value',
+    deferred: 'Your phone can’t save readings right now. The next sync tries again.',
+    writeFailed: 'A new reading could not be saved. The next sync tries again.',
+  },
+  /** Each follows "Skipped:" or "Will be skipped:". */
+  skipReason: {
+    outOfRange: 'outside the possible range of {{range}}',
+    outsideAcceptedRange: 'outside your range of {{range}}',
+    weightJump: 'too far from your last weight',
+    pressureOrder: 'systolic is not above diastolic',
+    incompleteReading: 'one of the two sensors has no value',
+    unconvertibleUnit: 'the sensor’s unit has changed. Choose the sensor again.',
+    invalidSample: 'your phone does not accept this value',
+  },
+  missing: {
+    sensor: 'This sensor is not on your hub. If it was renamed, choose it again.',
+    systolic: 'The systolic sensor is not on your hub. If it was renamed, choose it again.',
+    diastolic: 'The diastolic sensor is not on your hub. If it was renamed, choose it again.',
+    bothHalves: 'Neither sensor is on your hub. If they were renamed, choose them again.',
+    time: 'The sensor for the measurement time is not on your hub. Choose it again.',
+  },
+  unavailable: {
+    sensor: 'The sensor is unavailable right now',
+    systolic: 'The systolic sensor is unavailable right now',
+    diastolic: 'The diastolic sensor is unavailable right now',
+    bothHalves: 'Both sensors are unavailable right now',
+    time: 'The sensor for the measurement time is unavailable right now',
+  },
+  readings: {
+    title: 'Recent readings',
+    link: 'Readings',
+    linkLabel: 'Readings from {{name}}',
+    saved: 'Saved',
+    saveAnyway: 'Save anyway',
+    saveAnywayLabel: 'Save anyway: {{value}}',
+    emptyTitle: 'No readings yet',
+    emptyDescription: 'Saved and skipped readings appear here.',
+    errors: {
+      noAccess: 'Not saved: Vitalume is not allowed to save this metric.',
+      deferred: 'Not saved: your phone can’t save readings right now. Try again later.',
+      writeFailed: 'The reading could not be saved. Try again.',
+      invalidSample: 'Not saved: your phone does not accept this value.',
+    },
   },
   conflict: {
     entityPushed:
@@ -58,11 +102,42 @@ export const bindings = {
     save: 'Save binding',
     delete: 'Delete binding',
   },
-  discard: {
-    title: 'Discard changes?',
-    description: 'What you entered for this binding has not been saved.',
-    confirm: 'Discard changes',
-    cancel: 'Keep editing',
+  metricChange: {
+    title: 'Readings already saved as {{metric}} stay.',
+    ios: 'To delete them, open {{metric}} in the Health app and tap Show All Data.',
+    android: 'To delete them, open Health Connect, then Data and access, then {{metric}}.',
+  },
+  amounts: {
+    title: 'Each value is one amount',
+    caption: 'For a sensor that reports each drink or walk, not a running total',
+  },
+  time: {
+    title: 'Measurement time',
+    description:
+      'Some sensors reach your hub hours late. If yours also reports when it measured, readings can be saved with that time.',
+    arrival: 'When your hub received it',
+    arrivalCaption: 'Right for most scales and cuffs',
+    attribute: 'Attribute “{{name}}”',
+    sensor: 'From another sensor',
+    noSensors: 'Your hub has no sensor that reports a time.',
+  },
+  history: {
+    title: 'Import past readings',
+    loading: 'Looking through your hub’s history…',
+    none: 'Your hub has no earlier readings to add',
+    failed: 'Your hub’s history could not be read',
+    summary: {
+      one: '{{count}} earlier reading, from {{date}}',
+      other: '{{count}} earlier readings, since {{date}}',
+    },
+    partialSummary: {
+      one: 'At least {{count}} earlier reading, since {{date}}',
+      other: 'At least {{count}} earlier readings, since {{date}}',
+    },
+    review: 'Review readings',
+    counts: '{{savedCount}} to save, {{skippedCount}} to skip',
+    willBeSaved: 'Will be saved',
+    unlisted: { one: 'And {{count}} older reading', other: 'And {{count}} older readings' },
   },
   picker: {
     search: 'Search by name or entity ID',
@@ -111,10 +186,11 @@ export const bindings = {
     label: '{{hubValue}} becomes {{value}}',
     saved: 'This reading will be saved.',
     disabled: 'This binding is off, so nothing will be saved.',
-    zero: 'Zero is not saved. The next higher reading will be.',
-    outOfRange: 'Will be skipped: outside {{range}}. Check the conversion.',
-    outsideAcceptedRange: 'Will be skipped: outside your range of {{range}}.',
-    unconvertibleUnit: 'Will be skipped: the sensor’s unit does not fit. Choose the sensor again.',
+    skipped: 'Will be skipped: {{reason}}',
+    total: '{{value}} will be saved now, and then each increase.',
+    partialTotal: 'At least {{value}} will be saved now, and then each increase.',
+    noIncrease: 'Nothing to save yet. Each increase from here on will be saved.',
+    nothingNew: 'Nothing new to save. The next reading will be saved.',
     incomplete: 'Finish the binding to see what will be saved.',
     noValue: 'The sensor has no value right now. Its next reading will be saved.',
   },
@@ -127,5 +203,42 @@ export const bindings = {
     ambiguousNumber: 'This could mean {{whole}} or {{decimal}}. Enter one of them.',
     zeroFactor: 'The factor can’t be 0.',
     rangeOrder: 'Must be above the lowest value.',
+  },
+  /** Spoken by Siri, also on a locked phone, so none of these has a health value. */
+  reply: {
+    saved: {
+      one: 'Saved the latest reading from {{binding}}.',
+      other: 'Saved {{count}} readings from {{binding}}.',
+    },
+    skipped: {
+      one: 'Skipped a reading from {{binding}}.',
+      other: 'Skipped {{count}} readings from {{binding}}.',
+    },
+    alsoSkipped: { one: 'Skipped {{count}} other.', other: 'Skipped {{count}} others.' },
+    /** Each follows the sentence about a single skipped reading. */
+    skipReason: {
+      outOfRange: 'It’s outside the possible range.',
+      outsideAcceptedRange: 'It’s outside your range.',
+      weightJump: 'It’s too far from your last weight.',
+      pressureOrder: 'Its systolic value isn’t above the diastolic.',
+      incompleteReading: 'One of the two sensors has no value.',
+      unconvertibleUnit: 'Vitalume can’t convert its unit. Edit the binding.',
+      invalidSample: 'Your phone doesn’t accept it.',
+    },
+    seeReadings: 'See why under Bindings in Vitalume.',
+    unchanged: '{{binding}} has no new reading.',
+    unread: 'Vitalume is still reading {{binding}}, and saves the rest at the next sync.',
+    errors: {
+      entityMissing: 'A sensor for {{binding}} is no longer on your hub.',
+      hubFailed:
+        'Your hub didn’t return the latest reading for {{binding}}. Try again in a minute.',
+      historyFailed:
+        'Your hub didn’t return the earlier readings for {{binding}}. Vitalume will try again.',
+      noAccess:
+        'Vitalume isn’t allowed to save readings from {{binding}}. Check its health access.',
+      deferred:
+        'Your phone can’t save readings from {{binding}} right now. Vitalume will try again.',
+      writeFailed: 'A reading from {{binding}} couldn’t be saved. Try again.',
+    },
   },
 } as const;

@@ -1,17 +1,17 @@
+import { findSensor, type HubSensor } from '@/bindings/hubSensors';
+import { findPressurePair, removeRoleWord } from '@/bindings/pressurePairs';
+import { detectConversion } from '@/bindings/sourceUnits';
 import type { Localizer } from '@/i18n/localizer';
 import { getMetric, type MetricKey } from '@/metrics/catalog';
 import { IDENTITY_CONVERSION } from '@/metrics/unitConversion';
 import { createQuantity, roundToDecimals } from '@/metrics/units';
-import { detectConversion } from '@/sync/pull/sourceUnits';
 
-import { findSensor, type HubSensor } from '../entities/hubSensors';
-import { findPressurePair, removeRoleWord } from '../entities/pressurePairs';
-import type { BindingFormValues } from './createBindingFormSchema';
-import { DEFAULT_CONVERSION_VALUES, DEFAULT_RANGE_VALUES } from './createFormValues';
 import { formatDecimalText } from './decimalText';
+import type { BindingFormValues } from './formSchema';
+import { DEFAULT_CONVERSION_VALUES, DEFAULT_RANGE_VALUES } from './formValues';
 
 const PREFILLED_CONVERSION_DECIMALS = 8;
-/** Wide enough for months of weight change, and narrow enough to tell most adults apart. */
+/** Wide enough for months of weight change, and narrow enough to distinguish most adults. */
 const WEIGHT_RANGE_FRACTION = 0.08;
 /** Below this, as in stones, whole numbers are too coarse for the bounds. */
 const MIN_WHOLE_BOUND_VALUE = 30;
@@ -21,7 +21,7 @@ function applySuggestedName(values: BindingFormValues, suggestedName: string): B
   return { ...values, suggestedName, name: isEdited ? values.name : suggestedName };
 }
 
-/** Assigns `sensor` to its entity field; for blood pressure, its partner to the other field. */
+/** Assigns `sensor` to its entity field; for blood pressure, the paired sensor to the other field. */
 function assignSensor(
   values: BindingFormValues,
   sensor: HubSensor,
@@ -42,10 +42,17 @@ function assignSensor(
   };
 }
 
-/** A conversion and a range are specific to a metric, so another metric resets them. */
+/** The conversion and the options are specific to a metric, so another metric resets them. */
 function assignMetric(values: BindingFormValues, metricKey: MetricKey | null): BindingFormValues {
   if (metricKey === values.metricKey) return values;
-  return { ...values, ...DEFAULT_CONVERSION_VALUES, ...DEFAULT_RANGE_VALUES, metricKey };
+  return {
+    ...values,
+    ...DEFAULT_CONVERSION_VALUES,
+    ...DEFAULT_RANGE_VALUES,
+    metricKey,
+    reportsAmounts: false,
+    importsHistory: false,
+  };
 }
 
 /** Returns the values after the user chose `sensor`, with its suggested metric and name. */
@@ -57,13 +64,23 @@ export function selectSensor(
   const isSameSensor = sensor.entityId === values.entityId;
   if (isSameSensor && sensor.unit === values.sourceUnit) return values;
 
+  // The previous entity is gone after a rename, and the user's choices still apply.
+  const previousSensor = findSensor(sensors, values.entityId);
+  const isRenamed = values.entityId !== null && !previousSensor;
+  if (isRenamed && sensor.unit === values.sourceUnit) return assignSensor(values, sensor, sensors);
+
+  // A metric that was only suggested for the previous sensor says nothing about this one.
+  const chosenMetricKey =
+    values.metricKey === previousSensor?.suggestedMetricKey ? null : values.metricKey;
   const metricKey = isSameSensor
     ? values.metricKey
-    : (sensor.suggestedMetricKey ?? values.metricKey);
+    : (sensor.suggestedMetricKey ?? chosenMetricKey);
   return {
     ...assignSensor(assignMetric(values, metricKey), sensor, sensors),
     ...DEFAULT_CONVERSION_VALUES,
     sourceUnit: sensor.unit,
+    timeAttributeName: isSameSensor ? values.timeAttributeName : null,
+    importsHistory: false,
   };
 }
 
@@ -98,18 +115,18 @@ export function selectCustomConversion(
   };
 }
 
-/** Turns the accepted range on. For weight, empty bounds are suggested around `catalogValue`. */
+/** Turns the accepted range on. For weight, empty bounds are suggested around `userWeightKg`. */
 export function enableAcceptedRange(
   values: BindingFormValues,
-  catalogValue: number | null,
+  userWeightKg: number | null,
   localizer: Localizer,
 ): BindingFormValues {
   const hasBounds = values.rangeMin !== '' || values.rangeMax !== '';
-  if (values.metricKey !== 'weight' || catalogValue === null || hasBounds) {
+  if (values.metricKey !== 'weight' || userWeightKg === null || hasBounds) {
     return { ...values, hasAcceptedRange: true };
   }
 
-  const { value } = createQuantity(getMetric('weight'), catalogValue, localizer.units);
+  const { value } = createQuantity(getMetric('weight'), userWeightKg, localizer.units);
   const formatBound = (bound: number): string =>
     formatDecimalText(roundToDecimals(bound, value < MIN_WHOLE_BOUND_VALUE ? 1 : 0), localizer);
   return {

@@ -1,13 +1,24 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
-import { BottomSheet } from '@/components/core/BottomSheet';
+import type { Binding } from '@/bindings/binding';
 import { Button } from '@/components/core/Button';
 import { InlineMessage } from '@/components/core/InlineMessage';
+import { useWritableMetrics } from '@/data/bindings';
+import { useIsEntitled } from '@/data/entitlement';
 import { useLocalizer } from '@/data/runtime';
 import type { PlainTranslationKey } from '@/i18n/translation';
-import type { Binding } from '@/stores/bindingStore';
+import { MetricPickerList } from '@/screens/metrics/MetricPickerList';
+import { FormSheet } from '@/screens/shared/discard';
+import { useOpenPaywall } from '@/screens/shared/proGate';
 
-import { SheetBody } from './SheetBody';
+import { formatBoundMetric } from '../bindingText';
+import { selectMetric, selectSensor } from '../form/formChanges';
+import { useBindingControls } from '../useBindingControls';
+import { ConversionPage } from './ConversionPage';
+import { FormPage } from './FormPage';
+import { MeasurementTimePage } from './MeasurementTime';
+import { PastReadingsPage } from './PastReadings';
+import { SensorPicker } from './SensorPicker';
 import {
   type BindingEditor,
   type EditorProps,
@@ -15,14 +26,31 @@ import {
   useBindingEditor,
 } from './useBindingEditor';
 
-const LIST_PAGES: SheetPage[] = ['sensor', 'diastolicSensor', 'metric'];
-const PAGES_WITH_FOOTER: SheetPage[] = ['form', 'conversion'];
+const LIST_PAGES: SheetPage[] = ['sensor', 'diastolicSensor', 'timeSensor', 'metric'];
+const PAGES_WITH_FOOTER: SheetPage[] = ['form', 'conversion', 'pastReadings'];
+
+interface SheetBodyProps extends EditorProps {
+  onDelete: (bindingId: string) => void;
+}
 
 interface BindingSheetProps {
   /** The binding to edit, or null to add one. */
   binding: Binding | null;
   isVisible: boolean;
   onClose: () => void;
+  onDelete: (bindingId: string) => void;
+}
+
+/** Kept after the sheet closes, so that its content stays during the closing animation. */
+interface SheetState extends Pick<BindingSheetProps, 'binding' | 'isVisible'> {
+  /** The sheet's key, which gives each opening a new form. */
+  openCount: number;
+}
+
+interface BindingSheetControls {
+  /** The element that the screen renders. */
+  sheet: ReactElement | null;
+  openSheet: (binding: Binding | null) => void;
 }
 
 function getTitleKey({ page, binding, values }: BindingEditor): PlainTranslationKey {
@@ -33,9 +61,71 @@ function getTitleKey({ page, binding, values }: BindingEditor): PlainTranslation
     diastolicSensor: 'bindings.sheet.diastolicSensor',
     metric: 'bindings.sheet.metric',
     conversion: 'bindings.conversion.title',
-    discard: 'bindings.discard.title',
+    time: 'bindings.time.title',
+    timeSensor: 'bindings.time.title',
+    pastReadings: 'bindings.history.title',
   };
   return titleKeys[page];
+}
+
+function SheetBody({ editor, onDelete }: SheetBodyProps): ReactElement | null {
+  const { translate } = useLocalizer();
+  const writableMetrics = useWritableMetrics();
+  const { values, sensors, sensorQuery, pastReadings, returnToForm } = editor;
+
+  switch (editor.page) {
+    case 'form':
+      return <FormPage editor={editor} onDelete={onDelete} />;
+    case 'sensor':
+      return (
+        <SensorPicker
+          sensorQuery={sensorQuery}
+          listName="numericSensors"
+          selectedEntityId={values.entityId}
+          onSelect={(sensor) => returnToForm(selectSensor(values, sensor, sensors))}
+        />
+      );
+    case 'diastolicSensor':
+      return (
+        <SensorPicker
+          sensorQuery={sensorQuery}
+          listName="numericSensors"
+          selectedEntityId={values.diastolicEntityId}
+          onSelect={(sensor) => returnToForm({ ...values, diastolicEntityId: sensor.entityId })}
+        />
+      );
+    case 'timeSensor':
+      return (
+        <SensorPicker
+          sensorQuery={sensorQuery}
+          listName="timestampSensors"
+          selectedEntityId={values.timeEntityId}
+          onSelect={(sensor) =>
+            returnToForm({ ...values, timeEntityId: sensor.entityId, timeAttributeName: null })
+          }
+        />
+      );
+    case 'metric':
+      return (
+        <MetricPickerList
+          metrics={writableMetrics}
+          selectedKey={values.metricKey}
+          formatLabel={(metric) => formatBoundMetric(metric.key, translate)}
+          onSelect={(metricKey) => returnToForm(selectMetric(values, metricKey, sensors))}
+        />
+      );
+    case 'conversion':
+      return <ConversionPage editor={editor} />;
+    case 'time':
+      return <MeasurementTimePage editor={editor} />;
+    case 'pastReadings':
+      return (
+        values.metricKey &&
+        pastReadings && (
+          <PastReadingsPage metricKey={values.metricKey} pastReadings={pastReadings} />
+        )
+      );
+  }
 }
 
 function SheetFooter({ editor }: EditorProps): ReactElement {
@@ -59,30 +149,62 @@ function SheetFooter({ editor }: EditorProps): ReactElement {
 }
 
 /** Adds or edits a binding. Its pickers are pages of one sheet, because iOS cannot swap modals. */
-export function BindingSheet({ binding, isVisible, onClose }: BindingSheetProps): ReactElement {
+function BindingSheet({ binding, isVisible, onClose, onDelete }: BindingSheetProps): ReactElement {
   const { translate } = useLocalizer();
   const editor = useBindingEditor(binding, onClose);
   const { page, showPage, isDirty } = editor;
-  const hasFormContent = binding !== null || isDirty;
-  const canGoBack = hasFormContent && page !== 'form' && page !== 'discard';
-  const backAction = { label: translate('common.back'), onPress: () => showPage('form') };
-
-  function handleDismiss(): void {
-    if (!isDirty) onClose();
-    else showPage(page === 'discard' ? 'form' : 'discard');
-  }
+  const canGoBack = (binding !== null || isDirty) && page !== 'form';
+  const backAction = {
+    label: translate('common.back'),
+    onPress: () => showPage(page === 'timeSensor' ? 'time' : 'form'),
+  };
 
   return (
-    <BottomSheet
+    <FormSheet
       isVisible={isVisible}
       title={translate(getTitleKey(editor))}
-      closeLabel={translate('common.close')}
-      onClose={handleDismiss}
+      hasUnsavedInput={isDirty}
+      onClose={onClose}
       backAction={canGoBack ? backAction : undefined}
       bodyLayout={LIST_PAGES.includes(page) ? 'fixed' : 'scroll'}
       footer={PAGES_WITH_FOOTER.includes(page) ? <SheetFooter editor={editor} /> : undefined}
     >
-      <SheetBody editor={editor} onClose={onClose} />
-    </BottomSheet>
+      <SheetBody editor={editor} onDelete={onDelete} />
+    </FormSheet>
   );
+}
+
+/** Gives a screen the binding sheet. Without Pro, `openSheet` opens the Paywall. */
+export function useBindingSheet(onDelete?: () => void): BindingSheetControls {
+  const isEntitled = useIsEntitled('bindings');
+  const openPaywall = useOpenPaywall();
+  const { deleteWithUndo } = useBindingControls();
+  const [state, setState] = useState<SheetState | null>(null);
+
+  function closeSheet(): void {
+    setState(state && { ...state, isVisible: false });
+  }
+
+  function handleDelete(bindingId: string): void {
+    closeSheet();
+    deleteWithUndo(bindingId);
+    onDelete?.();
+  }
+
+  return {
+    sheet: state && (
+      <BindingSheet
+        key={state.openCount}
+        binding={state.binding}
+        isVisible={state.isVisible}
+        onClose={closeSheet}
+        onDelete={handleDelete}
+      />
+    ),
+    openSheet(binding) {
+      if (isEntitled) {
+        setState({ binding, isVisible: true, openCount: (state?.openCount ?? 0) + 1 });
+      } else openPaywall({ name: 'openBindings' });
+    },
+  };
 }

@@ -1,31 +1,17 @@
 import type { ReactElement } from 'react';
 
+import { detectConversion, listFallbackUnits } from '@/bindings/sourceUnits';
 import { ListGroup } from '@/components/core/ListGroup';
-import { ListRow } from '@/components/core/ListRow';
-import { SelectionMark } from '@/components/core/SelectionMark';
 import { InsetText } from '@/components/layout/Section';
 import { useLocalizer } from '@/data/runtime';
 import { getMetric } from '@/metrics/catalog';
-import { detectConversion } from '@/sync/pull/sourceUnits';
 
-import { describeConversion, listAssumableUnits } from '../form/conversionChoices';
+import { describeConversion } from '../form/conversionText';
 import { selectCustomConversion } from '../form/formChanges';
-import { NumberFieldRow } from './NumberFieldRow';
+import { ChoiceRow } from './ChoiceRow';
+import { NumberFieldRow } from './FormFields';
 import { PreviewCard } from './PreviewCard';
 import type { EditorProps } from './useBindingEditor';
-
-interface ChoiceRowProps {
-  title: string;
-  subtitle?: string;
-  isChecked: boolean;
-  onPress: () => void;
-}
-
-function ChoiceRow(props: ChoiceRowProps): ReactElement {
-  return (
-    <ListRow role="radio" accessory={<SelectionMark isSelected={props.isChecked} />} {...props} />
-  );
-}
 
 /** Offers the detected conversion, or units when none is detected, and a custom conversion. */
 export function ConversionPage({ editor }: EditorProps): ReactElement | null {
@@ -51,7 +37,7 @@ export function ConversionPage({ editor }: EditorProps): ReactElement | null {
             onPress={() => setValues(standardValues)}
           />
         ) : (
-          listAssumableUnits(metric).map((unit) => (
+          listFallbackUnits(metric).map((unit) => (
             <ChoiceRow
               key={unit}
               title={unit === metric.unit ? formatUnit(unit) : unit}

@@ -2,57 +2,52 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { findSensor } from '@/bindings/hubSensors';
 import { AppText } from '@/components/core/AppText';
 import { Card } from '@/components/core/Card';
 import { Icon } from '@/components/core/Icon';
 import { ValueText } from '@/components/core/ValueText';
 import { useLocalizer } from '@/data/runtime';
-import type { Translate } from '@/i18n/translation';
-import { getMetric } from '@/metrics/catalog';
-import { describeHubError } from '@/screens/shared/describeHubError';
-import { SPACING } from '@/theme/tokens';
+import { getMetric, type MetricKey } from '@/metrics/catalog';
+import { type ColorName, SPACING } from '@/theme/tokens';
 
-import type { BindingStatus } from '../describeBindingStatus';
-import { formatConvertedValue, formatHubValue } from '../formatBindingValues';
+import type { BindingStatus } from '../bindingStatus';
+import { formatHubValue, formatReadingValue } from '../bindingText';
+import { describePreview } from '../form/previewText';
 import { StatusCaption } from '../StatusCaption';
-import type { BindingEditor, EditorProps } from './useBindingEditor';
+import type { EditorProps } from './useBindingEditor';
 
-function getStatus(
-  { binding, values, sensorQuery, preview }: BindingEditor,
-  translate: Translate,
-): BindingStatus {
-  if (sensorQuery.isPending) return { kind: 'waiting', text: translate('common.loading') };
-  if (sensorQuery.isError) {
-    return { kind: 'failed', text: describeHubError(sensorQuery.error, translate).title };
-  }
-  if (binding?.enabled === false) {
-    return { kind: 'disabled', text: translate('bindings.preview.disabled') };
-  }
-
-  const isStillMissing =
-    binding?.error === 'entityMissing' &&
-    binding.entityId === values.entityId &&
-    !preview.candidate;
-  return isStillMissing
-    ? { kind: 'failed', text: translate('bindings.status.entityMissing') }
-    : preview.status;
+function getPreviewColor(metricKey: MetricKey | undefined, { kind }: BindingStatus): ColorName {
+  if (kind === 'skipped') return 'warning';
+  if (!metricKey || kind === 'failed') return 'neutral';
+  const { category } = getMetric(metricKey);
+  // A whole card in the heart category's red looks like an error.
+  return category === 'heart' ? 'info' : category;
 }
 
-/** The sensor's current value, its converted value, and whether it will be saved. */
+/** The sensor's value, its converted value, and whether it will be saved. */
 export function PreviewCard({ editor }: EditorProps): ReactElement {
   const localizer = useLocalizer();
   const { translate } = localizer;
-  const { draft, candidate } = editor.preview;
-  const status = getStatus(editor, translate);
-  const hubValue = formatHubValue(candidate, localizer);
-  const convertedValue = formatConvertedValue(draft, candidate, localizer);
-  const metricColor = draft ? getMetric(draft.metricKey).category : 'neutral';
-  const color = status.kind === 'skipped' ? 'warning' : metricColor;
+  const { settings, values, sensors, previewQuery } = editor;
+  const currentValue = {
+    primaryState: findSensor(sensors, values.entityId)?.state ?? null,
+    diastolicState: findSensor(sensors, values.diastolicEntityId)?.state ?? null,
+  };
+  const { hubValue, catalogValue, status } = describePreview(
+    settings,
+    currentValue,
+    previewQuery,
+    localizer,
+  );
+  const formattedHubValue = formatHubValue(values.metricKey, hubValue, localizer);
+  const formattedValue = formatReadingValue(values.metricKey, catalogValue, localizer);
+  const color = getPreviewColor(settings?.metricKey, status);
   // Two blood pressure readings fit on one line only at the smaller size.
-  const size = candidate?.diastolic ? 'row' : 'card';
+  const size = values.metricKey === 'blood_pressure_systolic' ? 'row' : 'card';
   const valuesLabel = translate('bindings.preview.label', {
-    hubValue: hubValue.text,
-    value: convertedValue.text,
+    hubValue: formattedHubValue.text,
+    value: formattedValue.text,
   });
 
   return (
@@ -61,9 +56,9 @@ export function PreviewCard({ editor }: EditorProps): ReactElement {
         {translate('bindings.preview.title')}
       </AppText>
       <View accessible role="group" aria-label={valuesLabel} style={styles.values}>
-        <ValueText parts={hubValue.parts} size={size} color="textSecondary" />
+        <ValueText parts={formattedHubValue.parts} size={size} color="textSecondary" />
         <Icon icon={ArrowRight} color={color} />
-        <ValueText parts={convertedValue.parts} size={size} />
+        <ValueText parts={formattedValue.parts} size={size} />
       </View>
       <StatusCaption isCentered status={status} />
     </Card>

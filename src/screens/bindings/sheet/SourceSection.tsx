@@ -3,6 +3,7 @@ import House from 'lucide-react-native/icons/house';
 import Ruler from 'lucide-react-native/icons/ruler';
 import type { ReactElement } from 'react';
 
+import { findSensor } from '@/bindings/hubSensors';
 import { IconTile } from '@/components/core/IconTile';
 import { InlineMessage } from '@/components/core/InlineMessage';
 import { ListGroup } from '@/components/core/ListGroup';
@@ -10,12 +11,11 @@ import { ListRow } from '@/components/core/ListRow';
 import { MetricIcon } from '@/components/core/MetricIcon';
 import { useLocalizer } from '@/data/runtime';
 import { getMetric } from '@/metrics/catalog';
+import { PLATFORM_NAME } from '@/screens/shared/platformName';
 
-import { PLATFORM_NAME } from '../../shared/platformName';
-import { findSensor } from '../entities/hubSensors';
+import { formatBoundMetric } from '../bindingText';
 import { EntityIdText } from '../EntityIdText';
-import { describeConversion } from '../form/conversionChoices';
-import { formatBoundMetric } from '../formatBindingValues';
+import { describeConversion } from '../form/conversionText';
 import type { EditorProps } from './useBindingEditor';
 
 interface EntityRowProps {

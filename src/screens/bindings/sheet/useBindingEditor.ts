@@ -1,24 +1,36 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { type Control, type FieldErrors, useForm, useWatch } from 'react-hook-form';
 
+import type { Binding } from '@/bindings/binding';
+import type { HubSensor, HubSensors } from '@/bindings/hubSensors';
+import type { BindingSettings } from '@/bindings/settings';
 import { playErrorHaptic, playSuccessHaptic } from '@/components/core/feedback';
-import { useLocalizer, useSyncContext } from '@/data/runtime';
-import type { Binding } from '@/stores/bindingStore';
+import { useBindingActions, useBindingPreview, useHubSensors } from '@/data/bindings';
+import { useLocalizer } from '@/data/runtime';
+import type { BindingPreview } from '@/sync/pull/preview';
 
-import { describeBindingConflict } from '../describeBindingConflict';
-import type { HubSensor } from '../entities/hubSensors';
-import { type SensorQuery, useHubSensors } from '../entities/useHubSensors';
+import { describeBindingConflict } from '../bindingText';
 import {
   type BindingDraft,
   type BindingFormValues,
   createBindingFormSchema,
-} from '../form/createBindingFormSchema';
-import { createFormValues } from '../form/createFormValues';
-import { createPreview, type Preview } from '../form/createPreview';
+} from '../form/formSchema';
+import { createFormValues } from '../form/formValues';
 
-export type SheetPage = 'form' | 'sensor' | 'diastolicSensor' | 'metric' | 'conversion' | 'discard';
+export type SheetPage =
+  | 'form'
+  | 'sensor'
+  | 'diastolicSensor'
+  | 'metric'
+  | 'conversion'
+  | 'time'
+  | 'timeSensor'
+  | 'pastReadings';
+
+/** The readings that an import adds to those of the preview, oldest first. */
+export type PastReadings = Omit<BindingPreview, 'missingRoles'>;
 
 /** The state that the pages of the binding sheet share. */
 export interface BindingEditor {
@@ -30,11 +42,18 @@ export interface BindingEditor {
   values: BindingFormValues;
   /** Replaces the values, and clears the errors of the previous ones. */
   setValues: (values: BindingFormValues) => void;
+  /** Applies the choice that the user made on another page. */
+  returnToForm: (values: BindingFormValues) => void;
   errors: FieldErrors<BindingFormValues>;
   isDirty: boolean;
-  sensorQuery: SensorQuery;
+  sensorQuery: UseQueryResult<HubSensors>;
   sensors: HubSensor[];
-  preview: Preview;
+  /** Null while the form is invalid. */
+  settings: BindingSettings | null;
+  previewQuery: UseQueryResult<BindingPreview>;
+  historyQuery: UseQueryResult<BindingPreview>;
+  /** Null until both queries have loaded for the current `settings`. */
+  pastReadings: PastReadings | null;
   isSaving: boolean;
   /** Validates and saves. A conflict or a failed save becomes `errors.root`. */
   submitForm: () => void;
@@ -44,19 +63,51 @@ export interface EditorProps {
   editor: BindingEditor;
 }
 
-export function useBindingEditor(binding: Binding | null, onSaved: () => void): BindingEditor {
+function getPastReadings(
+  previewQuery: UseQueryResult<BindingPreview>,
+  historyQuery: UseQueryResult<BindingPreview>,
+): PastReadings | null {
+  if (!previewQuery.data || !historyQuery.data) return null;
+  if (previewQuery.isPlaceholderData || historyQuery.isPlaceholderData) return null;
+  // Both previews end with the same readings, unless the longer one stopped before its end.
+  const { readings, isComplete } = historyQuery.data;
+  const sharedCount = isComplete ? previewQuery.data.readings.length : 0;
+  return {
+    ...historyQuery.data,
+    readings: readings.slice(0, Math.max(readings.length - sharedCount, 0)),
+  };
+}
+
+export function useBindingEditor(binding: Binding | null, onClose: () => void): BindingEditor {
   const localizer = useLocalizer();
   const { translate } = localizer;
-  const { bindings, createUuid } = useSyncContext();
+  const { saveBinding, createBindingId } = useBindingActions();
+  const [id] = useState(() => binding?.id ?? createBindingId());
   const sensorQuery = useHubSensors();
-  const sensors = sensorQuery.data ?? [];
+  const sensors = sensorQuery.data?.numericSensors ?? [];
   const [page, showPage] = useState<SheetPage>(binding ? 'form' : 'sensor');
+  const formSchema = createBindingFormSchema(localizer);
   const { control, formState, handleSubmit, reset, setError } = useForm({
     defaultValues: createFormValues(binding, localizer),
-    resolver: zodResolver(createBindingFormSchema(localizer)),
+    resolver: zodResolver(formSchema),
     mode: 'onTouched',
   });
   const values = useWatch({ control, compute: (allValues: BindingFormValues) => allValues });
+
+  const createSettings = (draft: BindingDraft): BindingSettings => ({
+    ...draft,
+    id,
+    enabled: binding?.enabled ?? true,
+  });
+  const validDraft = formSchema.safeParse(values).data;
+  const settings = validDraft ? createSettings(validDraft) : null;
+  const previewQuery = useBindingPreview(settings, { includesHistory: false });
+  const historyQuery = useBindingPreview(binding ? null : settings, { includesHistory: true });
+  const pastReadings = getPastReadings(previewQuery, historyQuery);
+
+  function setValues(nextValues: BindingFormValues): void {
+    reset(nextValues, { keepDefaultValues: true });
+  }
 
   function showSaveError(message: string): void {
     playErrorHaptic();
@@ -65,15 +116,14 @@ export function useBindingEditor(binding: Binding | null, onSaved: () => void): 
 
   const saveMutation = useMutation({
     mutationFn: (draft: BindingDraft) =>
-      bindings.saveBinding({
-        ...draft,
-        id: binding?.id ?? createUuid(),
-        enabled: binding?.enabled ?? true,
-      }),
+      saveBinding(
+        createSettings(draft),
+        values.importsHistory ? historyQuery.data?.historyStartTime : null,
+      ),
     onSuccess(conflict) {
       if (conflict) return showSaveError(describeBindingConflict(conflict, translate));
       playSuccessHaptic();
-      onSaved();
+      onClose();
     },
     onError: () => showSaveError(translate('common.actionFailed')),
   });
@@ -89,12 +139,19 @@ export function useBindingEditor(binding: Binding | null, onSaved: () => void): 
     showPage,
     control,
     values,
-    setValues: (nextValues) => reset(nextValues, { keepDefaultValues: true }),
+    setValues,
+    returnToForm(nextValues) {
+      setValues(nextValues);
+      showPage('form');
+    },
     errors: formState.errors,
     isDirty: formState.isDirty,
     sensorQuery,
     sensors,
-    preview: createPreview(values, sensors, localizer),
+    settings,
+    previewQuery,
+    historyQuery,
+    pastReadings,
     isSaving: saveMutation.isPending,
     submitForm: () => void handleSubmit((draft) => saveMutation.mutate(draft), handleInvalidForm)(),
   };

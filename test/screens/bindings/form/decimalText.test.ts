@@ -1,6 +1,6 @@
 import { formatDecimalText, parseDecimalText } from '@/screens/bindings/form/decimalText';
 
-import { createTestLocalizer, localizer } from '../bindingFixtures';
+import { createTestLocalizer, localizer } from '../formFixtures';
 
 const germanLocalizer = createTestLocalizer('metric', 'de-DE');
 

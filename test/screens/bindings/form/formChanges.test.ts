@@ -5,18 +5,13 @@ import {
   selectSensor,
 } from '@/screens/bindings/form/formChanges';
 
-import {
-  chooseEntity,
-  createEntity,
-  createSensor,
-  createTestLocalizer,
-  localizer,
-} from '../bindingFixtures';
+import { createNamedEntity } from '../../../bindings/bindingFixtures';
+import { chooseEntity, createSensor, createTestLocalizer, localizer } from '../formFixtures';
 
-const scale = createEntity('Scale', '157.4', 'lb');
-const systolic = createEntity('Cuff systolic', '120', 'mmHg');
-const diastolic = createEntity('Cuff diastolic', '80', 'mmHg');
-const otherScale = createSensor(createEntity('Gym scale', '71.4', 'kg'));
+const scale = createNamedEntity('Scale', '157.4', 'lb');
+const systolic = createNamedEntity('Cuff systolic', '120', 'mmHg');
+const diastolic = createNamedEntity('Cuff diastolic', '80', 'mmHg');
+const otherScale = createSensor(createNamedEntity('Gym scale', '71.4', 'kg'));
 const { values, sensors } = chooseEntity(scale);
 
 describe('choosing a sensor', () => {
@@ -43,6 +38,28 @@ describe('choosing a sensor', () => {
     expect(selectSensor(customValues, otherScale, sensors).isCustomConversion).toBe(false);
   });
 
+  it('keeps the conversion and the metric when the previous sensor was renamed', () => {
+    const customValues = {
+      ...values,
+      metricKey: 'lean_body_mass',
+      isCustomConversion: true,
+      factor: '0.35',
+    } as const;
+    const renamedScale = createSensor(createNamedEntity('Upstairs scale', '157.4', 'lb'));
+
+    expect(selectSensor(customValues, renamedScale, [renamedScale])).toMatchObject({
+      entityId: 'sensor.upstairs_scale',
+      metricKey: 'lean_body_mass',
+      factor: '0.35',
+    });
+  });
+
+  it('clears a metric that was only suggested for the previous sensor', () => {
+    const boneMass = createSensor(createNamedEntity('Knochenmasse', '3.1', 'kg'));
+
+    expect(selectSensor(values, boneMass, sensors).metricKey).toBeNull();
+  });
+
   it('keeps the chosen metric when the same sensor has a new unit', () => {
     const sensor = createSensor({ ...scale, unit: 'kg' });
 
@@ -56,16 +73,32 @@ describe('choosing a blood pressure sensor', () => {
   it.each([
     [systolic, diastolic],
     [diastolic, systolic],
-  ])('assigns both entities of the cuff, whichever is chosen (%#)', (entity, partner) => {
-    expect(chooseEntity(entity, partner).values).toMatchObject({
+  ])('assigns both entities of the cuff, whichever is chosen (%#)', (entity, pairedEntity) => {
+    expect(chooseEntity(entity, pairedEntity).values).toMatchObject({
       entityId: 'sensor.cuff_systolic',
       diastolicEntityId: 'sensor.cuff_diastolic',
       name: 'Cuff',
     });
   });
 
+  it.each([
+    ['Skurczowe', 'Rozkurczowe'],
+    ['Bovendruk', 'Onderdruk'],
+    ['Sistolica', 'Diastolica'],
+    ['Systolischer Blutdruck', 'Diastolischer Blutdruck'],
+    ['Shou suo ya', 'Shu zhang ya'],
+  ])('pairs "%s" with a chosen "%s"', (systolicName, diastolicName) => {
+    const systolicEntity = createNamedEntity(systolicName, '120', 'mmHg');
+    const diastolicEntity = createNamedEntity(diastolicName, '80', 'mmHg');
+
+    expect(chooseEntity(diastolicEntity, systolicEntity).values).toMatchObject({
+      entityId: systolicEntity.entityId,
+      diastolicEntityId: diastolicEntity.entityId,
+    });
+  });
+
   it("does not suggest another cuff's entity", () => {
-    const form = chooseEntity(systolic, createEntity('Cuff diastolic 2', '80', 'mmHg'));
+    const form = chooseEntity(systolic, createNamedEntity('Cuff diastolic 2', '80', 'mmHg'));
 
     expect(form.values.diastolicEntityId).toBeNull();
   });

@@ -1,0 +1,1 @@
+export { BindingScreen as default } from '@/screens/bindings/BindingScreen';
