@@ -1,7 +1,7 @@
 import { isFeatureAllowed } from '@/billing/features';
+import type { Binding } from '@/bindings/binding';
 import type { Translate } from '@/i18n/translation';
 import { getMetric, type MetricDef, type MetricKey, METRICS } from '@/metrics/catalog';
-import type { Binding } from '@/stores/bindingStore';
 import { getActiveBindings } from '@/sync/selection';
 
 import type { CommandContext } from './CommandContext';

@@ -51,6 +51,7 @@ export interface SyncActivity {
 export interface SyncDependencies extends Pick<
   SyncServices,
   | 'healthStore'
+  | 'queryClient'
   | 'clock'
   | 'appState'
   | 'createUuid'

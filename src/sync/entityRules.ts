@@ -1,6 +1,6 @@
+import { type BindingSettings, getBoundEntityIds, getSourceKey } from '@/bindings/settings';
 import { METRIC_KEYS, type MetricKey } from '@/metrics/catalog';
 import { SENSOR_KEYS, type SensorKey } from '@/metrics/sensors';
-import { type BindingSettings, getBoundEntityIds, getSourceKey } from '@/stores/bindingStore';
 import { isPushEnabled } from '@/stores/metricStore';
 
 import type { SyncDependencies } from './dependencies';

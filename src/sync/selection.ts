@@ -2,9 +2,11 @@ import { difference, union } from 'd3-array';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
+import type { Binding } from '@/bindings/binding';
+import { getBoundMetricKeys } from '@/bindings/settings';
 import { getMetric, type MetricDef, type MetricKey, METRICS } from '@/metrics/catalog';
 import { combineStopFunctions, type StopFunction } from '@/scheduling/subscriptions';
-import { type Binding, type BindingState, getBoundMetricKeys } from '@/stores/bindingStore';
+import type { BindingState } from '@/stores/bindingStore';
 import { isPushEnabled } from '@/stores/metricStore';
 
 import type { SyncDependencies, SyncServices } from './dependencies';

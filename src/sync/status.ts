@@ -1,5 +1,7 @@
 import { sort } from 'd3-array';
 
+import type { Binding } from '@/bindings/binding';
+import { getBoundMetricKeys } from '@/bindings/settings';
 import { DEFERRAL_CODES, type DeferralCode } from '@/health/HealthStoreError';
 import {
   createMetricRecord,
@@ -10,7 +12,6 @@ import {
 } from '@/metrics/catalog';
 import { getSensorKeys } from '@/metrics/sensors';
 import type { StopFunction } from '@/scheduling/subscriptions';
-import { type Binding, getBoundMetricKeys } from '@/stores/bindingStore';
 import { isPushEnabled, type MetricState } from '@/stores/metricStore';
 import type { FailureCode, StatusState } from '@/stores/statusStore';
 

@@ -1,11 +1,11 @@
 import { randomBytes } from 'node:crypto';
 import { setImmediate } from 'node:timers';
 
+import type { BindingSettings } from '@/bindings/settings';
 import type { SystemLocale } from '@/i18n/languages';
 import { METRIC_KEYS, type MetricKey, METRICS } from '@/metrics/catalog';
 import type { SensorKey } from '@/metrics/sensors';
 import { createRuntime, type Runtime } from '@/runtime/runtime';
-import type { BindingSettings } from '@/stores/bindingStore';
 import { isPushEnabled } from '@/stores/metricStore';
 import type { SyncTrigger } from '@/stores/statusStore';
 import { HOUR_MS, MINUTE_MS } from '@/time/durations';
