@@ -71,7 +71,7 @@ function endsWithTrigger(failureCode: FailureCode): boolean {
   return retry === 'wait' && !triesNextAddress;
 }
 
-/** Repeats a run that failed or could not read, and sends each queued push when it is due. */
+/** Starts a run when a push is due and, in the foreground, for unfinished reads and pulls. */
 function startRetryTrigger(context: SyncContext): StopFunction {
   const { engine, clock, appState, statusStore } = context;
   let failedRunCount = 0;

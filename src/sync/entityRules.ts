@@ -4,8 +4,12 @@ import { SENSOR_KEYS, type SensorKey } from '@/metrics/sensors';
 import { isPushEnabled } from '@/stores/metricStore';
 
 import type { SyncDependencies } from './dependencies';
+import { getActiveBindings } from './selection';
 
-type EntityStores = Pick<SyncDependencies, 'metricStore' | 'bindingStore' | 'pushQueue'>;
+type EntityStores = Pick<
+  SyncDependencies,
+  'metricStore' | 'bindingStore' | 'pushQueue' | 'isAllowed'
+>;
 
 /** Why a metric may not push to an entity. */
 export type PushConflict =
@@ -18,13 +22,13 @@ export type BindingConflict =
 
 /** The loop guard for pushes, and the rule that two sensors never share an entity. */
 export function findPushConflict(
-  { metricStore, bindingStore }: EntityStores,
+  { metricStore, bindingStore, isAllowed }: EntityStores,
   metricKey: MetricKey,
   entityId: string,
 ): PushConflict | null {
-  const readingBinding = bindingStore
-    .getState()
-    .bindings.find((binding) => binding.enabled && getBoundEntityIds(binding).includes(entityId));
+  const readingBinding = getActiveBindings({ bindingStore, isAllowed }).find((binding) =>
+    getBoundEntityIds(binding).includes(entityId),
+  );
   if (readingBinding) return { code: 'entityBound', bindingName: readingBinding.name };
 
   const { entityIds } = metricStore.getState();

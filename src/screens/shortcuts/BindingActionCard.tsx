@@ -1,6 +1,5 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { type ReactElement, useState } from 'react';
-import { useStore } from 'zustand';
 
 import { createPullAction } from '@/commands/commandCatalog';
 import { BottomSheet } from '@/components/core/BottomSheet';
@@ -9,7 +8,8 @@ import { ListGroup } from '@/components/core/ListGroup';
 import { ListRow } from '@/components/core/ListRow';
 import { MetricIcon } from '@/components/core/MetricIcon';
 import { SelectionMark } from '@/components/core/SelectionMark';
-import { useLocalizer, useSyncContext } from '@/data/runtime';
+import { useBindings } from '@/data/bindings';
+import { useLocalizer } from '@/data/runtime';
 import { getMetric } from '@/metrics/catalog';
 
 import { ActionCard } from './ActionCard';
@@ -17,7 +17,7 @@ import { NoBindingsCard } from './NoBindingsCard';
 
 export function BindingActionCard(): ReactElement {
   const { translate } = useLocalizer();
-  const bindings = useStore(useSyncContext().bindingStore, (state) => state.bindings);
+  const bindings = useBindings();
   const [selectedId, setSelectedId] = useState<string>();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const binding = bindings.find(({ id }) => id === selectedId) ?? bindings[0];

@@ -38,8 +38,6 @@ export const replies = {
     fromHub: 'The latest reading for {{metric}} came from your hub, so there’s nothing to send.',
   },
   bindingDisabled: '{{binding}} is turned off. Turn it on under Bindings in Vitalume.',
-  pulled: 'Saved the latest reading from {{binding}}.',
-  pullUnchanged: '{{binding}} has no new reading.',
   watchUpdated: 'Your watch is up to date.',
   reading: {
     dated: 'Your {{metric}} was {{value}}, {{age}}.',
@@ -90,16 +88,6 @@ export const replies = {
     conflict: 'Another phone uses the entity for {{metric}}. Open Vitalume to say whose it is.',
     disabled: 'The entity for {{metric}} is disabled on your hub.',
     failed: 'Your hub refused your {{metric}}. The sync log in Vitalume says why.',
-  },
-  bindingErrors: {
-    entityMissing: 'The sensor for {{binding}} is no longer on your hub.',
-    hubFailed: 'Your hub didn’t return a reading for {{binding}}. Try again in a minute.',
-    noAccess: 'Vitalume isn’t allowed to save readings from {{binding}}. Check its health access.',
-    writeFailed: 'The reading from {{binding}} couldn’t be saved. Try again.',
-    invalidSample: 'Your phone doesn’t accept the reading from {{binding}}.',
-    outOfRange: 'The reading from {{binding}} is outside the plausible range and wasn’t saved.',
-    outsideAcceptedRange: 'The reading from {{binding}} is outside your range and wasn’t saved.',
-    unconvertibleUnit: 'Vitalume can’t convert the unit of {{binding}}. Edit the binding.',
   },
   hoursAndMinutes: '{{hours}} {{minutes}}',
   units: {
