@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 /** This phone's registration with the hub's `mobile_app` integration. */
 const deviceSchema = z.object({
+  /** The ID in the hub's device registry. */
   deviceId: z.string(),
   webhookId: z.string(),
   /** The webhook's encryption key, as 64 hexadecimal digits. */
@@ -29,6 +30,8 @@ export const connectionSchema = z.object({
   /** Whether the hub has `mobile_app`. Null for format 1, which did not check. */
   hasMobileApp: z.boolean().nullable().catch(null),
   device: deviceSchema.nullable().catch(null),
+  /** The `device_id` of a registration that has started and not finished. */
+  pendingRegistrationId: z.string().nullable().catch(null),
   /** Whether the next foreground sync adds the device. Format 1 lacks the field, so it does. */
   shouldAddDevice: z.boolean().catch(true),
   /** False until the user continues from Health permissions. Nothing syncs before that. */

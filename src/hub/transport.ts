@@ -2,6 +2,7 @@ import type { SensorDef, SensorKey } from '@/metrics/sensors';
 
 import type { HubClient } from './hubClient';
 import type { HubError } from './HubError';
+import type { DeviceManager } from './transports/deviceManager';
 
 /** A sensor's new state, with everything that the hub needs to show it. */
 export interface SensorUpdate {
@@ -38,12 +39,14 @@ export interface HubTransport {
   sendStates(updates: SensorUpdate[], signal: AbortSignal): Promise<SendOutcome[]>;
   /** Returns those of `entityIds` that exist, and every sensor of this phone's device. */
   readStates(entityIds: string[], signal: AbortSignal): Promise<HubSensor[]>;
-  /** Makes `entityId` the ID of the sensor's later updates. */
-  renameEntity(sensorKey: SensorKey, entityId: string, signal: AbortSignal): Promise<void>;
+  /** Gives each sensor the entity ID of its later updates. */
+  renameEntities(entityIds: Map<SensorKey, string>, signal: AbortSignal): Promise<void>;
 }
 
 /** One hub, real or synthetic. */
 export interface Hub {
   client: HubClient;
   transport: HubTransport;
+  /** The demo hub has none. */
+  deviceManager?: DeviceManager;
 }

@@ -5,7 +5,6 @@ import { getWifiSubnet } from '@/hub/routes';
 import { type HubAccount, testConnection } from '@/hub/testConnection';
 import type { MetricKey } from '@/metrics/catalog';
 import { requireConnection, updateConnection } from '@/stores/connectionStore';
-import { deleteSyncData } from '@/sync/syncContext';
 
 import type { ContextManager } from './contextManager';
 import type { RuntimeDependencies } from './runtimeStores';
@@ -24,8 +23,6 @@ export interface ConnectionActions {
   addHomeNetwork: () => Promise<boolean>;
   removeHomeNetwork: (subnet: string) => Promise<void>;
   setDemoMode: (demoMode: boolean) => Promise<void>;
-  /** Deletes everything but the purchase. */
-  disconnectHub: () => Promise<void>;
 }
 
 function mergeCredentials(
@@ -44,6 +41,7 @@ function mergeCredentials(
     isTokenCreatedByApp: false,
     device: isSameHub ? previous.device : null,
     shouldAddDevice: isSameHub && previous.shouldAddDevice,
+    pendingRegistrationId: isSameHub ? previous.pendingRegistrationId : null,
     remoteUrl: isLocal && isSameHub ? previous.remoteUrl : null,
     homeSubnets: [
       ...union(hasSameAddress ? previous.homeSubnets : [], isLocal && subnet ? [subnet] : []),
@@ -54,14 +52,7 @@ function mergeCredentials(
 }
 
 export function createConnectionActions(
-  {
-    connectionStore,
-    preferenceStore,
-    keyValueStorage,
-    networkMonitor,
-    diagnostics,
-    clock,
-  }: RuntimeDependencies,
+  { connectionStore, preferenceStore, networkMonitor }: RuntimeDependencies,
   { replaceContext, waitForContext }: ContextManager,
 ): ConnectionActions {
   async function getCurrentSubnet(): Promise<string | null> {
@@ -122,15 +113,5 @@ export function createConnectionActions(
 
     setDemoMode: (demoMode) =>
       replaceContext(() => preferenceStore.commitChange(() => ({ demoMode }))),
-
-    disconnectHub: () =>
-      replaceContext(async () => {
-        // The keychain goes last: after an interruption the app must not look disconnected while
-        // it still holds health data.
-        await deleteSyncData({ ...diagnostics, storage: keyValueStorage }, clock);
-        for (const store of [diagnostics.store, preferenceStore, connectionStore]) {
-          await store.deleteState().finally(() => store.loadState());
-        }
-      }),
   };
 }

@@ -2,16 +2,16 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { isFeatureAllowed } from '@/billing/features';
 import { createDemoContext } from '@/demo/demoContext';
-import { createHubClient } from '@/hub/hubClient';
 import { createHubRouter, type SyncPause } from '@/hub/hubRouter';
 import type { Hub } from '@/hub/transport';
-import { createStatesTransport } from '@/hub/transports/statesTransport';
+import { createConnectedHub } from '@/hub/transports/connectedHub';
 import { createSerialQueue } from '@/scheduling/serialQueue';
 import {
   combineStopFunctions,
   type StopFunction,
   subscribeToField,
 } from '@/scheduling/subscriptions';
+import { requireConnection, updateConnection } from '@/stores/connectionStore';
 import type { SyncServices } from '@/sync/dependencies';
 import { createSyncContext, type SyncContext } from '@/sync/syncContext';
 
@@ -46,10 +46,8 @@ function getAppMode({ preferenceStore, connectionStore }: RuntimeDependencies): 
   return connection.isSetupComplete ? 'connected' : 'setup';
 }
 
-function createHub(
-  { connectionStore, networkMonitor, networkStore, clock, getRandomBytes }: RuntimeDependencies,
-  pause: SyncPause,
-): Hub {
+function createHub(dependencies: RuntimeDependencies, pause: SyncPause): Hub {
+  const { connectionStore, networkMonitor, networkStore, clock, getRandomBytes } = dependencies;
   const router = createHubRouter({
     getConnection: () => connectionStore.getState().connection,
     networkMonitor,
@@ -58,7 +56,16 @@ function createHub(
     getRandomBytes,
     onRouteUsed: (activeRoute) => networkStore.setState({ activeRoute }),
   });
-  return { client: createHubClient(router), transport: createStatesTransport(router) };
+  return createConnectedHub({
+    router,
+    getRandomBytes,
+    getConnection: () => requireConnection(connectionStore.getState()),
+    saveConnection: (change) => updateConnection(connectionStore, () => change),
+    deviceStore: dependencies.deviceStore,
+    deviceInfo: dependencies.deviceInfo,
+    createUuid: dependencies.createUuid,
+    reportError: dependencies.diagnostics.reportError,
+  });
 }
 
 function createSyncServices(dependencies: RuntimeDependencies): SyncServices {

@@ -1,6 +1,8 @@
 import { type Companion, startCompanion } from './companion';
 import { type ConnectionActions, createConnectionActions } from './connectionActions';
 import { type ContextManager, createContextManager } from './contextManager';
+import { createDeviceActions, type DeviceActions } from './deviceActions';
+import { createDisconnectActions, type DisconnectActions } from './disconnect';
 import { createPurchaseActions, type PurchaseActions } from './purchases';
 import { createRuntimeStores, refreshNetworkState, type RuntimeStores } from './runtimeStores';
 import type { Services } from './Services';
@@ -11,6 +13,8 @@ export interface Runtime
     RuntimeStores,
     Omit<ContextManager, 'replaceContext'>,
     ConnectionActions,
+    DeviceActions,
+    DisconnectActions,
     PurchaseActions,
     Companion {
   services: Services;
@@ -30,6 +34,8 @@ export function createRuntime(services: Services): Runtime {
     ...stores,
     ...contextManager,
     ...createConnectionActions(dependencies, contextManager),
+    ...createDeviceActions(dependencies, contextManager),
+    ...createDisconnectActions(dependencies, contextManager),
     ...createPurchaseActions(dependencies),
     ...startCompanion(dependencies, contextManager),
   };

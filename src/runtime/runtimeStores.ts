@@ -7,6 +7,7 @@ import { resolveLocale } from '@/i18n/languages';
 import { createLocalizer, type Localizer } from '@/i18n/localizer';
 import { DEFAULT_UNITS } from '@/metrics/units';
 import { type ConnectionStore, createConnectionStore } from '@/stores/connectionStore';
+import { createDeviceStore, type DeviceStore } from '@/stores/deviceStore';
 import { createDiagnostics, type Diagnostics } from '@/stores/diagnostics';
 import { createEntitlementStore, type EntitlementStore } from '@/stores/entitlementStore';
 import { loadStores } from '@/stores/persistedStore';
@@ -25,6 +26,7 @@ interface NetworkStatus extends NetworkState {
 export interface RuntimeStores {
   preferenceStore: PreferenceStore;
   connectionStore: ConnectionStore;
+  deviceStore: DeviceStore;
   entitlementStore: EntitlementStore;
   diagnostics: Diagnostics;
   localizerStore: StoreApi<Localizer>;
@@ -81,6 +83,7 @@ export function createRuntimeStores(services: Services): RuntimeStores {
     diagnostics: createDiagnostics(services.keyValueStorage, services.clock),
     preferenceStore,
     connectionStore: createConnectionStore(services.secureStorage),
+    deviceStore: createDeviceStore(services.keyValueStorage),
     entitlementStore: createEntitlementStore(services.keyValueStorage),
     localizerStore: createLocalizerStore(services, preferenceStore),
     networkStore: createStore<NetworkStatus>(() => ({
@@ -106,7 +109,13 @@ export async function loadRuntimeStores(dependencies: RuntimeDependencies): Prom
     await connectionStore.deleteState();
     await keyValueStorage.setItem(INSTALL_MARKER_KEY, 'true');
   }
-  const stores = [diagnostics.store, preferenceStore, connectionStore, entitlementStore];
+  const stores = [
+    diagnostics.store,
+    preferenceStore,
+    connectionStore,
+    dependencies.deviceStore,
+    entitlementStore,
+  ];
   diagnostics.reportUnreadableKeys(await loadStores(stores));
   await refreshNetworkState(dependencies);
   // Stores the default units, so that a later change of region does not change the hub's units.

@@ -23,6 +23,7 @@ import { FakeAppState } from './FakeAppState';
 import { FakeClock } from './FakeClock';
 import { FakeHealthStore } from './FakeHealthStore';
 import { FakeStorage } from './FakeStorage';
+import type { Transport } from './transports';
 
 export const METRIC_LOCALE: SystemLocale = {
   languageTag: 'en-US',
@@ -63,6 +64,8 @@ export class TestApp {
   secureStorage = new FakeStorage();
   keyValueStorage = new FakeStorage();
   locales = [METRIC_LOCALE];
+  transport: Transport = 'states';
+  token = ADMIN_TOKEN;
   runtime: Runtime;
 
   constructor(hub: FakeHub) {
@@ -123,12 +126,26 @@ export class TestApp {
     await this.waitUntilIdle();
   }
 
-  /** Connects, enables `metricKeys`, waits for the first sync run, and clears the request log. */
-  async connectHub(metricKeys: readonly MetricKey[] = [], baseUrl = this.hub.url) {
+  /** Tests and saves the connection, which leaves the app on Health permissions. */
+  async startSetup(token = this.token, baseUrl = this.hub.url) {
     await this.acceptDisclaimer();
-    await this.runtime.connectHub({ kind: 'local', baseUrl, token: ADMIN_TOKEN });
+    await this.runtime.connectHub({ kind: 'local', baseUrl, token });
+  }
+
+  /** Sets up `transport`, enables `metricKeys`, and waits for the first sync run. */
+  async finishSetup(metricKeys: readonly MetricKey[]) {
+    if (this.transport === 'device') {
+      const conflict = await this.runtime.addDevice();
+      if (conflict) throw new Error(`Cannot add the device: conflict=${JSON.stringify(conflict)}`);
+    }
     await this.runtime.completeSetup(metricKeys);
     await this.waitUntilIdle();
+  }
+
+  /** Goes through the whole setup, and clears the request log. */
+  async connectHub(metricKeys: readonly MetricKey[] = [], baseUrl = this.hub.url) {
+    await this.startSetup(this.token, baseUrl);
+    await this.finishSetup(metricKeys);
     this.hub.clearRequests();
   }
 
@@ -220,12 +237,15 @@ export class TestApp {
     return this.context.log.store.getState().entries ?? [];
   }
 
-  /** Returns the REST requests that set a state, without those for the last sync sensor. */
+  /** Returns the requests that set states, without those for only the last sync sensor. */
   getPushRequests() {
-    return this.hub.requests.filter(
-      ({ method, path }) =>
-        method === 'POST' && path.startsWith('/api/states/') && !path.endsWith('_last_sync'),
-    );
+    return this.hub.requests.filter(({ method, path, webhook }) => {
+      if (webhook?.type !== 'update_sensor_states') {
+        return method === 'POST' && path.startsWith('/api/states/') && !path.endsWith('_last_sync');
+      }
+      const sensors = webhook.data as { unique_id: string; attributes?: object }[];
+      return sensors.some((sensor) => sensor.attributes && sensor.unique_id !== 'last_sync');
+    });
   }
 
   private createRuntime() {

@@ -2,14 +2,14 @@ import pMap from 'p-map';
 import { z } from 'zod';
 
 import { getStringOrNull } from '../entityState';
-import { fetchStates, getStatePath } from '../hubClient';
+import { fetchStates, getStatePath, type HubClient } from '../hubClient';
 import { HubError, requireHubError } from '../HubError';
 import { assertSuccessStatus, type HubEndpoint, parseResponse, sendHubRequest } from '../hubHttp';
 import type { HubRouter } from '../hubRouter';
 import type { HubSensor, HubTransport, SendOutcome, SensorUpdate } from '../transport';
 
 /** Android's HTTP client runs at most five requests per host, and queues the rest. */
-const MAX_CONCURRENT_REQUEST_COUNT = 5;
+export const MAX_CONCURRENT_REQUEST_COUNT = 5;
 
 const READ_STATES_TEMPLATE = `[
   {% for state in states if state.entity_id in entityIds %}
@@ -57,7 +57,7 @@ async function postState(
   }
 }
 
-async function readStates(
+async function renderStates(
   endpoint: HubEndpoint,
   entityIds: string[],
   signal: AbortSignal,
@@ -75,10 +75,17 @@ async function readStates(
       deviceSensorKey: null,
     }));
   } catch (error) {
+    // A proxy can forward the states routes and refuse all others.
     if (requireHubError(error).code !== 'proxyRefused') throw error;
+    return filterAllStates(endpoint, entityIds, signal);
   }
+}
 
-  // A proxy can forward the states routes and refuse all others.
+async function filterAllStates(
+  endpoint: HubEndpoint,
+  entityIds: string[],
+  signal: AbortSignal,
+): Promise<HubSensor[]> {
   const entities = await fetchStates(endpoint, signal);
   return entities
     .filter(({ entityId }) => entityIds.includes(entityId))
@@ -89,10 +96,35 @@ async function readStates(
     }));
 }
 
-/** Sets each sensor with `POST /api/states/<entity_id>`, which needs an administrator. */
-export function createStatesTransport({ callHub }: HubRouter): HubTransport {
+/** Deletes states that were set over REST. For a user who is no administrator it is a failed login. */
+export async function deleteStates(
+  client: HubClient,
+  entityIds: string[],
+  signal: AbortSignal,
+): Promise<void> {
+  const responseSchema = z.object({ message: z.string() });
+  await pMap(
+    entityIds,
+    (entityId) =>
+      client.sendRequest(
+        { method: 'DELETE', path: getStatePath(entityId), signal },
+        responseSchema,
+      ),
+    { concurrency: MAX_CONCURRENT_REQUEST_COUNT },
+  );
+}
+
+/**
+ * Sets each sensor with `POST /api/states/<entity_id>`. That route and the template route count
+ * as a failed login unless `isAdministrator`.
+ */
+export function createStatesTransport(
+  { callHub }: HubRouter,
+  isAdministrator: boolean,
+): HubTransport {
   return {
     async sendStates(updates, signal) {
+      if (!isAdministrator) throw new HubError('notAdministrator');
       let finalError: HubError | null = null;
 
       async function sendState(update: SensorUpdate): Promise<SendOutcome> {
@@ -115,10 +147,12 @@ export function createStatesTransport({ callHub }: HubRouter): HubTransport {
       return [firstOutcome, ...(await pMap(otherUpdates, sendState, { concurrency }))];
     },
 
-    readStates: (entityIds, signal) =>
-      callHub((endpoint) => readStates(endpoint, entityIds, signal), signal),
+    readStates(entityIds, signal) {
+      const readStates = isAdministrator ? renderStates : filterAllStates;
+      return callHub((endpoint) => readStates(endpoint, entityIds, signal), signal);
+    },
 
     // Each request names its entity, so the hub needs no notice of a new ID.
-    renameEntity: () => Promise.resolve(),
+    renameEntities: () => Promise.resolve(),
   };
 }

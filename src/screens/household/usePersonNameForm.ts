@@ -24,7 +24,7 @@ interface NameChange {
 type NameConflict = PushConflict | { code: 'foreignEntities'; personName: string | null };
 
 export interface PersonNameForm {
-  control: Control<z.infer<typeof formSchema>>;
+  control: Control<z.input<typeof formSchema>, unknown, z.output<typeof formSchema>>;
   error: Message | undefined;
   isSaving: boolean;
   clearSaveError: () => void;
@@ -50,7 +50,7 @@ function describeNameConflict(conflict: NameConflict, translate: Translate): Mes
 export function usePersonNameForm(onSaved: () => void): PersonNameForm {
   const { translate } = useLocalizer();
   const { metricStore, household } = useSyncContext();
-  const { findForeignEntityIds, setPersonName, claimEntities } = household;
+  const { findExistingEntities, setPersonName, claimEntities } = household;
   const savedName = useStore(metricStore, (state) => state.personName);
   const { control, handleSubmit, formState, reset } = useForm({
     resolver: zodResolver(formSchema),
@@ -58,7 +58,7 @@ export function usePersonNameForm(onSaved: () => void): PersonNameForm {
   });
   const change = useMutation<NameConflict | null, Error, NameChange>({
     async mutationFn({ personName, isOwnershipConfirmed }) {
-      if (!isOwnershipConfirmed && (await findForeignEntityIds(personName)).length > 0) {
+      if (!isOwnershipConfirmed && (await findExistingEntities(personName))) {
         return { code: 'foreignEntities', personName };
       }
       const conflict = await setPersonName(personName);

@@ -22,7 +22,7 @@ async function findOverwriteRisk(
   entityId: string,
 ): Promise<OverwriteRisk | null> {
   try {
-    return (await context.household.isForeignEntity(entityId)) ? 'foreign' : null;
+    return (await context.household.getEntityAvailability(entityId)) === 'free' ? null : 'foreign';
   } catch {
     return 'unchecked';
   }

@@ -59,7 +59,9 @@ export function useEntityIdForm(metricKey: MetricKey, onClose: () => void): Enti
     if (fieldState.error) {
       const issueCode = fieldState.error.message as EntityIdIssueCode;
       return {
-        title: translate(`metricDetail.entity.errors.${issueCode}`),
+        title: translate(
+          `metricDetail.entity.errors.${issueCode === 'entityIdNotSensor' ? 'entityIdInvalidFormat' : issueCode}`,
+        ),
         hint: translate('metricDetail.entity.errorHint', { example: defaultEntityId }),
       };
     }

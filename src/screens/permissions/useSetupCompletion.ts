@@ -33,7 +33,8 @@ export function useSetupCompletion(metricKeys: MetricKey[]): SetupCompletion {
     onError: playErrorHaptic,
   });
   const hubCheck = useMutation({
-    mutationFn: () => household.findForeignEntityIds(metricStore.getState().personName),
+    mutationFn: async () =>
+      (await household.findExistingEntities(metricStore.getState().personName))?.entityIds ?? [],
     onError: playErrorHaptic,
   });
 

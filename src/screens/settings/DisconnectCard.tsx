@@ -10,7 +10,8 @@ import { useLocalizer, useRuntime } from '@/data/runtime';
 /** A successful disconnect unmounts this card and its dialog, because the router leaves Settings. */
 export function DisconnectCard(): ReactElement {
   const { translate } = useLocalizer();
-  const disconnection = useMutation({ mutationFn: useRuntime().disconnectHub });
+  const { disconnectHub } = useRuntime();
+  const disconnection = useMutation({ mutationFn: () => disconnectHub() });
   const [isConfirming, setIsConfirming] = useState(false);
   const failureMessage = {
     title: translate('settings.disconnect.failed'),

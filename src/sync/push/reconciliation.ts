@@ -1,5 +1,6 @@
+import { findEntityIdsWithStatistics, runWithSocketIfAvailable } from '@/hub/registry';
 import type { HubSensor } from '@/hub/transport';
-import { type SensorKey, SENSORS } from '@/metrics/sensors';
+import { getSensor, type SensorKey, SENSORS } from '@/metrics/sensors';
 import type { EntityOwnership, MetricStore } from '@/stores/metricStore';
 
 import type { SyncDependencies } from '../dependencies';
@@ -26,43 +27,63 @@ function determineOwnership(
   pushQueue: PushQueue,
   knownOwnership: EntityOwnership | undefined,
   hubSensor: HubSensor | undefined,
+  hasStatistic: boolean,
 ): EntityOwnership {
   if (hubSensor?.deviceSensorKey) return 'owned';
   // Another phone's entity is absent after a hub restart, and is still that phone's.
   if (knownOwnership === 'claimed' || knownOwnership === 'foreign') return knownOwnership;
-  if (!hubSensor) return 'owned';
+  if (!hubSensor) return hasStatistic ? 'foreign' : 'owned';
   if (hubSensor.pushId === null) return knownOwnership ?? 'foreign';
   return pushQueue.isOwnHubPushId(hubSensor.pushId) ? 'owned' : 'foreign';
 }
 
+/** A restart deletes another phone's REST states, and leaves their statistics. */
+async function findUnverifiedStatistics(
+  { hub, metricStore }: Dependencies,
+  absentKeys: SensorKey[],
+  signal: AbortSignal,
+): Promise<string[]> {
+  const { entityIds, entityOwnership } = metricStore.getState();
+  const unverifiedIds = absentKeys
+    .filter((key) => getSensor(key).stateClass && !entityOwnership[entityIds[key]])
+    .map((key) => entityIds[key]);
+  if (unverifiedIds.length === 0) return [];
+  const foundIds = await runWithSocketIfAvailable(hub.client, signal, (socket) =>
+    findEntityIdsWithStatistics(socket, unverifiedIds),
+  );
+  return foundIds ?? [];
+}
+
 /** Reads the sensors' entities in one request, and stores their IDs and their ownership. */
 export async function verifyEntities(
-  { hub, metricStore, pushQueue }: Dependencies,
+  dependencies: Dependencies,
   sensorKeys: readonly SensorKey[],
   signal: AbortSignal,
 ): Promise<Map<SensorKey, HubSensor | undefined>> {
+  const { hub, metricStore, pushQueue } = dependencies;
   const { entityIds } = metricStore.getState();
   const hubSensors = await hub.transport.readStates(
     sensorKeys.map((key) => entityIds[key]),
     signal,
   );
-
-  const hubSensorsByKey = new Map<SensorKey, HubSensor | undefined>();
-  for (const key of sensorKeys) {
-    const hubSensor =
+  const hubSensorsByKey = new Map(
+    sensorKeys.map((key) => [
+      key,
       hubSensors.find(({ deviceSensorKey }) => deviceSensorKey === key) ??
-      hubSensors.find(
-        ({ entityId, deviceSensorKey }) => entityId === entityIds[key] && !deviceSensorKey,
-      );
+        hubSensors.find(
+          ({ entityId, deviceSensorKey }) => entityId === entityIds[key] && !deviceSensorKey,
+        ),
+    ]),
+  );
+  const absentKeys = sensorKeys.filter((key) => !hubSensorsByKey.get(key));
+  const idsWithStatistics = await findUnverifiedStatistics(dependencies, absentKeys, signal);
+
+  for (const [key, hubSensor] of hubSensorsByKey) {
     const entityId = hubSensor?.entityId ?? entityIds[key];
     const knownOwnership = metricStore.getState().entityOwnership[entityId];
-    recordEntity(
-      metricStore,
-      key,
-      entityId,
-      determineOwnership(pushQueue, knownOwnership, hubSensor),
-    );
-    hubSensorsByKey.set(key, hubSensor);
+    const hasStatistic = idsWithStatistics.includes(entityId);
+    const ownership = determineOwnership(pushQueue, knownOwnership, hubSensor, hasStatistic);
+    recordEntity(metricStore, key, entityId, ownership);
   }
   return hubSensorsByKey;
 }

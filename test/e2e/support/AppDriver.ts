@@ -4,6 +4,7 @@ import { FREE_METRICS, type MetricKey } from '@/metrics/catalog';
 
 import type { FakeHub } from '../../../dev/hub/FakeHub';
 import { ADMIN_TOKEN } from '../../../dev/hub/tokens';
+import type { Transport } from '../../support/transports';
 
 interface LaunchOptions {
   /** The route to show. */
@@ -14,6 +15,8 @@ interface LaunchOptions {
 interface ConnectedLaunchOptions extends LaunchOptions {
   metricKeys?: readonly MetricKey[];
   baseUrl?: string;
+  transport?: Transport;
+  token?: string;
   /** False empties the health store, which otherwise has 30 days of generated samples. */
   hasSamples?: boolean;
 }
@@ -39,6 +42,8 @@ export class AppDriver {
     isPro = false,
     metricKeys = FREE_METRICS.map((metric) => metric.key),
     baseUrl = this.hub.url,
+    transport = 'states',
+    token = ADMIN_TOKEN,
     hasSamples = true,
   }: ConnectedLaunchOptions = {}) {
     await this.launchApp();
@@ -48,8 +53,12 @@ export class AppDriver {
     await this.page.evaluate((credentials) => devControls.runtime.connectHub(credentials), {
       kind: 'local' as const,
       baseUrl,
-      token: ADMIN_TOKEN,
+      token,
     });
+    if (transport === 'device') {
+      const conflict = await this.page.evaluate(() => devControls.runtime.addDevice());
+      if (conflict) throw new Error(`Cannot add the device: conflict=${JSON.stringify(conflict)}`);
+    }
     await this.page.evaluate((keys) => devControls.runtime.completeSetup(keys), metricKeys);
     await this.finishLaunch(path);
   }

@@ -17,7 +17,7 @@ export const household = {
   removeName: 'Remove name',
   claimSensors: 'They’re mine, use them',
   errors: {
-    nameEmpty: 'Enter a name',
+    nameHasControlCharacters: 'Remove the invisible control characters',
     nameHasNoLetters: 'Use at least one letter or digit',
     nameTooLong: 'Use a shorter name',
   },

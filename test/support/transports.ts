@@ -1,0 +1,3 @@
+export const TRANSPORTS = ['states', 'device'] as const;
+
+export type Transport = (typeof TRANSPORTS)[number];
