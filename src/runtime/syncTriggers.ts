@@ -9,9 +9,11 @@ import {
   subscribeToField,
 } from '@/scheduling/subscriptions';
 import type { FailureCode, SyncRunSummary } from '@/stores/statusStore';
+import { getNextPullDelayMs } from '@/sync/pull/pullBindings';
 import { getRetryDelayMs, getWaitTimeMs } from '@/sync/push/pushQueue';
 import { getWaitingPushes } from '@/sync/push/sendStep';
 import { getHealthQueryKey } from '@/sync/queryKeys';
+import { getActiveBindings } from '@/sync/selection';
 import type { SyncContext } from '@/sync/syncContext';
 import { getTrailingDays } from '@/time/days';
 
@@ -88,9 +90,12 @@ function startRetryTrigger(context: SyncContext): StopFunction {
       getWaitingPushes(context),
       (push) => getWaitTimeMs(push, clock.getTime()) || runDelayMs,
     );
-    return (
-      pushDelayMs ?? (failedRunCount > 0 && appState.isInForeground() ? runDelayMs : undefined)
-    );
+    if (!appState.isInForeground()) return pushDelayMs;
+    if (failureCode) return pushDelayMs ?? runDelayMs;
+
+    const readDelayMs = readDeferral ? runDelayMs : undefined;
+    const pullDelayMs = getNextPullDelayMs(getActiveBindings(context));
+    return min([pushDelayMs, readDelayMs, pullDelayMs], (delayMs) => delayMs);
   }
 
   const unsubscribe = engine.subscribeToResults((summary) => {
