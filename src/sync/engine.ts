@@ -43,7 +43,7 @@ export interface SyncEngine extends Pick<RunScheduler, 'runExclusive' | 'waitUnt
   notifyChange: (metricKey: MetricKey) => void;
   pushMetric: (metricKey: MetricKey) => Promise<CommandResult<PushOutcome>>;
   /** The outcome is null for a binding that is missing, turned off or not allowed. */
-  pullBinding: (bindingId: string) => Promise<CommandResult<PullOutcome>>;
+  pullBinding: (bindingId: string, trigger?: SyncTrigger) => Promise<CommandResult<PullOutcome>>;
   /** Calls `callback` after each run and each command. */
   subscribeToResults: (callback: (summary: SyncRunSummary) => void) => StopFunction;
   /** Cancels the active run and all later ones. Once it resolves, nothing is sent or written. */
@@ -132,12 +132,13 @@ export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
   }
 
   function runCommand<Outcome>(
+    trigger: SyncTrigger,
     steps: (signal: AbortSignal) => Promise<RunOutcomes & { outcome: Outcome | null }>,
   ): Promise<CommandResult<Outcome>> {
     return scheduler.runExclusive(async (signal) => {
       if (signal.aborted) return { outcome: null, failureCode: 'cancelled' };
       const { outcomes, failureCode } = await runSteps(() => steps(signal));
-      if (!isStopped) await recordRun('command', outcomes, failureCode);
+      if (!isStopped) await recordRun(trigger, outcomes, failureCode);
       // Only a full run can show that an earlier failure is over.
       if (!failureCode && statusStore.getState().failureCode) void runSync('retryDue');
       return { outcome: outcomes?.outcome ?? null, failureCode };
@@ -180,10 +181,10 @@ export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
     },
 
     pushMetric: (metricKey) =>
-      runCommand((signal) => runMetricPush(dependencies, getMetric(metricKey), signal)),
+      runCommand('command', (signal) => runMetricPush(dependencies, getMetric(metricKey), signal)),
 
-    pullBinding: (bindingId) =>
-      runCommand(async (signal) => {
+    pullBinding: (bindingId, trigger = 'command') =>
+      runCommand(trigger, async (signal) => {
         const binding = getActiveBindings(dependencies).find(({ id }) => id === bindingId);
         const outcome = binding ? await pullBinding(dependencies, binding, signal) : null;
         return {
