@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getRandomValues, randomUUID } from 'expo-crypto';
 
+import type { SystemLocale } from '@/i18n/languages';
+import type { MeasurementSystem } from '@/metrics/units';
 import { appStateMonitor } from '@/platform/appStateMonitor';
 import { getSystemLocales } from '@/platform/systemLocales';
 import type { Services } from '@/runtime/Services';
@@ -25,6 +27,19 @@ export interface DevServices extends Services {
   powerRestrictions: FakePowerRestrictions;
   notifier: FakeNotifier;
   companionBridge: FakeCompanionBridge;
+}
+
+const MEASUREMENT_SYSTEMS_BY_REGION: Record<string, MeasurementSystem> = { US: 'us', GB: 'uk' };
+
+/** A browser reports no measurement system. A phone's default follows its region. */
+function getLocales(): SystemLocale[] {
+  return getSystemLocales().map((locale) => ({
+    ...locale,
+    measurementSystem:
+      locale.measurementSystem ??
+      MEASUREMENT_SYSTEMS_BY_REGION[locale.regionCode ?? ''] ??
+      'metric',
+  }));
 }
 
 /** The fake store account starts with the saved entitlement, so a purchase survives a reload. */
@@ -52,7 +67,7 @@ export async function createDevServices(): Promise<DevServices> {
     companionBridge: new FakeCompanionBridge(systemClock),
     deviceInfo: FAKE_DEVICE_INFO,
     clock: systemClock,
-    getLocales: getSystemLocales,
+    getLocales,
     createUuid: randomUUID,
     getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
   };

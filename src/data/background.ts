@@ -2,6 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import type { NotificationPermission, PowerRestriction } from '@/runtime/Services';
+import { isAwaitingRun } from '@/sync/status';
 
 import { usePreference } from './preferences';
 import { useRuntime, useSyncContext } from './runtime';
@@ -117,12 +118,14 @@ export function useStoppedNotification(): StoppedNotificationSetting {
   };
 }
 
-/** Returns true from the first confirmed push to a real hub until the user has made a choice. */
+/** The offer follows the first confirmed push, and yields to a status that needs the user. */
 export function useIsNotificationOffered(): boolean {
   const { mode } = useSyncContext();
   const hasChosen = usePreference('hasOfferedNotification');
-  const hasSentReading = useSyncStatusValue(({ pushStatuses }) =>
-    Object.values(pushStatuses).includes('sent'),
+  const isPushConfirmed = useSyncStatusValue(
+    (status) =>
+      (status.code === 'upToDate' || isAwaitingRun(status)) &&
+      Object.values(status.pushStatuses).includes('sent'),
   );
-  return mode === 'connected' && hasSentReading && !hasChosen;
+  return mode === 'connected' && isPushConfirmed && !hasChosen;
 }

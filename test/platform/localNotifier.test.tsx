@@ -1,10 +1,15 @@
-import './mockNativeModules';
-
 import * as Notifications from 'expo-notifications';
 
 import { localNotifier } from '@/platform/localNotifier';
 
-jest.mock('expo-notifications');
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: {},
+  SchedulableTriggerInputTypes: { TIME_INTERVAL: 'timeInterval' },
+  getPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
 
 const NOW = Date.parse('2027-01-08T12:00Z');
 

@@ -1,10 +1,19 @@
+import { globalAgent } from 'node:http';
+
 import { AppRegistry, Platform } from 'react-native';
+
+import { systemClock } from '@/time/clock';
 
 import { app } from '../support/testAppFixture';
 import { mockAppState } from './mockAppState';
 import { mockExpoModules } from './mockNativeModules';
 
 const registerHeadlessTask = jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation();
+
+const startTimer = jest.spyOn(systemClock, 'startTimer');
+
+// The entry's runtime cannot be stopped, and its midnight timer would keep Jest running.
+afterAll(() => startTimer.mock.results.forEach(({ value: cancelTimer }) => cancelTimer()));
 
 /** Loads index.tsx as the OS does for a background task, with the stored data of a connected app. */
 async function launchInBackground() {
@@ -15,6 +24,8 @@ async function launchInBackground() {
     await mockExpoModules.ExpoSecureStore.setValueWithKeyAsync(value, key);
   }
   mockAppState('background');
+  // Loading the entry can block for longer than the fake hub keeps an idle connection open.
+  globalAgent.destroy();
   // Metro implements require.context, and Jest does not. A background launch loads no route.
   const requirePrototype = Object.getPrototypeOf(require);
   requirePrototype.context = jest.fn();
