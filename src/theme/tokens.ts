@@ -20,8 +20,9 @@ const darkColors = {
   textTertiary: '#8D95AD',
   /** For text and icons. */
   accent: '#FF8A65',
-  /** For buttons, toggles and other filled controls. */
+  /** For toggles and other controls that only their fill identifies, which needs 3:1 contrast. */
   accentFill: '#FF8A65',
+  buttonFill: '#FF8A65',
   textOnAccent: '#240B05',
   textOnBrand: '#240B05',
   success: '#4FDD9B',
@@ -69,6 +70,7 @@ const lightColors: Colors = {
   textTertiary: '#5E657B',
   accent: '#B73B15',
   accentFill: '#F2683C',
+  buttonFill: '#FF8A65',
   textOnAccent: '#240B05',
   textOnBrand: '#240B05',
   success: '#0A7347',
@@ -221,7 +223,7 @@ export const TYPOGRAPHY = {
     letterSpacing: 1.2,
     textTransform: 'uppercase',
   },
-  /** Nested in a `label`, whose line height it inherits. */
+  /** Has no lineHeight, because it can be nested in a `label`. */
   proMark: { ...bold, fontSize: 9, letterSpacing: 0.8, textTransform: 'uppercase' },
   tabLabel: { ...semiBold, fontSize: 10, lineHeight: 14 },
   mono: { ...mono, fontSize: 12, lineHeight: 17 },

@@ -74,7 +74,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   },
   label: { flexShrink: 1 },
   brand: { boxShadow: shadows.brandGlow },
-  primary: { backgroundColor: colors.accentFill },
+  primary: { backgroundColor: colors.buttonFill },
   secondary: {
     backgroundColor: colors.surfaceRaised,
     borderWidth: SIZES.border,

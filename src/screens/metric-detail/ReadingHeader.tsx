@@ -108,6 +108,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: SPACING.tiny,
-    marginTop: -SPACING.tiny,
   },
 });

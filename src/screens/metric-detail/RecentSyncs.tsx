@@ -12,7 +12,9 @@ import { ListRow } from '@/components/core/ListRow';
 import { Skeleton } from '@/components/core/Skeleton';
 import { Section } from '@/components/layout/Section';
 import { useLogEntries } from '@/data/log';
-import type { MetricDef } from '@/metrics/catalog';
+import type { Localizer } from '@/i18n/localizer';
+import { isCountUnit } from '@/i18n/valueFormatter';
+import { getMetric, type MetricDef } from '@/metrics/catalog';
 import { getSensor } from '@/metrics/sensors';
 import { formatLogMessage, formatLogValue } from '@/screens/log/logEntries';
 import type { SyncLogEntry } from '@/stores/logStore';
@@ -27,6 +29,15 @@ const RESULT_ICONS = {
   skipped: { icon: CircleMinus, color: 'warning' },
 } as const;
 
+/** Returns a further sensor's name, or the value. A count needs its unit without the metric's name. */
+function formatSubject(entry: SyncLogEntry, localizer: Localizer): string | null {
+  if (entry.sensorKey) return localizer.translate(getSensor(entry.sensorKey).labelKey);
+  const metric = getMetric(entry.metricKey);
+  return entry.value !== null && isCountUnit(metric.unit)
+    ? localizer.formatValueWithUnit(metric, entry.value)
+    : formatLogValue(entry, localizer);
+}
+
 interface RecentSyncRowProps extends TextContext {
   entry: SyncLogEntry;
 }
@@ -34,10 +45,8 @@ interface RecentSyncRowProps extends TextContext {
 /** A log entry's result, value and time. A delivered push, the usual case, needs no message. */
 function RecentSyncRow({ entry, localizer, now, timeZone }: RecentSyncRowProps): ReactElement {
   const { translate, formatTime, formatDay } = localizer;
-  const { at, result, sensorKey } = entry;
-  const subject = sensorKey
-    ? translate(getSensor(sensorKey).labelKey)
-    : formatLogValue(entry, localizer);
+  const { at, result } = entry;
+  const subject = formatSubject(entry, localizer);
   const message = formatLogMessage(entry, localizer);
   return (
     <ListRow

@@ -5,7 +5,8 @@ export const paywall = {
   benefits: {
     metrics: {
       title: 'All {{count}} metrics',
-      description: 'Blood pressure, glucose, sleep stages and more. Free includes 5.',
+      description:
+        'Blood pressure, glucose, sleep stages and more. Free includes 5: steps, heart rate, weight, sleep duration and active energy.',
     },
     bindings: {
       title: { ios: 'Hub sensors into Health', android: 'Hub sensors into Health Connect' },
@@ -13,7 +14,7 @@ export const paywall = {
     },
     history: {
       title: 'Send history',
-      description: 'Add up to a year of your past to your hub’s graphs.',
+      description: 'Add the past year to your hub’s graphs.',
     },
     shortcuts: {
       title: { ios: 'Every Shortcut', android: 'Every shortcut' },

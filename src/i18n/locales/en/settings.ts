@@ -14,7 +14,6 @@ export const settings = {
       unsupported: 'On this phone, Health Connect can be read only while Vitalume is open.',
     },
   },
-  history: 'Send history',
   watch: 'Watch',
   watchMetricCount: { one: '{{count}} metric', other: '{{count}} metrics' },
   shortcutsIos: 'Shortcuts and voice',

@@ -49,17 +49,24 @@ export function CardTitle({ metric, isMuted }: CardTitleProps): ReactElement {
   const needsPro = !useIsEntitled(metric.key);
   const isNarrow = useIsNarrowCard();
 
+  const icon = <MetricIcon metricKey={metric.key} size="small" isMuted={isMuted} />;
+  const proMark = needsPro && (
+    <AppText variant="proMark" color="textTertiary">{` ${translate('common.pro')}`}</AppText>
+  );
+
   return (
     <View style={isNarrow ? styles.stacked : styles.inline}>
-      <MetricIcon metricKey={metric.key} size="small" isMuted={isMuted} />
+      {isNarrow ? (
+        <View style={styles.iconRow}>
+          {icon}
+          {proMark}
+        </View>
+      ) : (
+        icon
+      )}
       <AppText variant="label" color="textSecondary" style={styles.name}>
         {translate(metric.labelKey)}
-        {needsPro && (
-          <AppText variant="proMark" color="textTertiary">
-            {' '}
-            {translate('common.pro')}
-          </AppText>
-        )}
+        {!isNarrow && proMark}
       </AppText>
     </View>
   );
@@ -121,6 +128,7 @@ const styles = StyleSheet.create({
     gap: SPACING.small,
   },
   stacked: { flexGrow: 1, gap: SPACING.tiny },
+  iconRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   // A long word extends into the card's padding instead of breaking.
   name: { flexShrink: 1, minWidth: 0, marginRight: -SPACING.small },
   card: { flexGrow: 1, flexDirection: 'row', gap: SPACING.small },
