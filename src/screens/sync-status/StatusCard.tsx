@@ -11,7 +11,7 @@ import { Badge } from '@/components/core/Badge';
 import { Card } from '@/components/core/Card';
 import { Divider } from '@/components/core/Divider';
 import { IconCaption } from '@/components/core/IconCaption';
-import { PressableScale } from '@/components/core/PressableScale';
+import { type Action, PressableScale } from '@/components/core/PressableScale';
 import { TextLink } from '@/components/core/TextLink';
 import { WrappingRow } from '@/components/core/WrappingRow';
 import { useMetricSelection } from '@/data/metrics';
@@ -31,6 +31,7 @@ import { describeStatus, formatLastSync, LAST_SYNC_RESOLUTION_MS } from './statu
 import { SyncDiagram } from './SyncDiagram';
 
 const MIN_TEXT_WIDTH = 176;
+const MIN_FOOTNOTE_WIDTH = 96;
 
 const ROUTE_BADGES = {
   local: { icon: Wifi, tone: 'success' },
@@ -44,8 +45,10 @@ interface StatusFrameProps {
   /** Shown below the title. */
   children: ReactNode;
   badge?: ReactNode;
-  /** A row of actions. It is outside the area that opens Sync check. */
-  footer?: ReactNode;
+  /** Shown in a row outside the area that opens Sync check. */
+  action: Action | null;
+  /** Precedes `action`. */
+  footnote: ReactNode;
 }
 
 function StatusFrame({
@@ -54,7 +57,8 @@ function StatusFrame({
   title,
   children,
   badge,
-  footer,
+  action,
+  footnote,
 }: StatusFrameProps): ReactElement {
   const { translate } = useLocalizer();
   const router = useRouter();
@@ -80,10 +84,17 @@ function StatusFrame({
           </WrappingRow>
         </View>
       </PressableScale>
-      {footer && (
+      {action && (
         <>
           <Divider />
-          <View style={styles.footer}>{footer}</View>
+          <View style={styles.footer}>
+            <WrappingRow
+              minContentWidth={MIN_FOOTNOTE_WIDTH}
+              trailing={<TextLink {...action} align="flex-end" />}
+            >
+              {footnote}
+            </WrappingRow>
+          </View>
         </>
       )}
     </Card>
@@ -117,13 +128,11 @@ function DemoStatusCard({ status }: { status: SyncStatus }): ReactElement {
       status={status}
       tone="success"
       title={translate('common.demoData')}
-      footer={
-        <>
-          <AppText variant="caption" color="textTertiary">
-            {translate('syncStatus.demoCard.privacy')}
-          </AppText>
-          <TextLink {...leaveAction} />
-        </>
+      action={leaveAction}
+      footnote={
+        <AppText variant="caption" color="textTertiary">
+          {translate('syncStatus.demoCard.privacy')}
+        </AppText>
       }
     >
       <AppText variant="caption" color="textTertiary">
@@ -142,26 +151,29 @@ function HubStatusCard({ status }: { status: SyncStatus }): ReactElement {
   const hasRegistrationFailed = useHasBackgroundRegistrationFailed();
   const [isNameSheetVisible, setIsNameSheetVisible] = useState(false);
 
-  const footer = action && (
-    <>
-      {actionName === 'resolveConflict' ? (
-        <TextLink
-          label={translate('syncStatus.actions.addName')}
-          onPress={() => setIsNameSheetVisible(true)}
-        />
-      ) : (
-        <LastSyncCaption lastSyncAt={status.lastSyncAt} />
-      )}
-      <TextLink {...action} align="flex-end" />
-    </>
-  );
+  const footnote =
+    actionName === 'resolveConflict' ? (
+      <TextLink
+        label={translate('syncStatus.actions.addName')}
+        onPress={() => setIsNameSheetVisible(true)}
+      />
+    ) : (
+      <LastSyncCaption lastSyncAt={status.lastSyncAt} />
+    );
   const badge = !hint && route && (
     <Badge label={translate(`syncStatus.routes.${route}`)} {...ROUTE_BADGES[route]} />
   );
 
   return (
     <>
-      <StatusFrame status={status} tone={tone} title={title} badge={badge} footer={footer}>
+      <StatusFrame
+        status={status}
+        tone={tone}
+        title={title}
+        badge={badge}
+        action={action}
+        footnote={footnote}
+      >
         {hint ? (
           <AppText variant="bodySmall" color="textSecondary">
             {hint}
@@ -199,10 +211,7 @@ const styles = StyleSheet.create({
   textRow: { flexDirection: 'row' },
   footer: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.medium,
     paddingHorizontal: SPACING.large,
+    paddingVertical: SPACING.micro,
   },
 });
