@@ -38,6 +38,8 @@ export interface DeviceActions {
    * the hub lost it. `isClaimed` is the answer "They're mine". Rejects with `HubError`.
    */
   addDevice: (isClaimed?: boolean) => Promise<DeviceConflict | null>;
+  /** Keeps REST states: an `addDevice` that failed is not finished automatically. */
+  declineDevice: () => Promise<void>;
 }
 
 /** Change notifications and commands are too frequent to repeat an attempt that keeps failing. */
@@ -216,6 +218,7 @@ export function createDeviceActions(
 
   return {
     deviceActivityStore,
+    declineDevice: () => updateConnection(connectionStore, () => ({ shouldAddDevice: false })),
     addDevice: async (isClaimed = false) => addDevice(await waitForContext(), isClaimed),
   };
 }

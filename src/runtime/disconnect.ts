@@ -16,12 +16,19 @@ import type { RuntimeDependencies } from './runtimeStores';
 /** An unreachable hub delays a disconnect by at most this long. */
 const HUB_CLEANUP_TIMEOUT_MS = 10 * SECOND_MS;
 
-/** A request to the hub that is part of a disconnect. */
-export type CleanupStep = 'deleteDevice' | 'deleteStates' | 'clearValues' | 'deleteToken';
+/** How a user can take the sensors off the hub. */
+export type RemovalStep = 'deleteDevice' | 'deleteStates' | 'clearValues';
+
+type CleanupStep = RemovalStep | 'deleteToken';
+
+/** What the last disconnect could not do on the hub. */
+export interface DisconnectReport {
+  failedSteps: CleanupStep[];
+  isDismissed: boolean;
+}
 
 export interface DisconnectActions {
-  /** The steps that failed during the last disconnect, until the user dismisses them. */
-  disconnectReportStore: StoreApi<{ failedSteps: CleanupStep[] }>;
+  disconnectReportStore: StoreApi<DisconnectReport>;
   /**
    * Deletes everything on the phone but the purchase, whether or not the hub responds. On the hub
    * it deletes a token that the app created, and the sensors when `removesSensors`.
@@ -31,8 +38,8 @@ export interface DisconnectActions {
 
 const refreshTokensSchema = z.array(z.object({ id: z.string(), is_current: z.boolean() }));
 
-/** Returns how this connection's user can remove the sensors, or null when nothing was pushed. */
-export function getRemovalStep({ device, isAdministrator }: Connection): CleanupStep | null {
+/** Returns how this connection's user can remove the sensors, or null when the user cannot push. */
+export function getRemovalStep({ device, isAdministrator }: Connection): RemovalStep | null {
   if (device) return isAdministrator ? 'deleteDevice' : 'clearValues';
   return isAdministrator ? 'deleteStates' : null;
 }
@@ -148,8 +155,9 @@ export function createDisconnectActions(
   { replaceContext }: ContextManager,
 ): DisconnectActions {
   const { connectionStore, preferenceStore } = dependencies;
-  const disconnectReportStore = createStore<{ failedSteps: CleanupStep[] }>(() => ({
+  const disconnectReportStore = createStore<DisconnectReport>(() => ({
     failedSteps: [],
+    isDismissed: false,
   }));
 
   function getCleanupSteps(removesSensors: boolean): CleanupStep[] {
@@ -173,7 +181,7 @@ export function createDisconnectActions(
       await replaceContext(async (context) => {
         const failedSteps = await cleanUpHub(context, steps);
         await deletePhoneData(dependencies);
-        disconnectReportStore.setState({ failedSteps });
+        disconnectReportStore.setState({ failedSteps, isDismissed: false });
       });
     },
   };

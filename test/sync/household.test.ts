@@ -222,6 +222,12 @@ describe('with REST states', () => {
     });
   });
 
+  it('clears a claimed sensor whose metric is off on the new phone', async () => {
+    await claimOnSecondPhone([]);
+
+    expect(app.getHubState('steps')).toBe('unknown');
+  });
+
   it('lets a device take over the states under their IDs', async () => {
     secondApp.transport = 'device';
 

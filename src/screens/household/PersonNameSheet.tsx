@@ -1,11 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { BottomSheet } from '@/components/core/BottomSheet';
-import { useLocalizer } from '@/data/runtime';
+import { useDevice } from '@/data/device';
 
-import { PersonNameButtons } from './PersonNameButtons';
-import { PersonNameFields } from './PersonNameFields';
-import { usePersonNameForm } from './usePersonNameForm';
+import { HouseholdSheet } from './HouseholdSheet';
 
 interface PersonNameSheetProps {
   isVisible: boolean;
@@ -13,18 +10,14 @@ interface PersonNameSheetProps {
 }
 
 /** Sets, changes or removes the name in the user's entity IDs. */
-export function PersonNameSheet({ isVisible, onClose }: PersonNameSheetProps): ReactElement {
-  const { translate } = useLocalizer();
-  const form = usePersonNameForm(onClose);
+export function PersonNameSheet(props: PersonNameSheetProps): ReactElement {
+  const usesDevice = useDevice().status !== 'notAdded';
   return (
-    <BottomSheet
-      isVisible={isVisible}
-      title={translate('household.title')}
-      closeLabel={translate('common.close')}
-      onClose={onClose}
-      footer={<PersonNameButtons form={form} />}
-    >
-      <PersonNameFields form={form} />
-    </BottomSheet>
+    <HouseholdSheet
+      {...props}
+      existingEntities={null}
+      usesDevice={usesDevice}
+      onResolve={props.onClose}
+    />
   );
 }

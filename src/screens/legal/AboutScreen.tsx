@@ -17,6 +17,8 @@ import { BackHeader } from '@/screens/shared/headers';
 import { NavigationRow } from '@/screens/shared/navigation';
 import { SPACING } from '@/theme/tokens';
 
+import { usePlatformNames } from './LegalDocument';
+
 const LOGO_SIZE = 72;
 
 /** Copyright holders and licenses keep their English names in every language. */
@@ -36,6 +38,7 @@ const CREDITS = [
 
 export function AboutScreen(): ReactElement {
   const { translate } = useLocalizer();
+  const platformNames = usePlatformNames();
   const { name = '', version = '' } = Constants.expoConfig ?? {};
 
   return (
@@ -78,7 +81,7 @@ export function AboutScreen(): ReactElement {
             />
           ))}
         </ListGroup>
-        <Footnote text={translate('legal.about.affiliation')} />
+        <Footnote text={translate('legal.about.affiliation', platformNames)} />
       </Section>
     </ScrollScreen>
   );

@@ -1,5 +1,6 @@
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import House from 'lucide-react-native/icons/house';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
@@ -8,21 +9,24 @@ import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactElement } from 'react';
 
 import { useLocalizer } from '@/data/runtime';
+import { PLATFORM_NAME } from '@/screens/shared/platformName';
 
-import { LegalDocument } from './LegalDocument';
+import { LegalDocument, usePlatformNames } from './LegalDocument';
 
 const SECTIONS = [
   { name: 'healthData', icon: HeartPulse, color: 'heart' },
   { name: 'hub', icon: House, color: 'hub' },
+  { name: 'device', icon: KeyRound, color: 'success' },
   { name: 'network', icon: Wifi, color: 'info' },
   { name: 'storage', icon: Smartphone, color: 'body' },
-  { name: 'companions', icon: Watch, color: 'vitals' },
-  { name: 'purchases', icon: ShoppingBag, color: 'accent' },
+  { name: `companions.${PLATFORM_NAME}`, icon: Watch, color: 'vitals' },
+  { name: `purchases.${PLATFORM_NAME}`, icon: ShoppingBag, color: 'accent' },
   { name: 'control', icon: Trash, color: 'neutral' },
 ] as const;
 
 export function PrivacyScreen(): ReactElement {
   const { translate } = useLocalizer();
+  const platformNames = usePlatformNames();
   return (
     <LegalDocument
       title={translate('legal.privacy.title')}
@@ -30,7 +34,7 @@ export function PrivacyScreen(): ReactElement {
       sections={SECTIONS.map(({ name, ...tile }) => ({
         ...tile,
         title: translate(`legal.privacy.sections.${name}.title`),
-        body: translate(`legal.privacy.sections.${name}.body`),
+        body: translate(`legal.privacy.sections.${name}.body`, platformNames),
       }))}
     />
   );

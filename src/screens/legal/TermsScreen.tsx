@@ -10,7 +10,7 @@ import type { ReactElement } from 'react';
 
 import { useLocalizer } from '@/data/runtime';
 
-import { LegalDocument } from './LegalDocument';
+import { LegalDocument, usePlatformNames } from './LegalDocument';
 
 const SECTIONS = [
   { name: 'use', icon: UserRound, color: 'info' },
@@ -25,6 +25,7 @@ const SECTIONS = [
 
 export function TermsScreen(): ReactElement {
   const { translate } = useLocalizer();
+  const platformNames = usePlatformNames();
   return (
     <LegalDocument
       title={translate('legal.terms.title')}
@@ -32,7 +33,7 @@ export function TermsScreen(): ReactElement {
       sections={SECTIONS.map(({ name, ...tile }) => ({
         ...tile,
         title: translate(`legal.terms.sections.${name}.title`),
-        body: translate(`legal.terms.sections.${name}.body`),
+        body: translate(`legal.terms.sections.${name}.body`, platformNames),
       }))}
     />
   );

@@ -31,8 +31,9 @@ function determineOwnership(
 ): EntityOwnership {
   if (hubSensor?.deviceSensorKey) return 'owned';
   // Another phone's entity is absent after a hub restart, and is still that phone's.
-  if (knownOwnership === 'claimed' || knownOwnership === 'foreign') return knownOwnership;
+  if (knownOwnership === 'foreign') return 'foreign';
   if (!hubSensor) return hasStatistic ? 'foreign' : 'owned';
+  if (knownOwnership === 'claimed') return 'claimed';
   if (hubSensor.pushId === null) return knownOwnership ?? 'foreign';
   return pushQueue.isOwnHubPushId(hubSensor.pushId) ? 'owned' : 'foreign';
 }
@@ -119,13 +120,25 @@ export async function reconcileSensors(
   dependencies: Dependencies & Pick<SyncDependencies, 'isAllowed'>,
   signal: AbortSignal,
 ): Promise<void> {
-  const { pushQueue, isAllowed } = dependencies;
+  const { pushQueue, metricStore, isAllowed } = dependencies;
+
+  function isClaimed(sensorKey: SensorKey): boolean {
+    const { entityIds, entityOwnership } = metricStore.getState();
+    return entityOwnership[entityIds[sensorKey]] === 'claimed';
+  }
+
   const sensorKeys = SENSORS.filter(
     ({ key, metricKey }) =>
-      metricKey === null || (isAllowed(metricKey) && pushQueue.getNewestState(key)),
+      metricKey === null || (pushQueue.getNewestState(key) ? isAllowed(metricKey) : isClaimed(key)),
   ).map((sensor) => sensor.key);
 
   for (const [sensorKey, hubSensor] of await verifyEntities(dependencies, sensorKeys, signal)) {
-    reconcileSensor(pushQueue, sensorKey, hubSensor);
+    if (pushQueue.getNewestState(sensorKey)) {
+      reconcileSensor(pushQueue, sensorKey, hubSensor);
+    } else if (sensorKey !== 'last_sync' && isClaimed(sensorKey) && hubSensor?.pushId) {
+      // No reading will replace the previous installation's value. An entity without a push ID
+      // stays, because an edited ID can name one of the user's other sensors.
+      pushQueue.queueState(sensorKey, { value: null, unit: null, attributes: {} });
+    }
   }
 }

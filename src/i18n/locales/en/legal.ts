@@ -1,4 +1,7 @@
 export const legal = {
+  healthStore: { ios: 'Apple Health', android: 'Health Connect' },
+  appStore: { ios: 'App Store', android: 'Google Play' },
+  platformVendor: { ios: 'Apple', android: 'Google' },
   about: {
     title: 'About and Legal',
     version: 'Version {{version}}',
@@ -7,7 +10,7 @@ export const legal = {
       'Vitalume is a home-automation utility for personal use. It is not for diagnosis or medical decisions, and it pairs with no medical hardware.',
     credits: 'Fonts and icons',
     affiliation:
-      'Vitalume is not affiliated with or endorsed by Home Assistant, the Open Home Foundation, Nabu Casa, Apple or Google. Their names are trademarks of their owners.',
+      'Vitalume is not affiliated with or endorsed by Home Assistant, the Open Home Foundation, Nabu Casa or {{platformVendor}}. Their names are trademarks of their owners.',
   },
   privacy: {
     title: 'Privacy',
@@ -16,31 +19,47 @@ export const legal = {
     sections: {
       healthData: {
         title: 'Health data',
-        body: 'With your permission, Vitalume reads metrics from Apple Health or Health Connect to show them to you. It sends your hub only the metrics that you turn on or push with a shortcut, in the background too while Background sync is on. Past readings are sent only after you start “Send history”.\n\nVitalume writes only the readings of hub sensors that you bind to a metric, each marked with its sensor. Health data is never sold or used for advertising.',
+        body: 'With your permission, Vitalume reads metrics and workouts from {{healthStore}} to show them to you. It sends your hub only the metrics that you turn on or push with a shortcut, in the background too while Background sync is on. Sleep duration includes when you fell asleep and woke up, and exercise time includes your last workout.\n\nWith an administrator’s token it also sends hourly statistics, from the day on which you turned a metric on. Earlier days are sent only after you start “Send history”.\n\nVitalume writes only the readings of hub sensors that you bind to a metric, each marked with its sensor. Health data is never sold or used for advertising.',
       },
       hub: {
         title: 'Your hub',
-        body: 'Readings go straight to the Home Assistant address that you enter, with their unit, their time and your household name if you set one. Everyone who uses that hub can see them, not only its administrators. The hub may keep them in its history and backups, and pass them to services that you have connected to it.',
+        body: 'Readings go straight to the Home Assistant address that you enter, with their unit, their time and your name if you set one. Everyone who uses that hub can see them, not only its administrators. The hub may keep them in its history and backups, and pass them to services that you have connected to it.\n\nIf you sign in, your user name, password and code go only to your hub, which creates a token. The password and the code are never stored.',
+      },
+      device: {
+        title: 'This phone as a device',
+        body: 'Adding this phone to Home Assistant tells your hub the phone’s model and the versions of its system and of Vitalume. The hub also creates a location tracker, to which Vitalume never sends anything.\n\nThe hub gives the phone a key that encrypts updates. That key can also control your hub. It stays valid when the token is deleted, until an administrator deletes the device.',
       },
       network: {
         title: 'Your network',
-        body: 'An address that starts with http:// is not encrypted: others on the same network could read your token and your readings. Vitalume therefore syncs with it on no Wi-Fi other than your home networks, unless it is a Tailscale address or one on this phone. It recognizes a network by its address range, so another network with the same range looks like home. Without a remote address, it also tries your local one on mobile data.\n\nAn https address avoids these risks. If yours goes through Home Assistant Cloud, a VPN or a proxy, that provider carries the traffic under its own terms.',
+        body: 'An address that starts with http:// is not encrypted. Others on the same network could read your sign-in, your token, statistics and pulled readings, and without the device your pushed readings too.\n\nWith the device, Vitalume syncs with such an address only after the hub has proved that it holds the key. Without it, Vitalume syncs there only on your home networks, or through Tailscale. It recognizes a network by its address range, so another network with the same range looks like home.\n\nAn https address avoids these risks. If yours goes through Home Assistant Cloud, a VPN or a proxy, that provider carries the traffic under its own terms.',
       },
       storage: {
         title: 'On this phone',
-        body: 'Your hub’s addresses, the token and your home networks are stored only in the phone’s keychain. Settings, bindings, the last pushed readings, pending pushes and a log of up to 2,000 entries with their values are kept in the app’s private storage.\n\nVitalume reads the clipboard only when you paste. Demo mode uses made-up data and neither reads nor writes your health data.',
+        body: 'Your hub’s addresses, the token, the device’s key, custom headers and your home networks are stored only in the phone’s keychain. Settings, bindings, the last pushed readings, pending pushes, recent errors and a log of up to 2,000 entries with their values are kept in the app’s private storage.\n\nVitalume reads the clipboard only when you paste. The notification that sync has stopped is created on the phone. Demo mode uses made-up data and neither reads nor writes your health data.',
       },
       companions: {
-        title: 'Watch, shortcuts and voice',
-        body: 'Your watch receives up to three readings and the sync status, never your hub’s address or token. The link to a Wear OS watch uses Google Play services. Vitalume addresses only a nearby watch, but Google decides how a message travels.\n\nWhen you run a shortcut or ask Siri, the reply is handed to your phone’s system, and to any later step of that shortcut.',
+        ios: {
+          title: 'Watch, Shortcuts and Siri',
+          body: 'Your Apple Watch receives up to three readings and the sync status, never your hub’s address or token.\n\nWhen you run a shortcut or ask Siri, the reply is handed to iOS, and to any later step of that shortcut.',
+        },
+        android: {
+          title: 'Watch and shortcuts',
+          body: 'Your watch receives up to three readings and the sync status, never your hub’s address or token. The link to it uses Google Play services. Vitalume addresses only a nearby watch, but Google decides how a message travels.\n\nWhen you run a shortcut, the reply is handed to Android.',
+        },
       },
       purchases: {
-        title: 'Purchases',
-        body: 'The App Store or Google Play handles the Pro purchase under its own privacy policy. Vitalume learns whether you own Pro, and never sees your name or payment details. On Android, the Google Play Billing library sends its own diagnostics to Google.',
+        ios: {
+          title: 'Purchases',
+          body: 'The App Store handles the Pro purchase under its own privacy policy. Vitalume learns whether you own Pro, and never sees your name or payment details.',
+        },
+        android: {
+          title: 'Purchases',
+          body: 'Google Play handles the Pro purchase under its own privacy policy. Each time you open Vitalume, it asks Google Play whether you own Pro. It never sees your name or payment details. The Google Play Billing library sends its own diagnostics to Google.',
+        },
       },
       control: {
         title: 'Deleting your data',
-        body: 'You can withdraw access at any time in Apple Health or Health Connect. Disconnect, in Settings, deletes all that Vitalume stores about you except the record of your purchase. Disconnect before you delete the app, because an iPhone keeps keychain items afterwards.\n\nReadings that are already on your hub or in your health app stay until you delete them there. The token stays valid until you delete it in your Home Assistant profile.',
+        body: 'You can withdraw access at any time in {{healthStore}}. Disconnect, in Settings, deletes all that Vitalume stores about you except the record of your purchase. Disconnect before you delete the app, because the keychain can outlast it.\n\nIf your hub is reachable, Disconnect also deletes a token that Vitalume created and, if you choose, removes your sensors. History, statistics, dashboards and automations on your hub, a token that you pasted, and readings in your health app stay until you delete them there.',
       },
     },
   },
@@ -66,11 +85,11 @@ export const legal = {
       },
       pro: {
         title: 'Vitalume Pro',
-        body: 'Pro is a one-time purchase, not a subscription. It belongs to your App Store or Google Play account and can be restored with that account, but not moved between the two stores. The store handles payment and refunds; a refund ends Pro and keeps your settings. The available metrics and actions depend on your phone.',
+        body: 'Pro is a one-time purchase, not a subscription. It belongs to your {{appStore}} account and can be restored only with that account. The store handles payment and refunds; a refund ends Pro and keeps your settings. The available metrics and actions depend on your phone.',
       },
       otherProducts: {
         title: 'Other products',
-        body: 'Home Assistant, Apple Health and Health Connect are made by others and have their own terms. A change to one of them can stop a feature from working.',
+        body: 'Home Assistant and {{healthStore}} are made by others and have their own terms. A change to one of them can stop a feature from working.',
       },
       liability: {
         title: 'Warranty and liability',

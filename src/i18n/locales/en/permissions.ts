@@ -1,5 +1,5 @@
 export const permissions = {
-  title: 'Allow health access',
+  title: { ios: 'Apple Health access', android: 'Health Connect access' },
   description:
     'Vitalume reads only the metrics you push, and writes only the ones you bind to a sensor.',
   readSection: 'Read and push to your hub',
@@ -12,16 +12,26 @@ export const permissions = {
   visibilityNote: 'Everyone who uses your hub can see these metrics.',
   undisclosedNote:
     'Apple Health doesn’t tell apps what you allowed. A metric you declined shows “No data yet”.',
+  hubSection: 'On your hub',
+  device: {
+    title: 'Add this phone to Home Assistant',
+    description: 'A device whose sensors survive restarts, with encrypted updates.',
+    integrationMissing: 'Needs your hub’s Mobile App integration.',
+    cannotPush: 'Nothing can be pushed',
+  },
+  name: { title: 'Your name', description: 'Optional, for a hub that you share.' },
   writeSection: 'Write from your hub',
   noWrites: { title: 'Nothing yet', description: 'We ask when you bind a sensor.' },
-  allowAccess: 'Allow access',
   continueWithoutAccess: 'Continue without access',
   requestFailed: {
     title: 'Health access could not be requested',
     hint: 'Try again, or continue and allow it later.',
   },
-  hubCheckFailed:
-    'Vitalume must look for someone else’s sensors before it pushes. Try again, or go back to change the hub.',
+  nothingAllowed: {
+    title: 'No metric was allowed',
+    description: 'Vitalume has nothing to push.',
+    action: 'Ask again',
+  },
   backgroundOff: {
     title: 'Background access is off',
     description: 'Your hub is updated only while Vitalume is open.',

@@ -1,19 +1,19 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import { useContextQuery, useSyncContext } from '@/data/runtime';
+import type { AccessStatus, HealthStore, HealthStoreAvailability } from '@/health/HealthStore';
 import { FREE_METRICS, getMetric, type MetricKey } from '@/metrics/catalog';
-import { useOpenHealthSettings } from '@/screens/shared/userActions';
 import { isPushEnabled, type MetricState } from '@/stores/metricStore';
 
-import { type HealthAccess, queryHealthAccess } from './queryHealthAccess';
+import { useContextQuery, useSyncContext } from './runtime';
 
-/** Applies while the query is pending or has failed, so that neither blocks the prompt. */
-const ASSUMED_ACCESS: HealthAccess = {
-  availability: 'available',
-  readStatuses: {},
-  hasBackgroundAccess: true,
-};
+interface HealthAccess {
+  availability: HealthStoreAvailability;
+  /** The statuses of the free metrics; empty while the health store is not available. */
+  readStatuses: Partial<Record<MetricKey, AccessStatus>>;
+  /** False also on a phone that has no background access to grant. */
+  isBackgroundAccessDenied: boolean;
+}
 
 export interface AccessPrompt extends HealthAccess {
   selectedKeys: MetricKey[];
@@ -23,7 +23,26 @@ export interface AccessPrompt extends HealthAccess {
   requestAccess: () => void;
   /** Returns to the state before the prompt. */
   editSelection: () => void;
-  openSettings: () => void;
+}
+
+/** Applies while the query is pending or has failed, so that neither blocks the prompt. */
+const ASSUMED_ACCESS: HealthAccess = {
+  availability: 'available',
+  readStatuses: {},
+  isBackgroundAccessDenied: false,
+};
+
+async function queryHealthAccess(healthStore: HealthStore): Promise<HealthAccess> {
+  const availability = await healthStore.getAvailability();
+  if (availability !== 'available') return { ...ASSUMED_ACCESS, availability };
+
+  const readStatuses: HealthAccess['readStatuses'] = {};
+  for (const metric of FREE_METRICS) {
+    readStatuses[metric.key] = await healthStore.getAccessStatus(metric, 'read');
+  }
+  const isBackgroundAccessDenied =
+    healthStore.supportsBackgroundAccess() && !(await healthStore.hasBackgroundAccess());
+  return { availability, readStatuses, isBackgroundAccessDenied };
 }
 
 /** Every free metric starts selected, unless the user has chosen some for a previous hub. */
@@ -33,18 +52,18 @@ function getInitialKeys(state: MetricState): MetricKey[] {
   return enabledKeys.length > 0 ? enabledKeys : freeKeys;
 }
 
-/** Holds the selection of metrics to push, and requests read access for it. */
+/** Holds setup's selection of metrics to push, and requests read access for it. */
 export function useAccessPrompt(): AccessPrompt {
-  const { healthStore, appState, metricStore } = useSyncContext();
-  const openHealthSettings = useOpenHealthSettings();
+  const { healthStore, appState, metricStore, reportError } = useSyncContext();
   const [selectedKeys, setSelectedKeys] = useState(() => getInitialKeys(metricStore.getState()));
   const { data: access = ASSUMED_ACCESS, refetch } = useContextQuery({
     queryKey: ['setupAccess'],
     queryFn: () => queryHealthAccess(healthStore),
   });
-  const request = useMutation({
+  const accessMutation = useMutation({
     mutationFn: () =>
       healthStore.requestAccess({ read: selectedKeys.map(getMetric), includesBackground: true }),
+    onError: (error) => reportError(error, 'requestAccess'),
     onSettled: () => refetch(),
   });
 
@@ -60,13 +79,12 @@ export function useAccessPrompt(): AccessPrompt {
   return {
     ...access,
     selectedKeys,
-    requestStatus: request.status,
+    requestStatus: accessMutation.status,
     setMetricSelected: (metricKey, isSelected) =>
       setSelectedKeys((keys) =>
         isSelected ? [...keys, metricKey] : keys.filter((key) => key !== metricKey),
       ),
-    requestAccess: () => request.mutate(),
-    editSelection: request.reset,
-    openSettings: openHealthSettings,
+    requestAccess: () => accessMutation.mutate(),
+    editSelection: accessMutation.reset,
   };
 }
