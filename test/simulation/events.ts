@@ -5,6 +5,8 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/time/durations';
 import { IMPLAUSIBLE_VALUE, SAMPLED_METRIC_KEYS } from './ReadingModel';
 import { HUB_FAULTS } from './SimulatedHub';
 
+const MAX_EVENT_COUNT = 40;
+
 const metricKeyArbitrary = fc.constantFrom(...SAMPLED_METRIC_KEYS);
 
 /** Mostly false, so that a schedule also has periods without a fault. */
@@ -15,11 +17,11 @@ function createEvent<Type extends string, Fields extends object>(
   type: Type,
   fields: { [Name in keyof Fields]: fc.Arbitrary<Fields[Name]> },
 ) {
-  return { weight, arbitrary: fc.record(fields).map((values) => ({ type, ...values })) };
+  return { type, weight, arbitrary: fc.record(fields).map((values) => ({ type, ...values })) };
 }
 
-/** One thing that can happen to the phone, the hub or the app. */
-export const eventArbitrary = fc.oneof(
+/** What can happen to the phone, the hub or the app. */
+const EVENTS = [
   createEvent(12, 'addSample', {
     metricKey: metricKeyArbitrary,
     // Few values, so that a reading often returns to an earlier one.
@@ -59,7 +61,24 @@ export const eventArbitrary = fc.oneof(
   createEvent(1, 'setDemoMode', { isOn: faultArbitrary }),
   createEvent(1, 'disconnectDuringRun', {}),
   createEvent(4, 'connectHub', {}),
-);
+];
+
+const eventArbitrary = fc.oneof(...EVENTS);
 
 export type SimulationEvent =
   typeof eventArbitrary extends fc.Arbitrary<infer Event> ? Event : never;
+
+/**
+ * Each schedule uses only some event types. With all of them, a fault such as being offline is
+ * nearly always active, and hides the interactions of the others.
+ */
+export const scheduleArbitrary = fc
+  .record({
+    types: fc.subarray([...new Set(EVENTS.map((event) => event.type))], { minLength: 3 }),
+    events: fc.array(eventArbitrary, { maxLength: 2 * MAX_EVENT_COUNT, size: 'max' }),
+  })
+  .map(({ types, events }) =>
+    events
+      .filter(({ type }) => ['addSample', 'setHubFault', 'connectHub', ...types].includes(type))
+      .slice(0, MAX_EVENT_COUNT),
+  );

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { WebSocket } from 'ws';
 
-import { eventArbitrary } from './events';
+import { scheduleArbitrary } from './events';
 import { runSchedule } from './schedule';
 
 const SCHEDULE_COUNT = Number(process.env.SIMULATION_SCHEDULES ?? 100);
@@ -14,7 +14,6 @@ Object.assign(globalThis, { WebSocket });
 it.each(['states'] as const)(
   'keeps every status true during any schedule of faults, and then converges, with the %s transport',
   async (transport) => {
-    const scheduleArbitrary = fc.array(eventArbitrary, { maxLength: 40, size: 'max' });
     const property = fc.asyncProperty(scheduleArbitrary, (events) =>
       runSchedule(transport, events),
     );
