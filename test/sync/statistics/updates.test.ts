@@ -3,7 +3,9 @@ import { BACKGROUND_TIMEOUT_MS } from '@/scheduling/backgroundDeadline';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/time/durations';
 
 import { parseTime } from '../../support/januaryTimes';
+import { setUpFakeHub } from '../../support/setUpFakeHub';
 import { app, hub } from '../../support/testAppFixture';
+import { launchWithVersion1Data } from '../../support/version1Fixture';
 import {
   addOldSample,
   addSampleAt,
@@ -213,5 +215,35 @@ describe('after the background timeout', () => {
     await app.waitUntilIdle();
 
     expect(getQueriedKeys()).toEqual(['heart_rate']);
+  });
+});
+
+describe('another hub', () => {
+  const otherHub = setUpFakeHub();
+
+  it('receives the whole history with the next update', async () => {
+    await app.buyPro();
+    await importHistory();
+
+    await app.connectHub(['steps'], otherHub.url);
+    await syncAfterDelay();
+
+    expect(otherHub.getStatistics('vitalume:health_steps')?.rows).toMatchObject([
+      { sum: 9000 },
+      { sum: 9500 },
+    ]);
+  });
+});
+
+describe('an import of version 1', () => {
+  it('continues with its range', async () => {
+    await launchWithVersion1Data(app);
+
+    await syncAfterDelay();
+
+    expect(hub.getStatistics('vitalume:health_zoe_steps')?.rows).toMatchObject([
+      { sum: 9000 },
+      { sum: 9500 },
+    ]);
   });
 });
