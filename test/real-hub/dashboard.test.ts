@@ -1,7 +1,8 @@
 import { getDashboardPath, saveDashboard } from '@/automations/hubDashboard';
 import { buildDashboard } from '@/data/hubDashboard';
 
-import { type RealHubApp, setUpRealHub, TRANSPORTS } from './realHubFixture';
+import { TRANSPORTS } from '../support/transports';
+import { type RealHubApp, setUpRealHub } from './realHubFixture';
 
 const { hub, createApp } = setUpRealHub();
 

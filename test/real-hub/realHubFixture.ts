@@ -6,12 +6,11 @@ import { HOUR_MS, MINUTE_MS } from '@/time/durations';
 
 import type { FakeHub } from '../../dev/hub/FakeHub';
 import { TestApp } from '../support/TestApp';
+import type { Transport } from '../support/transports';
 import { RealHub } from './RealHub';
 
-export const TRANSPORTS = ['states'] as const;
-
 interface SetupOptions {
-  transport?: (typeof TRANSPORTS)[number];
+  transport?: Transport;
   personName?: string;
 }
 
@@ -35,13 +34,12 @@ export function getLocalTime(clockTime: string, dayOffset = 0) {
 
 /** A `TestApp` whose clock follows real time. The members that read the fake hub do not work. */
 export class RealHubApp extends TestApp {
-  private readonly realHub: RealHub;
   private readonly clockTimerId: NodeJS.Timeout;
   private clockOffsetMs = 0;
 
   constructor(hub: RealHub) {
     super({ url: hub.url } as FakeHub);
-    this.realHub = hub;
+    this.token = hub.token;
     this.clock.setTimeZone(TIME_ZONE);
     this.updateClock();
     this.clockTimerId = setInterval(() => this.updateClock(), CLOCK_TICK_MS);
@@ -55,18 +53,15 @@ export class RealHubApp extends TestApp {
     this.updateClock();
   }
 
-  /** Tests and saves the connection, which leaves the app on Health permissions. */
-  async startSetup(token = this.realHub.token) {
-    await this.acceptDisclaimer();
-    await this.runtime.connectHub({ kind: 'local', baseUrl: this.realHub.url, token });
-  }
-
   /** Connects as the administrator, enables `metricKeys`, and waits for the first sync run. */
-  async setUpSync(metricKeys: readonly MetricKey[], { personName }: SetupOptions = {}) {
+  async setUpSync(
+    metricKeys: readonly MetricKey[],
+    { transport = 'states', personName }: SetupOptions = {},
+  ) {
+    this.transport = transport;
     await this.startSetup();
     if (personName) await this.context.household.setPersonName(personName);
-    await this.runtime.completeSetup(metricKeys);
-    await this.waitUntilIdle();
+    await this.finishSetup(metricKeys);
   }
 
   async stopApp() {

@@ -4,8 +4,9 @@ import { fetchAutomations, saveAutomation } from '@/automations/hubAutomations';
 import { type RecipeKey, RECIPES, type SettingValues } from '@/automations/recipes';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/time/durations';
 
+import { TRANSPORTS } from '../support/transports';
 import { pollUntil } from './RealHub';
-import { getLocalTime, type RealHubApp, setUpRealHub, TRANSPORTS } from './realHubFixture';
+import { getLocalTime, type RealHubApp, setUpRealHub } from './realHubFixture';
 
 interface LogbookEntry {
   name: string;
@@ -314,4 +315,20 @@ describe('an added recipe', () => {
       expect(await hub.sendCommand('system_log/list')).toEqual([]);
     },
   );
+});
+
+it('short night reads a sleep duration that the hub shows in hours', async () => {
+  await app.setUpSync(['sleep_duration'], { transport: 'device', personName });
+  await pushSleep(450, getLocalTime('06:00', -1));
+  await hub.sendCommand('config/entity_registry/update', {
+    entity_id: `sensor.health_${personName}_sleep_duration`,
+    options_domain: 'sensor',
+    options: { unit_of_measurement: 'h' },
+  });
+  await addRecipe('short_night', { reminder_hour: 9 });
+
+  await pushSleep(330, getLocalTime('06:00'));
+
+  expect(await hub.getState(`sensor.health_${personName}_sleep_duration`)).toBe('5.5');
+  expect(await listMessages()).toEqual(['You slept 5 h 30 min last night.']);
 });

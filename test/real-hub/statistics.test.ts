@@ -1,5 +1,6 @@
+import { TRANSPORTS } from '../support/transports';
 import { pollUntil } from './RealHub';
-import { getLocalTime, setUpRealHub, TRANSPORTS } from './realHubFixture';
+import { getLocalTime, setUpRealHub } from './realHubFixture';
 
 const { hub, createApp } = setUpRealHub();
 
