@@ -1,7 +1,7 @@
 import { createHubClient } from '../hubClient';
 import type { Hub, HubTransport } from '../transport';
 import { createDeviceManager, type DeviceDependencies } from './deviceManager';
-import { DeviceTransport } from './deviceTransport';
+import { createDeviceTransport } from './deviceTransport';
 import { createStatesTransport } from './statesTransport';
 
 /** Returns the hub of the saved connection. It uses the device from the moment that there is one. */
@@ -11,7 +11,7 @@ export function createConnectedHub(options: Omit<DeviceDependencies, 'client'>):
   function selectTransport(): HubTransport {
     const { device, isAdministrator } = options.getConnection();
     return device
-      ? new DeviceTransport(dependencies, device.deviceId, isAdministrator)
+      ? createDeviceTransport(dependencies)
       : createStatesTransport(options.router, isAdministrator);
   }
 

@@ -5,6 +5,7 @@ import { sensorKeySchema } from '@/metrics/sensors';
 import type { Connection, HubDevice } from '../connection';
 import { getDeviceName } from '../entityId';
 import type { HubClient } from '../hubClient';
+import { HubError } from '../HubError';
 import { parseResponse, sendHubRequest } from '../hubHttp';
 import type { HubRouter } from '../hubRouter';
 import {
@@ -16,6 +17,7 @@ import {
   userOptionsSchema,
 } from '../registry';
 import { sendWebhookMessage } from '../webhook';
+import { DEVICE_CONFIG_MESSAGE, deviceIdSchema } from './sensorMessages';
 
 /** What the app knows of its device's registry entries. The credentials are in the connection. */
 export const deviceStateSchema = z.object({
@@ -68,7 +70,11 @@ export interface DeviceManager {
 }
 
 const registrationResponseSchema = z.object({ webhook_id: z.string(), secret: z.hex().length(64) });
-const deviceConfigSchema = z.object({ hass_device_id: z.string() });
+
+export function requireDevice({ device }: Connection): HubDevice {
+  if (!device) throw new HubError('cancelled');
+  return device;
+}
 
 function getSensorOptions({ sensors }: AppDevice): DeviceState['previousSensorOptions'] {
   return Object.fromEntries(sensors.map(({ sensorKey, options }) => [sensorKey, options]));
@@ -106,17 +112,17 @@ export function createDeviceManager(dependencies: DeviceDependencies): DeviceMan
       const { webhook_id: webhookId, secret } = parseResponse(response, registrationResponseSchema);
 
       // This request also shows that a proxy forwards the webhook.
-      const config = await sendWebhookMessage(
+      const deviceId = await sendWebhookMessage(
         {
           address: endpoint,
           device: { webhookId, secret },
           getRandomBytes: dependencies.getRandomBytes,
         },
-        { type: 'get_config', data: {} },
-        deviceConfigSchema,
+        DEVICE_CONFIG_MESSAGE,
+        deviceIdSchema,
         signal,
       );
-      return { deviceId: config.hass_device_id, webhookId, secret };
+      return { deviceId, webhookId, secret };
     }, signal);
   }
 

@@ -1,249 +1,54 @@
-import pMap from 'p-map';
 import { z } from 'zod';
 
-import type { SensorKey } from '@/metrics/sensors';
-
-import { getDeviceEntityId, getSensorName } from '../entityId';
 import { HubError, requireHubError } from '../HubError';
-import type { HubSocket } from '../hubSocket';
-import {
-  readRegistry,
-  type RegistrySensor,
-  runWithSocket,
-  updateEntityEntry,
-  type UserOptions,
-} from '../registry';
-import type { HubSensor, HubTransport, SendOutcome, SensorUpdate } from '../transport';
-import type { DeviceDependencies } from './deviceManager';
-import { readSensors, registerSensor, updateSensorStates } from './deviceSensors';
-import { deleteStates, MAX_CONCURRENT_REQUEST_COUNT } from './statesTransport';
-
-type EntityIdsByKey = Map<SensorKey | null, string>;
+import type { HubTransport } from '../transport';
+import { type DeviceDependencies, requireDevice } from './deviceManager';
+import { readSensors, updateSensorStates } from './sensorMessages';
+import { SensorSetup } from './SensorSetup';
 
 const apiStatusSchema = z.object({ message: z.string() });
 
 /** Keeps the sensors on this phone's `mobile_app` device, through its encrypted webhook. */
-export class DeviceTransport implements HubTransport {
-  constructor(
-    private readonly dependencies: DeviceDependencies,
-    private readonly deviceId: string,
-    private readonly isAdministrator: boolean,
-  ) {}
+export function createDeviceTransport(dependencies: DeviceDependencies): HubTransport {
+  const { router, client, getConnection, reportError } = dependencies;
+  const setup = new SensorSetup(dependencies);
 
-  async sendStates(updates: SensorUpdate[], signal: AbortSignal): Promise<SendOutcome[]> {
-    const outcomes = await this.updateStates(
-      updates.filter((update) => !update.requiresRegistration && this.isSetUp(update.sensor.key)),
-      signal,
-    );
-    const remainingUpdates = updates.filter(
-      (update) => !outcomes.has(update.sensor.key) || this.needsConfiguration(update),
-    );
+  return {
+    async sendStates(updates, signal) {
+      const readyUpdates = updates.filter(
+        ({ sensor, requiresRegistration }) => !requiresRegistration && setup.isSetUp(sensor.key),
+      );
+      const outcomes = await updateSensorStates(router, readyUpdates, signal);
+      const remainingUpdates = updates.filter(
+        (update) => !outcomes[update.sensor.key] || setup.needsConfiguration(update),
+      );
 
-    let error = new HubError('notConfirmed');
-    try {
-      const registeredUpdates = await this.setUpSensors(remainingUpdates, signal);
-      for (const [key, outcome] of await this.updateStates(registeredUpdates, signal)) {
-        outcomes.set(key, outcome);
+      let error = new HubError('notConfirmed');
+      try {
+        const registeredUpdates = await setup.setUpSensors(remainingUpdates, signal);
+        Object.assign(outcomes, await updateSensorStates(router, registeredUpdates, signal));
+      } catch (caughtError) {
+        error = requireHubError(caughtError);
+        // No outcome carries the error when only a friendly name was left to change.
+        if (updates.every(({ sensor }) => outcomes[sensor.key])) reportError(error, 'setUpSensors');
       }
-    } catch (caughtError) {
-      error = requireHubError(caughtError);
-      // No outcome carries the error when only a friendly name was left to change.
-      if (outcomes.size === updates.length) this.dependencies.reportError(error, 'setUpSensors');
-    }
-    return updates.map(({ sensor }) => outcomes.get(sensor.key) ?? { status: 'failed', error });
-  }
+      return updates.map(({ sensor }) => outcomes[sensor.key] ?? { status: 'failed', error });
+    },
 
-  async readStates(entityIds: string[], signal: AbortSignal): Promise<HubSensor[]> {
-    const hubSensors = await this.readSensors(entityIds, signal);
-    // The webhook outlives the token, and revoking the token must pause all sync.
-    await this.dependencies.client.sendRequest({ path: '/api/', signal }, apiStatusSchema);
+    async readStates(entityIds, signal) {
+      const { deviceId } = requireDevice(getConnection());
+      const hubSensors = await readSensors(router, { deviceId, entityIds }, signal);
+      // The webhook outlives the token, and revoking the token must pause all sync.
+      await client.sendRequest({ path: '/api/', signal }, apiStatusSchema);
 
-    // The ID of a sensor whose setup was interrupted is provisional, and not a rename to follow.
-    return hubSensors.map(({ entityId, pushId, deviceSensorKey }) =>
-      deviceSensorKey && !this.isSetUp(deviceSensorKey)
-        ? { entityId, pushId: null, deviceSensorKey: null }
-        : { entityId, pushId, deviceSensorKey },
-    );
-  }
+      // The ID of a sensor whose setup was interrupted is provisional, and not a rename to follow.
+      return hubSensors.map(({ entityId, pushId, deviceSensorKey }) =>
+        deviceSensorKey && !setup.isSetUp(deviceSensorKey)
+          ? { entityId, pushId: null, deviceSensorKey: null }
+          : { entityId, pushId, deviceSensorKey },
+      );
+    },
 
-  async renameEntities(entityIds: Map<SensorKey, string>, signal: AbortSignal): Promise<void> {
-    if (!this.isAdministrator) throw new HubError('notAdministrator');
-    await runWithSocket(this.dependencies.client, signal, async (socket) => {
-      const { entries, usedIds } = await this.readEntries(socket);
-      const freeIds = [...entityIds.values()].filter((entityId) => !usedIds.has(entityId));
-      await this.deleteRestStates(freeIds, signal);
-
-      for (const [sensorKey, newEntityId] of entityIds) {
-        const entry = entries.get(sensorKey);
-        if (entry && freeIds.includes(newEntityId)) {
-          await updateEntityEntry(socket, entry.entityId, { new_entity_id: newEntityId });
-        }
-      }
-    });
-  }
-
-  /** Only an administrator can configure a sensor, so other users' sensors need no such step. */
-  private isSetUp(sensorKey: SensorKey): boolean {
-    return !this.isAdministrator || this.getConfiguredName(sensorKey) !== undefined;
-  }
-
-  private needsConfiguration({ sensor, friendlyName }: SensorUpdate): boolean {
-    return this.isAdministrator && this.getConfiguredName(sensor.key) !== friendlyName;
-  }
-
-  private getConfiguredName(sensorKey: SensorKey): string | undefined {
-    return this.dependencies.deviceStore.getState().configuredNames[sensorKey];
-  }
-
-  private readSensors(entityIds: string[], signal: AbortSignal): Promise<HubSensor[]> {
-    return readSensors(this.dependencies.router, { deviceId: this.deviceId, entityIds }, signal);
-  }
-
-  /** Returns the registry entries of this device's sensors, and the IDs of all entries. */
-  private async readEntries(
-    socket: HubSocket,
-  ): Promise<{ entries: Map<SensorKey, RegistrySensor>; usedIds: Set<string> }> {
-    const { appDevices, entityIds } = await readRegistry(socket);
-    const sensors = appDevices.find(({ id }) => id === this.deviceId)?.sensors ?? [];
-    return {
-      entries: new Map(sensors.map((entry) => [entry.sensorKey, entry])),
-      usedIds: entityIds,
-    };
-  }
-
-  /** A sensor that is not registered gets no outcome. */
-  private async updateStates(
-    updates: SensorUpdate[],
-    signal: AbortSignal,
-  ): Promise<Map<SensorKey, SendOutcome>> {
-    const results = await updateSensorStates(this.dependencies.router, updates, signal);
-    const outcomes = new Map<SensorKey, SendOutcome>();
-    for (const { sensor, entityId } of updates) {
-      const status = results[sensor.key];
-      if (status === 'sent') outcomes.set(sensor.key, { status, entityId });
-      if (status === 'disabled') outcomes.set(sensor.key, { status });
-      if (status === 'rejected') {
-        outcomes.set(sensor.key, { status: 'failed', error: new HubError(status) });
-      }
-    }
-    return outcomes;
-  }
-
-  /** A state that was set over REST would make the hub append `_2` to a sensor's ID. */
-  private async deleteRestStates(entityIds: string[], signal: AbortSignal): Promise<void> {
-    if (entityIds.length === 0) return;
-    const existingIds = (await this.readSensors(entityIds, signal))
-      .map((hubSensor) => hubSensor.entityId)
-      .filter((entityId) => entityIds.includes(entityId));
-    await deleteStates(this.dependencies.client, existingIds, signal);
-  }
-
-  /** Registers the sensors, and returns their updates with the entity IDs that the hub assigned. */
-  private async setUpSensors(
-    updates: SensorUpdate[],
-    signal: AbortSignal,
-  ): Promise<SensorUpdate[]> {
-    if (updates.length === 0) return [];
-    const entityIds = this.isAdministrator
-      ? await runWithSocket(this.dependencies.client, signal, (socket) =>
-          this.registerAndConfigure(socket, updates, signal),
-        )
-      : await this.registerWithDefaultIds(updates, signal);
-    return updates.map((update) => ({
-      ...update,
-      entityId: entityIds.get(update.sensor.key) ?? update.entityId,
-    }));
-  }
-
-  private async registerWithDefaultIds(
-    updates: SensorUpdate[],
-    signal: AbortSignal,
-  ): Promise<EntityIdsByKey> {
-    await this.registerSensors(updates, signal);
-    const hubSensors = await this.readSensors([], signal);
-    return new Map(hubSensors.map(({ deviceSensorKey, entityId }) => [deviceSensorKey, entityId]));
-  }
-
-  private async registerAndConfigure(
-    socket: HubSocket,
-    updates: SensorUpdate[],
-    signal: AbortSignal,
-  ): Promise<EntityIdsByKey> {
-    const before = await this.readEntries(socket);
-    // A restored backup can lack a sensor that was configured.
-    await this.saveConfiguration(
-      updates.filter(({ sensor }) => !before.entries.has(sensor.key) && this.isSetUp(sensor.key)),
-      false,
-    );
-    const freeIds = updates
-      .map((update) => update.entityId)
-      .filter((id) => !before.usedIds.has(id));
-    await this.deleteRestStates(freeIds, signal);
-    await this.registerSensors(updates, signal);
-
-    const { entries, usedIds } = await this.readEntries(socket);
-    const entityIds: EntityIdsByKey = new Map();
-    for (const update of updates) {
-      const entry = entries.get(update.sensor.key);
-      if (!entry) throw new HubError('notConfirmed');
-      entityIds.set(entry.sensorKey, await this.configureSensor(socket, update, entry, usedIds));
-    }
-    await this.saveConfiguration(updates, true);
-    return entityIds;
-  }
-
-  private async registerSensors(updates: SensorUpdate[], signal: AbortSignal): Promise<void> {
-    const { router } = this.dependencies;
-    await pMap(
-      updates,
-      (update) => registerSensor(router, update, this.getRegistrationName(update), signal),
-      { concurrency: MAX_CONCURRENT_REQUEST_COUNT },
-    );
-  }
-
-  /**
-   * A sensor with an edited ID is registered under a unique name and then renamed. Its default ID
-   * can be another installation's, whose history the rename would move.
-   */
-  private getRegistrationName({ sensor, entityId }: SensorUpdate): string {
-    const { deviceName } = this.dependencies.deviceStore.getState();
-    const name = getSensorName(sensor.key);
-    const hasEditedId =
-      this.isAdministrator && entityId !== getDeviceEntityId(deviceName, sensor.key);
-    return hasEditedId ? `${name} ${this.deviceId.slice(0, 6)}` : name;
-  }
-
-  /** Gives a registered sensor its ID, its name and the options taken over. Returns its ID. */
-  private async configureSensor(
-    socket: HubSocket,
-    update: SensorUpdate,
-    { sensorKey, entityId, options }: RegistrySensor,
-    usedIds: Set<string>,
-  ): Promise<string> {
-    if (!this.needsConfiguration(update)) return entityId;
-
-    const changes: UserOptions = {};
-    const hasUserName =
-      options.name !== undefined && options.name !== this.getConfiguredName(sensorKey);
-    if (!hasUserName) changes.name = update.friendlyName;
-    const changesId = !this.isSetUp(sensorKey) && !usedIds.has(update.entityId);
-    if (changesId) changes.new_entity_id = update.entityId;
-
-    const { previousSensorOptions } = this.dependencies.deviceStore.getState();
-    await updateEntityEntry(socket, entityId, { ...changes, ...previousSensorOptions[sensorKey] });
-    return changesId ? update.entityId : entityId;
-  }
-
-  private async saveConfiguration(updates: SensorUpdate[], isConfigured: boolean): Promise<void> {
-    if (updates.length === 0) return;
-    await this.dependencies.deviceStore.commitChange((state) => {
-      const configuredNames = { ...state.configuredNames };
-      const previousSensorOptions = { ...state.previousSensorOptions };
-      for (const { sensor, friendlyName } of updates) {
-        configuredNames[sensor.key] = isConfigured ? friendlyName : undefined;
-        previousSensorOptions[sensor.key] = undefined;
-      }
-      return { configuredNames, previousSensorOptions };
-    });
-  }
+    renameEntities: (entityIds, signal) => setup.renameEntities(entityIds, signal),
+  };
 }

@@ -1,5 +1,6 @@
 import { METRIC_KEYS } from '@/metrics/catalog';
 import { SENSOR_KEYS } from '@/metrics/sensors';
+import { updateConnection } from '@/stores/connectionStore';
 import { MINUTE_MS, SECOND_MS } from '@/time/durations';
 
 import { ADMIN_TOKEN, NON_ADMIN_TOKEN } from '../../../dev/hub/tokens';
@@ -150,6 +151,19 @@ describe.each(USERS)('with the token of %s', (_user, token) => {
       await app.runSync();
 
       expect(app.getHubState('weight')).toBe('71.4');
+    });
+
+    it('finds its sensors again after a crash changed the device’s registry ID', async () => {
+      await updateConnection(app.runtime.connectionStore, ({ device }) => ({
+        device: device && { ...device, deviceId: 'previous-id' },
+      }));
+      hub.crash();
+      await app.runSync();
+      hub.editSensor('sensor.health_weight', { new_entity_id: 'sensor.my_weight' });
+
+      await app.runSync();
+
+      expect(app.getSetting('weight').entityId).toBe('sensor.my_weight');
     });
 
     it('registers a sensor again that a user deleted', async () => {

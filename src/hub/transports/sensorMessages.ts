@@ -2,8 +2,10 @@ import { z } from 'zod';
 
 import { type SensorKey, sensorKeySchema } from '@/metrics/sensors';
 
+import { HubError } from '../HubError';
 import type { HubRouter } from '../hubRouter';
-import type { HubSensor, SensorUpdate } from '../transport';
+import type { HubSensor, SendOutcome, SensorUpdate } from '../transport';
+import type { WebhookMessage } from '../webhook';
 
 /**
  * A hub converts these classes to its own unit system, so 120 mmHg would become 4.72 inHg. It also
@@ -41,25 +43,41 @@ const updateResultSchema = z.union([
     .transform(({ error }) => (error.code === 'not_registered' ? 'notRegistered' : 'rejected')),
 ]);
 
-export type UpdateResult = z.infer<typeof updateResultSchema>;
+export const DEVICE_CONFIG_MESSAGE: WebhookMessage = { type: 'get_config', data: {} };
+
+/** Reads the device's ID in the hub's registry from the response to `DEVICE_CONFIG_MESSAGE`. */
+export const deviceIdSchema = z
+  .object({ hass_device_id: z.string() })
+  .transform((config) => config.hass_device_id);
 
 /** `update_sensor_states` refuses a sensor that has any other field. */
 function serializeState({ sensor, value, attributes }: SensorUpdate): object {
   return { type: 'sensor', unique_id: sensor.key, state: value, icon: sensor.hubIcon, attributes };
 }
 
-/** Sets the states of any number of sensors with one request. */
+/** Sets any number of states with one request. A sensor that is not registered gets no outcome. */
 export async function updateSensorStates(
   router: HubRouter,
   updates: SensorUpdate[],
   signal: AbortSignal,
-): Promise<Partial<Record<SensorKey, UpdateResult>>> {
+): Promise<Partial<Record<SensorKey, SendOutcome>>> {
   if (updates.length === 0) return {};
-  return router.callWebhook(
+  const results = await router.callWebhook(
     { type: 'update_sensor_states', data: updates.map(serializeState) },
     z.partialRecord(sensorKeySchema, updateResultSchema),
     signal,
   );
+
+  const outcomes: Partial<Record<SensorKey, SendOutcome>> = {};
+  for (const { sensor, entityId } of updates) {
+    const status = results[sensor.key];
+    if (status === 'sent') outcomes[sensor.key] = { status, entityId };
+    if (status === 'disabled') outcomes[sensor.key] = { status };
+    if (status === 'rejected') {
+      outcomes[sensor.key] = { status: 'failed', error: new HubError(status) };
+    }
+  }
+  return outcomes;
 }
 
 /**
