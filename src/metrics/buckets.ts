@@ -1,4 +1,4 @@
-import { bisector, extent, greatest, groups, sum } from 'd3-array';
+import { bisector, extent, greatest, group, groups, sum } from 'd3-array';
 
 import { getCachedDayStart } from '@/time/days';
 import { HOUR_MS, MINUTE_MS } from '@/time/durations';
@@ -38,29 +38,18 @@ export function createBucketIntervals(
   return intervals;
 }
 
-/** Returns, for each of the ascending `intervals`, the items whose `getTime` lies inside it. */
-export function groupByInterval<Item>(
-  items: readonly Item[],
-  intervals: readonly Interval[],
-  getTime: (item: Item) => number,
-): { interval: Interval; items: Item[] }[] {
-  const itemGroups = intervals.map((interval) => ({ interval, items: new Array<Item>() }));
-  for (const item of items) {
-    const time = getTime(item);
-    const itemGroup = itemGroups[endTimeBisector.right(intervals, time)];
-    if (itemGroup && itemGroup.interval.startTime <= time) itemGroup.items.push(item);
-  }
-  return itemGroups;
-}
-
 /** Returns the mean, minimum and maximum of the samples that start in each ascending interval. */
 export function averageSamples(
   samples: readonly TimedValue[],
   intervals: readonly Interval[],
 ): Bucket[] {
-  const sampleGroups = groupByInterval(samples, intervals, (sample) => sample.startTime);
-  return sampleGroups.flatMap(({ interval, items }) => {
-    const values = items.map((sample) => sample.value);
+  const samplesByIndex = group(samples, ({ startTime }) =>
+    endTimeBisector.right(intervals, startTime),
+  );
+  return intervals.flatMap((interval, index) => {
+    const values = (samplesByIndex.get(index) ?? [])
+      .filter((sample) => sample.startTime >= interval.startTime)
+      .map((sample) => sample.value);
     const [min, max] = extent(values);
     return min === undefined ? [] : { ...interval, value: sum(values) / values.length, min, max };
   });

@@ -9,7 +9,7 @@ export interface SleepSegment extends Interval {
   stage: SleepStage;
 }
 
-export const SPECIFIC_STAGES: readonly SleepStage[] = ['deep', 'rem', 'light'];
+const SPECIFIC_STAGES: readonly SleepStage[] = ['deep', 'rem', 'light'];
 export const ASLEEP_STAGES: readonly SleepStage[] = [...SPECIFIC_STAGES, 'asleep'];
 
 /**

@@ -33,16 +33,14 @@ export function createHealthFixture(clock = new FakeClock()) {
       });
     },
     writeSample(metricKey: MetricKey, value: number, start: string, end?: string) {
-      return healthStore.writeSample(
-        getMetric(metricKey),
-        { value, ...parseInterval(start, end) },
-        {
-          sourceEntity: 'sensor.source',
-          sourceName: 'Binding',
-          syncIdentifier: start,
-          syncVersion: 1,
-        },
-      );
+      const measurement = { value, ...parseInterval(start, end) };
+      const metadata = {
+        sourceEntity: 'sensor.source',
+        sourceName: 'Binding',
+        syncIdentifier: start,
+        syncVersion: 1,
+      };
+      return healthStore.writeSamples(getMetric(metricKey), [{ measurement, metadata }]);
     },
   };
 }
