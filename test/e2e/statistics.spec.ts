@@ -81,7 +81,7 @@ test('shows why a metric was not sent without scrolling', async ({ page, app }) 
 test('opens the Paywall instead of sending history without Pro', async ({ page, app }) => {
   await app.launchConnected({ path: PATH });
 
-  await page.getByRole('button', { name: 'Unlock with Pro' }).click();
+  await page.getByRole('button', { name: 'Send history with Pro' }).click();
 
   await expect(page).toHaveURL(/\/paywall$/);
 });

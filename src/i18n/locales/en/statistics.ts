@@ -20,7 +20,7 @@ export const statistics = {
     limitAndroid:
       'Health Connect shares a full year only if you allow access to past data. Each metric shows how far back it goes.',
     send: 'Send history',
-    unlock: 'Unlock with Pro',
+    unlock: 'Send history with Pro',
     cancelled: 'Stopped. What was sent stays on your hub.',
   },
   hints: {
@@ -30,7 +30,7 @@ export const statistics = {
     noMetrics: 'Statistics are kept for the metrics you push to your hub.',
     entityConflict:
       'Answer the notice on the Dashboard first, so that your histories stay separate.',
-    sendingHistory: 'Keep Vitalume open. If you leave, it continues later.',
+    sendingHistory: 'Keep Vitalume open. If you leave, sending continues later.',
   },
   actions: { changeToken: 'Change token', chooseMetrics: 'Choose metrics' },
   status: {
@@ -77,7 +77,7 @@ export const statistics = {
     waiting: 'Waiting',
     sending: 'Sending…',
     stored: 'Since {{date}}',
-    noData: 'No data yet',
+    noData: 'Starts with its next value',
     accessDenied: 'No access. Allow it in your health settings.',
     readFailed: 'Your health data could not be read.',
     idConflict: 'Other data uses this ID. Change the metric’s entity ID.',
