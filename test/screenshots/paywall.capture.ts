@@ -1,6 +1,6 @@
 import { type CaptureFixtures, captureState } from './captureState';
 
-/** Runs in the page. Every later store request stays unanswered. */
+/** Runs in the page. Every later store request stays pending. */
 function blockStoreResponses() {
   devControls.services.billing.responseGate = new Promise(() => {});
 }

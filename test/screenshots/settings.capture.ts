@@ -32,13 +32,7 @@ captureState('settings-nothing-to-restore', async ({ page, app, translate, setSc
 
 captureState('settings-pro-owned', async ({ page, app, translate, setScrollTarget }) => {
   await app.launchConnected({ path, isPro: true });
-  setScrollTarget(page.getByRole('button', { name: translate('settings.disconnect.action') }));
-});
-
-captureState('settings-disconnect-confirmation', async ({ page, app, translate }) => {
-  await app.launchConnected({ path });
-  await page.getByRole('button', { name: translate('settings.disconnect.action') }).click();
-  await page.getByRole('dialog').waitFor();
+  setScrollTarget(page.getByRole('button', { name: translate('device.disconnect.action') }));
 });
 
 for (const name of ['language', 'units', 'appearance'] as const) {

@@ -9,7 +9,9 @@ import { IconButton } from '@/components/core/IconButton';
 import { ListGroup } from '@/components/core/ListGroup';
 import { ListRow } from '@/components/core/ListRow';
 import { useShowToast } from '@/components/core/Toast';
+import { Footnote } from '@/components/layout/Section';
 import { useIsEntitled } from '@/data/entitlement';
+import { useCanRenameEntities } from '@/data/household';
 import { useEntityId } from '@/data/metrics';
 import { useLocalizer } from '@/data/runtime';
 import type { MetricDef } from '@/metrics/catalog';
@@ -64,6 +66,7 @@ export function PushSection({ metric }: { metric: MetricDef }): ReactElement {
   const { translate } = useLocalizer();
   const entityId = useEntityId(metric.key);
   const isEntitled = useIsEntitled(metric.key);
+  const canRename = useCanRenameEntities();
   const [isEditing, setIsEditing] = useState(false);
   const furtherSensorKeys = getSensorKeys(metric.key).filter((key) => key !== metric.key);
 
@@ -79,17 +82,18 @@ export function PushSection({ metric }: { metric: MetricDef }): ReactElement {
         />
         <ListRow
           title={translate('metricDetail.entity.title')}
-          titleIcon={Pencil}
+          titleIcon={canRename ? Pencil : undefined}
           subtitle={entityId}
           isSubtitleMono
           aria-label={translate('metricDetail.entity.edit', { entityId })}
-          onPress={() => setIsEditing(true)}
+          onPress={canRename ? () => setIsEditing(true) : undefined}
           control={<CopyButton entityId={entityId} label={translate('metricDetail.entity.copy')} />}
         />
         {furtherSensorKeys.map((key) => (
           <FurtherSensorRow key={key} sensorKey={key} />
         ))}
       </ListGroup>
+      {!canRename && <Footnote text={translate('device.entityId.needsAdministrator')} />}
       <EntityIdSheet
         metricKey={metric.key}
         isVisible={isEditing}

@@ -6,7 +6,7 @@ import { useWatchActions } from '@/data/commands';
 import { usePreference } from '@/data/preferences';
 import { useAppMode } from '@/data/runtime';
 import { useStatisticsActions } from '@/data/statistics';
-import { ProGateProvider, useUnlockedAction } from '@/screens/shared/proGate';
+import { useUnlockedAction } from '@/screens/shared/proGate';
 import { useEnablePushes } from '@/screens/shared/PushToggle';
 import { UnreadableDataSheet } from '@/screens/sync-status/UnreadableDataSheet';
 import { useTheme } from '@/theme/theme';
@@ -42,28 +42,27 @@ export function RootNavigator(): ReactElement {
       value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
     >
       <ToastProvider>
-        <ProGateProvider>
-          <Stack screenOptions={{ headerShown: false }}>
-            <Stack.Protected guard={isOnboarded}>
-              <Stack.Screen name="(tabs)" />
-              <Stack.Screen name="metric/[key]" />
-              <Stack.Screen name="settings" />
-              <Stack.Screen name="sync-check" />
-              <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
-            </Stack.Protected>
-            <Stack.Protected guard={mode === 'setup' && isDisclaimerAccepted}>
-              <Stack.Screen name="permissions" />
-            </Stack.Protected>
-            <Stack.Protected guard={!isOnboarded}>
-              <Stack.Screen name="welcome" />
-            </Stack.Protected>
-            <Stack.Protected guard={isOnboarded || isDisclaimerAccepted}>
-              <Stack.Screen name="connect" />
-            </Stack.Protected>
-          </Stack>
-          {isOnboarded && <UnlockedActions />}
-          <UnreadableDataSheet />
-        </ProGateProvider>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Protected guard={isOnboarded}>
+            <Stack.Screen name="(tabs)" />
+            <Stack.Screen name="metric/[key]" />
+            <Stack.Screen name="binding/[id]" />
+            <Stack.Screen name="settings" />
+            <Stack.Screen name="sync-check" />
+            <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
+          </Stack.Protected>
+          <Stack.Protected guard={mode === 'setup' && isDisclaimerAccepted}>
+            <Stack.Screen name="permissions" />
+          </Stack.Protected>
+          <Stack.Protected guard={!isOnboarded}>
+            <Stack.Screen name="welcome" />
+          </Stack.Protected>
+          <Stack.Protected guard={isOnboarded || isDisclaimerAccepted}>
+            <Stack.Screen name="connect" />
+          </Stack.Protected>
+        </Stack>
+        {isOnboarded && <UnlockedActions />}
+        <UnreadableDataSheet />
       </ToastProvider>
     </ThemeProvider>
   );

@@ -8,8 +8,9 @@ import type { ReactElement } from 'react';
 import { useShowToast, useToastClearance } from '@/components/core/Toast';
 import { useTabBarClearance } from '@/components/layout/insets';
 import { TabBar } from '@/components/layout/TabBar';
+import { useBindings } from '@/data/bindings';
 import { useIsEntitled } from '@/data/entitlement';
-import { useLocalizer, useSyncContext } from '@/data/runtime';
+import { useLocalizer } from '@/data/runtime';
 import { useSyncStatusValue } from '@/data/syncStatus';
 import { useOpenPaywall, useUnlockedAction } from '@/screens/shared/proGate';
 import { useManualSync } from '@/screens/shared/syncActions';
@@ -29,7 +30,7 @@ interface AppTabBarProps {
 
 function AppTabBar({ selectedRouteName, onNavigate }: AppTabBarProps): ReactElement {
   const { translate } = useLocalizer();
-  const { bindingStore } = useSyncContext();
+  const hasBindings = useBindings().length > 0;
   const isSyncing = useSyncStatusValue((status) => status.isSyncing);
   const runManualSync = useManualSync();
   const isEntitled = useIsEntitled('bindings');
@@ -51,9 +52,8 @@ function AppTabBar({ selectedRouteName, onNavigate }: AppTabBarProps): ReactElem
   }
 
   function handleSelect(routeName: string): void {
-    // A user who has lost Pro still opens the tab, which says that their bindings are paused.
-    const isGated =
-      routeName === 'bindings' && !isEntitled && bindingStore.getState().bindings.length === 0;
+    // Without Pro, the tab still lists paused bindings and those of the demo.
+    const isGated = routeName === 'bindings' && !isEntitled && !hasBindings;
     if (isGated) openPaywall({ name: 'openBindings' });
     else onNavigate(routeName);
   }

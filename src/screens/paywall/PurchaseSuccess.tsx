@@ -11,11 +11,12 @@ import { PageTitle } from '@/components/layout/PageTitle';
 import { useClock } from '@/data/app';
 import { useLocalizer } from '@/data/runtime';
 import { useGoBack } from '@/screens/shared/navigation';
-import { useProGate } from '@/screens/shared/proGate';
 import { createThemedStyles } from '@/theme/theme';
 import { RADII, SPACING } from '@/theme/tokens';
 
 const LOGO_SIZE = 104;
+/** Long enough to read the confirmation after the store's purchase sheet has closed. */
+const CLOSE_DELAY_MS = 1800;
 
 /** The logo with a check mark on its corner. */
 function UnlockedLogo(): ReactElement {
@@ -30,15 +31,11 @@ function UnlockedLogo(): ReactElement {
   );
 }
 
-/** Long enough to read the confirmation after the store's purchase sheet has closed. */
-const CLOSE_DELAY_MS = 1800;
-
-/** Confirms that Pro is unlocked, closes the Paywall, and completes the action that opened it. */
+/** Confirms that Pro is unlocked, then closes the Paywall. */
 export function PurchaseSuccess(): ReactElement {
   const styles = useStyles();
   const { translate } = useLocalizer();
   const clock = useClock();
-  const { completePendingAction } = useProGate();
   const isFocused = useIsFocused();
   const closePaywall = useEffectEvent(useGoBack());
   const title = translate('paywall.success.title');
@@ -50,8 +47,6 @@ export function PurchaseSuccess(): ReactElement {
     if (!isFocused) return undefined;
     return clock.startTimer(() => closePaywall(), CLOSE_DELAY_MS);
   }, [clock, isFocused]);
-  // The action can navigate, so it runs on unmount. That also covers leaving before the timer.
-  useEffect(() => () => completePendingAction(), [completePendingAction]);
 
   return (
     <Entrance style={styles.container}>

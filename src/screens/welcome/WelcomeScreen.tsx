@@ -12,6 +12,7 @@ import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { useClock, useSetDemoMode } from '@/data/app';
 import { usePreference } from '@/data/preferences';
 import { useLocalizer } from '@/data/runtime';
+import { DisconnectNotice } from '@/screens/device/DisconnectNotice';
 import { useErrorToast, useSavePreferences } from '@/screens/shared/userActions';
 import { SPACING } from '@/theme/tokens';
 
@@ -71,7 +72,7 @@ export function WelcomeScreen(): ReactElement {
   const { translate } = useLocalizer();
   const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_DISPLAY_TITLE;
   return (
-    <ScrollScreen>
+    <ScrollScreen overlay={<DisconnectNotice />}>
       <View style={styles.hero}>
         <OrbitIllustration />
         <Entrance style={styles.text}>

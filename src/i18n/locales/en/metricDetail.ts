@@ -108,37 +108,6 @@ export const metricDetail = {
     copy: 'Copy entity ID',
     copySensor: 'Copy the ID of {{sensor}}',
     copied: 'Entity ID copied',
-    fieldLabel: 'Entity ID',
-    help: 'After a change, update the dashboards and automations that use the old ID.',
-    reset: 'Reset to default',
-    keepEditing: 'Keep editing',
-    conflictHint: 'Choose another entity ID.',
-    errors: {
-      entityIdEmpty: 'Enter an entity ID',
-      entityIdInvalidCharacters: 'Use only a–z, digits, underscores and one dot',
-      entityIdInvalidFormat: 'Use two parts joined by one dot',
-      entityIdDigitInDomain: 'The part before the dot cannot contain digits',
-      entityIdMisplacedUnderscore: 'An underscore cannot be doubled, or start or end a part',
-      entityIdTooLong: 'Use at most 255 characters',
-    },
-    errorHint: 'For example: {{example}}',
-    questions: {
-      foreign: {
-        title: 'This entity already exists on your hub',
-        hint: 'It was not created by this phone. Pushing to it overwrites its value.',
-        confirm: 'Use it anyway',
-      },
-      unchecked: {
-        title: 'Your hub could not be checked',
-        hint: 'If this entity already exists there, pushing to it overwrites its value.',
-        confirm: 'Use it anyway',
-      },
-      discard: {
-        title: 'Discard your change?',
-        hint: 'The entity ID you typed has not been saved.',
-        confirm: 'Discard',
-      },
-    },
   },
   workouts: {
     title: 'Workouts',

@@ -43,12 +43,4 @@ export const settings = {
   demoMode: 'Demo mode',
   pro: { title: 'Vitalume Pro', owned: 'Unlocked', pending: 'Pending', upgrade: 'Upgrade' },
   restorePurchases: 'Restore purchases',
-  disconnect: {
-    action: 'Disconnect',
-    title: 'Disconnect from your hub?',
-    description:
-      'This deletes the address, token, settings, bindings, pending pushes and sync log from this phone. Your health data, the sensors on your hub and any Pro purchase stay.',
-    failed: 'Disconnect did not finish',
-    failedHint: 'Some data could not be deleted. Try again.',
-  },
 } as const;

@@ -1,65 +1,11 @@
 import { usePathname, useRouter } from 'expo-router';
-import {
-  createContext,
-  type ReactElement,
-  type ReactNode,
-  use,
-  useEffect,
-  useEffectEvent,
-  useMemo,
-  useRef,
-} from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
-import { type Feature, isFeatureAllowed } from '@/billing/features';
 import { useIsInForeground } from '@/data/app';
 import { useEntitlement, usePurchaseActions } from '@/data/entitlement';
-import { useRuntime } from '@/data/runtime';
 import type { ProAction } from '@/stores/entitlementStore';
 
 import { useErrorToast } from './userActions';
-
-interface ProGate {
-  /** Opens the Paywall. `onUnlock` runs if the user gets Pro there. */
-  openPaywall: (onUnlock?: () => void) => void;
-  /** Runs `action` now when `feature` is allowed, and otherwise after a purchase on the Paywall. */
-  runWithFeature: (feature: Feature, action: () => void) => void;
-  /** Runs the action that opened the Paywall, at most once. */
-  completePendingAction: () => void;
-}
-
-const ProGateContext = createContext<ProGate | null>(null);
-
-export function ProGateProvider({ children }: { children: ReactNode }): ReactElement {
-  const { entitlementStore } = useRuntime();
-  const router = useRouter();
-  const pendingActionRef = useRef<() => void>(undefined);
-
-  const proGate = useMemo((): ProGate => {
-    function openPaywall(onUnlock?: () => void): void {
-      pendingActionRef.current = onUnlock;
-      router.navigate('/paywall');
-    }
-    return {
-      openPaywall,
-      runWithFeature(feature, action) {
-        if (isFeatureAllowed(feature, entitlementStore.getState().pro)) action();
-        else openPaywall(action);
-      },
-      completePendingAction() {
-        pendingActionRef.current?.();
-        pendingActionRef.current = undefined;
-      },
-    };
-  }, [entitlementStore, router]);
-
-  return <ProGateContext value={proGate}>{children}</ProGateContext>;
-}
-
-export function useProGate(): ProGate {
-  const proGate = use(ProGateContext);
-  if (!proGate) throw new Error('useProGate was called outside ProGateProvider');
-  return proGate;
-}
 
 /** Returns a function that opens the Paywall. `useUnlockedAction` completes its `action`. */
 export function useOpenPaywall(): (action?: ProAction) => void {
