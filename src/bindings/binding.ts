@@ -38,7 +38,14 @@ export const bindingSchema = bindingSettingsSchema.extend({
   hasUnreadChanges: z.boolean(),
   /** The condition that stopped the last pull. */
   error: z
-    .enum(['entityMissing', 'hubFailed', 'historyFailed', 'noAccess', 'deferred', 'writeFailed'])
+    .enum([
+      'entityMissing',
+      'hubFailed',
+      'historyFailed',
+      'accessDenied',
+      'deferred',
+      'writeFailed',
+    ])
     .nullable(),
 });
 

@@ -16,6 +16,12 @@ import {
   sourceRoleSchema,
 } from './sourceChanges';
 
+/**
+ * The hub's records can be incomplete for this long. The recorder commits its rows up to minutes
+ * late, and a starting hub restores states before it logs the start.
+ */
+export const MAX_RECORDER_DELAY_MS = 5 * MINUTE_MS;
+
 const INITIAL_INTERVAL_MS = HOUR_MS;
 const MIN_INTERVAL_MS = MINUTE_MS;
 /** A sensor that changes every second yields a response of about 15 MB in this time. */
@@ -34,7 +40,7 @@ export const cursorSchema = z.object({
   intervalMs: z.number(),
   /** The times whose readings are not saved, such as those while the binding was off. */
   excludedIntervals: z.array(z.object({ startTime: z.number(), endTime: z.number() })),
-  /** Current states that are after `readTimes`. They stand in for the history that is missing. */
+  /** The known changes after `readTimes`. Their samples are provisional until history is read. */
   observedChanges: z.array(sourceChangeSchema),
   sourceState: sourceStateSchema,
   ruleState: ruleStateSchema,
@@ -122,7 +128,14 @@ export function getNextInterval(cursor: Cursor, sources: CurrentSource[]): Histo
   const startTime = gap?.endTime ?? readTime;
   // The sources did not change before `caughtUpAt`, so that time adds no rows to the response.
   const endTime = Math.max(startTime, cursor.caughtUpAt) + cursor.intervalMs;
-  return { startTime, endTime, followsGap: gap !== undefined };
+  // Only the row of the current state shows that the recorder has committed those shortly before it.
+  const lastChangedAt = Math.max(...unreadSources.map(({ changedAt }) => changedAt));
+  const isLastInterval = endTime + MAX_RECORDER_DELAY_MS >= lastChangedAt;
+  return {
+    startTime,
+    endTime: isLastInterval ? Math.max(endTime, lastChangedAt) : endTime,
+    followsGap: gap !== undefined,
+  };
 }
 
 /**
@@ -143,19 +156,18 @@ export function advanceCursor(
     ({ role, changedAt }) =>
       !recordedChanges.some((change) => change.changedAt === changedAt && change.role === role),
   );
+  const changes = [...recordedChanges, ...unrecordedChanges];
   const growth = Math.min(TARGET_CHANGE_COUNT / recordedChanges.length, MAX_INTERVAL_GROWTH);
   // The last interval ends at the current state, so its row count says nothing about a full one.
   const isFullInterval = sources.some(({ changedAt }) => changedAt > endTime);
 
   return {
-    changes: [...recordedChanges, ...unrecordedChanges].filter(
-      ({ changedAt }) => changedAt <= endTime,
-    ),
+    changes: changes.filter(({ changedAt }) => changedAt <= endTime),
     cursor: {
       ...(followsGap ? clearCounter(cursor) : cursor),
       readTimes,
       intervalMs: isFullInterval ? clampInterval(cursor.intervalMs * growth) : INITIAL_INTERVAL_MS,
-      observedChanges: cursor.observedChanges.filter(({ changedAt }) => changedAt > endTime),
+      observedChanges: changes.filter(({ changedAt }) => changedAt > endTime),
     },
   };
 }

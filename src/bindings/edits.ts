@@ -102,9 +102,18 @@ export function recordOverride(binding: Binding, sample: AcceptedReading): Bindi
 
 /** Makes the rule continue from `sample`, unless it has a newer one. */
 function setLastSample(cursor: Cursor, sample: AcceptedReading): Cursor {
-  const { lastSample, referenceWeight } = cursor.ruleState;
+  const { lastSample, acceptedWeighIn, skippedWeighIn } = cursor.ruleState;
   if (lastSample && lastSample.endTime > sample.endTime) return cursor;
-  return { ...cursor, ruleState: { lastSample: sample, referenceWeight } };
+
+  const weighIn = [acceptedWeighIn, skippedWeighIn].find(
+    (candidate) => candidate?.id === sample.id,
+  );
+  const ruleState = {
+    ...cursor.ruleState,
+    lastSample: sample,
+    acceptedWeighIn: weighIn && { ...weighIn, highestValue: sample.value },
+  };
+  return { ...cursor, ruleState };
 }
 
 function hasSameConversion(first: BindingSettings, second: BindingSettings): boolean {
@@ -147,7 +156,9 @@ function replaceSources(
 
   const readTimes = { ...cursor.readTimes };
   for (const { role } of newSources) readTimes[role] = 0;
-  return { ...excludeInterval(cursor, 0, getReadTime(cursor)), readTimes };
+  // The provisional samples of the previous entity stay, because its history cannot confirm them.
+  const pendingUpdates = cursor.pendingUpdates.filter(({ status }) => status !== 'retracted');
+  return { ...excludeInterval(cursor, 0, getReadTime(cursor)), readTimes, pendingUpdates };
 }
 
 /** Converts and checks `reading` with the edited settings, which corrects or adds its sample. */

@@ -89,6 +89,15 @@ export function hasUnpairedValue({ unpairedChanges }: SourceState): boolean {
   return unpairedChanges.some((change) => change.role === 'time' || change.state !== null);
 }
 
+/** Returns whether the sources had `hubValue` last, or shortly before their last value. */
+export function isKnownValue(
+  { lastNumericValue, replacedValues }: SourceState,
+  hubValue: HubValue,
+): boolean {
+  const knownValues = [lastNumericValue, ...replacedValues.map((replaced) => replaced.hubValue)];
+  return knownValues.some((knownValue) => isSameHubValue(knownValue, hubValue));
+}
+
 /** An earlier value is a restored state, and no measurement, if the hub started in this interval. */
 export function getRestoreInterval({ changedAt }: SensorReading): Interval {
   return {

@@ -29,6 +29,11 @@ export function createPullReply(
 ): Reply {
   const { savedCount, skipCode, hasUnreadChanges, error } = outcome;
   const parameters = { binding: name };
+  const savedOnlyLatest = savedCount === 1 && !skipCode && !hasUnreadChanges && !error;
+  if (savedOnlyLatest) {
+    return { ok: true, message: translate('bindings.reply.savedLatest', parameters) };
+  }
+
   const sentences = describeSkips(outcome, name, translate);
   if (savedCount > 0) {
     sentences.unshift(translate('bindings.reply.saved', { ...parameters, count: savedCount }));

@@ -1,8 +1,8 @@
 import { keepPreviousData, skipToken, type UseQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
+import { type BindableSensors, listBindableSensors } from '@/bindings/bindableSensors';
 import type { Binding } from '@/bindings/binding';
-import { type HubSensors, listHubSensors } from '@/bindings/hubSensors';
 import type { BindingSettings } from '@/bindings/settings';
 import { type MetricDef, METRICS } from '@/metrics/catalog';
 import type { BindingActions } from '@/sync/bindings';
@@ -32,13 +32,13 @@ export function useWritableMetrics(): MetricDef[] {
 }
 
 /** Fetches the hub's sensors each time the calling component mounts. */
-export function useHubSensors(): UseQueryResult<HubSensors> {
+export function useBindableSensors(): UseQueryResult<BindableSensors> {
   const { hub } = useSyncContext();
   const writableMetricKeys = useWritableMetrics().map(({ key }) => key);
   return useContextQuery({
-    queryKey: ['hubSensors'],
+    queryKey: ['bindableSensors'],
     queryFn: async ({ signal }) =>
-      listHubSensors(await hub.client.listStates(signal), writableMetricKeys),
+      listBindableSensors(await hub.client.listStates(signal), writableMetricKeys),
     staleTime: 0,
     // Comparing thousands of sensors with the previous response costs more than it saves.
     structuralSharing: false,

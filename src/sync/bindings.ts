@@ -142,7 +142,7 @@ export function createBindingActions(
           bindingStore.getState().bindings.length,
         );
       }
-      if (settings.enabled) void engine.pullBinding(settings.id);
+      if (settings.enabled) void engine.pullBinding(settings.id, 'settingsChange');
       return null;
     },
 

@@ -1,4 +1,4 @@
-import { listHubSensors } from '@/bindings/hubSensors';
+import { listBindableSensors } from '@/bindings/bindableSensors';
 import { METRIC_KEYS } from '@/metrics/catalog';
 
 import { createNamedEntity } from './bindingFixtures';
@@ -9,7 +9,7 @@ function suggestMetric(
   unit: string | null,
   writableKeys = METRIC_KEYS,
 ) {
-  return listHubSensors([createNamedEntity(name, state, unit)], writableKeys).numericSensors[0]
+  return listBindableSensors([createNamedEntity(name, state, unit)], writableKeys).numericSensors[0]
     ?.suggestedMetricKey;
 }
 

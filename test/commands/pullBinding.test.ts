@@ -57,7 +57,7 @@ it.each([
   ['awayFromHome', leaveHomeNetwork],
   ['unauthorized', () => hub.setForcedStatus(401)],
   ['serverError', () => hub.setForcedStatus(503)],
-  ['noAccess', () => app.healthStore.setWriteError('accessDenied')],
+  ['accessDenied', () => app.healthStore.setWriteError('accessDenied')],
 ])('fails with %s', async (errorCode, causeFailure) => {
   await setScaleState('72.1');
   await causeFailure();

@@ -1,7 +1,7 @@
 import type { PlainTranslationKey } from '@/i18n/translation';
-import { DAY_MS } from '@/time/durations';
+import { DAY_MS, HOUR_MS } from '@/time/durations';
 
-import { addBinding, swipeCard } from '../e2e/support/bindingSteps';
+import { addBinding, recordWeighIns, swipeCard } from '../e2e/support/bindingSteps';
 import { type CaptureFixtures, captureState } from './captureState';
 
 const GYM_SCALE = {
@@ -133,7 +133,7 @@ captureState('bindings-sheet-preview', (fixtures) => chooseSensor(fixtures, 'Gym
 
 captureState('bindings-sheet-shared-scale', async (fixtures) => {
   await chooseSensor(fixtures, 'Bathroom scale');
-  await fixtures.page.getByRole('switch').click();
+  await fixtures.page.getByRole('switch').first().click();
 });
 
 captureState('bindings-sheet-blood-pressure', (fixtures) =>
@@ -162,7 +162,7 @@ captureState('bindings-sheet-no-unit', async (fixtures) => {
 
 captureState('bindings-sheet-field-errors', async (fixtures) => {
   await chooseSensor(fixtures, 'Cuff pulse');
-  await fixtures.page.getByRole('switch').click();
+  await fixtures.page.getByRole('switch').first().click();
   await pressButton(fixtures, 'bindings.sheet.save');
 });
 
@@ -175,4 +175,91 @@ captureState('bindings-sheet-edit', async (fixtures) => {
 captureState('bindings-sheet-discard', async (fixtures) => {
   await chooseSensor(fixtures, 'Gym scale');
   await pressButton(fixtures, 'common.close');
+});
+
+async function enableImport(fixtures: CaptureFixtures) {
+  recordWeighIns(fixtures.hub);
+  await chooseSensor(fixtures, 'Attic scale');
+  await fixtures.page
+    .getByRole('switch', { name: fixtures.translate('bindings.history.title') })
+    .click();
+}
+
+function openReadings({ page, translate }: CaptureFixtures, name: string) {
+  return page
+    .getByRole('button', { name: translate('bindings.readings.linkLabel', { name }) })
+    .click();
+}
+
+captureState('bindings-sheet-import', async (fixtures) => {
+  await enableImport(fixtures);
+  await fixtures.page
+    .getByText(fixtures.translate('bindings.history.review'))
+    .scrollIntoViewIfNeeded();
+});
+
+captureState('bindings-sheet-past-readings', async (fixtures) => {
+  await enableImport(fixtures);
+  await pressButton(fixtures, 'bindings.history.review');
+});
+
+captureState('bindings-sheet-total', async (fixtures) => {
+  const attributes = { friendly_name: 'Water bottle', unit_of_measurement: 'mL' };
+  fixtures.hub.setEntity('sensor.bottle', '0', attributes, Date.now() - DAY_MS);
+  fixtures.hub.setEntity('sensor.bottle', '750');
+  await chooseSensor(fixtures, 'Water bottle');
+  await fixtures.page.getByText(fixtures.translate('bindings.history.none')).waitFor();
+});
+
+captureState('bindings-sheet-measurement-time', async (fixtures) => {
+  const time = new Date(Date.now() - HOUR_MS).toISOString();
+  fixtures.hub.setEntity('sensor.wake_up', time, {
+    friendly_name: 'Wake-up',
+    device_class: 'timestamp',
+  });
+  fixtures.hub.setAttributes(SLEEP_MAT.entityId, {
+    friendly_name: 'Sleep mat',
+    unit_of_measurement: 'h',
+    end_time: time,
+  });
+  await chooseSensor(fixtures, 'Sleep mat');
+  await pressButton(fixtures, 'bindings.time.title');
+});
+
+captureState('bindings-sheet-metric-changed', async (fixtures) => {
+  const { page, translate } = fixtures;
+  await openList(fixtures);
+  await page.getByText(GYM_SCALE.entityId).click();
+  await pressButton(fixtures, 'bindings.sheet.metricCaption.ios');
+  await page.getByRole('searchbox').fill(translate('metric.names.lean_body_mass'));
+  await page.getByRole('radio', { name: translate('metric.names.lean_body_mass') }).click();
+});
+
+captureState('bindings-cuff-half-missing', async (fixtures) => {
+  const { hub, page } = fixtures;
+  await openTab(fixtures);
+  await addBinding(page, CUFF);
+  await addBinding(page, GYM_SCALE);
+  hub.deleteEntity(CUFF.diastolicEntityId);
+  hub.setEntity(GYM_SCALE.entityId, 'unavailable');
+  await pressButton(fixtures, 'common.syncNow');
+  await page.getByText(fixtures.translate('bindings.missing.diastolic')).waitFor();
+});
+
+captureState('bindings-readings', async (fixtures) => {
+  await enableImport(fixtures);
+  await pressButton(fixtures, 'bindings.sheet.save');
+  await openReadings(fixtures, 'Attic scale');
+});
+
+async function openDemoTab({ app, page, translate }: CaptureFixtures) {
+  await app.launchDemo();
+  await page.getByRole('tab', { name: translate('navigation.tabs.bindings') }).click();
+}
+
+captureState('bindings-demo', openDemoTab);
+
+captureState('bindings-demo-readings', async (fixtures) => {
+  await openDemoTab(fixtures);
+  await openReadings(fixtures, 'Cuff');
 });

@@ -1,6 +1,6 @@
 import { HOUR_MS } from '@/time/durations';
 
-import { BOTTLE, parseClockTime } from '../bindings/bindingFixtures';
+import { BOTTLE, formatReadings, parseClockTime } from '../bindings/bindingFixtures';
 import { app, hub } from '../support/testAppFixture';
 import {
   changeScale,
@@ -145,6 +145,17 @@ describe('a scale', () => {
       });
     });
 
+    it('keeps one reading for a weigh-in that is saved anyway while it settles', async () => {
+      changeScale('30.2', '12:00:03');
+      await app.runSync();
+      await saveAnyway();
+      await app.advanceTime(HOUR_MS);
+
+      await app.runSync();
+
+      expect(formatReadings(getBinding()!.recentReadings)).toEqual(['30.2', '71.4']);
+    });
+
     it('saves it once after two presses', async () => {
       await Promise.all([saveAnyway(), saveAnyway()]);
 
@@ -163,7 +174,7 @@ describe('a scale', () => {
     it('returns the cause when it cannot be saved', async () => {
       app.healthStore.setWriteError('accessDenied');
 
-      expect(await saveAnyway()).toBe('noAccess');
+      expect(await saveAnyway()).toBe('accessDenied');
     });
   });
 });

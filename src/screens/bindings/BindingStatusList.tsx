@@ -49,7 +49,7 @@ export function BindingStatusList({ binding }: { binding: Binding }): ReactEleme
   const readingStatus =
     reading && describeReading(binding.metricKey, reading, localizer, localTime);
   const isOverridable = reading !== undefined && createOverride(binding, reading) !== null;
-  const settingsLink = condition?.kind === 'failed' && binding.error === 'noAccess' && (
+  const settingsLink = condition?.kind === 'failed' && binding.error === 'accessDenied' && (
     <TextLink label={translate('common.openSettings')} onPress={openHealthSettings} />
   );
   const readingsLink = (

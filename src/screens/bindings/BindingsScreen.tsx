@@ -13,6 +13,7 @@ import { useLocalizer } from '@/data/runtime';
 import { TabHeader } from '@/screens/shared/headers';
 import { PLATFORM_NAME } from '@/screens/shared/platformName';
 import { useOpenPaywall } from '@/screens/shared/proGate';
+import { useIsNarrowWindow } from '@/theme/textScale';
 import { SPACING } from '@/theme/tokens';
 
 import { BindingCard } from './BindingCard';
@@ -29,7 +30,7 @@ function PausedBanner({ bindingCount }: { bindingCount: number }): ReactElement 
       icon={CirclePause}
       title={translate('bindings.gate.pausedTitle', { count: bindingCount })}
       description={translate('bindings.gate.pausedDescription')}
-      action={{ label: translate('bindings.gate.action'), onPress: () => openPaywall() }}
+      action={{ label: translate('bindings.gate.pausedAction'), onPress: () => openPaywall() }}
     />
   );
 }
@@ -38,6 +39,7 @@ export function BindingsScreen(): ReactElement {
   const { translate } = useLocalizer();
   const bindings = useBindings();
   const isPaused = useAreBindingsPaused();
+  const isNarrowWindow = useIsNarrowWindow();
   const contentInsets = useTabContentInsets();
   const { sheet, openSheet } = useBindingSheet();
   const enabledCount = bindings.filter(({ enabled }) => enabled).length;
@@ -50,7 +52,9 @@ export function BindingsScreen(): ReactElement {
     <Screen>
       <ScrollView contentContainerStyle={[styles.content, contentInsets]}>
         <TabHeader
-          eyebrow={translate(`bindings.eyebrow.${PLATFORM_NAME}`)}
+          eyebrow={translate(
+            isNarrowWindow ? 'bindings.shortEyebrow' : `bindings.eyebrow.${PLATFORM_NAME}`,
+          )}
           title={translate('navigation.tabs.bindings')}
           actions={addButton}
         />

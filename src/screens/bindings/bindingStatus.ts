@@ -4,6 +4,7 @@ import { hasUnpairedValue } from '@/bindings/sensorReadings';
 import type { BindingSettings } from '@/bindings/settings';
 import type { SourceRole } from '@/bindings/sourceChanges';
 import type { Localizer } from '@/i18n/localizer';
+import { preventLineBreaks } from '@/i18n/text';
 import type { Translate } from '@/i18n/translation';
 import type { MetricKey } from '@/metrics/catalog';
 import { getCachedDayStart } from '@/time/days';
@@ -84,7 +85,7 @@ function describeSavedTime(
   { translate, formatTime, formatDay }: Localizer,
   { now, timeZone }: LocalTime,
 ): string {
-  const time = formatTime(savedAt, 'time');
+  const time = preventLineBreaks(formatTime(savedAt, 'time'));
   if (savedAt >= getCachedDayStart(now, timeZone, 0)) {
     return translate('bindings.status.savedToday', { time });
   }

@@ -5,10 +5,17 @@ import {
   getNextInterval,
   type HistoryInterval,
   listUnreadSources,
+  MAX_RECORDER_DELAY_MS,
 } from '@/bindings/cursor';
 import { deriveUpdates } from '@/bindings/derivation';
+import { getCurrentHubValue } from '@/bindings/initialCursor';
 import type { ReadingUpdate } from '@/bindings/pulledReadings';
-import { detectReadings, getRestoreInterval, type SensorReading } from '@/bindings/sensorReadings';
+import {
+  detectReadings,
+  getRestoreInterval,
+  isKnownValue,
+  type SensorReading,
+} from '@/bindings/sensorReadings';
 import type { BindingSettings } from '@/bindings/settings';
 import {
   getChangeTime,
@@ -23,11 +30,9 @@ import { HubError, requireHubError } from '@/hub/HubError';
 import { getMetric } from '@/metrics/catalog';
 import type { Clock } from '@/time/clock';
 import { isSupportedTimeZone } from '@/time/days';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/time/durations';
+import { DAY_MS, HOUR_MS } from '@/time/durations';
 import { mergeIntervals } from '@/time/intervals';
 
-/** The recorder commits every 5 s, and after minutes while it imports statistics. */
-const MAX_RECORDER_DELAY_MS = 5 * MINUTE_MS;
 /** These two end a pull within seconds. The next pull continues at its cursor. */
 const MAX_CHANGE_COUNT = 20_000;
 const MAX_INTERVAL_COUNT = 100;
@@ -150,8 +155,14 @@ export async function processObservedChanges(
   const interval = { startTime: 0, endTime: Infinity, followsGap: false };
   const { cursor, changes } = advanceCursor(initialCursor, context.sources, interval, []);
   // The logbook fails together with the history, and that must not block the current state.
-  const getStartTimes: SourceClient['getStartTimes'] = (...parameters) =>
-    context.client.getStartTimes(...parameters).catch(() => []);
+  const getStartTimes: SourceClient['getStartTimes'] = async (...parameters) => {
+    try {
+      return await context.client.getStartTimes(...parameters);
+    } catch (error) {
+      if (requireHubError(error).policy.retry === 'wait') throw error;
+      return [];
+    }
+  };
   return processChanges(
     { ...context, client: { ...context.client, getStartTimes } },
     cursor,
@@ -192,7 +203,7 @@ function fetchRows(
 
 interface RecordedInterval {
   recordedChanges: SourceChange[];
-  /** Earlier than the requested end when the recorder has not committed the newest changes yet. */
+  /** Earlier than the requested end when the newest changes are not final yet. */
   endTime: number;
 }
 
@@ -207,9 +218,16 @@ async function fetchInterval(
       return fetchSourceInterval(context, source, { ...interval, startTime });
     }),
   );
+  const changedAt = Math.max(...context.sources.map((source) => source.changedAt));
+  const awaitsStartEvent =
+    isRecent(changedAt, context.now) &&
+    isKnownValue(cursor.sourceState, getCurrentHubValue(context.sources));
   return {
     recordedChanges: results.flatMap(({ recordedChanges }) => recordedChanges),
-    endTime: Math.min(...results.map(({ endTime }) => endTime)),
+    endTime: Math.min(
+      awaitsStartEvent ? changedAt - 1 : interval.endTime,
+      ...results.map(({ endTime }) => endTime),
+    ),
   };
 }
 
@@ -236,11 +254,16 @@ async function fetchSourceInterval(
 
   const lastRow = rows.at(-1);
   const recordedUntil = lastRow ? getChangeTime(source, lastRow) : startTime;
-  const isComplete = recordedUntil >= lastTime || Math.abs(now - lastTime) > MAX_RECORDER_DELAY_MS;
+  const isRecorderBehind =
+    lastTime === source.changedAt && recordedUntil < lastTime && isRecent(lastTime, now);
   return {
     recordedChanges,
-    endTime: isComplete ? endTime : Math.max(recordedUntil, now - MAX_RECORDER_DELAY_MS),
+    endTime: isRecorderBehind ? Math.max(recordedUntil, now - MAX_RECORDER_DELAY_MS) : endTime,
   };
+}
+
+function isRecent(time: number, now: number): boolean {
+  return Math.abs(now - time) < MAX_RECORDER_DELAY_MS;
 }
 
 async function processChanges(

@@ -33,8 +33,12 @@ export async function prepareCursor(
   const cursor = observeSources(storedCursor, sources, now);
 
   const hasChanges = !binding.cursor || listUnreadSources(cursor, sources).length > 0;
-  const weight =
-    hasChanges && binding.metricKey === 'weight' ? await queryUserWeight(dependencies, now) : null;
+  // A provisional sample is derived again, and must not be skipped because of a later weight.
+  if (binding.metricKey !== 'weight' || !hasChanges || cursor.pendingUpdates.length > 0) {
+    return cursor;
+  }
+
+  const weight = await queryUserWeight(dependencies, now);
   return weight
     ? { ...cursor, ruleState: updateReferenceWeight(cursor.ruleState, weight) }
     : cursor;

@@ -33,6 +33,8 @@ const CAUGHT_UP_PRECISION_MS = 6 * HOUR_MS;
 /** Leaves room for pushes and commands between the pulls of a long history. */
 const CATCH_UP_DELAY_MS = SECOND_MS;
 const RETRY_DELAY_MS = 2 * MINUTE_MS;
+/** Outlasts a migration of the hub's database. */
+const MIN_HISTORY_RETRY_DURATION_MS = 6 * HOUR_MS;
 
 export interface PullOutcome {
   savedCount: number;
@@ -52,7 +54,7 @@ export function getPullStatus({
   hasUnreadChanges,
   recentReadings: [reading],
 }: Binding): PullStatus {
-  if (error === 'noAccess') return 'accessDenied';
+  if (error === 'accessDenied') return 'accessDenied';
   if (error && error !== 'deferred') return 'failed';
   if (error || hasUnreadChanges) return 'notSynced';
   if (!reading) return 'idle';
@@ -141,7 +143,7 @@ async function pullChanges(
     context,
     initialCursor,
   );
-  // While history is being caught up, the current state waits for its turn.
+  // The current state is not written ahead of history that the next pull can read.
   const result =
     isComplete || historyError
       ? await processObservedChanges(context, cursor)
@@ -182,15 +184,22 @@ async function pullHistory(
   } catch (error) {
     const historyError = requireHubError(error);
     if (historyError.code === 'cancelled') throw historyError;
-    if (historyError.policy.endsRun || cursor.observedChanges.length < MAX_RECENT_READING_COUNT) {
+    if (historyError.policy.endsRun || !isHistoryLost(cursor, context.now)) {
       return { cursor: shortenInterval(cursor), isComplete: false, historyError };
     }
   }
 
-  // The hub has refused this history at so many pulls that it counts as lost.
   logPullFailure(dependencies, progress.binding, 'historyExpired');
   cursor = await progress.applyHistory(await processObservedChanges(context, cursor));
   return { cursor, isComplete: true, historyError: null };
+}
+
+/** Each pull without history stores another current state, so the attempts have to end. */
+function isHistoryLost({ observedChanges }: Cursor, now: number): boolean {
+  return (
+    observedChanges.length >= MAX_RECENT_READING_COUNT &&
+    observedChanges.some(({ changedAt }) => now - changedAt > MIN_HISTORY_RETRY_DURATION_MS)
+  );
 }
 
 async function recordFailure(
@@ -202,13 +211,7 @@ async function recordFailure(
   if (error instanceof HealthStoreError) {
     const failure = classifyWriteError(error);
     if (failure === 'writeFailed') dependencies.reportError(error, 'writeSamples');
-    if (failure !== 'deferred') {
-      logPullFailure(
-        dependencies,
-        progress.binding,
-        failure === 'noAccess' ? 'accessDenied' : failure,
-      );
-    }
+    if (failure !== 'deferred') logPullFailure(dependencies, progress.binding, failure);
     return progress.updateBinding({ error: failure });
   }
 

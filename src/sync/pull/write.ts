@@ -31,11 +31,11 @@ interface WriteContext {
   now: number;
 }
 
-export type WriteFailure = 'noAccess' | 'deferred' | 'writeFailed';
+export type WriteFailure = 'accessDenied' | 'deferred' | 'writeFailed';
 
 export function classifyWriteError({ code }: HealthStoreError): WriteFailure {
   if (isDeferralCode(code)) return 'deferred';
-  return code === 'accessDenied' ? 'noAccess' : 'writeFailed';
+  return code === 'accessDenied' ? 'accessDenied' : 'writeFailed';
 }
 
 /**

@@ -1,4 +1,4 @@
-import { listHubSensors } from '@/bindings/hubSensors';
+import { listBindableSensors } from '@/bindings/bindableSensors';
 import type { EntityState } from '@/hub/entityState';
 import { createLocalizer } from '@/i18n/localizer';
 import { METRIC_KEYS } from '@/metrics/catalog';
@@ -19,11 +19,11 @@ export const localizer = createTestLocalizer();
 
 /** Returns a new form in which the user has chosen `entity`, on a hub that also has `others`. */
 export function chooseEntity(entity: EntityState, ...others: EntityState[]) {
-  const sensors = listHubSensors([entity, ...others], METRIC_KEYS).numericSensors;
+  const sensors = listBindableSensors([entity, ...others], METRIC_KEYS).numericSensors;
   const values = selectSensor(createFormValues(null, localizer), createSensor(entity), sensors);
   return { values, sensors };
 }
 
 export function createSensor(entity: EntityState) {
-  return listHubSensors([entity], METRIC_KEYS).numericSensors[0]!;
+  return listBindableSensors([entity], METRIC_KEYS).numericSensors[0]!;
 }

@@ -113,7 +113,7 @@ describe('after a first sample', () => {
       changeState(
         'sensor.scale_weight',
         String(72 + index / 10),
-        parseClockTime('08:00') + index * 2 * MINUTE_MS,
+        parseClockTime('08:00') + index * 15 * MINUTE_MS,
       );
       await app.context.engine.pullBinding('scale');
     }
@@ -134,6 +134,18 @@ describe('after a first sample', () => {
     hub.saveStates();
     changeScale('70.2', '11:50');
     hub.crash(parseClockTime('12:00'));
+    await app.advanceTime(HOUR_MS);
+
+    await app.runSync();
+
+    expect(getWrittenValues()).toEqual([71.4, 70.2]);
+  });
+
+  it('deletes a restored state that was pulled before the hub logged its start', async () => {
+    changeScale('70.2', '11:50');
+    changeScale('71.4', '11:59');
+    await app.runSync();
+    hub.restart(parseClockTime('12:00'));
     await app.advanceTime(HOUR_MS);
 
     await app.runSync();

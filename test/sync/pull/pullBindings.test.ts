@@ -99,6 +99,8 @@ it.each([
 });
 
 it('does not write to storage while the state is unchanged', async () => {
+  await app.advanceTime(HOUR_MS);
+  await app.runSync();
   app.keyValueStorage.writtenKeys.length = 0;
 
   await app.runSync();
@@ -107,6 +109,8 @@ it('does not write to storage while the state is unchanged', async () => {
 });
 
 it('requests no history while the state is unchanged', async () => {
+  await app.advanceTime(HOUR_MS);
+  await app.runSync();
   hub.clearRequests();
 
   await app.context.engine.pullBinding('scale');

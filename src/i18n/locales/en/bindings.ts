@@ -1,14 +1,15 @@
 export const bindings = {
   eyebrow: { ios: 'From your hub to Health', android: 'From your hub to Health Connect' },
+  shortEyebrow: 'From your hub',
   add: 'Add binding',
   gate: {
     title: 'Bindings are part of Pro',
     description:
       'Save readings from a scale, cuff or sleep mat on your hub to your phone’s health data.',
     pausedTitle: { one: 'Your binding is paused', other: 'Your {{count}} bindings are paused' },
-    pausedDescription:
-      'Bindings need Pro. Everything you set up is kept, and starts again when Pro is back.',
+    pausedDescription: 'Nothing is deleted.',
     action: 'See Vitalume Pro',
+    pausedAction: 'See Pro',
   },
   empty: {
     title: 'No bindings yet',
@@ -39,7 +40,7 @@ export const bindings = {
     pairing: 'Waiting up to 2 minutes for the rest of a reading',
     hubFailed: 'Your hub could not be read. The next sync tries again.',
     historyFailed: 'Earlier readings could not be read from your hub. The next sync tries again.',
-    noAccess: 'Vitalume is not allowed to save this metric.',
+    accessDenied: 'Vitalume is not allowed to save this metric.',
     deferred: 'Your phone can’t save readings right now. The next sync tries again.',
     writeFailed: 'A new reading could not be saved. The next sync tries again.',
   },
@@ -77,7 +78,7 @@ export const bindings = {
     emptyTitle: 'No readings yet',
     emptyDescription: 'Saved and skipped readings appear here.',
     errors: {
-      noAccess: 'Not saved: Vitalume is not allowed to save this metric.',
+      accessDenied: 'Not saved: Vitalume is not allowed to save this metric.',
       deferred: 'Not saved: your phone can’t save readings right now. Try again later.',
       writeFailed: 'The reading could not be saved. Try again.',
       invalidSample: 'Not saved: your phone does not accept this value.',
@@ -206,8 +207,9 @@ export const bindings = {
   },
   /** Spoken by Siri, also on a locked phone, so none of these has a health value. */
   reply: {
+    savedLatest: 'Saved the latest reading from {{binding}}.',
     saved: {
-      one: 'Saved the latest reading from {{binding}}.',
+      one: 'Saved {{count}} reading from {{binding}}.',
       other: 'Saved {{count}} readings from {{binding}}.',
     },
     skipped: {
@@ -234,7 +236,7 @@ export const bindings = {
         'Your hub didn’t return the latest reading for {{binding}}. Try again in a minute.',
       historyFailed:
         'Your hub didn’t return the earlier readings for {{binding}}. Vitalume will try again.',
-      noAccess:
+      accessDenied:
         'Vitalume isn’t allowed to save readings from {{binding}}. Check its health access.',
       deferred:
         'Your phone can’t save readings from {{binding}} right now. Vitalume will try again.',

@@ -1,4 +1,4 @@
-import { findSensor, type HubSensor } from '@/bindings/hubSensors';
+import { type BindableSensor, findSensor } from '@/bindings/bindableSensors';
 import { findPressurePair, removeRoleWord } from '@/bindings/pressurePairs';
 import { detectConversion } from '@/bindings/sourceUnits';
 import type { Localizer } from '@/i18n/localizer';
@@ -24,8 +24,8 @@ function applySuggestedName(values: BindingFormValues, suggestedName: string): B
 /** Assigns `sensor` to its entity field; for blood pressure, the paired sensor to the other field. */
 function assignSensor(
   values: BindingFormValues,
-  sensor: HubSensor,
-  sensors: HubSensor[],
+  sensor: BindableSensor,
+  sensors: BindableSensor[],
 ): BindingFormValues {
   if (values.metricKey !== 'blood_pressure_systolic') {
     return {
@@ -51,15 +51,15 @@ function assignMetric(values: BindingFormValues, metricKey: MetricKey | null): B
     ...DEFAULT_RANGE_VALUES,
     metricKey,
     reportsAmounts: false,
-    importsHistory: false,
+    historyStartTime: null,
   };
 }
 
 /** Returns the values after the user chose `sensor`, with its suggested metric and name. */
 export function selectSensor(
   values: BindingFormValues,
-  sensor: HubSensor,
-  sensors: HubSensor[],
+  sensor: BindableSensor,
+  sensors: BindableSensor[],
 ): BindingFormValues {
   const isSameSensor = sensor.entityId === values.entityId;
   if (isSameSensor && sensor.unit === values.sourceUnit) return values;
@@ -80,14 +80,14 @@ export function selectSensor(
     ...DEFAULT_CONVERSION_VALUES,
     sourceUnit: sensor.unit,
     timeAttributeName: isSameSensor ? values.timeAttributeName : null,
-    importsHistory: false,
+    historyStartTime: null,
   };
 }
 
 export function selectMetric(
   values: BindingFormValues,
   metricKey: MetricKey,
-  sensors: HubSensor[],
+  sensors: BindableSensor[],
 ): BindingFormValues {
   if (metricKey === values.metricKey) return values;
   const nextValues = { ...assignMetric(values, metricKey), diastolicEntityId: null };

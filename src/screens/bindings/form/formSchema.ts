@@ -38,7 +38,8 @@ const formValuesSchema = z.object({
   timeEntityId: z.string().nullable(),
   timeAttributeName: z.string().nullable(),
   reportsAmounts: z.boolean(),
-  importsHistory: z.boolean(),
+  /** Set when the user has chosen to import past readings. */
+  historyStartTime: z.number().nullable(),
 });
 
 export type BindingFormValues = z.infer<typeof formValuesSchema>;

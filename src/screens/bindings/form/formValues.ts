@@ -29,7 +29,7 @@ const EMPTY_VALUES: BindingFormValues = {
   timeEntityId: null,
   timeAttributeName: null,
   reportsAmounts: false,
-  importsHistory: false,
+  historyStartTime: null,
   ...DEFAULT_CONVERSION_VALUES,
   ...DEFAULT_RANGE_VALUES,
 };

@@ -1,7 +1,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 
-import { findSensor, listTimeAttributes } from '@/bindings/hubSensors';
+import { findSensor, listTimeAttributes } from '@/bindings/bindableSensors';
 import { ListGroup } from '@/components/core/ListGroup';
 import { ListRow } from '@/components/core/ListRow';
 import { InsetText } from '@/components/layout/Section';

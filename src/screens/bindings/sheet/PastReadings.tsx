@@ -1,4 +1,5 @@
 import History from 'lucide-react-native/icons/history';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
@@ -37,6 +38,7 @@ export function PastReadingsSection({ editor }: EditorProps): ReactElement {
   const { values, historyQuery, pastReadings } = editor;
   const title = translate('bindings.history.title');
   const rowProps = { icon: History, iconColor: 'hub', title } as const;
+  const importsHistory = values.historyStartTime !== null;
   const firstReading = pastReadings?.readings[0];
 
   function renderUnavailableRow(): ReactElement {
@@ -82,14 +84,20 @@ export function PastReadingsSection({ editor }: EditorProps): ReactElement {
         control={
           <Toggle
             label={title}
-            isOn={values.importsHistory}
-            onChange={(importsHistory) => editor.setValues({ ...values, importsHistory })}
+            isOn={importsHistory}
+            onChange={(isOn) =>
+              editor.setValues({
+                ...values,
+                historyStartTime: isOn ? pastReadings.historyStartTime : null,
+              })
+            }
           />
         }
       />
-      {values.importsHistory && (
+      {importsHistory && (
         <ListRow
           hasChevron
+          icon={ListChecks}
           title={translate('bindings.history.review')}
           subtitle={describeOutcomeCounts(pastReadings, translate)}
           onPress={() => editor.showPage('pastReadings')}

@@ -2,13 +2,12 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { findSensor } from '@/bindings/hubSensors';
+import { findSensor } from '@/bindings/bindableSensors';
 import { AppText } from '@/components/core/AppText';
 import { Card } from '@/components/core/Card';
 import { Icon } from '@/components/core/Icon';
 import { ValueText } from '@/components/core/ValueText';
 import { useLocalizer } from '@/data/runtime';
-import { getMetric, type MetricKey } from '@/metrics/catalog';
 import { type ColorName, SPACING } from '@/theme/tokens';
 
 import type { BindingStatus } from '../bindingStatus';
@@ -17,13 +16,12 @@ import { describePreview } from '../form/previewText';
 import { StatusCaption } from '../StatusCaption';
 import type { EditorProps } from './useBindingEditor';
 
-function getPreviewColor(metricKey: MetricKey | undefined, { kind }: BindingStatus): ColorName {
-  if (kind === 'skipped') return 'warning';
-  if (!metricKey || kind === 'failed') return 'neutral';
-  const { category } = getMetric(metricKey);
-  // A whole card in the heart category's red looks like an error.
-  return category === 'heart' ? 'info' : category;
-}
+/** The metric's own color is not used, because a red or amber card looks like an error. */
+const COLORS_BY_STATUS: Partial<Record<BindingStatus['kind'], ColorName>> = {
+  skipped: 'warning',
+  failed: 'neutral',
+  disabled: 'neutral',
+};
 
 /** The sensor's value, its converted value, and whether it will be saved. */
 export function PreviewCard({ editor }: EditorProps): ReactElement {
@@ -42,7 +40,7 @@ export function PreviewCard({ editor }: EditorProps): ReactElement {
   );
   const formattedHubValue = formatHubValue(values.metricKey, hubValue, localizer);
   const formattedValue = formatReadingValue(values.metricKey, catalogValue, localizer);
-  const color = getPreviewColor(settings?.metricKey, status);
+  const color = COLORS_BY_STATUS[status.kind] ?? 'info';
   // Two blood pressure readings fit on one line only at the smaller size.
   const size = values.metricKey === 'blood_pressure_systolic' ? 'row' : 'card';
   const valuesLabel = translate('bindings.preview.label', {

@@ -6,7 +6,11 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type HubSensor, type HubSensors, searchSensors } from '@/bindings/hubSensors';
+import {
+  type BindableSensor,
+  type BindableSensors,
+  searchSensors,
+} from '@/bindings/bindableSensors';
 import { AppText } from '@/components/core/AppText';
 import { EmptyState } from '@/components/core/EmptyState';
 import { playSelectionHaptic } from '@/components/core/feedback';
@@ -27,22 +31,22 @@ import { EntityIdText } from '../EntityIdText';
 const SKELETON_ROW_COUNT = 5;
 
 interface SensorPickerProps {
-  sensorQuery: UseQueryResult<HubSensors>;
-  listName: keyof HubSensors;
+  sensorQuery: UseQueryResult<BindableSensors>;
+  listName: keyof BindableSensors;
   selectedEntityId: string | null;
-  onSelect: (sensor: HubSensor) => void;
+  onSelect: (sensor: BindableSensor) => void;
 }
 
 interface PlaceholderProps {
-  sensorQuery: UseQueryResult<HubSensors>;
+  sensorQuery: UseQueryResult<BindableSensors>;
   searchText: string;
 }
 
 interface SensorRowProps {
-  sensor: HubSensor;
+  sensor: BindableSensor;
   isSelected: boolean;
   now: number;
-  onSelect: (sensor: HubSensor) => void;
+  onSelect: (sensor: BindableSensor) => void;
 }
 
 function SensorRow({ sensor, isSelected, now, onSelect }: SensorRowProps): ReactElement {

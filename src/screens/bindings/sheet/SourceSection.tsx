@@ -3,7 +3,7 @@ import House from 'lucide-react-native/icons/house';
 import Ruler from 'lucide-react-native/icons/ruler';
 import type { ReactElement } from 'react';
 
-import { findSensor } from '@/bindings/hubSensors';
+import { findSensor } from '@/bindings/bindableSensors';
 import { IconTile } from '@/components/core/IconTile';
 import { InlineMessage } from '@/components/core/InlineMessage';
 import { ListGroup } from '@/components/core/ListGroup';

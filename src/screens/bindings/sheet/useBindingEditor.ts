@@ -3,11 +3,11 @@ import { useMutation, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { type Control, type FieldErrors, useForm, useWatch } from 'react-hook-form';
 
+import type { BindableSensor, BindableSensors } from '@/bindings/bindableSensors';
 import type { Binding } from '@/bindings/binding';
-import type { HubSensor, HubSensors } from '@/bindings/hubSensors';
 import type { BindingSettings } from '@/bindings/settings';
 import { playErrorHaptic, playSuccessHaptic } from '@/components/core/feedback';
-import { useBindingActions, useBindingPreview, useHubSensors } from '@/data/bindings';
+import { useBindableSensors, useBindingActions, useBindingPreview } from '@/data/bindings';
 import { useLocalizer } from '@/data/runtime';
 import type { BindingPreview } from '@/sync/pull/preview';
 
@@ -46,8 +46,8 @@ export interface BindingEditor {
   returnToForm: (values: BindingFormValues) => void;
   errors: FieldErrors<BindingFormValues>;
   isDirty: boolean;
-  sensorQuery: UseQueryResult<HubSensors>;
-  sensors: HubSensor[];
+  sensorQuery: UseQueryResult<BindableSensors>;
+  sensors: BindableSensor[];
   /** Null while the form is invalid. */
   settings: BindingSettings | null;
   previewQuery: UseQueryResult<BindingPreview>;
@@ -83,7 +83,7 @@ export function useBindingEditor(binding: Binding | null, onClose: () => void): 
   const { translate } = localizer;
   const { saveBinding, createBindingId } = useBindingActions();
   const [id] = useState(() => binding?.id ?? createBindingId());
-  const sensorQuery = useHubSensors();
+  const sensorQuery = useBindableSensors();
   const sensors = sensorQuery.data?.numericSensors ?? [];
   const [page, showPage] = useState<SheetPage>(binding ? 'form' : 'sensor');
   const formSchema = createBindingFormSchema(localizer);
@@ -116,10 +116,7 @@ export function useBindingEditor(binding: Binding | null, onClose: () => void): 
 
   const saveMutation = useMutation({
     mutationFn: (draft: BindingDraft) =>
-      saveBinding(
-        createSettings(draft),
-        values.importsHistory ? historyQuery.data?.historyStartTime : null,
-      ),
+      saveBinding(createSettings(draft), values.historyStartTime),
     onSuccess(conflict) {
       if (conflict) return showSaveError(describeBindingConflict(conflict, translate));
       playSuccessHaptic();

@@ -1,14 +1,14 @@
-import { listHubSensors, listTimeAttributes, searchSensors } from '@/bindings/hubSensors';
+import { listBindableSensors, listTimeAttributes, searchSensors } from '@/bindings/bindableSensors';
 import type { EntityState } from '@/hub/entityState';
 import { METRIC_KEYS } from '@/metrics/catalog';
 
 import { createNamedEntity } from './bindingFixtures';
 
 function listNumericSensors(entities: EntityState[]) {
-  return listHubSensors(entities, METRIC_KEYS).numericSensors;
+  return listBindableSensors(entities, METRIC_KEYS).numericSensors;
 }
 
-describe('listHubSensors', () => {
+describe('listBindableSensors', () => {
   it('lists health sensors first, and each section by name', () => {
     const sensors = listNumericSensors([
       createNamedEntity('Washer', '412', 'W'),
@@ -59,7 +59,7 @@ it('lists a timestamp sensor separately, with its time', () => {
     deviceClass: 'timestamp',
   };
 
-  expect(listHubSensors([entity], METRIC_KEYS)).toMatchObject({
+  expect(listBindableSensors([entity], METRIC_KEYS)).toMatchObject({
     numericSensors: [],
     timestampSensors: [{ time: 1_799_472_600_000 }],
   });

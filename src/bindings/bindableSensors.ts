@@ -9,7 +9,7 @@ import { getSourceUnit, type NumericState, parseNumericState } from './sourceUni
 import { suggestMetricKey } from './suggestions';
 
 /** An entity that a binding can read. */
-export interface HubSensor {
+export interface BindableSensor {
   entityId: string;
   name: string;
   /** The canonical unit, or "" when the entity has none. */
@@ -23,10 +23,10 @@ export interface HubSensor {
   searchText: string;
 }
 
-export interface HubSensors {
+export interface BindableSensors {
   /** Those with a suggested metric first, and then by name. */
-  numericSensors: HubSensor[];
-  timestampSensors: HubSensor[];
+  numericSensors: BindableSensor[];
+  timestampSensors: BindableSensor[];
 }
 
 /** Treats the separators of an entity ID as spaces, so that "scale weight" finds `scale_weight`. */
@@ -34,7 +34,10 @@ function replaceSeparators(text: string): string {
   return text.replace(/[._]/g, ' ');
 }
 
-function createHubSensor(entity: EntityState, writableMetricKeys: readonly MetricKey[]): HubSensor {
+function createSensor(
+  entity: EntityState,
+  writableMetricKeys: readonly MetricKey[],
+): BindableSensor {
   const { entityId, attributes } = entity;
   const name = entity.friendlyName ?? entityId;
   const state = parseNumericState(entity);
@@ -50,21 +53,21 @@ function isTimestampSensor({ deviceClass }: EntityState): boolean {
   return deviceClass === 'timestamp';
 }
 
-function compareSensors(first: HubSensor, second: HubSensor): number {
+function compareSensors(first: BindableSensor, second: BindableSensor): number {
   // The search text has no case or accents, so the much slower `localeCompare` is not needed.
   const nameOrder = first.searchText < second.searchText ? -1 : 1;
   return Number(!first.suggestedMetricKey) - Number(!second.suggestedMetricKey) || nameOrder;
 }
 
 /** Returns the entities that a binding can read, without those that the app pushed. */
-export function listHubSensors(
+export function listBindableSensors(
   entities: EntityState[],
   writableMetricKeys: readonly MetricKey[],
-): HubSensors {
-  function listSensors(isIncluded: (entity: EntityState) => boolean): HubSensor[] {
+): BindableSensors {
+  function listSensors(isIncluded: (entity: EntityState) => boolean): BindableSensor[] {
     return entities
       .filter((entity) => !entity.isPushed && isIncluded(entity))
-      .map((entity) => createHubSensor(entity, writableMetricKeys))
+      .map((entity) => createSensor(entity, writableMetricKeys))
       .sort(compareSensors);
   }
   return {
@@ -78,9 +81,9 @@ export function listHubSensors(
 
 /** Returns the sensors whose name or entity ID contains every word of `query`, by list section. */
 export function searchSensors(
-  sensors: HubSensor[],
+  sensors: BindableSensor[],
   query: string,
-): Map<'likely' | 'remaining', HubSensor[]> {
+): Map<'likely' | 'remaining', BindableSensor[]> {
   const words = replaceSeparators(normalizeSearchText(query)).split(/\s+/);
   const matches = sensors.filter(({ searchText }) =>
     words.every((word) => searchText.includes(word)),
@@ -88,14 +91,17 @@ export function searchSensors(
   return group(matches, (sensor) => (sensor.suggestedMetricKey ? 'likely' : 'remaining'));
 }
 
-export function findSensor(sensors: HubSensor[], entityId: string | null): HubSensor | undefined {
+export function findSensor(
+  sensors: BindableSensor[],
+  entityId: string | null,
+): BindableSensor | undefined {
   return sensors.find((sensor) => sensor.entityId === entityId);
 }
 
 /** Returns the attributes of `sensor` that can be its measurement time. */
 export function listTimeAttributes({
   attributes,
-}: HubSensor): { attributeName: string; time: number }[] {
+}: BindableSensor): { attributeName: string; time: number }[] {
   return Object.entries(attributes).flatMap(([attributeName, value]) => {
     const time = attributeName === 'last_reset' ? null : parseMeasurementTime(value);
     return time === null ? [] : [{ attributeName, time }];
