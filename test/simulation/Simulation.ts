@@ -9,12 +9,14 @@ import { startFakeHub } from '../../dev/hub/startFakeHub';
 import { ADMIN_TOKEN } from '../../dev/hub/tokens';
 import { FakeClock } from '../support/FakeClock';
 import { TestApp } from '../support/TestApp';
+import type { Transport } from '../support/transports';
 import { waitUntil } from '../support/waitUntil';
 import type { SimulationEvent } from './events';
 import { ReadingModel, SAMPLED_METRIC_KEYS, type SampledMetricKey } from './ReadingModel';
 import { SimulatedHub } from './SimulatedHub';
 
-export type Transport = 'states' | 'device';
+/** The app trusts a loopback address, so the test resolves this local name to loopback. */
+export const HUB_HOST_NAME = 'homeassistant.local';
 
 const MAX_FOLLOW_UP_RUN_COUNT = 3;
 
@@ -48,11 +50,9 @@ export class Simulation {
   private hasProcessEnded = false;
   private sampleCount = 0;
 
-  constructor(
-    hub: FakeHub,
-    private readonly transport: Transport,
-  ) {
+  constructor(hub: FakeHub, transport: Transport) {
     this.app = new TestApp(hub);
+    this.app.transport = transport;
     this.hub = new SimulatedHub(hub);
     this.readings = new ReadingModel(this.app.clock);
   }
@@ -118,7 +118,7 @@ export class Simulation {
       case 'setHubFault':
         // REST states cannot tell the hub from another host on a home network.
         return (
-          (event.fault !== 'otherHost' || this.transport === 'device') && hub.setFault(event.fault)
+          (event.fault !== 'otherHost' || app.transport === 'device') && hub.setFault(event.fault)
         );
       case 'restartHub':
         return this.restartHub();
@@ -266,9 +266,10 @@ export class Simulation {
     if (app.context.mode === 'demo') await app.runtime.setDemoMode(false);
     if (app.context.mode !== 'connected' || !app.getSetting('water').pushEnabled) {
       app.networkMonitor.setNetwork('homeWifi');
-      await app.acceptDisclaimer();
-      await app.runtime.connectHub({ kind: 'local', baseUrl: app.hub.url, token: ADMIN_TOKEN });
-      await app.context.household.claimEntities();
+      await app.startSetup(ADMIN_TOKEN, app.hub.url.replace('127.0.0.1', HUB_HOST_NAME));
+      // After a Disconnect the hub still has the sensors, and the user answers "They're mine".
+      if (app.transport === 'device') await app.runtime.addDevice(true);
+      else await app.context.household.claimEntities();
       await app.runtime.completeSetup([...SAMPLED_METRIC_KEYS, 'water']);
     }
     if (app.context.bindingStore.getState().bindings.length === 2) return;

@@ -1,6 +1,9 @@
+import dns from 'node:dns';
+
 import fc from 'fast-check';
 import { WebSocket } from 'ws';
 
+import { TRANSPORTS } from '../support/transports';
 import { scheduleArbitrary } from './events';
 import { runSchedule } from './schedule';
 
@@ -11,7 +14,16 @@ const TIMEOUT_PER_SCHEDULE_MS = 2000;
 // Node 20 has no global WebSocket.
 Object.assign(globalThis, { WebSocket });
 
-it.each(['states'] as const)(
+beforeAll(() => {
+  const { lookup } = dns;
+  jest
+    .spyOn(dns, 'lookup')
+    .mockImplementation((_hostName, ...parameters) => lookup('127.0.0.1', ...parameters));
+});
+
+afterAll(() => jest.restoreAllMocks());
+
+it.each(TRANSPORTS)(
   'keeps every status true during any schedule of faults, and then converges, with the %s transport',
   async (transport) => {
     const property = fc.asyncProperty(scheduleArbitrary, (events) =>

@@ -6,7 +6,7 @@ import { ADMIN_TOKEN } from '../../dev/hub/tokens';
 import type { SimulationEvent } from './events';
 import { IMPLAUSIBLE_VALUE, SAMPLED_METRIC_KEYS } from './ReadingModel';
 import { MIN_SENSOR_VALUE } from './SimulatedHub';
-import type { Simulation } from './Simulation';
+import { HUB_HOST_NAME, type Simulation } from './Simulation';
 
 const ENCRYPTED_BODY_PATTERN = /^\{"type":"\w+","encrypted":true,"encrypted_data":"[\w+/=]+"\}$/;
 
@@ -42,7 +42,7 @@ export function assertSecretsOnlyInKeychain({ app }: Simulation) {
   const deviceSecrets = app.hub
     .listDevices()
     .flatMap((device) => [device.secret, device.webhookId]);
-  for (const secret of [ADMIN_TOKEN, new URL(app.hub.url).host, ...deviceSecrets]) {
+  for (const secret of [ADMIN_TOKEN, HUB_HOST_NAME, ...deviceSecrets]) {
     assert(!text.includes(secret), `Found secret=${secret} outside the keychain`);
   }
 }

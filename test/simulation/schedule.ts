@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 
+import type { Transport } from '../support/transports';
 import type { SimulationEvent } from './events';
 import {
   assertHubHasCurrentReadings,
@@ -10,7 +11,7 @@ import {
   assertSecretsOnlyInKeychain,
   isRequestForbidden,
 } from './invariants';
-import { type Simulation, startSimulation, type Transport } from './Simulation';
+import { type Simulation, startSimulation } from './Simulation';
 import {
   assertDashboardTrue,
   assertMetricStatusesTrue,
