@@ -1,9 +1,9 @@
-import { useRouter } from 'expo-router';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import Cloud from 'lucide-react-native/icons/cloud';
 import Pause from 'lucide-react-native/icons/pause';
 import RefreshCwOff from 'lucide-react-native/icons/refresh-cw-off';
 import Wifi from 'lucide-react-native/icons/wifi';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/core/AppText';
@@ -22,7 +22,7 @@ import {
   useSyncStatus,
 } from '@/data/syncStatus';
 import { METRICS } from '@/metrics/catalog';
-import { PersonNameSheet } from '@/screens/household/PersonNameSheet';
+import { EntityConflictSheet } from '@/screens/household/EntityConflictSheet';
 import type { SyncStatus } from '@/sync/status';
 import { SPACING, type Tone } from '@/theme/tokens';
 
@@ -149,17 +149,10 @@ function HubStatusCard({ status }: { status: SyncStatus }): ReactElement {
   const route = useRespondingRoute();
   const { syncedMetrics } = useMetricSelection();
   const hasRegistrationFailed = useHasBackgroundRegistrationFailed();
-  const [isNameSheetVisible, setIsNameSheetVisible] = useState(false);
+  const router = useRouter();
+  const { sheet } = useLocalSearchParams<{ sheet?: string }>();
 
-  const footnote =
-    actionName === 'resolveConflict' ? (
-      <TextLink
-        label={translate('syncStatus.actions.addName')}
-        onPress={() => setIsNameSheetVisible(true)}
-      />
-    ) : (
-      <LastSyncCaption lastSyncAt={status.lastSyncAt} />
-    );
+  const footnote = <LastSyncCaption lastSyncAt={status.lastSyncAt} />;
   const badge = !hint && route && (
     <Badge label={translate(`syncStatus.routes.${route}`)} {...ROUTE_BADGES[route]} />
   );
@@ -191,9 +184,9 @@ function HubStatusCard({ status }: { status: SyncStatus }): ReactElement {
           <IconCaption icon={RefreshCwOff} text={translate('syncStatus.registrationFailed')} />
         )}
       </StatusFrame>
-      <PersonNameSheet
-        isVisible={isNameSheetVisible}
-        onClose={() => setIsNameSheetVisible(false)}
+      <EntityConflictSheet
+        isVisible={sheet === 'conflict'}
+        onClose={() => router.setParams({ sheet: undefined })}
       />
     </>
   );

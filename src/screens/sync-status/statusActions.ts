@@ -2,8 +2,9 @@ import { type Href, useRouter } from 'expo-router';
 
 import type { Action } from '@/components/core/PressableScale';
 import { useShowToast } from '@/components/core/Toast';
+import { useSetDemoMode } from '@/data/app';
 import { useConnection } from '@/data/connection';
-import { useLocalizer, useRuntime, useSyncContext } from '@/data/runtime';
+import { useLocalizer, useRuntime } from '@/data/runtime';
 import { useSyncStatusValue } from '@/data/syncStatus';
 import { useOpenPaywall } from '@/screens/shared/proGate';
 import { useManualSync } from '@/screens/shared/syncActions';
@@ -15,7 +16,6 @@ import type { StatusActionName } from './statusText';
 export function useStatusAction(actionName: StatusActionName | null): Action | null {
   const { translate } = useLocalizer();
   const { addHomeNetwork } = useRuntime();
-  const { claimEntities } = useSyncContext().household;
   const router = useRouter();
   const metricKey = useSyncStatusValue((status) => status.metricKeys[0]);
   const openPaywall = useOpenPaywall();
@@ -38,7 +38,7 @@ export function useStatusAction(actionName: StatusActionName | null): Action | n
     retry: () => void runManualSync(),
     updateToken: () => router.navigate('/connect?focus=token'),
     addHomeNetwork: () => showErrorOnFailure(addHomeNetworkOrShowReason()),
-    resolveConflict: () => showErrorOnFailure(claimEntities()),
+    resolveConflict: () => openTab('/?sheet=conflict'),
     openHubSettings: () => router.navigate('/settings/hub'),
     openLog: () => openTab('/log'),
     openMetric: () => router.navigate(`/metric/${metricKey}`),
@@ -58,7 +58,7 @@ export function useStatusAction(actionName: StatusActionName | null): Action | n
 /** Returns the action that leaves demo mode: to the saved hub, or to Connect without one. */
 export function useLeaveDemoAction(): Action {
   const { translate } = useLocalizer();
-  const { setDemoMode } = useRuntime();
+  const setDemoMode = useSetDemoMode();
   const router = useRouter();
   const showErrorOnFailure = useErrorToast();
 

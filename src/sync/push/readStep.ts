@@ -3,7 +3,7 @@ import { queryReading } from '@/health/readings';
 import { queryLastWorkout } from '@/health/workouts';
 import { runUntilAborted } from '@/hub/HubError';
 import { isPlausible, METRIC_KEYS, type MetricDef, type MetricKey } from '@/metrics/catalog';
-import { getSensorKeys, type SensorKey } from '@/metrics/sensors';
+import { createSensorRecord, getSensorKeys, type SensorKey } from '@/metrics/sensors';
 import { getPreferredUnit } from '@/metrics/units';
 import type { Workout } from '@/metrics/workouts';
 import { canWriteEntity, isPushEnabled } from '@/stores/metricStore';
@@ -83,6 +83,13 @@ async function queryStates(
   return { outcome: alignedState ? 'read' : 'earlierDate', states };
 }
 
+function markOneOff({ outcome, states }: MetricRead): MetricRead {
+  return {
+    outcome,
+    states: createSensorRecord(({ key }) => states[key] && { ...states[key], isOneOff: true }),
+  };
+}
+
 /** Sets the sensor to `unknown` on the hub, unless the hub cannot have a value of it. */
 function clearSensor({ pushQueue, metricStore }: SyncDependencies, sensorKey: SensorKey): void {
   const newestState = pushQueue.getNewestState(sensorKey);
@@ -120,11 +127,10 @@ function queueChangedStates(
   metric: MetricDef,
   { states }: MetricRead,
 ): void {
-  const { pushQueue, metricStore, appState } = dependencies;
-  const isOneOff = isPushEnabled(metricStore.getState(), metric.key) ? undefined : true;
+  const { pushQueue, appState } = dependencies;
 
   for (const sensorKey of getSensorKeys(metric.key)) {
-    const state: SensorState | undefined = states[sensorKey] && { ...states[sensorKey], isOneOff };
+    const state = states[sensorKey];
     const newestState = pushQueue.getNewestState(sensorKey);
     if (state) {
       if (!newestState || !isSameState(state, newestState)) pushQueue.queueState(sensorKey, state);
@@ -198,6 +204,8 @@ export async function readMetrics(
 ): Promise<ReadOutcome[]> {
   const { pushQueue, activityStore, clock, reportError } = dependencies;
   if (metrics.length === 0) return [];
+  // A metric that the user turns off during the read must still be cleared afterwards.
+  const settings = dependencies.metricStore.getState();
   const coveredCounts = activityStore.getState().unreadChangeCounts;
   const getToday = (): LocalDay => getLocalDay(clock.getTime(), clock.getTimeZone());
   const fingerprints = await runUntilAborted(
@@ -226,7 +234,12 @@ export async function readMetrics(
     if (signal.aborted) return 'deferred';
 
     const { outcome } = read;
-    applyRead(dependencies, metric, read, today);
+    applyRead(
+      dependencies,
+      metric,
+      isPushEnabled(settings, metric.key) ? read : markOneOff(read),
+      today,
+    );
     const hasValue = (pushQueue.getNewestState(metric.key)?.value ?? null) !== null;
     const isFinal = outcome === 'read' || (outcome === 'noData' && !hasValue);
     pushQueue.recordRead(metric.key, { outcome, fingerprint: isFinal ? fingerprint : undefined });

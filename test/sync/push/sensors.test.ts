@@ -123,6 +123,21 @@ describe('a sensor with a delivered value', () => {
     expect(app.getHubState('weight')).toBe('71.4');
   });
 
+  it('becomes unknown when its push is turned off during a read', async () => {
+    const queryLatestSample = app.healthStore.queryLatestSample.bind(app.healthStore);
+    jest
+      .spyOn(app.healthStore, 'queryLatestSample')
+      .mockImplementationOnce(async (...parameters) => {
+        await app.context.metrics.disablePushes(['weight']);
+        return queryLatestSample(...parameters);
+      });
+
+    await app.context.engine.syncMetrics(['weight']);
+    await app.waitUntilIdle();
+
+    expect(app.getHubState('weight')).toBe('unknown');
+  });
+
   it('becomes unknown with its metric when it is a further sensor', async () => {
     await app.context.metrics.disablePushes(['sleep_duration']);
     await app.waitUntilIdle();
