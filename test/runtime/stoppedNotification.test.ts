@@ -34,6 +34,7 @@ async function rejectToken() {
 }
 
 beforeEach(async () => {
+  app.notifier.permission = 'granted';
   app.addSample('weight', 71.4);
   await app.connectHub(['weight']);
   await setEnabled(true);

@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
+import { ToastProvider } from '@/components/core/Toast';
 import { BatteryRestrictionsCard } from '@/screens/background/BatteryRestrictionsCard';
 import { AppProviders } from '@/screens/navigation/AppProviders';
 
@@ -8,7 +9,9 @@ import { app } from '../../support/testAppFixture';
 async function renderCard() {
   render(
     <AppProviders runtime={app.runtime}>
-      <BatteryRestrictionsCard />
+      <ToastProvider>
+        <BatteryRestrictionsCard />
+      </ToastProvider>
     </AppProviders>,
   );
   await act(() => app.runtime.queryClient.refetchQueries());
