@@ -97,11 +97,6 @@ export interface HealthStore {
   getRevisions(metrics: readonly MetricDef[]): Promise<Partial<Record<MetricKey, string>>>;
   /** Deletes what `getRevisions` has stored. */
   clearRevisions(): Promise<void>;
-  writeSample?(
-    metric: MetricDef,
-    measurement: Measurement,
-    metadata: SampleMetadata,
-  ): Promise<void>;
   /** Validates every write first, and stores none when one is an `invalidSample`. */
   writeSamples(metric: MetricDef, writes: readonly SampleWrite[]): Promise<void>;
   /** Deletes the app's own samples. An identifier without a sample is ignored. */

@@ -20,7 +20,7 @@ type Cause = 'noRecentSync' | 'tokenRejected';
 /** `keep` leaves a pending or delivered notification as it is. */
 type Update = 'keep' | 'cancel' | { cause: Cause; deliveryTime: number };
 
-/** What prompted an update. Only these two events can schedule for a condition that already holds. */
+/** An `other` event, such as a launch, never repeats a notification that is already due. */
 type UpdateEvent = 'settingChange' | 'pauseChange' | 'other';
 
 function getUpdate(

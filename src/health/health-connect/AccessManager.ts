@@ -36,6 +36,11 @@ export interface AccessManagerOptions {
   showSystemPrompt: <Result>(openPrompt: () => Promise<Result>) => Promise<Result>;
 }
 
+interface PromptResult {
+  newlyReadableTypes: RecordType[];
+  hasRequestedHistory: boolean;
+}
+
 function getPermissionKey({ accessType, recordType }: Permission): string {
   return `${accessType} ${recordType}`;
 }
@@ -97,19 +102,23 @@ export class AccessManager {
     return (await this.hasBackgroundAccess()) || this.options.supportModule.isProcessInForeground();
   }
 
-  /** Returns the record types that the prompt made readable. */
-  async requestAccess(request: AccessRequest): Promise<RecordType[]> {
+  async requestAccess(request: AccessRequest): Promise<PromptResult> {
     const grantedKeys = await this.getGrantedKeys();
     const permissions = this.listPermissions(request);
     // The library ends the process for an empty list.
-    if (permissions.every((permission) => grantedKeys.has(getPermissionKey(permission)))) return [];
+    if (permissions.every((permission) => grantedKeys.has(getPermissionKey(permission)))) {
+      return { newlyReadableTypes: [], hasRequestedHistory: false };
+    }
 
     const previousTypes = await this.getReadableTypes();
     await this.options.showSystemPrompt(() => requestPermission(permissions));
     for (const permission of permissions) this.requestedKeys.add(getPermissionKey(permission));
     this.clearCache();
     const readableTypes = await this.getReadableTypes();
-    return readableTypes.filter((recordType) => !previousTypes.includes(recordType));
+    return {
+      newlyReadableTypes: readableTypes.filter((recordType) => !previousTypes.includes(recordType)),
+      hasRequestedHistory: permissions.includes(HISTORY_PERMISSION),
+    };
   }
 
   private listPermissions({

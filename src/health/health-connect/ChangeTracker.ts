@@ -51,6 +51,7 @@ export interface ChangeTrackerOptions {
 }
 
 interface Dependencies extends ChangeTrackerOptions {
+  canReadNow: () => Promise<boolean>;
   getReadableTypes: () => Promise<RecordType[]>;
 }
 
@@ -68,10 +69,11 @@ export class ChangeTracker {
   /** A type is absent while it is not readable, and while it has a future record. */
   getRevisions(): Promise<Map<string, string>> {
     return this.enqueueTask(async () => {
+      const revisions = new Map<string, string>();
+      if (!(await this.dependencies.canReadNow())) return revisions;
       await this.updateCursor();
       await this.saveCursor();
       const now = this.dependencies.clock.getTime();
-      const revisions = new Map<string, string>();
       for (const [recordType, { revision, maxEndTime }] of Object.entries(
         this.cursor?.types ?? {},
       )) {
@@ -87,7 +89,7 @@ export class ChangeTracker {
   /** Returns the types that have changed since the previous call. */
   takeChangedTypes(): Promise<RecordType[]> {
     return this.enqueueTask(async () => {
-      await this.updateCursor();
+      if (await this.dependencies.canReadNow()) await this.updateCursor();
       const changedTypes = [...this.unreportedTypes];
       this.unreportedTypes.clear();
       return changedTypes;
@@ -97,6 +99,8 @@ export class ChangeTracker {
   /** Returns the time from which all records are this app's. A year of pulled glucose is 105 pages. */
   getOwnOnlySince(recordType: RecordType): Promise<number | undefined> {
     return this.enqueueTask(async () => {
+      // A query that outlasts Disconnect must not store a cursor again.
+      if (!(await this.loadCursor())) return undefined;
       await this.updateCursor();
       const typeState = this.cursor?.types[recordType];
       if (!typeState) return undefined;

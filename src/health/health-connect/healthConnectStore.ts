@@ -20,10 +20,6 @@ import { queryWorkouts } from './workouts';
 
 const PLAY_STORE_URL = 'market://details?id=com.google.android.apps.healthdata';
 
-function throwReadError(error: unknown): never {
-  throw convertError(error, 'read');
-}
-
 /** Before Android 14, `outdated` also covers a Health Connect app that is not installed. */
 async function getAvailability(): Promise<HealthStoreAvailability> {
   switch (await getSdkStatus()) {
@@ -48,14 +44,22 @@ export function createHealthConnectStore(
   const accessManager = new AccessManager(options);
   const changeTracker = new ChangeTracker({
     ...options,
+    canReadNow: () => callClient(() => accessManager.canReadNow()),
     getReadableTypes: () => accessManager.getReadableTypes(),
   });
   const changePoller = new ChangePoller({
     clock,
     appState,
-    takeChangedTypes: () => callClient(() => changeTracker.takeChangedTypes()),
+    takeChangedTypes: () => changeTracker.takeChangedTypes().catch(throwStoreError),
   });
   let initialization: Promise<boolean> | null = null;
+
+  function throwStoreError(cause: unknown, accessType: AccessType = 'read'): never {
+    const error = convertError(cause, accessType);
+    // Health Connect refused what the cached permissions allow.
+    if (error !== cause && error.code === 'accessDenied') accessManager.clearCache();
+    throw error;
+  }
 
   async function callClient<Result>(
     sendRequest: () => Promise<Result>,
@@ -65,10 +69,7 @@ export function createHealthConnectStore(
       await initializeClient();
       return await sendRequest();
     } catch (cause) {
-      const error = convertError(cause, accessType);
-      // Health Connect refused what the cached permissions allow.
-      if (error !== cause && error.code === 'accessDenied') accessManager.clearCache();
-      throw error;
+      return throwStoreError(cause, accessType);
     }
   }
 
@@ -95,7 +96,6 @@ export function createHealthConnectStore(
   async function getRevisions(
     metrics: readonly MetricDef[],
   ): Promise<Partial<Record<MetricKey, string>>> {
-    if (!(await accessManager.canReadNow())) return {};
     const revisionsByType = await changeTracker.getRevisions();
     const revisions: Partial<Record<MetricKey, string>> = {};
     for (const { key } of metrics) {
@@ -107,16 +107,19 @@ export function createHealthConnectStore(
   }
 
   return {
-    getAvailability: () => getAvailability().catch(throwReadError),
+    getAvailability: () => getAvailability().catch(throwStoreError),
     supportsMetric: (metric, accessType) => accessManager.supportsMetric(metric, accessType),
     getAccessStatus: (metric, accessType) =>
       callClient(() => accessManager.getAccessStatus(metric, accessType)),
     supportsBackgroundAccess: () => supportModule.hasFeature('background'),
     hasBackgroundAccess: () => callClient(() => accessManager.hasBackgroundAccess()),
     async requestAccess(request) {
-      changePoller.notifySubscribers(await callClient(() => accessManager.requestAccess(request)));
+      const result = await callClient(() => accessManager.requestAccess(request));
+      // The changes token does not report the older records that history access reveals.
+      if (result.hasRequestedHistory) await changeTracker.clearCursor();
+      changePoller.notifySubscribers(result.newlyReadableTypes);
     },
-    openSettings: () => openSettings().catch(throwReadError),
+    openSettings: () => openSettings().catch(throwStoreError),
 
     querySamples: (metric, since, query) =>
       readMetric(metric, () => querySamples({ ...query, metric, packageName }, since)),
@@ -128,10 +131,8 @@ export function createHealthConnectStore(
       readMetric(getMetric('exercise_time'), async () =>
         queryWorkouts(since, await accessManager.getReadableTypes()),
       ),
-    getRevisions: (metrics) => callClient(() => getRevisions(metrics)),
+    getRevisions: (metrics) => getRevisions(metrics).catch(throwStoreError),
     clearRevisions: () => changeTracker.clearCursor(),
-    writeSample: (metric, measurement, metadata) =>
-      callClient(() => writeSamples(metric, [{ measurement, metadata }]), 'write'),
     writeSamples: (metric, writes) => callClient(() => writeSamples(metric, writes), 'write'),
     deleteSamples: (metric, syncIdentifiers) =>
       callClient(() => deleteSamples(metric, syncIdentifiers), 'write'),

@@ -44,8 +44,6 @@ export function createHealthKitStore({ clock }: { clock: Clock }): HealthStore {
     // HealthKit has no quota, and hides changes of read access, so every run reads every metric.
     getRevisions: async () => ({}),
     clearRevisions: async () => {},
-    writeSample: (metric, measurement, metadata) =>
-      writeSamples(metric, [{ measurement, metadata }]).catch(throwWriteError),
     writeSamples: (metric, writes) => writeSamples(metric, writes).catch(throwWriteError),
     deleteSamples: (metric, syncIdentifiers) =>
       deleteSamples(metric, syncIdentifiers).catch(throwStoreError),

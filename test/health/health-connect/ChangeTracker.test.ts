@@ -105,6 +105,14 @@ describe('a change of access', () => {
     expect(await getChangedKeys()).toEqual(['weight']);
   });
 
+  it('changes every revision when history access may have revealed older records', async () => {
+    const { store, getChangedKeys } = await startTracking();
+
+    await store.requestAccess({ includesHistory: true });
+
+    expect(await getChangedKeys()).toEqual(['steps', 'weight']);
+  });
+
   it('creates the new token before it reads the old one for the last time', async () => {
     const { store, changeAccess } = await startTracking();
 
@@ -193,10 +201,10 @@ describe('the stored token', () => {
     expect(await getChangedKeys(createHealthStore())).toEqual(['steps', 'weight']);
   });
 
-  it('is deleted by clearRevisions', async () => {
+  it('is deleted by clearRevisions, also when a request is still pending', async () => {
     const { store, storage } = await startTracking();
 
-    await store.clearRevisions();
+    await Promise.all([getRevisions(store), store.clearRevisions()]);
 
     expect([...storage.items.keys()]).toEqual([]);
   });

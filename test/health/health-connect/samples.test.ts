@@ -183,7 +183,7 @@ describe('queryLatestSample', () => {
 describe('the latest sample of another app, behind 5,000 own records', () => {
   const query = { excludesOwnSamples: true };
 
-  function setUpRecords() {
+  async function setUpRecords() {
     const fixture = setUpHealthConnect();
     const fake = new FakeHealthConnect();
     healthConnect.readRecords.mockImplementation((...parameters) =>
@@ -200,17 +200,18 @@ describe('the latest sample of another app, behind 5,000 own records', () => {
     for (let index = 1; index <= 5000; index += 1) {
       addWeight(72, NOON - index * MINUTE_MS, OWN_PACKAGE);
     }
+    await fixture.store.getRevisions([weight]);
     return { ...fixture, addWeight };
   }
 
   it('is found', async () => {
-    const { store } = setUpRecords();
+    const { store } = await setUpRecords();
 
     expect(await store.queryLatestSample(weight, query)).toMatchObject({ value: 71 });
   });
 
   it('takes two reads in the next process', async () => {
-    const { store, createHealthStore, addWeight } = setUpRecords();
+    const { store, createHealthStore, addWeight } = await setUpRecords();
     await store.queryLatestSample(weight, query);
     addWeight(72, NOON, OWN_PACKAGE);
     healthConnect.readRecords.mockClear();
@@ -220,7 +221,7 @@ describe('the latest sample of another app, behind 5,000 own records', () => {
   });
 
   it('is a backdated record that arrives after the search', async () => {
-    const { store, addWeight } = setUpRecords();
+    const { store, addWeight } = await setUpRecords();
     await store.queryLatestSample(weight, query);
 
     addWeight(70, NOON - 3000.5 * MINUTE_MS);
