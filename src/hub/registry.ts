@@ -105,8 +105,8 @@ export async function runWithSocket<Result>(
 }
 
 /**
- * Like `runWithSocket`, but returns null when no socket opens. Call it after an HTTP request has
- * succeeded: the hub is then behind a proxy that forwards no WebSocket.
+ * Like `runWithSocket`, but returns null when no socket opens. The caller also makes an HTTP
+ * request, which distinguishes an unreachable hub from a proxy that forwards no WebSocket.
  */
 export async function runWithSocketIfAvailable<Result>(
   client: HubClient,

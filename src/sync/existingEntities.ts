@@ -23,7 +23,7 @@ export interface ExistingEntities {
   blockedEntityIds: string[];
 }
 
-type HubDependencies = Pick<SyncDependencies, 'hub' | 'metricStore' | 'isAdministrator'>;
+type HubDependencies = Pick<SyncDependencies, 'hub' | 'metricStore'>;
 
 /** The hub's registry, and those of some entity IDs that have a statistic. */
 export interface HubRecords {
@@ -46,10 +46,12 @@ export function findForeignDevice(
 ): AppDevice | undefined {
   const foreignDevices = appDevices.filter((device) => !hub.deviceManager?.isOwnDevice(device));
   const usedIds = Object.values(entityIds);
+  // Names are compared by an ID that they give, because "Zoë" and "zoe" give the same IDs.
+  const sameNameDevice = foreignDevices.find(
+    ({ name }) => getDeviceEntityId(name, 'steps') === getDefaultEntityId('steps', personName),
+  );
   return (
-    foreignDevices.find(
-      ({ name }) => getDeviceEntityId(name, 'steps') === getDefaultEntityId('steps', personName),
-    ) ??
+    sameNameDevice ??
     foreignDevices.find(({ sensors }) => sensors.some(({ entityId }) => usedIds.includes(entityId)))
   );
 }
