@@ -64,7 +64,7 @@ function getNativeFields(pathspec: string, typeName: string) {
   if (!body) throw new Error(`${pathspec} does not declare ${typeName}`);
 
   const swiftBody = body.replace(/List<(\w+)>/g, '[$1]').replaceAll('Boolean', 'Bool');
-  const properties = [...swiftBody.matchAll(/(?:let|val) (\w+): ([\w[\]?]+)/g)];
+  const properties = [...swiftBody.matchAll(/(?:let|val|public var) (\w+): ([\w[\]?]+)/g)];
   return Object.fromEntries(properties.map(([, name, type]) => [name, type]));
 }
 

@@ -17,17 +17,17 @@ const STORAGE_KEY = 'vitalume.healthConnectChanges';
 /** A longer backlog costs more requests than a new token and a read of every metric. */
 const MAX_PAGE_COUNT = 50;
 
-/** The types whose future records are ignored until their time. A daily total includes them. */
-const TIME_FILTERED_TYPES = new Set(
+/** The types whose reading is their latest record that is not in the future, unlike a daily total. */
+const LATEST_TYPES = new Set(
   METRICS.filter(
     ({ key, aggregation }) => aggregation !== 'daily_sum' || key === 'exercise_time',
-  ).map(({ key }) => MAPPING_TABLE[key]?.recordType),
+  ).flatMap(({ key }) => MAPPING_TABLE[key]?.recordType ?? []),
 );
 
 const typeStateSchema = z.object({
   /** Unique, so that changes which are read again after a crash never restore an earlier value. */
   revision: z.string(),
-  /** No record of a time-filtered type ends after this time. */
+  /** No record ends after this time. It is kept only for `LATEST_TYPES`. */
   maxEndTime: z.number(),
   /** This app wrote every record that starts at or after this time. `null` when unknown. */
   ownOnlySince: z.number().nullable(),
@@ -115,6 +115,21 @@ export class ChangeTracker {
     });
   }
 
+  /** History access can reveal a latest record older than 30 days, which the token does not report. */
+  renewLatestTypes(): Promise<void> {
+    return this.enqueueTask(async () => {
+      this.cursor ??= await this.loadCursor();
+      for (const recordType of LATEST_TYPES) {
+        const typeState = this.cursor?.types[recordType];
+        if (!typeState) continue;
+        typeState.revision = this.dependencies.createUuid();
+        typeState.ownOnlySince = null;
+        this.unreportedTypes.add(recordType);
+      }
+      await this.saveCursor();
+    });
+  }
+
   clearCursor(): Promise<void> {
     return this.enqueueTask(async () => {
       this.cursor = null;
@@ -185,7 +200,7 @@ export class ChangeTracker {
       maxEndTime: 0,
       ownOnlySince: null,
     };
-    if (TIME_FILTERED_TYPES.has(recordType)) {
+    if (LATEST_TYPES.has(recordType)) {
       const { records } = await readNewestRecords(recordType, 1);
       if (records[0]) typeState.maxEndTime = parseRecordInterval(records[0]).endTime;
     }
@@ -222,9 +237,7 @@ export class ChangeTracker {
     for (const { record } of changes.upsertionChanges) {
       const typeState = types[record.recordType];
       if (!typeState) continue;
-      const endTime = TIME_FILTERED_TYPES.has(record.recordType)
-        ? parseRecordInterval(record).endTime
-        : 0;
+      const endTime = LATEST_TYPES.has(record.recordType) ? parseRecordInterval(record).endTime : 0;
       types[record.recordType] = {
         revision,
         maxEndTime: Math.max(typeState.maxEndTime, endTime),

@@ -115,8 +115,7 @@ export function createHealthConnectStore(
     hasBackgroundAccess: () => callClient(() => accessManager.hasBackgroundAccess()),
     async requestAccess(request) {
       const result = await callClient(() => accessManager.requestAccess(request));
-      // The changes token does not report the older records that history access reveals.
-      if (result.hasRequestedHistory) await changeTracker.clearCursor();
+      if (result.hasRequestedHistory) await changeTracker.renewLatestTypes();
       changePoller.notifySubscribers(result.newlyReadableTypes);
     },
     openSettings: () => openSettings().catch(throwStoreError),

@@ -105,12 +105,12 @@ describe('a change of access', () => {
     expect(await getChangedKeys()).toEqual(['weight']);
   });
 
-  it('changes every revision when history access may have revealed older records', async () => {
+  it('changes the revision of weight when history access may have revealed older records', async () => {
     const { store, getChangedKeys } = await startTracking();
 
     await store.requestAccess({ includesHistory: true });
 
-    expect(await getChangedKeys()).toEqual(['steps', 'weight']);
+    expect(await getChangedKeys()).toEqual(['weight']);
   });
 
   it('creates the new token before it reads the old one for the last time', async () => {
