@@ -44,8 +44,10 @@ export const HUB_ERROR_POLICIES = {
   banned: { ...PAUSED, action: 'retry' },
   /** The phone has no network interface. */
   offline: { ...NOT_SENT, action: 'retry' },
-  /** No saved address may be used on this network. */
-  awayFromHome: { ...NOT_SENT, action: 'addHomeNetwork' },
+  /** No saved address may be used on this network, or the local one does not reach the hub. */
+  awayFromHome: { ...NOT_SENT, triesNextAddress: true, action: 'addHomeNetwork' },
+  /** The saved address is plain http to a public host, which format 1 accepted. */
+  addressUnencrypted: { ...NOT_SENT, status: 'failed', action: 'openHubSettings' },
   /** The hub no longer has this phone's device. */
   deviceRemoved: { ...NOT_SENT, status: 'failed', action: 'openHubSettings' },
   /** Over plain http on a home network, another hub and a removed device give the same response. */
@@ -54,10 +56,15 @@ export const HUB_ERROR_POLICIES = {
   cancelled: { ...NOT_SENT, action: 'retry' },
   /** A timeout, a network error or a dropped connection. */
   unreachable: { ...NO_HUB_RESPONSE, endsRun: true, status: 'waiting', action: 'retry' },
+  /** The host name has no address. For a saved address the router reports `unreachable` instead. */
+  nameNotResolved: { ...NO_HUB_RESPONSE, endsRun: true, status: 'waiting', action: 'retry' },
+  certificateInvalid: { ...NO_HUB_RESPONSE, endsRun: true, action: 'retry' },
   /** Status 5xx, 408 or 429. */
   serverError: { ...NO_HUB_RESPONSE, action: 'retry' },
   /** A 4xx status from a proxy or a captive portal. */
   proxyRefused: { ...NO_HUB_RESPONSE, action: 'retry' },
+  /** A redirect, which the hub's API never sends. */
+  proxyLogin: { ...NO_HUB_RESPONSE, action: 'openHubSettings' },
   /** A successful status whose body is not the hub's JSON. */
   notAHub: { ...NO_HUB_RESPONSE, action: 'retry' },
   /** A push whose response does not confirm the state. */
@@ -100,6 +107,15 @@ export class HubError extends Error {
 export function requireHubError(error: unknown): HubError {
   if (error instanceof HubError) return error;
   throw error;
+}
+
+export function hasHubErrorCode(error: unknown, ...codes: HubErrorCode[]): boolean {
+  return error instanceof HubError && codes.includes(error.code);
+}
+
+/** Returns whether `error` can be a proxy's response to a route that it does not forward. */
+export function isBlockedByProxy(error: unknown): boolean {
+  return hasHubErrorCode(error, 'proxyRefused', 'proxyLogin', 'notAHub');
 }
 
 /** Rejects with `cancelled` when `signal` aborts, for work that cannot itself be cancelled. */

@@ -9,6 +9,7 @@ import {
   type HubEndpoint,
   type HubRequest,
   type HubResponse,
+  MISSING_ROUTE_BODY,
   parseResponse,
   sendHubRequest,
 } from './hubHttp';
@@ -49,9 +50,6 @@ export interface HubClient {
   openSocket(signal?: AbortSignal): Promise<HubSocket>;
   openStatisticsSession(signal?: AbortSignal): Promise<StatisticsSession>;
 }
-
-/** The hub's body for a route whose integration is not loaded. */
-const MISSING_ROUTE_BODY = '404: Not Found';
 
 const configSchema = z
   .object({ location_name: z.string(), time_zone: z.string() })
@@ -121,7 +119,7 @@ function parseStartTimes(response: HubResponse): number[] {
   );
 }
 
-export function createHubClient({ callHub }: HubRouter): HubClient {
+export function createHubClient({ callHub }: Pick<HubRouter, 'callHub'>): HubClient {
   /** Parses inside the call, so that a response that is not the hub's tries the next address. */
   function fetchResult<Result>(
     request: HubRequest,

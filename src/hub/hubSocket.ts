@@ -9,7 +9,7 @@ import {
 import { z } from 'zod';
 
 import { HubError, type HubErrorCode, runUntilAborted } from './HubError';
-import { DEFAULT_TIMEOUT_MS, type HubEndpoint, parseJsonOrText } from './hubHttp';
+import { DEFAULT_TIMEOUT_MS, getHeaderRecord, type HubEndpoint, parseJsonOrText } from './hubHttp';
 
 /** A command can carry a year of rows, about 600 kB, so it gets more time than a request. */
 const COMMAND_TIMEOUT_FACTOR = 3;
@@ -23,6 +23,13 @@ const CODES_BY_COMMAND_ERROR: Partial<Record<string, HubErrorCode>> = {
 const authMessageSchema = z.object({ type: z.string(), ha_version: z.string().default('') });
 const commandErrorSchema = z.object({ code: z.string() });
 
+/** React Native's constructor has a third parameter, which the DOM's type omits. */
+type NativeWebSocketClass = new (
+  url: string,
+  protocols: string[],
+  options: { headers: Record<string, string> },
+) => WebSocket;
+
 /** An authenticated WebSocket. It never reconnects: after a timeout or a drop, commands reject. */
 export interface HubSocket {
   sendCommand<Result>(command: MessageBase, resultSchema: z.ZodType<Result>): Promise<Result>;
@@ -35,11 +42,13 @@ export interface HubSocket {
  * `createSocket` hides the socket until the login ends, so a stalled login could not be closed.
  */
 function createAuthenticatedSocket(
-  { baseUrl, token }: HubEndpoint,
+  endpoint: HubEndpoint,
   signal: AbortSignal,
 ): Promise<HaWebSocket> {
   return new Promise((resolve, reject) => {
-    const socket = new WebSocket(`${baseUrl.replace(/^http/, 'ws')}/api/websocket`);
+    const url = `${endpoint.baseUrl.replace(/^http/, 'ws')}/api/websocket`;
+    const NativeWebSocket: NativeWebSocketClass = WebSocket;
+    const socket = new NativeWebSocket(url, [], { headers: getHeaderRecord(endpoint) });
 
     function handleMessage(event: MessageEvent<string>): void {
       const message = authMessageSchema.safeParse(parseJsonOrText(event.data)).data;
@@ -47,7 +56,7 @@ function createAuthenticatedSocket(
         // React Native on Android ignores `close` during the handshake and opens the socket anyway.
         socket.close();
       } else if (message?.type === MSG_TYPE_AUTH_REQUIRED) {
-        socket.send(JSON.stringify({ type: 'auth', access_token: token }));
+        socket.send(JSON.stringify({ type: 'auth', access_token: endpoint.token }));
       } else if (message?.type === MSG_TYPE_AUTH_OK) {
         socket.removeEventListener('message', handleMessage);
         resolve(Object.assign(socket, { haVersion: message.ha_version }));

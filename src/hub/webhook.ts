@@ -30,9 +30,6 @@ interface Challenge {
   responseSchema: z.ZodType;
 }
 
-/** Changes nothing on the hub, so its only effect is the challenge. */
-export const CHALLENGE_MESSAGE: WebhookMessage = { type: 'render_template', data: {} };
-
 const envelopeSchema = z.object({ encrypted_data: z.string() });
 
 /** Returns the base64 of `nonce` followed by the NaCl secretbox of `payload`'s JSON. */
@@ -115,4 +112,9 @@ export async function sendWebhookMessage<Result>(
     throw new HubError('notConfirmed', status);
   }
   return result.data;
+}
+
+/** Resolves when the peer proves that it holds the device's secret. It changes nothing on the hub. */
+export async function sendChallenge(webhook: Webhook, signal?: AbortSignal): Promise<void> {
+  await sendWebhookMessage(webhook, { type: 'render_template', data: {} }, z.unknown(), signal);
 }

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { isFeatureAllowed } from '@/billing/features';
 import { createDemoContext } from '@/demo/demoContext';
+import { type AddressVerifier, createAddressVerifier } from '@/hub/addressVerifier';
 import { createHubRouter, type SyncPause } from '@/hub/hubRouter';
 import type { Hub } from '@/hub/transport';
 import { createConnectedHub } from '@/hub/transports/connectedHub';
@@ -46,11 +47,16 @@ function getAppMode({ preferenceStore, connectionStore }: RuntimeDependencies): 
   return connection.isSetupComplete ? 'connected' : 'setup';
 }
 
-function createHub(dependencies: RuntimeDependencies, pause: SyncPause): Hub {
+function createHub(
+  dependencies: RuntimeDependencies,
+  addressVerifier: AddressVerifier,
+  pause: SyncPause,
+): Hub {
   const { connectionStore, networkMonitor, networkStore, clock, getRandomBytes } = dependencies;
   const router = createHubRouter({
     getConnection: () => connectionStore.getState().connection,
     networkMonitor,
+    addressVerifier,
     clock,
     pause,
     getRandomBytes,
@@ -70,6 +76,10 @@ function createHub(dependencies: RuntimeDependencies, pause: SyncPause): Hub {
 
 function createSyncServices(dependencies: RuntimeDependencies): SyncServices {
   const { entitlementStore, connectionStore, diagnostics, backgroundScheduler } = dependencies;
+  const addressVerifier = createAddressVerifier(
+    dependencies.networkMonitor,
+    dependencies.getRandomBytes,
+  );
   return {
     storage: dependencies.keyValueStorage,
     healthStore: dependencies.healthStore,
@@ -80,7 +90,7 @@ function createSyncServices(dependencies: RuntimeDependencies): SyncServices {
     getLocalizer: dependencies.localizerStore.getState,
     reportError: diagnostics.reportError,
     reportUnreadableKeys: diagnostics.reportUnreadableKeys,
-    createHub: (pause) => createHub(dependencies, pause),
+    createHub: (pause) => createHub(dependencies, addressVerifier, pause),
     runProtected: (work) => backgroundScheduler.runProtected(work),
     isAdministrator: () => connectionStore.getState().connection?.isAdministrator ?? false,
     isAllowed: (feature) => isFeatureAllowed(feature, entitlementStore.getState().pro),

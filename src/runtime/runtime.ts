@@ -6,6 +6,7 @@ import { createDisconnectActions, type DisconnectActions } from './disconnect';
 import { createPurchaseActions, type PurchaseActions } from './purchases';
 import { createRuntimeStores, refreshNetworkState, type RuntimeStores } from './runtimeStores';
 import type { Services } from './Services';
+import { startStoppedNotification } from './stoppedNotification';
 
 /** The whole app except its screens. */
 export interface Runtime
@@ -57,7 +58,7 @@ export function createRuntime(services: Services): Runtime {
     runAfterLoad('refreshEntitlement', runtime.refreshEntitlement);
   }
 
-  backgroundScheduler.defineTask(async () => {
+  async function runBackgroundSync(): Promise<void> {
     const context = await runtime.waitForContext();
     const isEnabled = stores.preferenceStore.getState().backgroundEnabled;
     if (context.mode !== 'connected' || !isEnabled) return;
@@ -68,6 +69,16 @@ export function createRuntime(services: Services): Runtime {
     // The OS can end the process after the task, which would interrupt an import or a command.
     await context.waitUntilIdle();
     await runtime.waitForWatchSnapshot();
+  }
+
+  startStoppedNotification(dependencies, contextManager);
+  backgroundScheduler.defineTask(async () => {
+    try {
+      await runBackgroundSync();
+    } catch (error) {
+      stores.diagnostics.reportError(error, 'runBackgroundSync');
+      throw error;
+    }
   });
   networkMonitor.subscribeToChanges(refreshNetwork);
   billing.subscribeToChanges(() => runAfterLoad('readOwnership', runtime.readOwnership));

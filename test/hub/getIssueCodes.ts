@@ -1,5 +1,5 @@
 import type { z } from 'zod';
 
-export function getIssueCodes(schema: z.ZodType, input: string) {
+export function getIssueCodes(schema: z.ZodType, input: unknown) {
   return schema.safeParse(input).error?.issues.map((issue) => issue.message) ?? [];
 }

@@ -1,39 +1,52 @@
+import { openSettings } from 'expo-linking';
 import Cloud from 'lucide-react-native/icons/cloud';
+import Router from 'lucide-react-native/icons/router';
 import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
+import { Platform } from 'react-native';
 
+import { Banner } from '@/components/core/Banner';
 import { SegmentedControl } from '@/components/core/SegmentedControl';
-import { TextField } from '@/components/core/TextField';
 import { useLocalizer } from '@/data/runtime';
 import type { ConnectionKind } from '@/hub/hubAddress';
+import { hasHubErrorCode } from '@/hub/HubError';
+import { useErrorToast } from '@/screens/shared/userActions';
 
-import type { ConnectFieldProps } from './ConnectFieldProps';
+import { ConnectField } from './ConnectField';
+import type { ConnectForm } from './connectForm';
 
 const EXAMPLE_URLS: Record<ConnectionKind, string> = {
   local: 'http://homeassistant.local:8123',
   remote: 'https://example.ui.nabu.casa',
 };
 
-/** The connection type and the hub URL. */
-export function AddressFields({ form, ...fieldProps }: ConnectFieldProps): ReactElement {
+/** iOS fails a LAN request while its Local Network prompt is open, and after the user declines. */
+function LocalNetworkHint({ onRetry }: { onRetry: () => void }): ReactElement | null {
   const { translate } = useLocalizer();
-  const { control, trigger } = form;
-  const { value: kind, onChange: setKind } = useController({
-    control,
-    name: 'kind',
-    rules: { deps: 'baseUrl' },
-  }).field;
-  const {
-    field: { ref, value, onChange },
-    fieldState,
-  } = useController({ control, name: 'baseUrl' });
+  const showErrorOnFailure = useErrorToast();
+  if (Platform.OS === 'android') return null;
 
-  function handleChangeText(text: string): void {
-    onChange(text);
-    // The form revalidates only after a submit, but `TokenHelp` can report an error before one.
-    if (fieldState.invalid) void trigger('baseUrl');
-  }
+  return (
+    <Banner
+      tone="info"
+      icon={Router}
+      title={translate('connect.localNetwork.title')}
+      description={translate('connect.localNetwork.description')}
+      action={{ label: translate('common.tryAgain'), onPress: onRetry }}
+      secondaryAction={{
+        label: translate('common.openSettings'),
+        onPress: () => showErrorOnFailure(openSettings()),
+      }}
+    />
+  );
+}
+
+/** The connection type and the hub URL. */
+export function AddressFields({ form }: { form: ConnectForm }): ReactElement {
+  const { translate } = useLocalizer();
+  const kind = useWatch({ control: form.fields.control, name: 'kind' });
+  const isUnreachable = hasHubErrorCode(form.submitError, 'unreachable', 'nameNotResolved');
 
   return (
     <>
@@ -44,21 +57,21 @@ export function AddressFields({ form, ...fieldProps }: ConnectFieldProps): React
           { value: 'remote', label: translate('connect.kind.remote'), icon: Cloud },
         ]}
         value={kind}
-        onChange={setKind}
+        onChange={form.selectKind}
       />
-      <TextField
-        {...fieldProps}
+      <ConnectField
         isMono
-        ref={ref}
+        form={form}
+        name="baseUrl"
         label={translate('connect.urlLabel')}
         placeholder={EXAMPLE_URLS[kind]}
-        value={value}
         inputMode="url"
         autoComplete="off"
         enterKeyHint="next"
         submitBehavior="submit"
-        onChangeText={handleChangeText}
+        onSubmitEditing={() => form.fields.setFocus(form.step === 'token' ? 'token' : 'username')}
       />
+      {kind === 'local' && isUnreachable && <LocalNetworkHint onRetry={form.submitForm} />}
     </>
   );
 }

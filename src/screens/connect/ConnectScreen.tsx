@@ -6,70 +6,107 @@ import { Button } from '@/components/core/Button';
 import { IconCaption } from '@/components/core/IconCaption';
 import { PageTitle } from '@/components/layout/PageTitle';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
-import { useConnection } from '@/data/connection';
-import { useLocalizer, useRuntime } from '@/data/runtime';
+import { useConnection, useGetConnection } from '@/data/connection';
+import { useAppMode, useLocalizer } from '@/data/runtime';
+import { DiscardGuard } from '@/screens/shared/discard';
+import { BackHeader, SetupHeader } from '@/screens/shared/headers';
 import { useGoBack } from '@/screens/shared/navigation';
 
 import { AddressFields } from './AddressFields';
-import { ConnectHeader } from './ConnectHeader';
-import { describeFieldErrors } from './describeFieldErrors';
-import { DiscardGuard } from './DiscardGuard';
-import { LocalNetworkHint } from './LocalNetworkHint';
-import { TokenField } from './TokenField';
-import { TokenHelp } from './TokenHelp';
-import { useConnectForm } from './useConnectForm';
+import { AdvancedFields } from './AdvancedFields';
+import { type ConnectForm, useConnectForm } from './connectForm';
+import { CodeFields, PasswordFields } from './SignInFields';
+import { TokenFields } from './TokenFields';
 
-/** Makes a first connection or edits the saved one. `?focus=token` asks for a new token. */
+function ConnectHeader({
+  form,
+  isEditing,
+}: {
+  form: ConnectForm;
+  isEditing: boolean;
+}): ReactElement {
+  const { translate } = useLocalizer();
+  const mode = useAppMode();
+  const router = useRouter();
+  const goBack = useGoBack();
+
+  function handleBack(): void {
+    if (form.step === 'code') form.selectStep('password');
+    // During setup, Welcome is not on the stack after a relaunch or after demo mode.
+    else if (mode === 'setup') router.dismissTo('/welcome');
+    else goBack();
+  }
+
+  return isEditing ? (
+    <BackHeader backAction={{ label: translate('common.back'), onPress: handleBack }} />
+  ) : (
+    <SetupHeader currentStep={1} onBack={handleBack} />
+  );
+}
+
+function ConnectFooter({ form }: { form: ConnectForm }): ReactElement {
+  const { translate } = useLocalizer();
+  const { step, isSubmitting, submitForm } = form;
+  const testLabel = translate(isSubmitting ? 'connect.testing' : 'connect.test');
+  const signInLabel = translate(`connect.signIn.${isSubmitting ? 'submitting' : 'submit'}`);
+
+  return (
+    <>
+      <IconCaption
+        isCentered
+        icon={ShieldCheck}
+        text={translate(step === 'token' ? 'connect.keychainNote' : 'connect.signIn.privacyNote')}
+      />
+      <Button
+        label={step === 'token' ? testLabel : signInLabel}
+        isLoading={isSubmitting}
+        onPress={submitForm}
+      />
+    </>
+  );
+}
+
+/**
+ * Makes a first connection or edits the saved one. `?kind=` selects the address to edit, and
+ * `?focus=token` asks for a new token.
+ */
 export function ConnectScreen(): ReactElement {
   const { translate } = useLocalizer();
   const router = useRouter();
-  const { connectionStore } = useRuntime();
   const goBack = useGoBack();
+  const getConnection = useGetConnection();
   const isEditing = useConnection()?.isSetupComplete ?? false;
-  const isReplacingToken = useLocalSearchParams().focus === 'token';
-  const { form, isTesting, testError, submitForm } = useConnectForm({
+  const { kind, focus } = useLocalSearchParams();
+  const isReplacingToken = focus === 'token';
+  const form = useConnectForm({
+    initialKind: kind === 'local' || kind === 'remote' ? kind : undefined,
     isReplacingToken,
     onConnected() {
-      if (connectionStore.getState().connection?.isSetupComplete) goBack();
+      if (getConnection()?.isSetupComplete) goBack();
       else router.navigate('/permissions');
     },
   });
-  const errors = describeFieldErrors(form.formState.errors, testError, translate);
 
   return (
     <ScrollScreen
-      header={<ConnectHeader isEditing={isEditing} />}
-      overlay={<DiscardGuard hasUnsavedInput={form.formState.isDirty} />}
-      footer={
-        <>
-          <IconCaption isCentered icon={ShieldCheck} text={translate('connect.keychainNote')} />
-          <Button
-            label={translate(isTesting ? 'connect.testing' : 'connect.test')}
-            isLoading={isTesting}
-            onPress={submitForm}
-          />
-        </>
-      }
+      header={<ConnectHeader form={form} isEditing={isEditing} />}
+      overlay={<DiscardGuard hasUnsavedInput={form.hasUnsavedInput} />}
+      footer={<ConnectFooter form={form} />}
     >
-      <PageTitle
-        title={translate(isEditing ? 'connect.editTitle' : 'connect.title')}
-        description={translate(isEditing ? 'connect.editDescription' : 'connect.description')}
-      />
-      <AddressFields
-        form={form}
-        error={errors.baseUrl}
-        readOnly={isTesting}
-        onSubmitEditing={() => form.setFocus('token')}
-      />
-      <LocalNetworkHint kind={form.getValues('kind')} testError={testError} onRetry={submitForm} />
-      <TokenField
-        form={form}
-        error={errors.token}
-        readOnly={isTesting}
-        autoFocus={isReplacingToken}
-        onSubmitEditing={submitForm}
-      />
-      <TokenHelp form={form} />
+      {form.step === 'code' ? (
+        <CodeFields form={form} />
+      ) : (
+        <>
+          <PageTitle
+            title={translate(isEditing ? 'connect.editTitle' : 'connect.title')}
+            description={translate(isEditing ? 'connect.editDescription' : 'connect.description')}
+          />
+          <AddressFields form={form} />
+          {form.step === 'token' && <TokenFields form={form} autoFocus={isReplacingToken} />}
+          {form.step === 'password' && <PasswordFields form={form} />}
+          <AdvancedFields form={form} />
+        </>
+      )}
     </ScrollScreen>
   );
 }

@@ -3,30 +3,29 @@ import Trash from 'lucide-react-native/icons/trash';
 import Wifi from 'lucide-react-native/icons/wifi';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import { IconButton } from '@/components/core/IconButton';
 import { ListGroup } from '@/components/core/ListGroup';
 import { ListRow } from '@/components/core/ListRow';
 import { Footnote, Section } from '@/components/layout/Section';
-import { useLocalizer, useRuntime } from '@/data/runtime';
+import { useConnectionActions, useWifiSubnet } from '@/data/connection';
+import { useLocalizer } from '@/data/runtime';
 import type { Connection } from '@/hub/connection';
-import { getWifiSubnet, requiresHomeNetwork } from '@/hub/routes';
+import { usesHomeNetworks } from '@/hub/routes';
 import { useErrorToast } from '@/screens/shared/userActions';
 
-/** Renders nothing for a connection whose only address is used on every network. */
+/** Renders nothing for a connection whose addresses are allowed on every network. */
 export function HomeNetworkSection({
   connection,
 }: {
   connection: Connection;
 }): ReactElement | null {
   const { translate } = useLocalizer();
-  const { networkStore, addHomeNetwork, removeHomeNetwork } = useRuntime();
-  const currentSubnet = useStore(networkStore, getWifiSubnet);
+  const { addHomeNetwork, removeHomeNetwork } = useConnectionActions();
+  const currentSubnet = useWifiSubnet();
   const showErrorOnFailure = useErrorToast();
-  const { baseUrl, remoteUrl, homeSubnets } = connection;
-  const isUnencrypted = requiresHomeNetwork(baseUrl);
-  if (!isUnencrypted && remoteUrl === null) return null;
+  const { homeSubnets } = connection;
+  if (!usesHomeNetworks(connection)) return null;
 
   return (
     <Section title={translate('hubSettings.networks.title')}>
@@ -70,11 +69,7 @@ export function HomeNetworkSection({
           />
         )}
       </ListGroup>
-      <Footnote
-        text={translate(
-          `hubSettings.networks.${isUnencrypted ? 'unencryptedNote' : 'encryptedNote'}`,
-        )}
-      />
+      <Footnote text={translate('hubSettings.networks.note')} />
     </Section>
   );
 }

@@ -1,16 +1,16 @@
 import UserRound from 'lucide-react-native/icons/user-round';
 import { type ReactElement, useState } from 'react';
-import { useStore } from 'zustand';
 
 import { Card } from '@/components/core/Card';
 import { ListRow } from '@/components/core/ListRow';
 import { Footnote, Section } from '@/components/layout/Section';
-import { useLocalizer, useSyncContext } from '@/data/runtime';
+import { usePersonName } from '@/data/automations';
+import { useLocalizer } from '@/data/runtime';
 import { PersonNameSheet } from '@/screens/household/PersonNameSheet';
 
 export function HouseholdSection(): ReactElement {
   const { translate } = useLocalizer();
-  const personName = useStore(useSyncContext().metricStore, (state) => state.personName);
+  const personName = usePersonName();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   return (

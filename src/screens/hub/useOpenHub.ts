@@ -1,23 +1,29 @@
 import { openURL } from 'expo-linking';
 
 import { useShowToast } from '@/components/core/Toast';
+import { useConnectionActions } from '@/data/connection';
 import { useLocalizer } from '@/data/runtime';
+import { requireHubError } from '@/hub/HubError';
+import { describeHubError } from '@/screens/shared/describeHubError';
 import { useErrorToast } from '@/screens/shared/userActions';
 
-import { useActiveRoute } from './useActiveRoute';
-
 /**
- * Returns a function that opens the hub in the browser. It follows the home network rules, because
- * the browser gives its stored login to any machine that answers at the hub's address.
+ * Returns a function that opens the hub's page at `path` in the browser. The address is verified
+ * first, because the browser gives its stored login to any host that responds there.
  */
 export function useOpenHub(): (path?: string) => void {
   const { translate } = useLocalizer();
-  const route = useActiveRoute();
+  const { findHubUrl } = useConnectionActions();
   const showToast = useShowToast();
   const showErrorOnFailure = useErrorToast();
 
-  return (path = '') => {
-    if (route) showErrorOnFailure(openURL(route.baseUrl + path));
-    else showToast({ message: translate('hubError.awayFromHome.hint') });
-  };
+  async function openPage(path: string): Promise<void> {
+    try {
+      await openURL((await findHubUrl()) + path);
+    } catch (error) {
+      showToast({ message: describeHubError(requireHubError(error), translate).title });
+    }
+  }
+
+  return (path = '') => showErrorOnFailure(openPage(path));
 }

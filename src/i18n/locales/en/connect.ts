@@ -15,6 +15,39 @@ export const connect = {
   testing: 'Testing…',
   testSaves: 'A successful test also saves the connection.',
   keychainNote: 'Stored only in this phone’s keychain',
+  savedTokenRejectedHint:
+    'Check that this is the same hub, and that its user is not limited to the local network.',
+  signIn: {
+    select: 'Sign in instead',
+    selectToken: 'Use a token instead',
+    usernameLabel: 'User name',
+    passwordLabel: 'Password',
+    passwordNote: 'Your Home Assistant login. Vitalume uses it once to create its own token.',
+    showPassword: 'Show password',
+    hidePassword: 'Hide password',
+    privacyNote: 'Your password is never stored',
+    submit: 'Sign in',
+    submitting: 'Signing in…',
+  },
+  code: {
+    title: 'Enter your code',
+    description: 'Your Home Assistant account uses two-step sign-in.',
+    label: 'Authenticator code',
+    note: 'The 6 digits in your authenticator app, or in the notification from your hub.',
+  },
+  headers: {
+    advanced: 'Advanced',
+    title: 'Custom headers',
+    count: { one: '{{count}} custom header', other: '{{count}} custom headers' },
+    description:
+      'For a proxy such as Cloudflare Access. Headers are kept in the keychain and sent only to this https address.',
+    nameLabel: 'Header {{number}} name',
+    valueLabel: 'Header {{number}} value',
+    showValue: 'Show value',
+    hideValue: 'Hide value',
+    add: 'Add header',
+    remove: 'Remove header {{number}}',
+  },
   errors: {
     urlEmpty: {
       title: 'Enter your hub’s URL',
@@ -26,8 +59,59 @@ export const connect = {
     },
     urlNeedsHttps: {
       title: 'Remote cloud needs https',
-      hint: 'Use an https address, or choose Local for a hub on your own network.',
+      hint: 'Use an https or Tailscale address, or choose Local for a hub on your own network.',
     },
+    urlUnencrypted: {
+      title: 'This address needs https',
+      hint: 'With http, your token would cross the internet unencrypted.',
+    },
+    wifiRequired: {
+      title: 'This http address works only on your home Wi-Fi',
+      hint: 'Join that network, or use https.',
+    },
+    subPath: {
+      title: 'Home Assistant can’t run under a path',
+      hint: 'Give it a host name of its own in your proxy, such as ha.example.com.',
+    },
+    headersNeedHttps: {
+      title: 'Custom headers need https',
+      hint: 'Use an https address, or remove the headers under Advanced.',
+    },
+    headerNameInvalid: {
+      title: 'This is not a header name',
+      hint: 'Use letters, digits and hyphens, without spaces.',
+    },
+    headerNameReserved: {
+      title: 'Vitalume sets this header itself',
+      hint: 'Have your proxy read a header with another name.',
+    },
+    headerNameRepeated: { title: 'This header is already listed', hint: 'Remove one of the two.' },
+    headerValueEmpty: {
+      title: 'Enter the header’s value',
+      hint: 'Copy it from your proxy’s settings.',
+    },
+    headerValueInvalid: {
+      title: 'This value has invalid characters',
+      hint: 'Copy it again, as one line without accents.',
+    },
+    usernameEmpty: { title: 'Enter your user name', hint: 'Use the one for Home Assistant.' },
+    passwordEmpty: { title: 'Enter your password', hint: 'Use the one for Home Assistant.' },
+    loginRejected: {
+      title: 'Wrong user name or password',
+      hint: 'Check both. Your hub may block this phone after several wrong tries.',
+    },
+    loginBlocked: {
+      title: 'This user can’t sign in here',
+      hint: 'The user is deactivated, or limited to the local network.',
+    },
+    loginExpired: { title: 'The sign-in has expired', hint: 'Sign in again to enter a new code.' },
+    signInUnavailable: {
+      title: 'This address offers no password sign-in',
+      hint: 'Use a token instead.',
+    },
+    codeInvalid: { title: 'Enter all 6 digits', hint: 'Your authenticator app shows them.' },
+    codeRejected: { title: 'Wrong code', hint: 'Wait for the next code, then try again.' },
+    tooManyCodes: { title: 'Too many wrong codes', hint: 'Sign in again to enter a new code.' },
     tokenEmpty: { title: 'Enter a token', hint: 'The steps below show where to create one.' },
     tokenInvalidCharacters: {
       title: 'This token has invalid characters',
@@ -43,13 +127,6 @@ export const connect = {
     openProfile: 'Open your profile in Home Assistant',
     chooseSecurity: 'Choose the Security tab',
     createToken: 'Create a long-lived access token',
-    administratorNote: 'The token must come from an administrator.',
     link: 'Open the Security tab',
-  },
-  discard: {
-    title: 'Discard what you entered?',
-    description: 'The connection is saved only after a successful test.',
-    confirm: 'Discard',
-    cancel: 'Keep editing',
   },
 } as const;

@@ -25,6 +25,26 @@ export const hubError = {
     hint: 'Join your home Wi-Fi, or add a remote address in Settings.',
     reply: 'You’re away from home. Join your home Wi-Fi or add a remote address.',
   },
+  addressUnencrypted: {
+    title: 'Your hub’s address is not encrypted',
+    hint: 'Vitalume sends nothing over the internet without https. Change the address.',
+    reply: 'Your hub’s address isn’t encrypted. Change it in Vitalume on your phone.',
+  },
+  nameNotResolved: {
+    title: 'No hub with this name was found',
+    hint: 'Check the spelling and your Wi-Fi, or use the hub’s IP address.',
+    reply: 'Vitalume can’t find your hub’s address.',
+  },
+  certificateInvalid: {
+    title: 'Your hub’s certificate is not trusted',
+    hint: 'Use the name that it was issued for, renew it, or install its authority on this phone.',
+    reply: 'Your phone doesn’t trust your hub’s certificate.',
+  },
+  proxyLogin: {
+    title: 'A proxy is asking for a login',
+    hint: 'Add its access headers under Advanced, or let it pass requests to /api.',
+    reply: 'A proxy in front of your hub is asking for a login.',
+  },
   deviceRemoved: {
     title: 'This phone was removed from your hub',
     hint: 'Register it again to keep syncing.',
@@ -77,7 +97,7 @@ export const hubError = {
   },
   proxyRefused: {
     title: 'A proxy refused the request',
-    hint: 'Check the proxy or Wi-Fi login in front of your hub.',
+    hint: 'Check the Wi-Fi login, or the proxy in front of your hub and the headers it needs.',
     reply: 'A proxy in front of your hub refused the request.',
   },
   notConfirmed: {

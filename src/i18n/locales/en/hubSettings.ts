@@ -10,36 +10,35 @@ export const hubSettings = {
     unreachable: 'Unreachable',
     awayFromHome: 'Away from home',
     offline: 'Offline',
-    paused: 'Paused',
+    failed: 'Not syncing',
+    demo: 'Paused',
   },
-  advice: {
-    unauthorized: 'Syncing is paused. Create a new token in Home Assistant and enter it here.',
-    awayFromHome: 'Readings wait on this phone until you are home or add a remote address.',
-    offline: 'Readings wait on this phone until it has a network.',
-    paused: 'Nothing is sent to your hub while demo mode is on.',
-  },
-  updateToken: 'Update token',
+  demoNote: 'Nothing is sent to your hub while demo mode is on.',
   addresses: {
     title: 'Connection',
-    local: 'Local address',
-    remote: 'Remote address',
     inUse: 'In use',
-    addRemote: 'Add a remote address',
-    addRemoteHint: 'Keep syncing away from home',
-  },
-  remote: {
-    description: 'Used away from home, on mobile data, and when the local address does not answer.',
-    field: 'Remote URL',
-    helper: 'Your Home Assistant Cloud address, or your own https address. It receives your token.',
-    submit: 'Test and save',
-    remove: 'Remove remote address',
-    unauthorizedHint:
-      'Check that this is the same hub, and that its user is not limited to the local network.',
-    issues: {
-      urlEmpty: 'Enter the remote address',
-      urlInvalid: 'This is not a valid address',
-      urlNeedsHttps: 'A remote address must start with https://',
+    local: {
+      title: 'Local address',
+      add: 'Add a local address',
+      addHint: 'Sync at home without the internet',
+      remove: 'Remove local address',
     },
+    remote: {
+      title: 'Remote address',
+      add: 'Add a remote address',
+      addHint: 'Keep syncing away from home',
+      remove: 'Remove remote address',
+    },
+    removal: {
+      title: 'Remove this address?',
+      description: 'Vitalume will reach your hub only at its other address.',
+      confirm: 'Remove',
+    },
+  },
+  account: {
+    title: 'Signed in as {{userName}}',
+    administrator: 'Administrator',
+    member: 'Not an administrator',
   },
   networks: {
     title: 'Home networks',
@@ -49,44 +48,12 @@ export const hubSettings = {
     emptyHint: 'Join your home Wi-Fi, then add it here.',
     add: 'This is my home network',
     remove: 'Remove {{subnet}}',
-    encryptedNote: 'On these networks Vitalume tries your local address first.',
-    unencryptedNote:
-      'Your local address is not encrypted, so Vitalume uses it on no other Wi-Fi. Two networks with the same address range look alike; an https address avoids that risk.',
+    note: 'Your local address is not encrypted, so Vitalume uses it only on these Wi-Fi networks. Two networks with the same address range look alike; an https address avoids that risk.',
   },
   household: {
     title: 'Household',
     name: 'Your name',
     noName: 'None',
     note: 'A name keeps your sensors apart from those of other phones on this hub.',
-  },
-  dashboard: {
-    title: 'Dashboard',
-    sensorCount: {
-      one: '{{count}} sensor is on your hub',
-      other: '{{count}} sensors are on your hub',
-    },
-    heading: 'See your health at home',
-    description: 'Get a ready-made Home Assistant dashboard of the metrics you push.',
-    noMetrics: 'The dashboard would be empty. Turn on a metric first.',
-    copy: 'Copy dashboard',
-    open: 'Open Home Assistant',
-    dismiss: 'Dismiss',
-    copied: 'Dashboard copied',
-    steps: {
-      create: {
-        title: 'Create a dashboard',
-        hint: 'In Home Assistant, open Settings, then Dashboards, and add a new dashboard from scratch.',
-      },
-      edit: {
-        title: 'Open its editor',
-        hint: 'Open the new dashboard, tap the pencil, and choose “Raw configuration editor” from the menu.',
-      },
-      paste: {
-        title: 'Paste and save',
-        hint: 'Replace all the text in the editor with what you just copied.',
-      },
-    },
-    viewTitle: 'Health',
-    personalViewTitle: 'Health ({{personName}})',
   },
 } as const;

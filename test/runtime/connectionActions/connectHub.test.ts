@@ -1,5 +1,6 @@
-import { ADMIN_TOKEN } from '../../dev/hub/tokens';
-import { app, hub } from '../support/testAppFixture';
+import { ADMIN_TOKEN, NON_ADMIN_TOKEN } from '../../../dev/hub/tokens';
+import { app, hub } from '../../support/testAppFixture';
+import { getConnection } from './addressFixture';
 
 function connectWithToken(token: string) {
   return app.runtime.connectHub({ kind: 'local', baseUrl: hub.url, token });
@@ -55,6 +56,61 @@ it('keeps the URL and the token out of unencrypted storage, also after a failed 
   expect(
     [new URL(hub.url).host, ADMIN_TOKEN].filter((secret) => storedText.includes(secret)),
   ).toEqual([]);
+});
+
+it('saves the origin of a pasted page and the token of a pasted header', async () => {
+  const baseUrl = ` ${new URL(hub.url).host}/lovelace/0 `;
+
+  await app.runtime.connectHub({ kind: 'local', baseUrl, token: `Bearer ${ADMIN_TOKEN}\n` });
+
+  expect(getConnection()).toMatchObject({ baseUrl: hub.url, token: ADMIN_TOKEN });
+});
+
+it('sends no token to an address that redirects', async () => {
+  hub.setRedirect(`${hub.url}/login`);
+
+  await expect(connectWithToken(ADMIN_TOKEN)).rejects.toMatchObject({ code: 'proxyLogin' });
+
+  expect(JSON.stringify(hub.requests)).not.toContain(ADMIN_TOKEN);
+});
+
+it('causes no failed login in three tests by a user who is not an administrator', async () => {
+  for (let testIndex = 0; testIndex < 3; testIndex++) await connectWithToken(NON_ADMIN_TOKEN);
+
+  expect(hub.getFailedLoginCount()).toBe(0);
+});
+
+describe.each([401, 403, 404, 405])('behind a proxy that returns %i for other routes', (status) => {
+  beforeEach(async () => {
+    hub.setBlockedRouteStatus(status);
+    app.addSample('steps', 500);
+    await app.connectHub(['steps']);
+  });
+
+  it('pushes', () => {
+    expect(app.getHubState('steps')).toBe('500');
+  });
+
+  it('is up to date', () => {
+    expect(app.getStatus().code).toBe('upToDate');
+  });
+
+  it('restores a state that the hub lost', async () => {
+    hub.restart();
+
+    await app.runSync('foreground');
+
+    expect(app.getHubState('steps')).toBe('500');
+  });
+
+  it('pulls', async () => {
+    hub.setEntity('sensor.scale_weight', '70.9', undefined, app.clock.getTime());
+    await app.buyPro();
+
+    await app.saveBinding();
+
+    expect(app.healthStore.getWrittenSamples()).toMatchObject([{ value: 70.9 }]);
+  });
 });
 
 describe('with another address and another token', () => {

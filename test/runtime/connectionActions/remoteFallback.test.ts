@@ -2,9 +2,9 @@ import { MINUTE_MS, SECOND_MS } from '@/time/durations';
 
 import { app, hub } from '../../support/testAppFixture';
 import { waitUntil } from '../../support/waitUntil';
-import { addRemoteAddress, joinNetwork, LOCAL_URL, pushSteps, remoteHub } from './routingFixture';
+import { joinNetwork, LOCAL_URL, pushSteps, setUpBothAddresses } from './addressFixture';
 
-jest.mock('@/hub/hubHttp');
+const { remoteHub, addRemoteAddress } = setUpBothAddresses();
 
 function getRequestCounts() {
   return { local: hub.requests.length, remote: remoteHub.requests.length };
@@ -20,15 +20,15 @@ beforeEach(async () => {
 });
 
 it.each([
-  ['homeWifi', { local: 1, remote: 0 }],
-  ['otherWifi', { local: 0, remote: 1 }],
-  ['cellular', { local: 0, remote: 1 }],
-] as const)('on %s sends the request counts %j', async (networkName, expected) => {
+  ['homeWifi', 'local'],
+  ['otherWifi', 'remote'],
+  ['cellular', 'remote'],
+] as const)('on %s uses the %s address', async (networkName, expectedKind) => {
   await joinNetwork(networkName);
 
   await pushSteps(500);
 
-  expect(getRequestCounts()).toEqual(expected);
+  expect(getActiveRoute()).toBe(expectedKind);
 });
 
 it.each([
@@ -71,7 +71,7 @@ describe('after the local address failed', () => {
     expect(getActiveRoute()).toBe(expected);
   });
 
-  it('returns to it at once when the remote address fails', async () => {
+  it('returns to it immediately when the remote address fails', async () => {
     remoteHub.setConnectionDropped(true);
 
     await pushSteps(500);

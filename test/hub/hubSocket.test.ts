@@ -44,6 +44,15 @@ describe('login', () => {
     await expect(openSocket()).rejects.toMatchObject({ code: 'unreachable' });
   });
 
+  it('sends the custom headers with the handshake', async () => {
+    const headers = [{ name: 'CF-Access-Client-Id', value: 'client' }];
+
+    const socket = await openHubSocket({ baseUrl: hub.url, token: ADMIN_TOKEN, headers });
+    socket.close();
+
+    expect(hub.requests).toMatchObject([{ headers: { 'cf-access-client-id': 'client' } }]);
+  });
+
   it('times out after 10 s', async () => {
     hub.holdRequests();
     const socketPromise = openSocket();
@@ -96,7 +105,7 @@ describe('commands', () => {
   it('accepts a command after a refused one', async () => {
     const socket = await openSocket();
     hub.setRecorderEnabled(false);
-    await Promise.allSettled([socket.sendCommand()]);
+    await socket.sendCommand().catch(() => undefined);
     hub.setRecorderEnabled(true);
 
     expect(await socket.sendCommand()).toBeNull();
