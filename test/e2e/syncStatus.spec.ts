@@ -64,17 +64,18 @@ test.describe('after another phone overwrites a sensor', () => {
     await expect(page.getByText('Your home is up to date')).toBeVisible();
     hub.setEntity('sensor.health_weight', '58.2', { push_id: 'other-phone.1' });
     await page.getByRole('button', { name: 'Sync now' }).click();
+    await page.getByRole('button', { name: 'Choose what to do' }).click();
   });
 
   test('restores the value on "They’re mine"', async ({ page, hub }) => {
-    await page.getByRole('button', { name: 'They’re mine' }).click();
+    await page.getByRole('button', { name: 'Yes, they’re mine' }).click();
 
     await expect(page.getByText('Your home is up to date')).toBeVisible();
     expect(hub.getEntity('sensor.health_weight')?.state).toBe('71.4');
   });
 
   test('pushes to a separate sensor after "Add my name"', async ({ page, hub }) => {
-    await page.getByRole('button', { name: 'Add my name' }).click();
+    await page.getByRole('button', { name: 'No, add my name' }).click();
     await new OnboardingDriver(page).submitName('Anna');
 
     await expect.poll(() => hub.getEntity('sensor.health_anna_weight')?.state).toBe('71.4');

@@ -1,10 +1,9 @@
 import { type Href, useRouter } from 'expo-router';
 
 import type { Action } from '@/components/core/PressableScale';
-import { useShowToast } from '@/components/core/Toast';
 import { useSetDemoMode } from '@/data/app';
-import { useConnection } from '@/data/connection';
-import { useLocalizer, useRuntime } from '@/data/runtime';
+import { useCanAddHomeNetwork, useConnection, useConnectionActions } from '@/data/connection';
+import { useLocalizer } from '@/data/runtime';
 import { useSyncStatusValue } from '@/data/syncStatus';
 import { useOpenPaywall } from '@/screens/shared/proGate';
 import { useManualSync } from '@/screens/shared/syncActions';
@@ -15,18 +14,14 @@ import type { StatusActionName } from './statusText';
 /** Returns the action named `actionName`, or null for none. */
 export function useStatusAction(actionName: StatusActionName | null): Action | null {
   const { translate } = useLocalizer();
-  const { addHomeNetwork } = useRuntime();
+  const { addHomeNetwork } = useConnectionActions();
+  const canAddHomeNetwork = useCanAddHomeNetwork();
   const router = useRouter();
   const metricKey = useSyncStatusValue((status) => status.metricKeys[0]);
   const openPaywall = useOpenPaywall();
   const runManualSync = useManualSync();
   const openHealthSettings = useOpenHealthSettings();
   const showErrorOnFailure = useErrorToast();
-  const showToast = useShowToast();
-
-  async function addHomeNetworkOrShowReason(): Promise<void> {
-    if (!(await addHomeNetwork())) showToast({ message: translate('syncStatus.noWifi') });
-  }
 
   /** From a screen above the tabs, navigating would add a second tab navigator. */
   function openTab(href: Href): void {
@@ -37,7 +32,7 @@ export function useStatusAction(actionName: StatusActionName | null): Action | n
   const handlers: Record<StatusActionName, () => void> = {
     retry: () => void runManualSync(),
     updateToken: () => router.navigate('/connect?focus=token'),
-    addHomeNetwork: () => showErrorOnFailure(addHomeNetworkOrShowReason()),
+    addHomeNetwork: () => showErrorOnFailure(addHomeNetwork()),
     resolveConflict: () => openTab('/?sheet=conflict'),
     openHubSettings: () => router.navigate('/settings/hub'),
     openLog: () => openTab('/log'),
@@ -47,12 +42,9 @@ export function useStatusAction(actionName: StatusActionName | null): Action | n
     openPaywall: () => openPaywall(),
     openHealthSettings,
   };
-  return (
-    actionName && {
-      label: translate(`syncStatus.actions.${actionName}`),
-      onPress: handlers[actionName],
-    }
-  );
+  const name =
+    actionName === 'addHomeNetwork' && !canAddHomeNetwork ? 'openHubSettings' : actionName;
+  return name && { label: translate(`syncStatus.actions.${name}`), onPress: handlers[name] };
 }
 
 /** Returns the action that leaves demo mode: to the saved hub, or to Connect without one. */

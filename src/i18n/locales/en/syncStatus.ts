@@ -84,7 +84,6 @@ export const syncStatus = {
     openPaywall: 'See Pro',
     resolveConflict: 'Choose what to do',
   },
-  noWifi: 'Join your home Wi-Fi first, then try again.',
   registrationFailed: 'Your phone refused to schedule background sync',
   demoCard: {
     summary: {
