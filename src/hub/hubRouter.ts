@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 
 import type { Clock } from '@/time/clock';
-import { MINUTE_MS } from '@/time/durations';
+import { hasElapsed, MINUTE_MS } from '@/time/durations';
 
 import { type AddressVerifier, getPeerKey } from './addressVerifier';
 import type { Connection } from './connection';
@@ -106,9 +106,7 @@ export function createHubRouter({
 
   function isInBackoff(route: HubRoute, network: NetworkState): boolean {
     const failedAt = failureTimesByPeer.get(getPeerKey(route, network));
-    const now = clock.getTime();
-    // A failure time in the future was read from a clock that has since been corrected.
-    return failedAt !== undefined && failedAt <= now && now < failedAt + ROUTE_BACKOFF_MS;
+    return !hasElapsed(failedAt, ROUTE_BACKOFF_MS, clock.getTime());
   }
 
   async function tryRoutes<Result>(

@@ -1,17 +1,17 @@
-import { forwardRemoteUrl, getLocalUrl, REMOTE_URL } from '../e2e/support/hubAddresses';
+import { addRemoteAddress, getLocalUrl, REMOTE_URL } from '../e2e/support/hubAddresses';
 import { type CaptureFixtures, captureState } from './captureState';
 
 /** Like `captureState`, starting on the Hub page of a hub with a plain http address. */
 function captureHubState(
   stateName: string,
-  reachState: (fixtures: CaptureFixtures) => Promise<unknown>,
+  setUpState: (fixtures: CaptureFixtures) => Promise<unknown>,
 ) {
   captureState(stateName, async (fixtures) => {
     await fixtures.app.launchConnected({
       path: '/settings/hub',
       baseUrl: getLocalUrl(fixtures.hub),
     });
-    await reachState(fixtures);
+    await setUpState(fixtures);
   });
 }
 
@@ -26,42 +26,35 @@ captureHubState('hub-dashboard-and-household', async ({ page, translate, setScro
 captureHubState('hub-unauthorized', async ({ page, app, hub, translate }) => {
   hub.setForcedStatus(401);
   await app.addSample('steps', 500);
-  await page.getByText(translate('hubSettings.advice.unauthorized')).waitFor();
+  await page.getByRole('button', { name: translate('syncStatus.actions.updateToken') }).waitFor();
 });
 
 captureHubState('hub-away-from-home', async ({ page, translate }) => {
   await page.evaluate(() => devControls.services.networkMonitor.setNetwork('otherWifi'));
-  await page.getByText(translate('hubSettings.advice.awayFromHome')).waitFor();
+  await page.getByRole('button', { name: translate('syncStatus.actions.retry') }).waitFor();
 });
 
-captureHubState('hub-remote-in-use', async ({ page, app, hub }) => {
-  await forwardRemoteUrl(page, hub);
+captureHubState('hub-remote-in-use', async ({ page, app, hub, setScrollTarget }) => {
   await page.evaluate(() => devControls.services.networkMonitor.setNetwork('cellular'));
-  await page.evaluate((url) => devControls.runtime.setRemoteUrl(url), REMOTE_URL);
+  await addRemoteAddress(page, hub, [{ name: 'CF-Access-Client-Id', value: '1a2b3c4d.access' }]);
   await app.waitUntilIdle();
+  setScrollTarget(page.getByRole('button', { name: REMOTE_URL }));
 });
 
 captureHubState('hub-paused-by-demo', async ({ page, translate }) => {
   await page.evaluate(() => devControls.runtime.setDemoMode(true));
-  await page.getByText(translate('hubSettings.advice.paused')).waitFor();
+  await page.getByText(translate('hubSettings.demoNote')).waitFor();
 });
 
-captureHubState('hub-remote-sheet', async ({ page, translate }) => {
-  await page.getByRole('button', { name: translate('hubSettings.addresses.addRemote') }).click();
-  await page.getByRole('dialog').waitFor();
+captureHubState('hub-home-networks', async ({ page, translate, setScrollTarget }) => {
+  await page.evaluate(() => devControls.services.networkMonitor.setNetwork('otherWifi'));
+  setScrollTarget(page.getByText(translate('hubSettings.networks.note')));
 });
 
-captureHubState('hub-remote-sheet-error', async ({ page, hub, translate }) => {
-  await forwardRemoteUrl(page, hub);
-  await page.evaluate((url) => devControls.runtime.setRemoteUrl(url), REMOTE_URL);
-  await page.getByRole('button', { name: REMOTE_URL }).click();
-  await page.getByRole('textbox').fill('http://remote.localhost');
-  await page.getByRole('button', { name: translate('hubSettings.remote.submit') }).click();
-  await page.getByRole('alert').waitFor();
-});
-
-captureHubState('hub-dashboard-copied', async ({ page, translate }) => {
-  await page.context().grantPermissions(['clipboard-write']);
-  await page.getByRole('button', { name: translate('hubSettings.dashboard.copy') }).click();
-  await page.getByRole('dialog').waitFor();
+captureHubState('hub-remove-address', async ({ page, hub, translate }) => {
+  await addRemoteAddress(page, hub);
+  await page
+    .getByRole('button', { name: translate('hubSettings.addresses.remote.remove') })
+    .click();
+  await page.getByText(translate('hubSettings.addresses.removal.title')).waitFor();
 });

@@ -17,7 +17,8 @@ export function setUpHubAddresses() {
   }
 
   /** Like Expo's fetch, it reads `redirect` only from `init`. */
-  async function fetchFromServer(request: Request, init?: RequestInit) {
+  async function fetchFromServer(input: Request | string, init?: RequestInit) {
+    const request = new Request(input, init);
     const { url, method, headers, signal } = request;
     const body = (await request.text()) || undefined;
     return nodeFetch(resolveUrl(url), { method, headers, signal, body, redirect: init?.redirect });

@@ -118,6 +118,7 @@ export function useConnectForm({
   }, [error, fields, reset]);
 
   function selectKind(kind: ConnectionKind): void {
+    if (isPending) return;
     const connection = getConnection();
     // Each kind of a saved connection has its own address. An edited address stays in the field.
     if (connection?.isSetupComplete && !isAddressEdited) {
@@ -125,7 +126,7 @@ export function useConnectForm({
       fields.reset(values, { keepDirtyValues: true });
     }
     fields.setValue('kind', kind);
-    if (fields.formState.errors.baseUrl) fields.clearErrors('baseUrl');
+    fields.clearErrors('baseUrl');
   }
 
   function selectStep(nextStep: ConnectStep, nextSignIn: PendingSignIn | null = null): void {

@@ -19,6 +19,10 @@ export class OnboardingDriver {
     return this.page.getByLabel(this.translate(labelKey), { exact: true });
   }
 
+  getFieldError(labelKey: PlainTranslationKey) {
+    return this.getField(labelKey).locator('../..').getByRole('alert');
+  }
+
   getHeading(titleKey: PlainTranslationKey) {
     return this.page.getByRole('heading', { name: this.translate(titleKey), exact: true });
   }

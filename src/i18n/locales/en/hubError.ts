@@ -6,8 +6,8 @@ export const hubError = {
     reply: 'Your hub rejected the token. Update it in Vitalume on your phone.',
   },
   notAdministrator: {
-    title: 'This token needs an administrator account',
-    hint: 'Sign in to Home Assistant as an administrator and create the token there.',
+    title: 'This needs an administrator',
+    hint: 'Sign in as an administrator of your hub, or use an administrator’s token.',
     reply: 'This needs an administrator’s token. Update it in Vitalume on your phone.',
   },
   banned: {
