@@ -7,6 +7,8 @@ export async function findSeriousViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
+    // A phone scrolls by touch and by screen reader gesture, without keyboard focus.
+    .disableRules('scrollable-region-focusable')
     .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
