@@ -125,7 +125,9 @@ async function queryLastPlausibleReading(query: MetricQuery): Promise<Reading | 
   return null;
 }
 
-/** Like `queryReading` without implausible samples, for callers that cannot mark a value as skipped. */
+/**
+ * Like `queryReading` without implausible samples, for callers that cannot mark a value as skipped.
+ */
 export async function queryPlausibleReading(
   healthStore: HealthStore,
   metric: MetricDef,

@@ -20,7 +20,9 @@ export async function queryWorkouts(
   return deduplicateWorkouts(workouts.filter(({ endTime }) => endTime <= now + MAX_CLOCK_SKEW_MS));
 }
 
-/** Searches the recent days first, because each workout costs two calls of Health Connect's quota. */
+/**
+ * Searches the recent days first, because each workout costs two calls of Health Connect's quota.
+ */
 export async function queryLastWorkout(
   healthStore: HealthStore,
   clock: Clock,

@@ -16,7 +16,10 @@ import {
   type SleepSegment,
 } from './sleepTimeline';
 
-/** A night or a day sleep, from falling asleep to waking; for time in bed, from lying down to rising. */
+/**
+ * A night or a day sleep, from falling asleep to waking; for time in bed, from lying down to
+ * rising.
+ */
 export interface SleepPeriod extends Interval {
   /** Includes the awake or in-bed segment that adjoins either end of the period. */
   segments: SleepSegment[];
@@ -53,7 +56,9 @@ export const STAGE_BY_METRIC: Partial<Record<MetricKey, SleepStage>> = {
   sleep_awake: 'awake',
 };
 
-/** The end times of the sleep that is dated `day`: after 22:00 of the previous day, until its own. */
+/**
+ * The end times of the sleep that is dated `day`: after 22:00 of the previous day, until its own.
+ */
 interface SleepDate extends Interval {
   day: Interval;
   nightEndTime: number;
@@ -61,7 +66,9 @@ interface SleepDate extends Interval {
 
 const endTimeBisector = bisector((interval: Interval) => interval.endTime);
 
-/** Returns the `items`, which ascend by end time, that end after `since` and no later than `until`. */
+/**
+ * Returns the `items`, which ascend by end time, that end after `since` and no later than `until`.
+ */
 function sliceByEndTime<Item extends Interval>(
   items: readonly Item[],
   since: number,

@@ -2,7 +2,9 @@ import { sort } from 'd3-array';
 
 import { getOverlapMs, type Interval } from '@/time/intervals';
 
-/** The values of the hub attribute `workout_type`. Automations compare them, so they never change. */
+/**
+ * The values of the hub attribute `workout_type`. Automations compare them, so they never change.
+ */
 export const WORKOUT_TYPES = [
   'walking',
   'running',

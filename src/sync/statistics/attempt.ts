@@ -44,7 +44,9 @@ function getDueMetrics(dependencies: SyncDependencies): MetricDef[] {
   return sort(dueMetrics, getCheckTime);
 }
 
-/** Returns whether an attempt may start, and would import a metric or complete an earlier attempt. */
+/**
+ * Returns whether an attempt may start, and would import a metric or complete an earlier attempt.
+ */
 export function hasImportWork(dependencies: SyncDependencies): boolean {
   const { isEnabled, requestedRange, interruption } = dependencies.statisticsStore.getState();
   if (!isEnabled || !dependencies.isAdministrator()) return false;

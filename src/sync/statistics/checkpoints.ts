@@ -92,7 +92,9 @@ export function planImport(
   return { metricKey, startTime, coverageStart, enabledAt, isBackfill };
 }
 
-/** Also saves the earlier metrics' checkpoints, so that a backfill survives the end of the process. */
+/**
+ * Also saves the earlier metrics' checkpoints, so that a backfill survives the end of the process.
+ */
 export function saveUnconfirmedImport(store: StatisticsStore, plan: ImportPlan): Promise<void> {
   return store.commitChange(({ unconfirmedStartTimes }) => ({
     unconfirmedStartTimes: { ...unconfirmedStartTimes, [plan.metricKey]: plan.startTime },

@@ -95,7 +95,9 @@ export function createStatisticsImporter(
     cancelRetry?.();
   }
 
-  /** Ends the active attempt, which no longer matches the settings, even when `change` is not saved. */
+  /**
+   * Ends the active attempt, which no longer matches the settings, even when `change` is not saved.
+   */
   async function changeSettings(change: Partial<StatisticsState>): Promise<void> {
     if (isStopped) return;
     try {

@@ -197,7 +197,9 @@ function requireMetricFailure(error: unknown): ImportOutcome {
   return failure;
 }
 
-/** Brings one metric's statistic up to date. Rejects only with an error that affects every metric. */
+/**
+ * Brings one metric's statistic up to date. Rejects only with an error that affects every metric.
+ */
 export async function importMetric(
   attempt: ImportAttempt,
   metric: MetricDef,

@@ -41,7 +41,10 @@ function ceilToHour(time: number): number {
   return Math.ceil(time / HOUR_MS) * HOUR_MS;
 }
 
-/** A night counts in the hour in which it ends, but on its own date, so the hub's day equals the reading. */
+/**
+ * A night counts in the hour in which it ends, but on its own date, so the hub's day equals the
+ * reading.
+ */
 async function querySleepHours(query: MetricQuery, interval: Interval): Promise<Bucket[]> {
   const sleepTotals = await querySleepTotals(query, interval);
   const instants = sleepTotals.map(({ day, period, minutes }) => {
@@ -133,9 +136,15 @@ export async function queryRows(query: MetricQuery, target: RowTarget): Promise<
   return rewriteTime === null ? [] : createTotalRows(buckets, target.hubRows, rewriteTime);
 }
 
-function getRowKey(row: StatisticRow): string {
-  const values = 'sum' in row ? [row.sum] : [row.min, row.mean, row.max];
-  return `${row.startTime} ${values.join(' ')}`;
+function isEqualRow(first: StatisticRow, second: StatisticRow | undefined): boolean {
+  if (first.startTime !== second?.startTime) return false;
+  if ('sum' in first) return 'sum' in second && first.sum === second.sum;
+  return (
+    'mean' in second &&
+    first.min === second.min &&
+    first.mean === second.mean &&
+    first.max === second.max
+  );
 }
 
 /** Returns the `rows` that `hubRows` lacks or has with other values. */
@@ -143,10 +152,10 @@ export function findMissingRows(
   rows: readonly StatisticRow[],
   hubRows: readonly StatisticRow[],
 ): StatisticRow[] {
-  const hubRowKeys = new Set(hubRows.map(getRowKey));
-  return rows.filter((row) => !hubRowKeys.has(getRowKey(row)));
+  const hubRowsByHour = new Map(hubRows.map((row) => [row.startTime, row]));
+  return rows.filter((row) => !isEqualRow(row, hubRowsByHour.get(row.startTime)));
 }
 
 export function includesRow(hubRows: readonly StatisticRow[], row: StatisticRow): boolean {
-  return findMissingRows([row], hubRows).length === 0;
+  return hubRows.some((hubRow) => isEqualRow(row, hubRow));
 }

@@ -244,3 +244,27 @@ describe('statistic IDs', () => {
     expect(getSums('steps')).toEqual([4000]);
   });
 });
+
+describe('a statistic of another phone that has no entity', () => {
+  it('stays unchanged when its metric is enabled later', async () => {
+    await connectWithPro(['steps']);
+    const session = await app.context.hub.client.openStatisticsSession();
+    await session.importRows(
+      {
+        statisticId: 'vitalume:health_weight',
+        name: 'Weight',
+        kind: 'measurement',
+        unit: 'kg',
+        unitClass: 'mass',
+      },
+      [{ startTime: parseTime('8 07:00'), min: 58, mean: 58, max: 58 }],
+    );
+    session.close();
+    addSampleAt('weight', 70, '8 07:10');
+
+    await app.context.metrics.enablePushes(['weight']);
+    await importHistory();
+
+    expect(getMeans('weight')).toEqual([58]);
+  });
+});
