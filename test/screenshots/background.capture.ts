@@ -17,14 +17,13 @@ captureState('notification-blocked', async ({ page, app, translate, setScrollTar
 async function openBatteryStep({ page, app, hub, translate, setScrollTarget }: CaptureFixtures) {
   await app.launchApp();
   await app.acceptDisclaimer();
-  await page.evaluate(
-    async (credentials) => {
-      devControls.setPowerRestriction('batteryOptimization', true);
-      devControls.setPowerRestriction('unusedApp', true);
-      await devControls.runtime.connectHub(credentials);
-    },
-    { kind: 'local' as const, baseUrl: hub.url, token: ADMIN_TOKEN },
-  );
+  const credentials = { kind: 'local', baseUrl: hub.url, token: ADMIN_TOKEN } as const;
+  await page.evaluate((input) => devControls.runtime.connectHub(input), credentials);
+  await app.launchApp('/permissions');
+  await page.evaluate(() => {
+    devControls.setPowerRestriction('batteryOptimization', true);
+    devControls.setPowerRestriction('unusedApp', true);
+  });
   await new OnboardingDriver(page, translate).pressButton('common.continue');
   await page.getByText(translate('background.restrictions.unusedApp.steps')).waitFor();
   setScrollTarget(page.getByText(translate('background.restrictions.description')));

@@ -21,12 +21,12 @@ const SLEEP_CHANGE = {
   },
 } as const;
 
-/** Subscribes to three readable metrics and to weight, and runs the poll that creates the token. */
+/** Subscribes to three readable metrics and to water, and runs the poll that creates the token. */
 async function startPolling() {
   const { store, clock, appState } = setUpHealthConnect();
   grantReadAccess('Steps', 'SleepSession');
   const notifiedKeys: string[] = [];
-  const unsubscribeFunctions = [...READABLE_KEYS, 'weight' as const].map((key) =>
+  const unsubscribeFunctions = [...READABLE_KEYS, 'water' as const].map((key) =>
     store.subscribeToChanges(getMetric(key), () => notifiedKeys.push(key)),
   );
 
@@ -110,11 +110,11 @@ describe('notifications', () => {
 
   it('notifies only the subscriber whose type a prompt grants', async () => {
     const { store, advanceTime } = await startPolling();
-    grantReadAccess('Steps', 'SleepSession', 'Weight');
+    grantReadAccess('Steps', 'SleepSession', 'Hydration');
 
-    await store.requestAccess({ read: [getMetric('weight')] });
+    await store.requestAccess({ read: [getMetric('water')] });
 
-    expect(await advanceTime()).toEqual(['weight']);
+    expect(await advanceTime()).toEqual(['water']);
   });
 
   it('notifies of a change that getRevisions has already read', async () => {
