@@ -16,10 +16,11 @@ captureState('settings-not-connected', async ({ page, app, translate }) => {
 captureState(
   'settings-unauthorized-without-background-access',
   async ({ page, app, hub, translate }) => {
-    await app.launchConnected({ path, baseUrl: getLocalUrl(hub) });
+    await app.launchConnected({ path: '/log', baseUrl: getLocalUrl(hub) });
     hub.setForcedStatus(401);
     await page.evaluate(() => devControls.services.healthStore.setBackgroundAccess(false));
     await page.evaluate(() => devControls.runBackgroundTask());
+    await page.getByRole('button', { name: translate('common.settings'), exact: true }).click();
     await page.getByText(translate('settings.backgroundSync.accessOff.title')).waitFor();
   },
 );

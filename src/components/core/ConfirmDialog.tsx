@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { useBottomPadding } from '@/components/layout/insets';
 import { RADII, SIZES, SPACING } from '@/theme/tokens';
@@ -88,6 +88,8 @@ export function ConfirmDialog({
 /** Covers the content of an open modal, because iOS cannot close two modals concurrently. */
 export function NestedConfirmDialog(confirmation: Confirmation): ReactElement {
   useAnnouncement(confirmation.title);
+  // The keyboard of a field in the modal would cover the buttons.
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <View

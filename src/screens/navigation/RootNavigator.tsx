@@ -2,10 +2,12 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ToastProvider } from '@/components/core/Toast';
+import { useBindings } from '@/data/bindings';
 import { useWatchActions } from '@/data/commands';
 import { usePreference } from '@/data/preferences';
 import { useAppMode } from '@/data/runtime';
 import { useStatisticsActions } from '@/data/statistics';
+import { useBindingControls } from '@/screens/bindings/useBindingControls';
 import { useUnlockedAction } from '@/screens/shared/proGate';
 import { useEnablePushes } from '@/screens/shared/PushToggle';
 import { UnreadableDataSheet } from '@/screens/sync-status/UnreadableDataSheet';
@@ -17,6 +19,8 @@ function UnlockedActions(): null {
   const enablePushes = useEnablePushes();
   const { addMetric } = useWatchActions();
   const { startImport } = useStatisticsActions();
+  const bindings = useBindings();
+  const bindingControls = useBindingControls();
 
   // The demo already pushes every metric, so this action waits for a real hub.
   useUnlockedAction(
@@ -26,6 +30,10 @@ function UnlockedActions(): null {
   );
   useUnlockedAction('addWatchMetric', ({ metricKey }) => addMetric(metricKey));
   useUnlockedAction('sendHistory', ({ range }) => startImport(range));
+  useUnlockedAction('enableBinding', ({ bindingId }) => {
+    const binding = bindings.find(({ id }) => id === bindingId);
+    if (binding) bindingControls.setEnabled(binding, true);
+  });
   return null;
 }
 

@@ -5,12 +5,19 @@ import { COMPOUND_UNITS, type CompoundUnit } from '@/i18n/valueFormatter';
 import type { MetricDef } from '@/metrics/catalog';
 import type { ValueRange } from '@/metrics/MetricProperties';
 import { applyConversion, findConversion, IDENTITY_CONVERSION } from '@/metrics/unitConversion';
-import { convertCatalogValue, createQuantity, getPreferredUnit } from '@/metrics/units';
+import {
+  convertCatalogValue,
+  createQuantity,
+  getPreferredUnit,
+  roundToDecimals,
+} from '@/metrics/units';
 
 import type { GridSeries } from './ChartLayout';
 
 const APPROXIMATE_TICK_COUNT = 4;
 const MIN_MAJOR_TICK_COUNT = 3;
+/** The bounds are rounded, because d3's `ticks` throws for a range as short as 1e-320. */
+const BOUND_DECIMALS = 6;
 /** The space below a line's minimum, as a fraction of the distance to the axis maximum. */
 const LINE_PADDING_RATIO = 0.2;
 /** The space below a constant line, as a fraction of its value. */
@@ -46,8 +53,8 @@ function createRoundValues(
 ): { value: number; displayValue: number }[] {
   const toCatalogUnit = findConversion(unit, metric.unit) ?? IDENTITY_CONVERSION;
   const displayValues = ticks(
-    convertCatalogValue(metric, axisRange.min, unit),
-    convertCatalogValue(metric, axisRange.max, unit),
+    roundToDecimals(convertCatalogValue(metric, axisRange.min, unit), BOUND_DECIMALS),
+    roundToDecimals(convertCatalogValue(metric, axisRange.max, unit), BOUND_DECIMALS),
     APPROXIMATE_TICK_COUNT,
   );
   return displayValues.map((displayValue) => ({

@@ -128,7 +128,7 @@ const styles = StyleSheet.create({
     gap: SPACING.small,
   },
   stacked: { flexGrow: 1, gap: SPACING.tiny },
-  iconRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  iconRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny },
   // A long word extends into the card's padding instead of breaking.
   name: { flexShrink: 1, minWidth: 0, marginRight: -SPACING.small },
   card: { flexGrow: 1, flexDirection: 'row', gap: SPACING.small },
