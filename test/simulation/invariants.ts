@@ -47,7 +47,12 @@ export function assertSecretsOnlyInKeychain({ app }: Simulation) {
   }
 }
 
-export function assertOtherHostLearnsNothing({ hub: { otherHub } }: Simulation) {
+export function assertNoDuplicateEntity({ app }: Simulation) {
+  const duplicate = app.hub.listEntities().find((entity) => entity.entity_id.endsWith('_2'));
+  assert(!duplicate, `The hub has a duplicate with entity_id=${duplicate?.entity_id}`);
+}
+
+export function assertNothingDisclosedToOtherHost({ hub: { otherHub } }: Simulation) {
   if (!otherHub) return;
   assert.equal(otherHub.socketMessages.length, 0, 'The other host received a socket message');
   for (const { path, headers, rawBody } of otherHub.requests) {

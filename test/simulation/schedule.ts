@@ -4,10 +4,11 @@ import type { Transport } from '../support/transports';
 import type { SimulationEvent } from './events';
 import {
   assertHubHasCurrentReadings,
+  assertNoDuplicateEntity,
   assertNoPulledValueInvented,
   assertNoPulledValueLost,
+  assertNothingDisclosedToOtherHost,
   assertNoWithheldValueOnHub,
-  assertOtherHostLearnsNothing,
   assertSecretsOnlyInKeychain,
   isRequestForbidden,
 } from './invariants';
@@ -31,7 +32,8 @@ async function runStep(simulation: Simulation, event: SimulationEvent) {
   assertNoWithheldValueOnHub(simulation);
   assertNoPulledValueInvented(simulation);
   assertSecretsOnlyInKeychain(simulation);
-  assertOtherHostLearnsNothing(simulation);
+  assertNoDuplicateEntity(simulation);
+  assertNothingDisclosedToOtherHost(simulation);
   if (app.context.mode !== 'connected') return;
 
   assertSyncEnded(simulation);
@@ -52,6 +54,7 @@ export async function runSchedule(transport: Transport, events: SimulationEvent[
     assertNoPulledValueLost(simulation);
     assertNoWithheldValueOnHub(simulation);
   } finally {
+    await simulation.app.context.stopContext();
     await simulation.app.hub.close();
   }
 }
