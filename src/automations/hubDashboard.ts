@@ -4,6 +4,7 @@ import { z } from 'zod';
 import type { HubClient } from '@/hub/hubClient';
 import { requireHubError } from '@/hub/HubError';
 import type { HubSocket } from '@/hub/hubSocket';
+import { runWithSocket } from '@/hub/registry';
 
 import type { DashboardConfig } from './dashboardConfig';
 import { getPersonalId } from './personalNames';
@@ -26,18 +27,6 @@ function computeChecksum(config: object): number {
     checksum = (Math.imul(checksum, 31) + (character.codePointAt(0) ?? 0)) >>> 0;
   }
   return checksum;
-}
-
-async function runWithSocket<Result>(
-  client: HubClient,
-  task: (socket: HubSocket) => Promise<Result>,
-): Promise<Result> {
-  const socket = await client.openSocket();
-  try {
-    return await task(socket);
-  } finally {
-    socket.close();
-  }
 }
 
 /** Returns null when the hub refuses the command, as it does for something that it lacks. */
@@ -70,12 +59,16 @@ async function isEdited(socket: HubSocket, urlPath: string): Promise<boolean> {
   return checksum !== computeChecksum(config);
 }
 
-export function hasDashboard(client: HubClient, urlPath: string): Promise<boolean> {
-  return runWithSocket(client, (socket) => isListed(socket, urlPath));
+export function hasDashboard(
+  client: HubClient,
+  urlPath: string,
+  signal: AbortSignal,
+): Promise<boolean> {
+  return runWithSocket(client, signal, (socket) => isListed(socket, urlPath));
 }
 
 export async function fetchStatisticIds(client: HubClient): Promise<string[]> {
-  const statistics = await runWithSocket(client, (socket) =>
+  const statistics = await runWithSocket(client, undefined, (socket) =>
     fetchOptional(socket, { type: 'recorder/list_statistic_ids' }, statisticListSchema),
   );
   return (statistics ?? []).map((statistic) => statistic.statistic_id);
@@ -88,7 +81,7 @@ export function saveDashboard(
   config: DashboardConfig,
   { discardsEdits }: { discardsEdits: boolean },
 ): Promise<'saved' | 'edited'> {
-  return runWithSocket(client, async (socket) => {
+  return runWithSocket(client, undefined, async (socket) => {
     if (!discardsEdits && (await isEdited(socket, urlPath))) return 'edited';
     if (!(await isListed(socket, urlPath))) {
       await socket.sendCommand(

@@ -1,5 +1,4 @@
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
-import { useStore } from 'zustand';
 
 import { createAutomationConfig } from '@/automations/automationConfig';
 import {
@@ -15,11 +14,12 @@ import { getSensor } from '@/metrics/sensors';
 
 import { useIsInForeground } from './app';
 import { useConnection } from './connection';
+import { usePersonName } from './household';
 import { useEntityId, useMetricSelection } from './metrics';
 import { useAppMode, useContextQuery, useLocalizer, useRuntime, useSyncContext } from './runtime';
 
 /** Only an `administrator` can add something to the hub. */
-export type HubRole = 'administrator' | 'member' | 'demo';
+type HubRole = 'administrator' | 'member' | 'demo';
 
 interface RecipeResource {
   /** The sensor that the recipe watches. */
@@ -29,10 +29,6 @@ interface RecipeResource {
   createYaml: (values: SettingValues) => string;
   saveMutation: UseMutationResult<'loaded' | 'notLoaded', Error, SettingValues>;
   deleteMutation: UseMutationResult<void, Error, void>;
-}
-
-export function usePersonName(): string | null {
-  return useStore(useSyncContext().metricStore, (state) => state.personName);
 }
 
 export function useHubRole(): HubRole {

@@ -13,6 +13,7 @@ import {
 } from '@/automations/hubDashboard';
 import { formatHubYaml } from '@/automations/hubYaml';
 import { formatPersonalTitle } from '@/automations/personalNames';
+import { getBoundEntityIds, getBoundMetricKeys } from '@/bindings/settings';
 import type { HubClient } from '@/hub/hubClient';
 import { getStatisticId } from '@/hub/statisticsSession';
 import { getSensor, getSensorKeys } from '@/metrics/sensors';
@@ -21,7 +22,8 @@ import { getActiveBindings } from '@/sync/selection';
 import type { SyncContext } from '@/sync/syncContext';
 import { SECOND_MS } from '@/time/durations';
 
-import { useHubRole, usePersonName } from './automations';
+import { useHubRole } from './automations';
+import { usePersonName } from './household';
 import { useContextQuery, useSyncContext } from './runtime';
 
 /** `edited` and `empty` leave the hub unchanged. */
@@ -43,14 +45,12 @@ function listDashboardMetrics(context: SyncContext): DashboardMetric[] {
   const { entityIds } = context.metricStore.getState();
   const { checkpoints } = context.statisticsStore.getState();
   const { syncedMetrics, pushedMetrics } = context.selectionStore.getState();
-  const boundTiles = getActiveBindings(context).flatMap(
-    ({ name, metricKey, entityId, diastolicEntityId }) =>
-      diastolicEntityId === null
-        ? [{ name, metricKey, entityId }]
-        : [
-            { name, metricKey, entityId },
-            { name, metricKey: 'blood_pressure_diastolic', entityId: diastolicEntityId },
-          ],
+  const boundSensors = getActiveBindings(context).flatMap((binding) =>
+    getBoundEntityIds(binding).map((entityId, index) => ({
+      entityId,
+      name: binding.name,
+      metricKey: getBoundMetricKeys(binding)[index],
+    })),
   );
 
   return syncedMetrics.map((metric) => {
@@ -61,7 +61,7 @@ function listDashboardMetrics(context: SyncContext): DashboardMetric[] {
         entityId: entityIds[sensorKey],
         name: translate(getSensor(sensorKey).labelKey),
       })),
-      boundTiles: boundTiles
+      boundTiles: boundSensors
         .filter(({ metricKey }) => metricKey === metric.key)
         .map(({ entityId, name }) => ({
           entityId,
@@ -105,9 +105,9 @@ export function useIsDashboardOnHub(): boolean {
   const personName = usePersonName();
   const { data } = useContextQuery({
     queryKey: ['hubDashboard', personName],
-    queryFn: () =>
-      hasDashboard(hub.client, getDashboardPath(personName)).catch((error: unknown) => {
-        reportError(error, 'findHubDashboard');
+    queryFn: ({ signal }) =>
+      hasDashboard(hub.client, getDashboardPath(personName), signal).catch((error: unknown) => {
+        if (!signal.aborted) reportError(error, 'findHubDashboard');
         return false;
       }),
     enabled: useHubRole() === 'administrator',
