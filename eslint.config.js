@@ -47,6 +47,8 @@ const dateFnsBarrelRestrictions = ['date-fns', 'date-fns/locale'].map((name) => 
 
 const barrelRestrictions = [lucideBarrelRestriction, ...dateFnsBarrelRestrictions];
 
+const RESOURCE_HOOK_MESSAGE = 'Screens read state through the resource hooks in src/data.';
+
 const HERMES_MESSAGE = 'Hermes does not implement this API.';
 const apisMissingInHermes = [
   { property: 'toSorted' },
@@ -126,6 +128,25 @@ module.exports = defineConfig([
             {
               regex: '^(react|expo|@react-native|@expo|@/components|@/theme)',
               message: 'The runtime and the layers below it run without React Native.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/screens/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          paths: [
+            ...barrelRestrictions,
+            { name: 'zustand', message: RESOURCE_HOOK_MESSAGE },
+            {
+              name: '@/data/runtime',
+              importNames: ['useRuntime', 'useSyncContext', 'useContextQuery'],
+              message: RESOURCE_HOOK_MESSAGE,
             },
           ],
         },

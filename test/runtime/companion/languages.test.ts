@@ -5,6 +5,7 @@ import { app } from '../../support/testAppFixture';
 beforeEach(async () => {
   app.locales = [{ ...METRIC_LOCALE, languageTag: 'de-US', languageCode: 'de' }];
   await app.relaunchApp();
+  app.addSample('steps', 500);
   await app.connectHub(['steps']);
   await app.runtime.preferenceStore.commitChange(() => ({ language: 'en' }));
 });
