@@ -10,17 +10,11 @@ import { SECOND_MS } from '@/time/durations';
 
 import type { SyncDependencies } from './dependencies';
 import { pullBinding, type PullOutcome } from './pull/pullBindings';
+import { type PushOutcome, runMetricPush } from './push/metricPush';
 import { createRunScheduler, type RunScheduler } from './runScheduler';
 import { getActiveBindings } from './selection';
 import { readSyncStatus, type SyncStatus } from './status';
-import {
-  isFullRunDue,
-  type PushOutcome,
-  runFullSync,
-  runMetricPush,
-  type RunOutcomes,
-  runPartialSync,
-} from './syncRun';
+import { isFullRunDue, runFullSync, type RunOutcomes, runPartialSync } from './syncRun';
 
 /** A watch delivers several sample types within milliseconds; one run sends them all. */
 const COALESCING_WINDOW_MS = 50;

@@ -1,11 +1,9 @@
 import { union } from 'd3-array';
 
 import { isDeferralCode } from '@/health/HealthStoreError';
-import { queryReading } from '@/health/readings';
-import { type HubError, requireHubError, runUntilAborted } from '@/hub/HubError';
-import { type MetricDef, type MetricKey, METRICS } from '@/metrics/catalog';
-import { getSensor, getSensorKeys } from '@/metrics/sensors';
-import type { ReadOutcome } from '@/stores/pushStores';
+import { type HubError, requireHubError } from '@/hub/HubError';
+import { type MetricKey, METRICS } from '@/metrics/catalog';
+import { getSensor } from '@/metrics/sensors';
 import type { SyncTrigger } from '@/stores/statusStore';
 import { hasElapsed, MINUTE_MS } from '@/time/durations';
 
@@ -47,9 +45,6 @@ export interface RunOutcomes {
   /** The first failure of the connection. */
   hubError: HubError | null;
 }
-
-/** The result of the command "Push metric". */
-export type PushOutcome = Exclude<ReadOutcome, 'read'> | PushResult['status'] | 'fromHub';
 
 /** Returns whether a run for changed metrics has to be a full run. */
 export function isFullRunDue({
@@ -187,7 +182,7 @@ export async function runFullSync(
   return { pushResults, pullOutcomes, hubError };
 }
 
-async function sendWithoutReconciling(
+export async function sendWithoutReconciling(
   dependencies: SyncDependencies,
   pushes: QueuedPush[],
   signal: AbortSignal,
@@ -211,44 +206,4 @@ export async function runPartialSync(
   );
   clearDisabledMetrics(dependencies);
   return sendWithoutReconciling(dependencies, getDuePushes(dependencies), signal);
-}
-
-/** A total that mixes sources is pushed without the hub's part. A failed query is the read's to report. */
-async function isReadingFromHub(
-  { healthStore, clock }: SyncDependencies,
-  metric: MetricDef,
-): Promise<boolean> {
-  try {
-    if (!(await queryReading(healthStore, metric, clock))?.isOwn) return false;
-    if (metric.aggregation !== 'daily_sum') return true;
-    return !(await queryReading(healthStore, metric, clock, { excludesOwnSamples: true }))?.value;
-  } catch {
-    return false;
-  }
-}
-
-/** Reads and sends one metric, even when it is unchanged or its push is turned off. */
-export async function runMetricPush(
-  dependencies: SyncDependencies,
-  metric: MetricDef,
-  signal: AbortSignal,
-): Promise<RunOutcomes & { outcome: PushOutcome }> {
-  const { pushQueue } = dependencies;
-  const noOutcomes = { pushResults: [], pullOutcomes: [], hubError: null };
-  if (await runUntilAborted(() => isReadingFromHub(dependencies, metric), signal)) {
-    return { ...noOutcomes, outcome: 'fromHub' };
-  }
-
-  pushQueue.recordRead(metric.key, undefined);
-  const [readOutcome = 'noData'] = await readMetrics(dependencies, [metric], signal);
-  const state = pushQueue.getNewestState(metric.key);
-  if (readOutcome !== 'read') return { ...noOutcomes, outcome: readOutcome };
-  if (state) pushQueue.queueState(metric.key, state);
-
-  const sensorKeys = getSensorKeys(metric.key);
-  const pushes = getWaitingPushes(dependencies).filter(({ sensorKey }) =>
-    sensorKeys.includes(sensorKey),
-  );
-  const outcomes = await sendWithoutReconciling(dependencies, pushes, signal);
-  return { ...outcomes, outcome: outcomes.pushResults[0]?.status ?? 'failed' };
 }

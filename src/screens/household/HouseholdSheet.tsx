@@ -6,8 +6,12 @@ import { z } from 'zod';
 
 import { Button } from '@/components/core/Button';
 import { InlineMessage, type Message } from '@/components/core/InlineMessage';
-import { usePersonName } from '@/data/automations';
-import { type NameConflict, useCanRenameEntities, useSavePersonName } from '@/data/household';
+import {
+  type NameConflict,
+  useCanRenameEntities,
+  usePersonName,
+  useSavePersonName,
+} from '@/data/household';
 import { useLocalizer } from '@/data/runtime';
 import { MAX_NAME_LENGTH, type PersonNameIssueCode, personNameSchema } from '@/hub/entityId';
 import { describeHubError } from '@/screens/shared/describeHubError';

@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { Card } from '@/components/core/Card';
 import { ListRow } from '@/components/core/ListRow';
 import { Footnote, Section } from '@/components/layout/Section';
-import { usePersonName } from '@/data/automations';
+import { usePersonName } from '@/data/household';
 import { useLocalizer } from '@/data/runtime';
 import { PersonNameSheet } from '@/screens/household/PersonNameSheet';
 

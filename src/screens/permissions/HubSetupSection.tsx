@@ -7,8 +7,8 @@ import { ListGroup } from '@/components/core/ListGroup';
 import { ListRow } from '@/components/core/ListRow';
 import { Toggle } from '@/components/core/Toggle';
 import { Section } from '@/components/layout/Section';
-import { usePersonName } from '@/data/automations';
 import { useConnection } from '@/data/connection';
+import { usePersonName } from '@/data/household';
 import { useLocalizer } from '@/data/runtime';
 import { PersonNameSheet } from '@/screens/household/PersonNameSheet';
 
