@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '@/time/durations';
+
 import type { FakeHub } from '../../dev/hub/FakeHub';
 import { SAMPLED_METRIC_KEYS, type SampledMetricKey } from './ReadingModel';
 
@@ -20,6 +22,8 @@ export type HubFault = (typeof HUB_FAULTS)[number];
 /** The bound sensors count up from this, which is above every plausible value on the phone. */
 export const MIN_SENSOR_VALUE = 100;
 
+const SAVE_INTERVAL_MS = 15 * MINUTE_MS;
+
 const HUB_STATUSES = new Map<HubFault | null, number>([
   ['unavailable', 503],
   ['rejected', 422],
@@ -39,12 +43,12 @@ export class SimulatedHub {
   /** The hub that has the address during the fault `otherHost`. */
   otherHub: FakeHub | null = null;
   sensorValue = MIN_SENSOR_VALUE;
+  private savedAt = -Infinity;
   /** A received state that a restart replaced, with the entity that replaced it. */
   private readonly lostStates = new Map<SampledMetricKey, { state?: string; entity: unknown }>();
 
   constructor(private readonly hub: FakeHub) {
     this.setSensorStates(String(this.sensorValue));
-    hub.saveStates();
   }
 
   getState(metricKey: SampledMetricKey) {
@@ -81,6 +85,12 @@ export class SimulatedHub {
     }
     await this.otherHub?.close();
     this.otherHub = fault === 'otherHost' ? hub.startOtherHub() : null;
+  }
+
+  saveStatesIfDue(hubTime: number) {
+    if (hubTime - this.savedAt < SAVE_INTERVAL_MS) return;
+    this.savedAt = hubTime;
+    this.hub.saveStates();
   }
 
   restart(methodName: 'restart' | 'crash') {

@@ -22,9 +22,10 @@ const MAX_FOLLOW_UP_RUN_COUNT = 3;
 
 /** Starts a hub and an app that has Pro, is connected and has two bindings. */
 export async function startSimulation(transport: Transport) {
+  // The app owns the clock, and can be created only after the hub has started.
   let getHubTime = () => new FakeClock().getTime();
   const simulation = new Simulation(await startFakeHub({ getTime: () => getHubTime() }), transport);
-  getHubTime = () => simulation.app.clock.getTime() - simulation.clockOffsetMs;
+  getHubTime = () => simulation.getHubTime();
 
   await simulation.app.waitUntilIdle();
   await simulation.applyEvent({ type: 'setProRevoked', isRevoked: false });
@@ -44,9 +45,9 @@ export class Simulation {
   boundValues: number[] = [];
   /** The reply to the last event, if that was a command. */
   reply: Reply | null = null;
-  /** How far the phone's clock is ahead of the hub's. */
-  clockOffsetMs = 0;
   isDeviceLocked = false;
+  /** How far the phone's clock is ahead of the hub's. */
+  private clockOffsetMs = 0;
   private hasProcessEnded = false;
   private sampleCount = 0;
 
@@ -55,6 +56,10 @@ export class Simulation {
     this.app.transport = transport;
     this.hub = new SimulatedHub(hub);
     this.readings = new ReadingModel(this.app.clock);
+  }
+
+  getHubTime() {
+    return this.app.clock.getTime() - this.clockOffsetMs;
   }
 
   /** Applies `event` and waits for the sync runs that it causes. */
@@ -174,6 +179,7 @@ export class Simulation {
   /** The demo hub responds only as the clock advances, so its run stays active across events. */
   private async waitUntilSettled() {
     const { app } = this;
+    this.hub.saveStatesIfDue(this.getHubTime());
     const { mode } = await app.runtime.waitForContext();
     // The run for a change notification starts within a second, and a pull causes another.
     for (let runCount = 0; runCount < MAX_FOLLOW_UP_RUN_COUNT; runCount += 1) {
