@@ -46,7 +46,7 @@ export const bindings = {
   },
   /** Each follows "Skipped:" or "Will be skipped:". */
   skipReason: {
-    outOfRange: 'outside the possible range of {{range}}',
+    outOfRange: 'outside the plausible range of {{range}}',
     outsideAcceptedRange: 'outside your range of {{range}}',
     weightJump: 'too far from your last weight',
     pressureOrder: 'systolic is not above diastolic',
@@ -219,7 +219,7 @@ export const bindings = {
     alsoSkipped: { one: 'Skipped {{count}} other.', other: 'Skipped {{count}} others.' },
     /** Each follows the sentence about a single skipped reading. */
     skipReason: {
-      outOfRange: 'It’s outside the possible range.',
+      outOfRange: 'It’s outside the plausible range.',
       outsideAcceptedRange: 'It’s outside your range.',
       weightJump: 'It’s too far from your last weight.',
       pressureOrder: 'Its systolic value isn’t above the diastolic.',

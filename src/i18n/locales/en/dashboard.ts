@@ -16,7 +16,7 @@ export const dashboard = {
     noDataHint: 'It appears here once your phone records it.',
     noDataOrAccessHint: 'Expecting data? Check access in Health.',
     totalCaloriesOnlyHint: 'Samsung Health and Google Fit write only total calories.',
-    noDataSourceHint: 'Add its app to Health Connect’s data sources.',
+    noDataSourceHint: 'Add the recording app to Health Connect’s data sources.',
     pausedHint: 'It syncs again with Pro. Your settings are kept.',
     deferred: 'Not read yet',
     deferredHint: 'Your phone will share it in a moment.',

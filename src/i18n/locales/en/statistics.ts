@@ -64,7 +64,7 @@ export const statistics = {
       hint: 'Your phone limits how much apps read at once. Sending continues in about an hour.',
     },
     hubBusy: {
-      title: 'Your hub has not saved the last rows',
+      title: 'Your hub has not saved the last values',
       hint: 'It may be busy or out of storage. Sending continues in about an hour.',
     },
     unexpected: {
