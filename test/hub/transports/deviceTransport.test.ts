@@ -202,6 +202,24 @@ describe.each(USERS)('with the token of %s', (_user, token) => {
       expect(app.getHubState('weight')).toBe('71.4');
     });
 
+    it('sets the sensor to unknown when a foreground read is denied', async () => {
+      app.healthStore.setAccessDenied('weight', true);
+
+      await app.runSync();
+
+      expect(app.getHubState('weight')).toBe('unknown');
+    });
+
+    it('sends the current reading when access is regained', async () => {
+      app.healthStore.setAccessDenied('weight', true);
+      await app.runSync();
+      app.healthStore.setAccessDenied('weight', false);
+
+      await app.runSync();
+
+      expect(app.getHubState('weight')).toBe('71.4');
+    });
+
     it('follows a rename on the hub', async () => {
       hub.editSensor('sensor.health_weight', { new_entity_id: 'sensor.my_weight' });
 
