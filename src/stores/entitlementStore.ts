@@ -12,6 +12,8 @@ const proActionSchema = z.discriminatedUnion('name', [
   z.object({ name: z.literal('addWatchMetric'), metricKey: metricKeySchema }),
   z.object({ name: z.literal('sendHistory'), range: z.enum(IMPORT_RANGES) }),
   z.object({ name: z.literal('openBindings') }),
+  z.object({ name: z.literal('openBindingSheet'), bindingId: z.string().nullable() }),
+  z.object({ name: z.literal('saveSkippedReading'), bindingId: z.string(), readingId: z.number() }),
   z.object({ name: z.literal('enableBinding'), bindingId: z.string() }),
   z.object({ name: z.enum(['runShortcut', 'pinShortcut']), commandName: z.string() }),
 ]);
