@@ -73,7 +73,7 @@ export function createBinding(settings: BindingSettings, historyStartTime: numbe
   };
 }
 
-export function addToSummary(summary: ReadingSummary, updates: ReadingUpdate[]): ReadingSummary {
+function addToSummary(summary: ReadingSummary, updates: ReadingUpdate[]): ReadingSummary {
   function addReadings(status: PulledReading['status']): ReadingSummary['accepted'] {
     const readings = resolveUpdates(updates).filter((reading) => reading.status === status);
     return {

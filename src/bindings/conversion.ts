@@ -8,6 +8,7 @@ import type { BindingSettings } from './settings';
 import type { NumericState } from './sourceUnits';
 
 const CATALOG_VALUE_DECIMALS = 6;
+const HUB_VALUE_DECIMALS = 4;
 /** The relative error that rounding leaves when the user switches a sensor's unit on the hub. */
 const UNIT_SWITCH_TOLERANCE = 0.005;
 /** An oximeter reports lower values while it has no contact with a finger. */
@@ -35,7 +36,7 @@ export function convertToCatalogValue(value: number, conversion: Conversion): nu
 }
 
 /** Converts by the state's own unit, which can differ from `sourceUnit`. Null if unconvertible. */
-export function convertState(settings: BindingSettings, state: NumericState): number | null {
+function convertState(settings: BindingSettings, state: NumericState): number | null {
   const toSourceUnit = findConversion(state.unit, settings.sourceUnit);
   return (
     toSourceUnit && convertToCatalogValue(applyConversion(state.value, toSourceUnit), settings)
@@ -55,6 +56,21 @@ export function convertHubValue(
 
   const diastolicValue = convertState(settings, diastolicState);
   return diastolicValue === null ? createUnitFailure(diastolicState) : { value, diastolicValue };
+}
+
+/** The inverse of `convertHubValue`, for a sample whose states are no longer known. */
+export function convertToHubValue(
+  { factor, offset, sourceUnit }: BindingSettings,
+  { value, diastolicValue }: CatalogValue,
+): HubValue {
+  const createState = (catalogValue: number): NumericState => ({
+    value: roundToDecimals((catalogValue - offset) / factor, HUB_VALUE_DECIMALS),
+    unit: sourceUnit,
+  });
+  return {
+    primaryState: createState(value),
+    diastolicState: diastolicValue === undefined ? null : createState(diastolicValue),
+  };
 }
 
 function createUnitFailure({ unit }: NumericState): ConversionFailure {

@@ -99,16 +99,18 @@ export function observeSources(cursor: Cursor, sources: CurrentSource[], now: nu
       ...parseSourceChanges(source, source.entity),
     ];
   }
-  const oldestReadTime = Math.min(...sources.map(({ role }) => readTimes[role]));
-  const newestTime = Math.max(now, ...sources.map(({ changedAt }) => changedAt));
+  const sourceReadTimes = sources.map(({ role }) => readTimes[role]);
   return {
     ...cursor,
     readTimes,
     observedChanges,
     caughtUpAt: cursor.caughtUpAt > now ? 0 : cursor.caughtUpAt,
     excludedIntervals: cursor.excludedIntervals
-      .filter(({ endTime }) => endTime >= oldestReadTime)
-      .map(({ startTime, endTime }) => ({ startTime, endTime: Math.min(endTime, newestTime) })),
+      .filter(({ endTime }) => endTime >= Math.min(...sourceReadTimes))
+      .map(({ startTime, endTime }) => ({
+        startTime,
+        endTime: endTime > now ? Math.max(startTime, ...sourceReadTimes) : endTime,
+      })),
   };
 }
 

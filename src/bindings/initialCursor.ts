@@ -1,10 +1,11 @@
 import { getMetric } from '@/metrics/catalog';
 import { type Interval, mergeIntervals } from '@/time/intervals';
 
-import { type CatalogValue, convertHubValue } from './conversion';
+import { type CatalogValue, convertHubValue, convertToHubValue } from './conversion';
 import { createEmptyCursor, type CurrentSource, type Cursor } from './cursor';
 import type { HubValue } from './pulledReadings';
 import { MAX_WEIGH_IN_GAP_MS, updateReferenceWeight } from './rules/weighIns';
+import { createSourceState } from './sensorReadings';
 import { type BindingSettings, getBindingKind } from './settings';
 import { parseSourceChanges, type SourceRole } from './sourceChanges';
 import { type NumericState, parseNumericState } from './sourceUnits';
@@ -38,6 +39,9 @@ export function createInitialCursor(
   if (historyStartTime !== null && (kind === 'total' || changedAt > historyStartTime)) {
     const earlierHistory = { startTime: 0, endTime: historyStartTime - 1 };
     cursor.excludedIntervals = mergeIntervals([earlierHistory, ...cursor.excludedIntervals]);
+    if (kind !== 'total' && earlierSamples && earlierSamples.endTime < historyStartTime) {
+      cursor.sourceState = createSourceState(convertToHubValue(settings, earlierSamples));
+    }
   } else if (kind === 'weighIn' && !settings.timeSource) {
     // A scale's current state can be the value that it reported while the user stepped off.
     cursor.readTimes.primary = changedAt - MAX_WEIGH_IN_GAP_MS;

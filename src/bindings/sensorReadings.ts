@@ -35,7 +35,7 @@ export const sourceStateSchema = z.object({
 });
 
 /** What `detectReadings` needs to continue with the next changes. */
-export type SourceState = z.infer<typeof sourceStateSchema>;
+type SourceState = z.infer<typeof sourceStateSchema>;
 
 /** A new value of a binding's entities, or an equal value with a new measurement time. */
 export interface SensorReading {

@@ -9,7 +9,7 @@ const CONTROL_CHARACTER_PATTERN = /[\p{Cc}\u2028-\u202e\u2066-\u2069]/gu;
 
 export const valueRangeSchema = z.object({ min: z.number(), max: z.number() });
 
-export const timeSourceSchema = z.union([
+const timeSourceSchema = z.union([
   z.object({ entityId: z.string() }),
   z.object({ attributeName: z.string() }),
 ]);

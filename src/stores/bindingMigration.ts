@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { type Binding, createBinding } from '@/bindings/binding';
-import { convertHubValue, findSkipReason } from '@/bindings/conversion';
+import { convertHubValue, convertToHubValue, findSkipReason } from '@/bindings/conversion';
 import { createEmptyCursor, type Cursor } from '@/bindings/cursor';
 import { deriveUpdates } from '@/bindings/derivation';
 import {
@@ -20,7 +20,7 @@ import {
   getSourceKey,
   sanitizeBindingName,
 } from '@/bindings/settings';
-import { type NumericState, numericStateSchema } from '@/bindings/sourceUnits';
+import { numericStateSchema } from '@/bindings/sourceUnits';
 
 import { createListSchema } from './persistedStore';
 
@@ -126,14 +126,7 @@ function continueTotal(
 
 function convertSample(binding: Version1Binding, sample: Version1Sample): AcceptedReading {
   const { value, diastolicValue, endTime } = sample;
-  const createState = (catalogValue: number): NumericState => ({
-    value: (catalogValue - binding.offset) / binding.factor,
-    unit: binding.sourceUnit,
-  });
-  const hubValue = {
-    primaryState: createState(value),
-    diastolicState: diastolicValue === undefined ? null : createState(diastolicValue),
-  };
+  const hubValue = convertToHubValue(binding, sample);
   // The identifier ends with the time of the first value or, for a total, with its day's start.
   const id = Number(sample.syncIdentifier.split(':').at(-1));
   const reading = createAcceptedReading(

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import type { Binding } from '@/bindings/binding';
 import { Banner } from '@/components/core/Banner';
 import { Entrance } from '@/components/core/Entrance';
 import { IconButton } from '@/components/core/IconButton';
@@ -12,13 +13,14 @@ import { useAreBindingsPaused, useBindings } from '@/data/bindings';
 import { useLocalizer } from '@/data/runtime';
 import { TabHeader } from '@/screens/shared/headers';
 import { PLATFORM_NAME } from '@/screens/shared/platformName';
-import { useOpenPaywall } from '@/screens/shared/proGate';
+import { useOpenPaywall, useUnlockedAction } from '@/screens/shared/proGate';
 import { useIsNarrowWindow } from '@/theme/textScale';
 import { SPACING } from '@/theme/tokens';
 
 import { BindingCard } from './BindingCard';
 import { EmptyBindings } from './EmptyBindings';
 import { useBindingSheet } from './sheet/BindingSheet';
+import { useBindingControls } from './useBindingControls';
 
 /** For a user who has lost Pro. The cards stay, so that a binding can be turned off or deleted. */
 function PausedBanner({ bindingCount }: { bindingCount: number }): ReactElement {
@@ -35,6 +37,16 @@ function PausedBanner({ bindingCount }: { bindingCount: number }): ReactElement 
   );
 }
 
+/** Completes a "Save anyway" that opened the Paywall, unless its reading is gone. */
+function useUnlockedReading(bindings: Binding[]): void {
+  const { saveSkippedReading } = useBindingControls();
+  useUnlockedAction('saveSkippedReading', ({ bindingId, readingId }) => {
+    const binding = bindings.find(({ id }) => id === bindingId);
+    const reading = binding?.recentReadings.find(({ id }) => id === readingId);
+    if (binding && reading) saveSkippedReading(binding, reading);
+  });
+}
+
 export function BindingsScreen(): ReactElement {
   const { translate } = useLocalizer();
   const bindings = useBindings();
@@ -43,6 +55,8 @@ export function BindingsScreen(): ReactElement {
   const contentInsets = useTabContentInsets();
   const { sheet, openSheet } = useBindingSheet();
   const enabledCount = bindings.filter(({ enabled }) => enabled).length;
+
+  useUnlockedReading(bindings);
 
   const addButton = bindings.length > 0 && !isPaused && (
     <IconButton icon={Plus} label={translate('bindings.add')} onPress={() => openSheet(null)} />

@@ -1,5 +1,6 @@
 import type { HubValue, PulledReading, SkipReason } from '@/bindings/pulledReadings';
 import type { Localizer } from '@/i18n/localizer';
+import { preventLineBreaks } from '@/i18n/text';
 import type { Translate } from '@/i18n/translation';
 import type { ValuePart } from '@/i18n/valueFormatter';
 import { getMetric, type MetricKey } from '@/metrics/catalog';
@@ -10,7 +11,7 @@ import type { BindingConflict } from '@/sync/entityRules';
 const HUB_VALUE_DECIMALS = 3;
 const NO_NUMBER = '—';
 
-export interface FormattedValue {
+interface FormattedValue {
   parts: ValuePart[];
   text: string;
 }
@@ -72,7 +73,7 @@ export function describeSkipReason(
   { translate, formatRange }: Localizer,
 ): string {
   return translate(`bindings.skipReason.${code}`, {
-    range: range ? formatRange(getMetric(metricKey), range) : '',
+    range: range ? preventLineBreaks(formatRange(getMetric(metricKey), range)) : '',
   });
 }
 

@@ -71,7 +71,9 @@ export function useBindingControls(): BindingControls {
     showReadings: (id) => router.navigate({ pathname: '/binding/[id]', params: { id } }),
     saveSkippedReading(binding, reading) {
       if (isEntitled) showErrorOnFailure(saveReading(binding, reading));
-      else openPaywall();
+      else {
+        openPaywall({ name: 'saveSkippedReading', bindingId: binding.id, readingId: reading.id });
+      }
     },
   };
 }

@@ -219,6 +219,7 @@ async function fetchInterval(
     }),
   );
   const changedAt = Math.max(...context.sources.map((source) => source.changedAt));
+  // A known value can be a restored state whose start the hub has not logged yet.
   const awaitsStartEvent =
     isRecent(changedAt, context.now) &&
     isKnownValue(cursor.sourceState, getCurrentHubValue(context.sources));

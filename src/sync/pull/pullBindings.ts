@@ -12,6 +12,7 @@ import { hasUnpairedValue } from '@/bindings/sensorReadings';
 import { PAIRING_WINDOW_MS } from '@/bindings/sourceChanges';
 import { HealthStoreError } from '@/health/HealthStoreError';
 import { HubError, requireHubError } from '@/hub/HubError';
+import { getMetric } from '@/metrics/catalog';
 import { commitBinding } from '@/stores/bindingStore';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/time/durations';
 
@@ -125,6 +126,8 @@ async function pullChanges(
     return progress.updateBinding({ error: 'entityMissing', missingRoles });
   }
 
+  if (!binding.cursor) await assertWriteAccess(dependencies, progress, context);
+
   const unavailableRoles = context.sources
     .filter(({ entity }) => entity.state === 'unavailable')
     .map(({ role }) => role);
@@ -156,6 +159,23 @@ async function pullChanges(
     error: historyError ? 'historyFailed' : null,
     hasUnreadChanges: !isComplete || hasUnpairedValue(result.cursor.sourceState),
   });
+}
+
+/**
+ * Without access, the samples of an earlier binding cannot be read either. The first cursor thus
+ * waits for access, and then reads the history from the state that is current now.
+ */
+async function assertWriteAccess(
+  { healthStore }: SyncDependencies,
+  progress: BindingProgress,
+  { sources }: FetchContext,
+): Promise<void> {
+  const { metricKey, historyStartTime } = progress.binding;
+  if ((await healthStore.getAccessStatus(getMetric(metricKey), 'write')) !== 'denied') return;
+
+  const changedAt = Math.max(...sources.map((source) => source.changedAt));
+  await progress.updateBinding({ historyStartTime: historyStartTime ?? changedAt });
+  throw new HealthStoreError('accessDenied', `Write access to ${metricKey} is denied`);
 }
 
 /** Applies the unread history, and returns the cursor after the part that it could read. */

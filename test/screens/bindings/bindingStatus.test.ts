@@ -8,7 +8,7 @@ it.each([
   ['11:58', 71.4, 'Saved today, 10:58'],
   ['00:59', 71.4, 'Saved yesterday, 23:59'],
   ['5 22:14', 71.4, 'Saved Tuesday, 21:14'],
-  ['11:58', 58.2, 'Skipped: outside your range of 66–78 kg'],
+  ['11:58', 58.2, 'Skipped: outside your range of 66–\u206078\u00a0kg'],
 ])('describes a reading at %s in Berlin of %d kg as "%s" in UTC', (time, value, expectedText) => {
   const [reading] = deriveReadings({ ...SCALE, acceptedRange: { min: 66, max: 78 } }, [
     [time, value],

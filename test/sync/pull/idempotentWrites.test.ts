@@ -102,6 +102,22 @@ it('writes no duplicate when the hub restarts between Disconnect and a new bindi
   expect(getWrittenValues()).toEqual([71.4]);
 });
 
+it('writes only new readings after a binding is added again while access is denied', async () => {
+  await app.saveBinding();
+  await app.context.bindings.deleteBinding('scale');
+  changeScale('unavailable', '08:00');
+  changeScale('71.4', '08:05');
+  app.healthStore.setAccessDenied('weight', true);
+  await app.saveBinding();
+  changeScale('71.9', '12:00');
+  changeScale('72.3', '19:00');
+
+  app.healthStore.setAccessDenied('weight', false);
+  await app.runSync();
+
+  expect(getWrittenValues()).toEqual([71.4, 71.9, 72.3]);
+});
+
 it('writes a first sample without read access', async () => {
   app.healthStore.setReadError('weight', 'accessDenied');
 

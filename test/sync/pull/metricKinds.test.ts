@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/time/durations';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/time/durations';
 
 import { BOTTLE, CUFF, parseClockTime, PEDOMETER, SLEEP_MAT } from '../../bindings/bindingFixtures';
 import { app, hub } from '../../support/testAppFixture';
@@ -96,6 +96,17 @@ describe('a new total', () => {
     changeSteps(84_500, '18:00');
 
     await app.context.engine.pullBinding(PEDOMETER.id);
+
+    expect(getWrittenValues()).toEqual([500]);
+  });
+
+  it("counts on after it was added while the phone's clock was 20 days ahead", async () => {
+    changeSteps(84_000, '12:00');
+    app.clock.advanceTime(20 * DAY_MS);
+    await app.saveBinding(PEDOMETER);
+    changeSteps(84_500, '18:00');
+
+    await app.runSync();
 
     expect(getWrittenValues()).toEqual([500]);
   });

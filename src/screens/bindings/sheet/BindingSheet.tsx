@@ -1,15 +1,16 @@
+import { useIsFocused } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import type { Binding } from '@/bindings/binding';
 import { Button } from '@/components/core/Button';
 import { InlineMessage } from '@/components/core/InlineMessage';
-import { useWritableMetrics } from '@/data/bindings';
+import { useBindings, useWritableMetrics } from '@/data/bindings';
 import { useIsEntitled } from '@/data/entitlement';
 import { useLocalizer } from '@/data/runtime';
 import type { PlainTranslationKey } from '@/i18n/translation';
 import { MetricPickerList } from '@/screens/metrics/MetricPickerList';
 import { FormSheet } from '@/screens/shared/discard';
-import { useOpenPaywall } from '@/screens/shared/proGate';
+import { useOpenPaywall, useUnlockedAction } from '@/screens/shared/proGate';
 
 import { formatBoundMetric } from '../bindingText';
 import { selectMetric, selectSensor } from '../form/formChanges';
@@ -179,7 +180,21 @@ export function useBindingSheet(onDelete?: () => void): BindingSheetControls {
   const isEntitled = useIsEntitled('bindings');
   const openPaywall = useOpenPaywall();
   const { deleteWithUndo } = useBindingControls();
+  const bindings = useBindings();
+  const isFocused = useIsFocused();
   const [state, setState] = useState<SheetState | null>(null);
+
+  function openSheet(binding: Binding | null): void {
+    if (isEntitled) setState({ binding, isVisible: true, openCount: (state?.openCount ?? 0) + 1 });
+    else openPaywall({ name: 'openBindingSheet', bindingId: binding?.id ?? null });
+  }
+
+  // A demo binding no longer exists after connecting, and the sheet then adds a new one.
+  useUnlockedAction(
+    'openBindingSheet',
+    ({ bindingId }) => openSheet(bindings.find(({ id }) => id === bindingId) ?? null),
+    () => isFocused,
+  );
 
   function closeSheet(): void {
     setState(state && { ...state, isVisible: false });
@@ -201,10 +216,6 @@ export function useBindingSheet(onDelete?: () => void): BindingSheetControls {
         onDelete={handleDelete}
       />
     ),
-    openSheet(binding) {
-      if (isEntitled) {
-        setState({ binding, isVisible: true, openCount: (state?.openCount ?? 0) + 1 });
-      } else openPaywall({ name: 'openBindings' });
-    },
+    openSheet,
   };
 }

@@ -6,9 +6,9 @@ import { localizer } from '../formFixtures';
 
 it.each<[string, BindingSettings, number[]]>([
   ['This reading will be saved.', SCALE, [71.4]],
-  ['Will be skipped: outside the plausible range of 0.2–700 kg', SCALE, [7140]],
+  ['Will be skipped: outside the plausible range of 0.2–\u2060700\u00a0kg', SCALE, [7140]],
   [
-    'Will be skipped: outside your range of 54–63 kg',
+    'Will be skipped: outside your range of 54–\u206063\u00a0kg',
     { ...SCALE, acceptedRange: { min: 54, max: 63 } },
     [71.4],
   ],
