@@ -32,28 +32,30 @@ test('Add to Home Assistant creates the dashboard and opens it', async ({ page, 
   expect(getConfig(hub)).toMatchObject({ title: 'Health' });
 });
 
-for (const [answer, expectedTitle] of [
-  ['Keep my changes', 'Edited'],
-  ['Replace', 'Health'],
-] as const) {
-  test(`"${answer}" leaves an edited dashboard with the title ${expectedTitle}`, async ({
-    page,
-    app,
-    hub,
-  }) => {
+test.describe('updating an edited dashboard', () => {
+  test.beforeEach(async ({ page, app, hub }) => {
     await app.launchConnected();
     await pressButton(page, 'Add to Home Assistant');
     await page.waitForURL('**/vitalume-health');
     hub.editDashboard('vitalume-health', { ...getConfig(hub), title: 'Edited' });
     await app.launchApp(PATH);
     await pressButton(page, 'Update dashboard');
-
-    await pressButton(page, answer);
-
-    await expect(page.getByRole('dialog')).toBeHidden();
-    await expect.poll(() => getConfig(hub)).toMatchObject({ title: expectedTitle });
   });
-}
+
+  test('Keep my changes leaves it unchanged', async ({ page, hub }) => {
+    await pressButton(page, 'Keep my changes');
+
+    await page.getByRole('dialog').waitFor({ state: 'hidden' });
+    expect(getConfig(hub)).toMatchObject({ title: 'Edited' });
+  });
+
+  test('Replace discards the edits', async ({ page, hub }) => {
+    await pressButton(page, 'Replace');
+
+    await page.waitForURL('**/vitalume-health');
+    expect(getConfig(hub)).toMatchObject({ title: 'Health' });
+  });
+});
 
 test('a dashboard without a sensor is not created', async ({ page, app, hub }) => {
   await app.launchConnected({ path: PATH, metricKeys: ['weight'], hasSamples: false });
