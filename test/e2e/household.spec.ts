@@ -63,13 +63,14 @@ test.describe('setup on a hub that has health sensors', () => {
 });
 
 test.describe('the name on the Hub page', () => {
-  test.beforeEach(async ({ page, app }) => {
+  test.beforeEach(async ({ page, app, onboarding }) => {
     await app.launchConnected({
       path: '/settings/hub',
       transport: 'device',
       metricKeys: ['weight'],
     });
     await page.getByRole('button', NAME_ROW).click();
+    await onboarding.getField('household.nameLabel').waitFor();
   });
 
   test('renames the sensors', async ({ hub, onboarding }) => {
