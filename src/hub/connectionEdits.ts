@@ -30,10 +30,10 @@ export function findSavedRoute(
   );
 }
 
-/** Fills in what a proxy withheld. Only REST states need an administrator, so only they assume one. */
+/** Fills in what a proxy withheld. Behind it only REST states work, and they need an administrator. */
 function completeAccount({
   hasMobileApp = false,
-  isAdministrator = !hasMobileApp,
+  isAdministrator = true,
   userName = null,
 }: HubAccount): Required<HubAccount> {
   return { hasMobileApp, isAdministrator, userName };

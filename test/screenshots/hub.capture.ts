@@ -31,7 +31,7 @@ captureHubState('hub-unauthorized', async ({ page, app, hub, translate }) => {
 
 captureHubState('hub-away-from-home', async ({ page, translate }) => {
   await page.evaluate(() => devControls.services.networkMonitor.setNetwork('otherWifi'));
-  await page.getByRole('button', { name: translate('syncStatus.actions.retry') }).waitFor();
+  await page.getByText(translate('syncStatus.hubCauses.awayFromHome.hint')).waitFor();
 });
 
 captureHubState('hub-remote-in-use', async ({ page, app, hub, setScrollTarget }) => {

@@ -1,7 +1,9 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/core/Button';
+import { Icon } from '@/components/core/Icon';
 import { PageTitle } from '@/components/layout/PageTitle';
 import { useLocalizer } from '@/data/runtime';
 
@@ -58,6 +60,8 @@ export function CodeFields({ form }: { form: ConnectForm }): ReactElement {
         name="code"
         label={translate('connect.code.label')}
         helperText={translate('connect.code.note')}
+        placeholder="123456"
+        leading={<Icon icon={LockKeyhole} color="textTertiary" />}
         inputMode="numeric"
         autoComplete="one-time-code"
         enterKeyHint="go"

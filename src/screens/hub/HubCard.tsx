@@ -12,6 +12,7 @@ import { ListRow } from '@/components/core/ListRow';
 import {
   type ConnectionStatus,
   useActiveRoute,
+  useCanAddHomeNetwork,
   useConnection,
   useConnectionStatus,
   useHubName,
@@ -97,9 +98,10 @@ function SyncStatusSummary(): ReactElement {
   const status = useSyncStatus();
   const now = useNow(LAST_SYNC_RESOLUTION_MS);
   const { title, hint, actionName } = describeStatus(status, translate);
-  // The sections below this card offer these actions.
-  const isOfferedBelow = actionName === 'openHubSettings' || actionName === 'addHomeNetwork';
-  const action = useStatusAction(isOfferedBelow ? 'retry' : actionName);
+  const canAddHomeNetwork = useCanAddHomeNetwork();
+  const opensThisPage =
+    actionName === 'openHubSettings' || (actionName === 'addHomeNetwork' && !canAddHomeNetwork);
+  const action = useStatusAction(opensThisPage ? 'retry' : actionName);
   // The hub rejects the valid token of a local-only user who is away, so a retry can succeed.
   const retryAction = useStatusAction(actionName === 'updateToken' ? 'retry' : null);
 

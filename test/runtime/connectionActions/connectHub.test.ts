@@ -80,6 +80,15 @@ it('causes no failed login in three tests by a user who is not an administrator'
   expect(hub.getFailedLoginCount()).toBe(0);
 });
 
+it('pushes behind a proxy that forwards everything except the WebSocket', async () => {
+  hub.failRequests(({ name }) => name === 'GET /api/websocket');
+  app.addSample('steps', 500);
+
+  await app.connectHub(['steps']);
+
+  expect([getConnection()?.userName, app.getHubState('steps')]).toEqual([null, '500']);
+});
+
 describe.each([401, 403, 404, 405])('behind a proxy that returns %i for other routes', (status) => {
   beforeEach(async () => {
     hub.setBlockedRouteStatus(status);
@@ -130,7 +139,9 @@ describe('with another address and another token', () => {
   });
 
   it("does not take that hub's entities for its own", async () => {
-    expect(await app.context.household.findForeignEntityIds(null)).toContain('sensor.health_steps');
+    const existingEntities = await app.context.household.findExistingEntities(null);
+
+    expect(existingEntities?.entityIds).toContain('sensor.health_steps');
   });
 
   it("clears the previous hub's pause", () => {
