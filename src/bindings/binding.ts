@@ -110,3 +110,9 @@ export function isRecorded({ recentReadings, cursor }: Binding, update: ReadingU
     update.endTime === reading.endTime
   );
 }
+
+/** Returns whether applying `update` writes a sample, or deletes one that can exist. */
+export function affectsSample({ recentReadings, cursor }: Binding, update: ReadingUpdate): boolean {
+  if (update.status !== 'skipped' || cursor?.unconfirmedIds.includes(update.id)) return true;
+  return recentReadings.some(({ id, status }) => id === update.id && status === 'accepted');
+}

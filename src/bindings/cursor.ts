@@ -79,6 +79,10 @@ export function createEmptyCursor(settings: BindingSettings): Cursor {
   };
 }
 
+export function getLastChangeTime(sources: CurrentSource[]): number {
+  return Math.max(...sources.map(({ changedAt }) => changedAt));
+}
+
 export function listUnreadSources(
   { readTimes }: Cursor,
   sources: CurrentSource[],
@@ -131,7 +135,7 @@ export function getNextInterval(cursor: Cursor, sources: CurrentSource[]): Histo
   // The sources did not change before `caughtUpAt`, so that time adds no rows to the response.
   const endTime = Math.max(startTime, cursor.caughtUpAt) + cursor.intervalMs;
   // Only the row of the current state shows that the recorder has committed those shortly before it.
-  const lastChangedAt = Math.max(...unreadSources.map(({ changedAt }) => changedAt));
+  const lastChangedAt = getLastChangeTime(unreadSources);
   const isLastInterval = endTime + MAX_RECORDER_DELAY_MS >= lastChangedAt;
   return {
     startTime,

@@ -33,10 +33,10 @@ export function editBinding(
   { now, isRenamed }: EditOptions,
 ): Binding {
   const { cursor, disabledAt } = binding;
-  if (!cursor) return createBinding(settings, binding.historyStartTime);
   if (listReplacedEntityIds(binding, settings).length > 0 && !isRenamed) {
     return createBinding(settings, null);
   }
+  if (!cursor) return createBinding(settings, settings.enabled ? binding.historyStartTime : null);
 
   const [lastReading] = binding.recentReadings;
   const hasSameRule =

@@ -2,7 +2,7 @@ import { getMetric } from '@/metrics/catalog';
 import { type Interval, mergeIntervals } from '@/time/intervals';
 
 import { type CatalogValue, convertHubValue, convertToHubValue } from './conversion';
-import { createEmptyCursor, type CurrentSource, type Cursor } from './cursor';
+import { createEmptyCursor, type CurrentSource, type Cursor, getLastChangeTime } from './cursor';
 import type { HubValue } from './pulledReadings';
 import { MAX_WEIGH_IN_GAP_MS, updateReferenceWeight } from './rules/weighIns';
 import { createSourceState } from './sensorReadings';
@@ -27,7 +27,7 @@ export function createInitialCursor(
   { historyStartTime, earlierSamples }: InitialCursorOptions,
 ): Cursor {
   const cursor = createEmptyCursor(settings);
-  const changedAt = Math.max(...sources.map((source) => source.changedAt));
+  const changedAt = getLastChangeTime(sources);
   if (earlierSamples) {
     cursor.excludedIntervals = [getWrittenInterval(settings, sources, earlierSamples, changedAt)];
     if (settings.metricKey === 'weight') {

@@ -219,7 +219,7 @@ test.describe('with a connected hub', () => {
 
   test('explains why a binding of a pushed entity cannot be enabled', async ({ page }) => {
     await page.evaluate(async () =>
-      (await devControls.runtime.waitForContext()).enablePush('weight'),
+      (await devControls.runtime.waitForContext()).metrics.enablePushes(['weight']),
     );
     await addBinding(page, { entityId: 'sensor.health_weight', enabled: false });
 

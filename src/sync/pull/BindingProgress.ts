@@ -1,4 +1,4 @@
-import { type Binding, isRecorded, recordUpdates } from '@/bindings/binding';
+import { affectsSample, type Binding, isRecorded, recordUpdates } from '@/bindings/binding';
 import type { Cursor } from '@/bindings/cursor';
 import { mergeUpdates, type ReadingUpdate } from '@/bindings/pulledReadings';
 import { listOpenSamples } from '@/bindings/rules/rule';
@@ -75,7 +75,9 @@ export class BindingProgress {
         ...cursor,
         pendingUpdates: mergeUpdates([...cursor.pendingUpdates, ...inverseUpdates]),
         unconfirmedIds: updates
-          .filter((update) => !isRecorded(this.binding, update))
+          .filter(
+            (update) => affectsSample(this.binding, update) && !isRecorded(this.binding, update),
+          )
           .map(({ id }) => id),
       },
     });
@@ -95,7 +97,7 @@ export class BindingProgress {
     const newUpdates = updates.filter((update) => !isRecorded(this.binding, update));
     const appliedUpdates = await writeUpdates(
       this.dependencies,
-      { ...this.binding, cursor },
+      { ...this.binding, cursor: this.binding.cursor ?? cursor },
       newUpdates,
     );
     await this.updateBinding({ ...recordUpdates(this.binding, appliedUpdates), cursor });

@@ -2,6 +2,7 @@ import {
   advanceCursor,
   type CurrentSource,
   type Cursor,
+  getLastChangeTime,
   getNextInterval,
   type HistoryInterval,
   listUnreadSources,
@@ -218,7 +219,7 @@ async function fetchInterval(
       return fetchSourceInterval(context, source, { ...interval, startTime });
     }),
   );
-  const changedAt = Math.max(...context.sources.map((source) => source.changedAt));
+  const changedAt = getLastChangeTime(context.sources);
   // A known value can be a restored state whose start the hub has not logged yet.
   const awaitsStartEvent =
     isRecent(changedAt, context.now) &&

@@ -6,13 +6,19 @@ import {
   EMPTY_SUMMARY,
   MAX_RECENT_READING_COUNT,
 } from '@/bindings/binding';
-import { type Cursor, listUnreadSources, shortenInterval } from '@/bindings/cursor';
+import {
+  type Cursor,
+  getLastChangeTime,
+  listUnreadSources,
+  shortenInterval,
+} from '@/bindings/cursor';
 import type { SkipReason } from '@/bindings/pulledReadings';
 import { hasUnpairedValue } from '@/bindings/sensorReadings';
 import { PAIRING_WINDOW_MS } from '@/bindings/sourceChanges';
+import type { HealthStore } from '@/health/HealthStore';
 import { HealthStoreError } from '@/health/HealthStoreError';
 import { HubError, requireHubError } from '@/hub/HubError';
-import { getMetric } from '@/metrics/catalog';
+import { getMetric, type MetricKey } from '@/metrics/catalog';
 import { commitBinding } from '@/stores/bindingStore';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/time/durations';
 
@@ -115,6 +121,12 @@ async function pullChanges(
   signal: AbortSignal,
 ): Promise<void> {
   const { binding } = progress;
+  // After a first pull that fails, the next one reads the history since this attempt.
+  const isFirstAttempt = !binding.cursor && binding.historyStartTime === null;
+  if (isFirstAttempt) {
+    await progress.updateBinding({ historyStartTime: dependencies.clock.getTime() });
+  }
+
   const { context, missingRoles } = await fetchSources(
     dependencies.hub.client,
     dependencies.clock,
@@ -126,7 +138,10 @@ async function pullChanges(
     return progress.updateBinding({ error: 'entityMissing', missingRoles });
   }
 
-  if (!binding.cursor) await assertWriteAccess(dependencies, progress, context);
+  if (isFirstAttempt) {
+    await progress.updateBinding({ historyStartTime: getLastChangeTime(context.sources) });
+  }
+  if (!binding.cursor) await assertWriteAccess(dependencies.healthStore, binding.metricKey);
 
   const unavailableRoles = context.sources
     .filter(({ entity }) => entity.state === 'unavailable')
@@ -161,21 +176,11 @@ async function pullChanges(
   });
 }
 
-/**
- * Without access, the samples of an earlier binding cannot be read either. The first cursor thus
- * waits for access, and then reads the history from the state that is current now.
- */
-async function assertWriteAccess(
-  { healthStore }: SyncDependencies,
-  progress: BindingProgress,
-  { sources }: FetchContext,
-): Promise<void> {
-  const { metricKey, historyStartTime } = progress.binding;
-  if ((await healthStore.getAccessStatus(getMetric(metricKey), 'write')) !== 'denied') return;
-
-  const changedAt = Math.max(...sources.map((source) => source.changedAt));
-  await progress.updateBinding({ historyStartTime: historyStartTime ?? changedAt });
-  throw new HealthStoreError('accessDenied', `Write access to ${metricKey} is denied`);
+/** A first cursor needs an earlier binding's samples, which cannot be read without any access. */
+async function assertWriteAccess(healthStore: HealthStore, metricKey: MetricKey): Promise<void> {
+  if ((await healthStore.getAccessStatus(getMetric(metricKey), 'write')) === 'denied') {
+    throw new HealthStoreError('accessDenied', `Write access to ${metricKey} is denied`);
+  }
 }
 
 /** Applies the unread history, and returns the cursor after the part that it could read. */

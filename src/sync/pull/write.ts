@@ -1,4 +1,4 @@
-import type { Binding } from '@/bindings/binding';
+import { affectsSample, type Binding } from '@/bindings/binding';
 import type { Cursor } from '@/bindings/cursor';
 import {
   type AcceptedReading,
@@ -68,9 +68,8 @@ export async function writeUpdates(
       ...(await writeBatch(context, readings.slice(index, index + MAX_BATCH_SIZE))),
     );
   }
-  const appliedUpdates = mergeUpdates([...updates, ...refusedReadings]);
-  await deleteObsoleteSamples(context, appliedUpdates);
-  return appliedUpdates;
+  await deleteObsoleteSamples(context, updates);
+  return mergeUpdates([...updates, ...refusedReadings]);
 }
 
 /** Returns the readings that the platform refuses. */
@@ -105,15 +104,8 @@ async function deleteObsoleteSamples(
   updates: ReadingUpdate[],
 ): Promise<void> {
   const { healthStore, binding } = context;
-  const writtenIds = binding.recentReadings
-    .filter(({ status }) => status === 'accepted')
-    .map(({ id }) => id)
-    .concat(binding.cursor.unconfirmedIds);
   const syncIdentifiers = updates
-    .filter(
-      ({ status, id }) =>
-        status === 'retracted' || (status === 'skipped' && writtenIds.includes(id)),
-    )
+    .filter((update) => update.status !== 'accepted' && affectsSample(binding, update))
     .map((update) => getSyncIdentifier(context, update));
   if (syncIdentifiers.length > 0) {
     await healthStore.deleteSamples(getMetric(binding.metricKey), syncIdentifiers);

@@ -170,6 +170,20 @@ class Scenario {
   }
 }
 
+it('deletes a provisional sample that history rejects, also when its pull died after writing it', async () => {
+  const step = { pull: null, gapMs: HOUR_MS, sourceIndex: 0 };
+  const pull = { gapPercent: 0, writeLimit: 4, hasHistory: false };
+  const steps = [
+    { ...step, stateIndex: 0 },
+    { ...step, stateIndex: 1 },
+    { ...step, stateIndex: 2, pull },
+  ];
+
+  const samples = await new Scenario(SCALE).runSteps(steps, ['31.2', '70.9', '0']);
+
+  expect(samples).toEqual([expect.stringContaining('"value":31.2')]);
+});
+
 it.each<[string, BindingSettings, number[]]>([
   ['a scale', SCALE, [0, 3.2, 31.2, 58.2, 70.9, 71.4, 95, 160]],
   [

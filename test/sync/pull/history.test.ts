@@ -164,6 +164,22 @@ describe('after a first sample', () => {
   });
 });
 
+it.each([
+  ['the phone is locked', (isFailing: boolean) => app.healthStore.setDeviceLocked(isFailing)],
+  ['the hub is unreachable', (isFailing: boolean) => hub.setConnectionDropped(isFailing)],
+])('writes the readings since a first pull that failed because %s', async (_, setFailing) => {
+  changeScale('0', '06:00');
+  setFailing(true);
+  await app.saveBinding();
+  changeScale('71.9', '12:00');
+  changeScale('72.3', '19:00');
+  setFailing(false);
+
+  await app.runSync();
+
+  expect(getWrittenValues()).toEqual([71.9, 72.3]);
+});
+
 describe('a glucose monitor', () => {
   beforeEach(async () => {
     changeState('sensor.glucose', 'unavailable', parseClockTime('07:00'), 'mg/dL');
