@@ -21,7 +21,7 @@ import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { InsetText } from '@/components/layout/Section';
 import { useHubAutomations, useHubRole } from '@/data/automations';
 import { useLocalizer } from '@/data/runtime';
-import { describeHubError } from '@/screens/shared/describeHubError';
+import { describeHubError } from '@/screens/shared/errorText';
 import { BackHeader } from '@/screens/shared/headers';
 import { SPACING } from '@/theme/tokens';
 

@@ -33,7 +33,7 @@ import { useHubRole, useRecipe } from '@/data/automations';
 import { useLocalizer, useNow } from '@/data/runtime';
 import type { MetricDef } from '@/metrics/catalog';
 import { useOpenHub } from '@/screens/hub/useOpenHub';
-import { describeHubError } from '@/screens/shared/describeHubError';
+import { describeHubError } from '@/screens/shared/errorText';
 import { useErrorToast } from '@/screens/shared/userActions';
 import { type ColorName, SIZES, SPACING } from '@/theme/tokens';
 

@@ -12,7 +12,7 @@ import { ConnectError, type ConnectErrorCode } from '@/hub/ConnectError';
 import type { CustomHeader, InputIssueCode } from '@/hub/connectionInput';
 import { hasHubErrorCode } from '@/hub/HubError';
 import type { Translate } from '@/i18n/translation';
-import { describeHubError } from '@/screens/shared/describeHubError';
+import { describeHubError } from '@/screens/shared/errorText';
 
 import type { ConnectForm } from './connectForm';
 

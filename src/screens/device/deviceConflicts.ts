@@ -8,7 +8,7 @@ import type { Translate } from '@/i18n/translation';
 import { getMetric } from '@/metrics/catalog';
 import type { DeviceConflict } from '@/runtime/deviceActions';
 import type { HouseholdSheetProps } from '@/screens/household/HouseholdSheet';
-import { describeHubError } from '@/screens/shared/describeHubError';
+import { describeHubError } from '@/screens/shared/errorText';
 import type { ExistingEntities } from '@/sync/existingEntities';
 
 interface ConflictResolution {

@@ -14,9 +14,8 @@ import {
 } from '@/data/household';
 import { useLocalizer } from '@/data/runtime';
 import { MAX_NAME_LENGTH, type PersonNameIssueCode, personNameSchema } from '@/hub/entityId';
-import { describeHubError } from '@/screens/shared/describeHubError';
-import { describePushConflict } from '@/screens/shared/describePushConflict';
 import { FormSheet } from '@/screens/shared/discard';
+import { describeHubError, describePushConflict } from '@/screens/shared/errorText';
 import type { ExistingEntities } from '@/sync/existingEntities';
 
 import { ExistingEntitiesPage } from './ExistingEntitiesPage';

@@ -21,7 +21,7 @@ import { useHubRole } from '@/data/automations';
 import { useHubDashboard } from '@/data/hubDashboard';
 import { useLocalizer } from '@/data/runtime';
 import { CopiedSheet } from '@/screens/automations/CopiedSheet';
-import { describeHubError } from '@/screens/shared/describeHubError';
+import { describeHubError } from '@/screens/shared/errorText';
 import { SPACING } from '@/theme/tokens';
 
 import { useOpenHub } from './useOpenHub';

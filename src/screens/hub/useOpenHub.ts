@@ -4,7 +4,7 @@ import { useShowToast } from '@/components/core/Toast';
 import { useConnectionActions } from '@/data/connection';
 import { useLocalizer } from '@/data/runtime';
 import { requireHubError } from '@/hub/HubError';
-import { describeHubError } from '@/screens/shared/describeHubError';
+import { describeHubError } from '@/screens/shared/errorText';
 import { useErrorToast } from '@/screens/shared/userActions';
 
 /**

@@ -14,9 +14,8 @@ import { useLocalizer } from '@/data/runtime';
 import { type EntityIdIssueCode, entityIdSchema, getDefaultEntityId } from '@/hub/entityId';
 import type { Translate } from '@/i18n/translation';
 import type { MetricKey } from '@/metrics/catalog';
-import { describeHubError } from '@/screens/shared/describeHubError';
-import { describePushConflict } from '@/screens/shared/describePushConflict';
 import { FormSheet } from '@/screens/shared/discard';
+import { describeHubError, describePushConflict } from '@/screens/shared/errorText';
 
 const formSchema = z.object({ entityId: entityIdSchema });
 

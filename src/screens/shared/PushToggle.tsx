@@ -9,7 +9,7 @@ import { useMetricActions, useMetricSelection } from '@/data/metrics';
 import { useLocalizer } from '@/data/runtime';
 import type { MetricDef, MetricKey } from '@/metrics/catalog';
 
-import { describePushConflict } from './describePushConflict';
+import { describePushConflict } from './errorText';
 import { useOpenPaywall } from './proGate';
 import { useErrorToast } from './userActions';
 

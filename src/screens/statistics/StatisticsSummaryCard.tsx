@@ -26,7 +26,7 @@ import { useStatisticsActions } from '@/data/statistics';
 import { HubError, isHubErrorCode } from '@/hub/HubError';
 import type { statistics } from '@/i18n/locales/en/statistics';
 import type { Translate } from '@/i18n/translation';
-import { describeHubError } from '@/screens/shared/describeHubError';
+import { describeHubError } from '@/screens/shared/errorText';
 import { useErrorToast } from '@/screens/shared/userActions';
 import type { ImportInterruption } from '@/stores/statisticsStore';
 import type { ImportProgress } from '@/sync/statistics/attempt';

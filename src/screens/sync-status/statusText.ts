@@ -8,7 +8,7 @@ import {
 import { syncStatus } from '@/i18n/locales/en/syncStatus';
 import type { Translate } from '@/i18n/translation';
 import { getMetric, type MetricKey } from '@/metrics/catalog';
-import { describeHubError } from '@/screens/shared/describeHubError';
+import { describeHubError } from '@/screens/shared/errorText';
 import { isAwaitingRun, type SyncStatus, type SyncStatusCode } from '@/sync/status';
 import type { Tone } from '@/theme/tokens';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/time/durations';

@@ -6,7 +6,7 @@ import type { HubValue, PulledReading } from '@/bindings/pulledReadings';
 import { type BindingSettings, getBindingKind } from '@/bindings/settings';
 import type { Localizer } from '@/i18n/localizer';
 import { getMetric, type MetricKey } from '@/metrics/catalog';
-import { describeHubError } from '@/screens/shared/describeHubError';
+import { describeHubError } from '@/screens/shared/errorText';
 import type { BindingPreview } from '@/sync/pull/preview';
 
 import { type BindingStatus, getSourceTextKey } from '../bindingStatus';

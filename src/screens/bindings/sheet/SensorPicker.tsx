@@ -21,7 +21,7 @@ import { SearchField } from '@/components/core/SearchField';
 import { SheetScrollView } from '@/components/core/sheetDrag';
 import { Skeleton } from '@/components/core/Skeleton';
 import { useLocalizer, useNow } from '@/data/runtime';
-import { describeHubError } from '@/screens/shared/describeHubError';
+import { describeHubError } from '@/screens/shared/errorText';
 import { GroupedList } from '@/screens/shared/GroupedList';
 import { SIZES, SPACING } from '@/theme/tokens';
 

@@ -3,6 +3,8 @@ import { HubError } from '@/hub/HubError';
 import { MAX_RESPONSE_MEGABYTES } from '@/hub/hubHttp';
 import type { hubError } from '@/i18n/locales/en/hubError';
 import type { Translate } from '@/i18n/translation';
+import { getSensor } from '@/metrics/sensors';
+import type { PushConflict } from '@/sync/entityRules';
 
 function getMessageName(error: unknown): keyof typeof hubError {
   if (!(error instanceof HubError) || error.code === 'cancelled') return 'unexpected';
@@ -16,4 +18,13 @@ export function describeHubError(error: unknown, translate: Translate): Required
     title: translate(`hubError.${name}.title`),
     hint: translate(`hubError.${name}.hint`, { limit: MAX_RESPONSE_MEGABYTES }),
   };
+}
+
+export function describePushConflict(conflict: PushConflict, translate: Translate): string {
+  if (conflict.code === 'entityBound') {
+    return translate('syncStatus.entityBound', { bindingName: conflict.bindingName });
+  }
+  return translate('syncStatus.entityShared', {
+    metric: translate(getSensor(conflict.sensorKey).labelKey),
+  });
 }
