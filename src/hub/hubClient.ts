@@ -75,7 +75,7 @@ export function getStatePath(entityId: string): string {
   return `/api/states/${encodeURIComponent(entityId)}`;
 }
 
-export function isEntityNotFound(response: HubResponse): boolean {
+function isEntityNotFound(response: HubResponse): boolean {
   return entityNotFoundSchema.safeParse(response).success;
 }
 

@@ -20,7 +20,7 @@ export function getWifiSubnet({ wifiAddress }: NetworkState): string | null {
   return `${ipaddr.IPv4.networkAddressFromCIDR(`${wifiAddress}/24`).toString()}/24`;
 }
 
-export function isHomeNetwork({ homeSubnets }: Connection, network: NetworkState): boolean {
+function isHomeNetwork({ homeSubnets }: Connection, network: NetworkState): boolean {
   const subnet = getWifiSubnet(network);
   return subnet !== null && homeSubnets.includes(subnet);
 }

@@ -30,8 +30,6 @@ const errorFieldsSchema = z.object({
   httpStatus: z.number().optional().catch(undefined),
 });
 
-export type ErrorRecord = z.infer<typeof errorRecordSchema>;
-
 /** Records an error that no screen explains. `operation` is a constant, such as "publishCatalog". */
 export type ReportError = (error: unknown, operation: string) => void;
 

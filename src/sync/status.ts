@@ -147,7 +147,7 @@ export function findMetricsWithStatus(
 }
 
 /** The one definition of whether the hub is up to date and, if it is not, why. */
-export function getSyncStatus(inputs: StatusInputs): SyncStatus {
+function getSyncStatus(inputs: StatusInputs): SyncStatus {
   const pushStatuses = createMetricRecord((key) => getPushStatus(inputs, getMetric(key)));
   const pullStatuses = getPullStatuses(inputs.activeBindings);
 

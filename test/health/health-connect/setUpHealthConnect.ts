@@ -43,7 +43,7 @@ export function grantReadAccess(
   );
 }
 
-export const NO_CHANGES: library.GetChangesResults = {
+const NO_CHANGES: library.GetChangesResults = {
   upsertionChanges: [],
   deletionChanges: [],
   nextChangesToken: 'token',
