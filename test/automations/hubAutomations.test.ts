@@ -2,7 +2,9 @@ import { fetchAutomations, saveAutomation } from '@/automations/hubAutomations';
 import { RECIPES } from '@/automations/recipes';
 import { createTranslate } from '@/i18n/translation';
 
-import { app, hub } from '../support/testAppFixture';
+import { app, hub, setUpTestApp } from '../support/testAppFixture';
+
+setUpTestApp();
 
 function saveStepGoal(
   goal: number,

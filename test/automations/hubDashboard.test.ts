@@ -1,6 +1,8 @@
 import { getDashboardPath, saveDashboard } from '@/automations/hubDashboard';
 
-import { app, hub } from '../support/testAppFixture';
+import { app, hub, setUpTestApp } from '../support/testAppFixture';
+
+setUpTestApp();
 
 const URL_PATH = 'vitalume-health';
 

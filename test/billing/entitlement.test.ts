@@ -2,8 +2,10 @@ import { isFeatureAllowed } from '@/billing/features';
 import { METRIC_KEYS } from '@/metrics/catalog';
 import { HOUR_MS } from '@/time/durations';
 
-import { app } from '../support/testAppFixture';
+import { app, setUpTestApp } from '../support/testAppFixture';
 import { waitUntil } from '../support/waitUntil';
+
+setUpTestApp();
 
 function getEntitlement() {
   return app.runtime.entitlementStore.getState();

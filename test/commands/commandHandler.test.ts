@@ -1,8 +1,10 @@
 import { SECOND_MS } from '@/time/durations';
 
-import { app, hub } from '../support/testAppFixture';
+import { app, hub, setUpTestApp } from '../support/testAppFixture';
 import { waitUntil } from '../support/waitUntil';
 import { connectWithPro, runCommand } from './commandFixture';
+
+setUpTestApp();
 
 const RUN_SYNC = { name: 'runSync', caller: 'siri' };
 const GET_HEART_RATE = { name: 'getLatestReading', metricKey: 'heart_rate', caller: 'siri' };

@@ -2,8 +2,10 @@ import { METRIC_KEYS } from '@/metrics/catalog';
 import { DEFAULT_UNITS } from '@/metrics/units';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/time/durations';
 
-import { app } from '../support/testAppFixture';
+import { app, setUpTestApp } from '../support/testAppFixture';
 import { connectWithPro, runCommand } from './commandFixture';
+
+setUpTestApp();
 
 function getLatestReading(metricKey: string) {
   return runCommand({ name: 'getLatestReading', metricKey });

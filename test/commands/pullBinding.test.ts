@@ -1,7 +1,9 @@
 import { HOUR_MS } from '@/time/durations';
 
-import { app, hub } from '../support/testAppFixture';
+import { app, hub, setUpTestApp } from '../support/testAppFixture';
 import { connectWithPro, leaveHomeNetwork, runCommand } from './commandFixture';
+
+setUpTestApp();
 
 function pullBinding(bindingId = 'scale') {
   return runCommand({ name: 'pullBinding', bindingId });

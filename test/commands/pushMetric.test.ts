@@ -1,7 +1,9 @@
 import { MINUTE_MS } from '@/time/durations';
 
-import { app, hub } from '../support/testAppFixture';
+import { app, hub, setUpTestApp } from '../support/testAppFixture';
 import { connectWithPro, runCommand } from './commandFixture';
+
+setUpTestApp();
 
 function pushMetric(metricKey = 'weight') {
   return runCommand({ name: 'pushMetric', metricKey });

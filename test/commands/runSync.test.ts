@@ -1,5 +1,7 @@
-import { app, hub } from '../support/testAppFixture';
+import { app, hub, setUpTestApp } from '../support/testAppFixture';
 import { leaveHomeNetwork, runCommand } from './commandFixture';
+
+setUpTestApp();
 
 function runSync() {
   return runCommand({ name: 'runSync' });

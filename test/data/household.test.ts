@@ -1,6 +1,8 @@
 import { submitEntityId } from '@/data/household';
 
-import { app, hub } from '../support/testAppFixture';
+import { app, hub, setUpTestApp } from '../support/testAppFixture';
+
+setUpTestApp();
 
 function submitWeightEntity(entityId: string, isConfirmed = false) {
   return submitEntityId(app.context, { metricKey: 'weight', entityId, isConfirmed });

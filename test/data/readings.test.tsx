@@ -7,7 +7,9 @@ import { SyncReactContext } from '@/data/runtime';
 import { getMetric, type MetricKey } from '@/metrics/catalog';
 import { HOUR_MS } from '@/time/durations';
 
-import { app } from '../support/testAppFixture';
+import { app, setUpTestApp } from '../support/testAppFixture';
+
+setUpTestApp();
 
 function Providers({ children }: { children: ReactNode }) {
   return (

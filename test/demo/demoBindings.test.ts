@@ -1,7 +1,9 @@
 import { getMetric } from '@/metrics/catalog';
 import { DAY_MS } from '@/time/durations';
 
-import { app } from '../support/testAppFixture';
+import { app, setUpTestApp } from '../support/testAppFixture';
+
+setUpTestApp();
 
 beforeEach(() => app.startDemoMode());
 

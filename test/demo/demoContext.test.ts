@@ -1,4 +1,6 @@
-import { app } from '../support/testAppFixture';
+import { app, setUpTestApp } from '../support/testAppFixture';
+
+setUpTestApp();
 
 beforeEach(() => app.startDemoMode());
 

@@ -7,7 +7,9 @@ import type { SyncLogEntry } from '@/stores/logStore';
 
 import { FakeClock } from '../support/FakeClock';
 import { parseTime } from '../support/januaryTimes';
-import { app } from '../support/testAppFixture';
+import { app, setUpTestApp } from '../support/testAppFixture';
+
+setUpTestApp();
 
 async function queryValueAtEntryTime({ metricKey, at }: SyncLogEntry) {
   const clock = new FakeClock(new Date(at).toISOString());

@@ -3,7 +3,9 @@ import { MINUTE_MS } from '@/time/durations';
 
 import { connectWithPro, runCommand } from '../commands/commandFixture';
 import { METRIC_LOCALE } from '../support/TestApp';
-import { app, hub } from '../support/testAppFixture';
+import { app, hub, setUpTestApp } from '../support/testAppFixture';
+
+setUpTestApp();
 
 async function setSystemLanguage(language: Language) {
   app.locales = [

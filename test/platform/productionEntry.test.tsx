@@ -4,9 +4,11 @@ import { AppRegistry, Platform } from 'react-native';
 
 import { systemClock } from '@/time/clock';
 
-import { app } from '../support/testAppFixture';
+import { app, setUpTestApp } from '../support/testAppFixture';
 import { mockAppState } from './mockAppState';
 import { mockExpoModules } from './mockNativeModules';
+
+setUpTestApp();
 
 const registerHeadlessTask = jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation();
 

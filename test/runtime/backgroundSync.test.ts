@@ -4,7 +4,9 @@ import { MINUTE_MS, SECOND_MS } from '@/time/durations';
 
 import { startAndroidProcess } from '../support/androidProcess';
 import type { FakeHealthConnect } from '../support/FakeHealthConnect';
-import { app } from '../support/testAppFixture';
+import { app, setUpTestApp } from '../support/testAppFixture';
+
+setUpTestApp();
 
 jest.mock('expo-linking', () => ({}));
 jest.mock('react-native', () => {

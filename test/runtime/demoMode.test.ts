@@ -1,8 +1,10 @@
 import { DAY_MS } from '@/time/durations';
 
 import { ADMIN_TOKEN } from '../../dev/hub/tokens';
-import { app, hub } from '../support/testAppFixture';
+import { app, hub, setUpTestApp } from '../support/testAppFixture';
 import { waitUntil } from '../support/waitUntil';
+
+setUpTestApp();
 
 it('syncs all 38 metrics without Pro', async () => {
   await app.startDemoMode();

@@ -7,9 +7,11 @@ import { startFakeHub } from '../../dev/hub/startFakeHub';
 import { NON_ADMIN_TOKEN } from '../../dev/hub/tokens';
 import storedVersion1 from '../fixtures/storedVersion1.json';
 import { TestApp } from '../support/TestApp';
-import { app, hub } from '../support/testAppFixture';
+import { app, hub, setUpTestApp } from '../support/testAppFixture';
 import { TRANSPORTS } from '../support/transports';
 import { launchWithVersion1Data } from '../support/version1Fixture';
+
+setUpTestApp();
 
 /** The interruption tests repeat a whole setup for each request or write. */
 const INTERRUPTION_TEST_TIMEOUT_MS = 120_000;

@@ -3,7 +3,9 @@ import { parse } from 'yaml';
 import { createDiagnosticReport } from '@/runtime/diagnosticReport';
 
 import { ADMIN_TOKEN } from '../../dev/hub/tokens';
-import { app, hub } from '../support/testAppFixture';
+import { app, hub, setUpTestApp } from '../support/testAppFixture';
+
+setUpTestApp();
 
 let report: string;
 

@@ -2,9 +2,11 @@ import { updateConnection } from '@/stores/connectionStore';
 import { DAY_MS, SECOND_MS } from '@/time/durations';
 
 import { ADMIN_TOKEN, NON_ADMIN_TOKEN } from '../../dev/hub/tokens';
-import { app, hub } from '../support/testAppFixture';
+import { app, hub, setUpTestApp } from '../support/testAppFixture';
 import { type Transport, TRANSPORTS } from '../support/transports';
 import { waitUntil } from '../support/waitUntil';
+
+setUpTestApp();
 
 async function connectWithSteps(transport: Transport, isTokenCreatedByApp = false) {
   app.transport = transport;

@@ -1,5 +1,7 @@
 import { METRIC_LOCALE } from '../support/TestApp';
-import { app } from '../support/testAppFixture';
+import { app, setUpTestApp } from '../support/testAppFixture';
+
+setUpTestApp();
 
 it('deletes the keychain items of an earlier installation', async () => {
   await app.connectHub();

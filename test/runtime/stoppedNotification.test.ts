@@ -2,7 +2,9 @@ import { setImmediate } from 'node:timers/promises';
 
 import { DAY_MS, HOUR_MS } from '@/time/durations';
 
-import { app, hub } from '../support/testAppFixture';
+import { app, hub, setUpTestApp } from '../support/testAppFixture';
+
+setUpTestApp();
 
 function setEnabled(stoppedNotificationEnabled: boolean) {
   return app.runtime.preferenceStore.commitChange(() => ({ stoppedNotificationEnabled }));

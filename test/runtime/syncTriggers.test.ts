@@ -1,6 +1,8 @@
 import { HOUR_MS, SECOND_MS } from '@/time/durations';
 
-import { app, hub } from '../support/testAppFixture';
+import { app, hub, setUpTestApp } from '../support/testAppFixture';
+
+setUpTestApp();
 
 function setBackgroundEnabled(backgroundEnabled: boolean) {
   return app.runtime.preferenceStore.commitChange(() => ({ backgroundEnabled }));

@@ -4,7 +4,9 @@ import { router } from 'expo-router';
 import * as illustration from '@/screens/welcome/OrbitIllustration';
 
 import { renderApp } from '../support/renderApp';
-import { app } from '../support/testAppFixture';
+import { app, setUpTestApp } from '../support/testAppFixture';
+
+setUpTestApp();
 
 afterEach(() => jest.restoreAllMocks());
 

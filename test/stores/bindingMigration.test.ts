@@ -5,7 +5,9 @@ import { HOUR_MS } from '@/time/durations';
 import { formatReadings } from '../bindings/bindingFixtures';
 import storedVersion1 from '../fixtures/storedVersion1.json';
 import { FakeStorage } from '../support/FakeStorage';
-import { app, hub } from '../support/testAppFixture';
+import { app, hub, setUpTestApp } from '../support/testAppFixture';
+
+setUpTestApp();
 
 const { recordedAt, asyncStorage, writtenSamples } = storedVersion1;
 

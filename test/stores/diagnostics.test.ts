@@ -2,7 +2,9 @@ import { range } from 'd3-array';
 
 import { HubError } from '@/hub/HubError';
 
-import { app } from '../support/testAppFixture';
+import { app, setUpTestApp } from '../support/testAppFixture';
+
+setUpTestApp();
 
 function getRecords() {
   return app.runtime.diagnostics.store.getState();

@@ -1,7 +1,9 @@
 import storedVersion1 from '../fixtures/storedVersion1.json';
 import { FakeStorage } from '../support/FakeStorage';
-import { app, hub } from '../support/testAppFixture';
+import { app, hub, setUpTestApp } from '../support/testAppFixture';
 import { launchWithVersion1Data } from '../support/version1Fixture';
+
+setUpTestApp();
 
 describe('opened offline on a locked phone', () => {
   beforeEach(async () => {

@@ -4,8 +4,7 @@ import type { FakeHub } from '../../dev/hub/FakeHub';
 import { startFakeHub } from '../../dev/hub/startFakeHub';
 
 /** Gives each test of a file its own fake hub, through the one returned object. */
-export function setUpFakeHub(allowedOrigins?: string[]): FakeHub {
-  const hub = {} as FakeHub;
+export function setUpFakeHub(allowedOrigins?: string[], hub = {} as FakeHub): FakeHub {
   // Node 20 has no global WebSocket.
   Object.assign(globalThis, { WebSocket });
 

@@ -8,7 +8,10 @@ import {
   getBinding,
   getPullLog,
   getWrittenValues,
+  setUpPullTests,
 } from './pull/pullFixture';
+
+setUpPullTests();
 
 function changeBottle(state: string, time: string, entityId = BOTTLE.entityId) {
   changeState(entityId, state, parseClockTime(time), 'mL');

@@ -1,8 +1,10 @@
 import { METRIC_KEYS } from '@/metrics/catalog';
 import { SECOND_MS } from '@/time/durations';
 
-import { app, hub } from '../support/testAppFixture';
+import { app, hub, setUpTestApp } from '../support/testAppFixture';
 import { waitUntil } from '../support/waitUntil';
+
+setUpTestApp();
 
 /** Starts a run whose first request the hub holds. */
 async function startHeldRun() {

@@ -1,4 +1,6 @@
-import { app, hub } from '../support/testAppFixture';
+import { app, hub, setUpTestApp } from '../support/testAppFixture';
+
+setUpTestApp();
 
 const BOUND_CONFLICT = { code: 'entityBound', bindingName: 'Bathroom scale' };
 const PUSHED_CONFLICT = { code: 'entityPushed', metricKey: 'weight' };

@@ -2,8 +2,10 @@ import type { MetricKey } from '@/metrics/catalog';
 
 import { ADMIN_TOKEN, NON_ADMIN_TOKEN } from '../../dev/hub/tokens';
 import { TestApp } from '../support/TestApp';
-import { app, hub } from '../support/testAppFixture';
+import { app, hub, setUpTestApp } from '../support/testAppFixture';
 import { type Transport, TRANSPORTS } from '../support/transports';
+
+setUpTestApp();
 
 let secondApp: TestApp;
 

@@ -1,4 +1,6 @@
-import { app, hub } from '../support/testAppFixture';
+import { app, hub, setUpTestApp } from '../support/testAppFixture';
+
+setUpTestApp();
 
 beforeEach(async () => {
   app.addSample('steps', 500);

@@ -2,7 +2,9 @@ import { METRIC_KEYS } from '@/metrics/catalog';
 import { HOUR_MS } from '@/time/durations';
 
 import { ADMIN_TOKEN } from '../../dev/hub/tokens';
-import { app, hub } from '../support/testAppFixture';
+import { app, hub, setUpTestApp } from '../support/testAppFixture';
+
+setUpTestApp();
 
 describe.each([
   { status: 401, code: 'unauthorized' },

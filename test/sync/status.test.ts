@@ -3,7 +3,9 @@ import { METRIC_KEYS } from '@/metrics/catalog';
 import { describeStatus } from '@/screens/sync-status/statusText';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/time/durations';
 
-import { app, hub } from '../support/testAppFixture';
+import { app, hub, setUpTestApp } from '../support/testAppFixture';
+
+setUpTestApp();
 
 /** Returns what the dashboard, the watch and the reply to "Sync now" display. */
 async function getSurfaces() {

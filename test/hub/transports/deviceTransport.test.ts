@@ -4,7 +4,9 @@ import { updateConnection } from '@/stores/connectionStore';
 import { MINUTE_MS, SECOND_MS } from '@/time/durations';
 
 import { ADMIN_TOKEN, NON_ADMIN_TOKEN } from '../../../dev/hub/tokens';
-import { app, hub } from '../../support/testAppFixture';
+import { app, hub, setUpTestApp } from '../../support/testAppFixture';
+
+setUpTestApp();
 
 const USERS = [
   ['an administrator', ADMIN_TOKEN],

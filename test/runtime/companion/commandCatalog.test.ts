@@ -1,7 +1,9 @@
 import { commandCatalogSchema } from '@/commands/commandSchema';
 
 import { connectWithPro, runCommand } from '../../commands/commandFixture';
-import { app } from '../../support/testAppFixture';
+import { app, setUpTestApp } from '../../support/testAppFixture';
+
+setUpTestApp();
 
 function getCatalog() {
   return commandCatalogSchema.parse(app.companionBridge.catalog);

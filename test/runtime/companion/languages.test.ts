@@ -1,6 +1,8 @@
 import { getPublishedSnapshot, runCommand } from '../../commands/commandFixture';
 import { METRIC_LOCALE } from '../../support/TestApp';
-import { app } from '../../support/testAppFixture';
+import { app, setUpTestApp } from '../../support/testAppFixture';
+
+setUpTestApp();
 
 beforeEach(async () => {
   app.locales = [{ ...METRIC_LOCALE, languageTag: 'de-US', languageCode: 'de' }];

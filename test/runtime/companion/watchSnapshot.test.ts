@@ -6,8 +6,10 @@ import { MINUTE_MS, SECOND_MS } from '@/time/durations';
 
 import { ADMIN_TOKEN } from '../../../dev/hub/tokens';
 import { getPublishedSnapshot, runCommand } from '../../commands/commandFixture';
-import { app, hub } from '../../support/testAppFixture';
+import { app, hub, setUpTestApp } from '../../support/testAppFixture';
 import { waitUntil } from '../../support/waitUntil';
+
+setUpTestApp();
 
 const NOON = Date.parse('2027-01-08T12:00:00+01:00');
 const NOT_CONNECTED_NOTICE =

@@ -1,6 +1,8 @@
 import { ADMIN_TOKEN, NON_ADMIN_TOKEN } from '../../../dev/hub/tokens';
-import { app, hub } from '../../support/testAppFixture';
+import { app, hub, setUpTestApp } from '../../support/testAppFixture';
 import { getConnection } from './addressFixture';
+
+setUpTestApp();
 
 function connectWithToken(token: string) {
   return app.runtime.connectHub({ kind: 'local', baseUrl: hub.url, token });

@@ -3,8 +3,10 @@ import { describeStatus } from '@/screens/sync-status/statusText';
 import { SECOND_MS } from '@/time/durations';
 
 import { ADMIN_TOKEN } from '../../../dev/hub/tokens';
-import { app, hub } from '../../support/testAppFixture';
+import { app, hub, setUpTestApp } from '../../support/testAppFixture';
 import { joinNetwork, LOCAL_URL, pushSteps, setUpBothAddresses } from './addressFixture';
+
+setUpTestApp();
 
 const { addresses, remoteHub: otherHub } = setUpBothAddresses();
 

@@ -2,7 +2,7 @@ import { updateConnection } from '@/stores/connectionStore';
 
 import { ADMIN_TOKEN, NON_ADMIN_TOKEN } from '../../../dev/hub/tokens';
 import { registerBareDevice } from '../../hub/registerBareDevice';
-import { app, hub } from '../../support/testAppFixture';
+import { app, hub, setUpTestApp } from '../../support/testAppFixture';
 import {
   getConnection,
   joinNetwork,
@@ -11,6 +11,8 @@ import {
   REMOTE_URL,
   setUpBothAddresses,
 } from './addressFixture';
+
+setUpTestApp();
 
 const RENAMED_URL = 'http://renamed.local:8123';
 const ACCESS_HEADER = { name: 'CF-Access-Client-Secret', value: 'proxy-secret' };

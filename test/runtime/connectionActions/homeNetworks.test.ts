@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@/time/durations';
 
 import { ADMIN_TOKEN } from '../../../dev/hub/tokens';
-import { app, hub } from '../../support/testAppFixture';
+import { app, hub, setUpTestApp } from '../../support/testAppFixture';
 import {
   getConnection,
   joinNetwork,
@@ -10,6 +10,8 @@ import {
   REMOTE_URL,
   setUpBothAddresses,
 } from './addressFixture';
+
+setUpTestApp();
 
 const { addresses } = setUpBothAddresses();
 

@@ -1,8 +1,10 @@
 import { MINUTE_MS, SECOND_MS } from '@/time/durations';
 
-import { app, hub } from '../../support/testAppFixture';
+import { app, hub, setUpTestApp } from '../../support/testAppFixture';
 import { waitUntil } from '../../support/waitUntil';
 import { joinNetwork, LOCAL_URL, pushSteps, setUpBothAddresses } from './addressFixture';
+
+setUpTestApp();
 
 const { remoteHub, addRemoteAddress } = setUpBothAddresses();
 

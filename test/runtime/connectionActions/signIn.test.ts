@@ -7,7 +7,7 @@ import {
   MFA_LOGIN,
   NON_ADMIN_LOGIN,
 } from '../../../dev/hub/tokens';
-import { app, hub } from '../../support/testAppFixture';
+import { app, hub, setUpTestApp } from '../../support/testAppFixture';
 import {
   getConnection,
   LOCAL_URL,
@@ -15,6 +15,8 @@ import {
   REMOTE_URL,
   setUpBothAddresses,
 } from './addressFixture';
+
+setUpTestApp();
 
 const { remoteHub } = setUpBothAddresses();
 

@@ -4,7 +4,9 @@ import { ToastProvider } from '@/components/core/Toast';
 import { BatteryRestrictionsCard } from '@/screens/background/BatteryRestrictionsCard';
 import { AppProviders } from '@/screens/navigation/AppProviders';
 
-import { app } from '../../support/testAppFixture';
+import { app, setUpTestApp } from '../../support/testAppFixture';
+
+setUpTestApp();
 
 async function renderCard() {
   render(

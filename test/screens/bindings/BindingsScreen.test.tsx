@@ -2,7 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { renderApp } from '../../support/renderApp';
-import { app } from '../../support/testAppFixture';
+import { app, setUpTestApp } from '../../support/testAppFixture';
+
+setUpTestApp();
 
 // Metro bundles the library's source. In its CommonJS build Babel does not find the worklets.
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>

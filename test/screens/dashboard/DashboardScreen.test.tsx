@@ -6,7 +6,9 @@ import { getDayStart } from '@/time/days';
 import { DAY_MS, SECOND_MS } from '@/time/durations';
 
 import { renderApp } from '../../support/renderApp';
-import { app, hub } from '../../support/testAppFixture';
+import { app, hub, setUpTestApp } from '../../support/testAppFixture';
+
+setUpTestApp();
 
 jest.mock('expo-haptics');
 

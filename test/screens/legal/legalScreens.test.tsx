@@ -2,6 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { renderApp } from '../../support/renderApp';
+import { setUpTestApp } from '../../support/testAppFixture';
+
+setUpTestApp();
 
 const APPLE_PATTERN = /Apple|App Store|iPhone|iOS|Siri/;
 const GOOGLE_PATTERN = /Android|Google|Health Connect|Wear OS/;

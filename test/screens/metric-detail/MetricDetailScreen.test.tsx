@@ -4,7 +4,9 @@ import { router } from 'expo-router';
 import { MINUTE_MS } from '@/time/durations';
 
 import { renderApp } from '../../support/renderApp';
-import { app } from '../../support/testAppFixture';
+import { app, setUpTestApp } from '../../support/testAppFixture';
+
+setUpTestApp();
 
 beforeEach(() => app.startDemoMode());
 

@@ -1,7 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../support/renderApp';
-import { app } from '../../support/testAppFixture';
+import { app, setUpTestApp } from '../../support/testAppFixture';
+
+setUpTestApp();
 
 it('counts all 38 metrics as pushing in demo mode without Pro', async () => {
   await app.startDemoMode();

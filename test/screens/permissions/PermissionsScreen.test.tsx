@@ -5,7 +5,9 @@ import { FREE_METRICS } from '@/metrics/catalog';
 
 import { NON_ADMIN_TOKEN } from '../../../dev/hub/tokens';
 import { renderApp } from '../../support/renderApp';
-import { app, hub } from '../../support/testAppFixture';
+import { app, hub, setUpTestApp } from '../../support/testAppFixture';
+
+setUpTestApp();
 
 async function pressText(text: string) {
   fireEvent.press(await screen.findByText(text));

@@ -4,7 +4,9 @@ import { Text } from 'react-native';
 import { AppProviders } from '@/screens/navigation/AppProviders';
 import { FormSheet } from '@/screens/shared/discard';
 
-import { app } from '../../support/testAppFixture';
+import { app, setUpTestApp } from '../../support/testAppFixture';
+
+setUpTestApp();
 
 function closeSheet(hasUnsavedInput: boolean) {
   const onClose = jest.fn();

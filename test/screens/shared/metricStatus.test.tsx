@@ -5,7 +5,9 @@ import { AppProviders } from '@/screens/navigation/AppProviders';
 import { getMetricStatus, useMetricStatus } from '@/screens/shared/metricStatus';
 import { SECOND_MS } from '@/time/durations';
 
-import { app } from '../../support/testAppFixture';
+import { app, setUpTestApp } from '../../support/testAppFixture';
+
+setUpTestApp();
 
 it.each([
   ['off', undefined, false, null],

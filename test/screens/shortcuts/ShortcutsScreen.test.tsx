@@ -3,7 +3,9 @@ import { openURL } from 'expo-linking';
 import { Platform } from 'react-native';
 
 import { renderApp } from '../../support/renderApp';
-import { app } from '../../support/testAppFixture';
+import { app, setUpTestApp } from '../../support/testAppFixture';
+
+setUpTestApp();
 
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn() }));
 

@@ -1,7 +1,9 @@
 import { type CheckInputs, createChecks } from '@/screens/sync-check/checks';
 import { HOUR_MS } from '@/time/durations';
 
-import { app, hub } from '../../support/testAppFixture';
+import { app, hub, setUpTestApp } from '../../support/testAppFixture';
+
+setUpTestApp();
 
 function getChecks(overrides: Partial<CheckInputs> = {}) {
   return createChecks({

@@ -10,7 +10,16 @@ import {
   SCALE,
 } from '../../bindings/bindingFixtures';
 import { app, hub } from '../../support/testAppFixture';
-import { changeScale, changeState, getBinding, getPullLog, getWrittenValues } from './pullFixture';
+import {
+  changeScale,
+  changeState,
+  getBinding,
+  getPullLog,
+  getWrittenValues,
+  setUpPullTests,
+} from './pullFixture';
+
+setUpPullTests();
 
 function failHistory(fault: number | 'dropConnection') {
   return hub.failRequests(({ name }) => name.includes('/api/history/'), fault);

@@ -1,5 +1,7 @@
 import { app } from '../../support/testAppFixture';
-import { changeScale, getWrittenValues } from './pullFixture';
+import { changeScale, getWrittenValues, setUpPullTests } from './pullFixture';
+
+setUpPullTests();
 
 beforeEach(() => changeScale('71.4', '07:00'));
 

@@ -2,7 +2,15 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/time/durations';
 
 import { BOTTLE, CUFF, parseClockTime, PEDOMETER, SLEEP_MAT } from '../../bindings/bindingFixtures';
 import { app, hub } from '../../support/testAppFixture';
-import { changeScale, changeState, getBinding, getWrittenValues } from './pullFixture';
+import {
+  changeScale,
+  changeState,
+  getBinding,
+  getWrittenValues,
+  setUpPullTests,
+} from './pullFixture';
+
+setUpPullTests();
 
 describe('blood pressure', () => {
   beforeEach(async () => {

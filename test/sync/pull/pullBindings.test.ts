@@ -4,7 +4,15 @@ import { HOUR_MS } from '@/time/durations';
 
 import { parseClockTime } from '../../bindings/bindingFixtures';
 import { app, hub } from '../../support/testAppFixture';
-import { changeScale, getBinding, getPullLog, getWrittenValues } from './pullFixture';
+import {
+  changeScale,
+  getBinding,
+  getPullLog,
+  getWrittenValues,
+  setUpPullTests,
+} from './pullFixture';
+
+setUpPullTests();
 
 beforeEach(async () => {
   changeScale('71.4', '07:00');

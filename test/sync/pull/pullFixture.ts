@@ -1,6 +1,6 @@
 import { startFakeHub } from '../../../dev/hub/startFakeHub';
 import { parseClockTime } from '../../bindings/bindingFixtures';
-import { app, hub } from '../../support/testAppFixture';
+import { app, hub, setUpTestApp } from '../../support/testAppFixture';
 
 /** Moves the clock to `time` without a sync run, and changes the entity's state there. */
 export function changeState(entityId: string, state: string, time: number, unit?: string) {
@@ -35,11 +35,15 @@ export function getBinding() {
   return app.context.bindingStore.getState().bindings[0];
 }
 
-beforeEach(async () => {
-  // On the real clock, the hub's seeded states could fall into the history that a test reads.
-  await hub.close();
-  Object.assign(hub, await startFakeHub({ getTime: () => app.clock.getTime() }));
-  await app.buyPro();
-  await app.connectHub();
-  await app.advanceTime(parseClockTime('00:01') - app.clock.getTime());
-});
+/** Starts each test connected, with Pro, at 00:01. */
+export function setUpPullTests() {
+  setUpTestApp();
+  beforeEach(async () => {
+    // On the real clock, the hub's seeded states could fall into the history that a test reads.
+    await hub.close();
+    Object.assign(hub, await startFakeHub({ getTime: () => app.clock.getTime() }));
+    await app.buyPro();
+    await app.connectHub();
+    await app.advanceTime(parseClockTime('00:01') - app.clock.getTime());
+  });
+}

@@ -1,6 +1,8 @@
 import { HOUR_MS, MINUTE_MS } from '@/time/durations';
 
-import { app } from '../../support/testAppFixture';
+import { app, setUpTestApp } from '../../support/testAppFixture';
+
+setUpTestApp();
 
 describe('an unchanged reading', () => {
   beforeEach(async () => {

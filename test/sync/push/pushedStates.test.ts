@@ -1,7 +1,9 @@
 import { HOUR_MS } from '@/time/durations';
 
 import { METRIC_LOCALE } from '../../support/TestApp';
-import { app, hub } from '../../support/testAppFixture';
+import { app, hub, setUpTestApp } from '../../support/testAppFixture';
+
+setUpTestApp();
 
 function chooseUnits(change: object) {
   return app.runtime.preferenceStore.commitChange(({ units }) => ({

@@ -1,7 +1,9 @@
 import { METRIC_KEYS } from '@/metrics/catalog';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/time/durations';
 
-import { app, hub } from '../../support/testAppFixture';
+import { app, hub, setUpTestApp } from '../../support/testAppFixture';
+
+setUpTestApp();
 
 function countPushedEntities() {
   return METRIC_KEYS.filter((key) => app.getHubState(key) !== undefined).length;

@@ -2,8 +2,10 @@ import { HubError } from '@/hub/HubError';
 import { getRetryDelayMs, getWaitTimeMs } from '@/sync/push/pushQueue';
 import { DAY_MS, HOUR_MS, SECOND_MS } from '@/time/durations';
 
-import { app, hub } from '../../support/testAppFixture';
+import { app, hub, setUpTestApp } from '../../support/testAppFixture';
 import { waitUntil } from '../../support/waitUntil';
+
+setUpTestApp();
 
 /** Adds a weight and waits for the run that its change notification starts. */
 async function addWeight(value = 71.4) {

@@ -1,7 +1,9 @@
 import { DEFAULT_UNITS } from '@/metrics/units';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/time/durations';
 
-import { app, hub } from '../../support/testAppFixture';
+import { app, hub, setUpTestApp } from '../../support/testAppFixture';
+
+setUpTestApp();
 
 const WAKE_TIME = Date.parse('2027-01-08T07:00+01:00');
 

@@ -4,7 +4,7 @@ import { DEFAULT_UNITS } from '@/metrics/units';
 
 import { SAMPLE_METADATA } from '../../health/sampleFixtures';
 import { parseInterval, parseTime } from '../../support/januaryTimes';
-import { app, hub } from '../../support/testAppFixture';
+import { app, hub, setUpTestApp } from '../../support/testAppFixture';
 import {
   addOldSample,
   addSampleAt,
@@ -16,6 +16,8 @@ import {
   importHistory,
   syncAfterDelay,
 } from './statisticsFixture';
+
+setUpTestApp();
 
 function addSleep(sleepStage: SleepStage, start: string, end: string) {
   app.healthStore.addSample({

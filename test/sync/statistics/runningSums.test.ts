@@ -1,4 +1,4 @@
-import { app, hub } from '../../support/testAppFixture';
+import { app, hub, setUpTestApp } from '../../support/testAppFixture';
 import { waitUntil } from '../../support/waitUntil';
 import {
   addOldSample,
@@ -10,6 +10,8 @@ import {
   importHistory,
   syncAfterDelay,
 } from './statisticsFixture';
+
+setUpTestApp();
 
 async function reconnectAndClaim() {
   await app.connectHub(['steps']);

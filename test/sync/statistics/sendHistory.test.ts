@@ -1,7 +1,7 @@
 import { BACKGROUND_TIMEOUT_MS } from '@/scheduling/backgroundDeadline';
 import { MINUTE_MS, SECOND_MS } from '@/time/durations';
 
-import { app, hub } from '../../support/testAppFixture';
+import { app, hub, setUpTestApp } from '../../support/testAppFixture';
 import { waitUntil } from '../../support/waitUntil';
 import {
   addOldSample,
@@ -16,6 +16,8 @@ import {
   startBlockedImport,
   syncAfterDelay,
 } from './statisticsFixture';
+
+setUpTestApp();
 
 function getProgress() {
   return app.context.statistics.progressStore.getState();

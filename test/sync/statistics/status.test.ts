@@ -1,7 +1,9 @@
 import { getStatisticsStatus } from '@/sync/statistics/status';
 
-import { app, hub } from '../../support/testAppFixture';
+import { app, hub, setUpTestApp } from '../../support/testAppFixture';
 import { addSampleAt, removeAdministratorRights, syncAfterDelay } from './statisticsFixture';
+
+setUpTestApp();
 
 function getStatus() {
   const { context } = app;

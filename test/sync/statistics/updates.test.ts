@@ -4,7 +4,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/time/durations';
 
 import { parseTime } from '../../support/januaryTimes';
 import { setUpFakeHub } from '../../support/setUpFakeHub';
-import { app, hub } from '../../support/testAppFixture';
+import { app, hub, setUpTestApp } from '../../support/testAppFixture';
 import { launchWithVersion1Data } from '../../support/version1Fixture';
 import {
   addOldSample,
@@ -21,6 +21,8 @@ import {
   spyOnHourlyQueries,
   syncAfterDelay,
 } from './statisticsFixture';
+
+setUpTestApp();
 
 beforeEach(async () => {
   addSampleAt('steps', 9000, '7 09:00');
