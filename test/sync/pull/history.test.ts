@@ -150,6 +150,19 @@ describe('after a first sample', () => {
     expect(getWrittenValues()).toEqual([71.4, 70.2]);
   });
 
+  it('writes no sample for a restored state that a deleted binding wrote', async () => {
+    hub.saveStates();
+    changeScale('70.2', '11:50');
+    await app.runSync();
+    hub.crash(parseClockTime('12:00'));
+    await app.advanceTime(HOUR_MS);
+    await app.context.bindings.deleteBinding('scale');
+
+    await app.saveBinding({ id: 'added-again' });
+
+    expect(getWrittenValues()).toEqual([71.4, 70.2]);
+  });
+
   it('deletes a restored state that was pulled before the hub logged its start', async () => {
     changeScale('70.2', '11:50');
     changeScale('71.4', '11:59');
