@@ -5,16 +5,13 @@ import { type CatalogValue, convertHubValue, convertToHubValue } from './convers
 import { createEmptyCursor, type CurrentSource, type Cursor, getLastChangeTime } from './cursor';
 import type { HubValue } from './pulledReadings';
 import { MAX_WEIGH_IN_GAP_MS, updateReferenceWeight } from './rules/weighIns';
-import { addReplacedValue, createSourceState } from './sensorReadings';
+import { createSourceState } from './sensorReadings';
 import { type BindingSettings, getBindingKind } from './settings';
 import { parseSourceChanges, type SourceRole } from './sourceChanges';
 import { type NumericState, parseNumericState } from './sourceUnits';
 
 /** What an earlier binding wrote: the interval of all its samples, and the newest one's value. */
-export interface EarlierSamples extends Interval, CatalogValue {
-  /** The values before the newest, oldest first, each with the time of the next sample. */
-  replacedValues: (CatalogValue & { replacedAt: number })[];
-}
+export interface EarlierSamples extends Interval, CatalogValue {}
 
 interface InitialCursorOptions {
   /** The time from which history is read. Null to start with the current states. */
@@ -55,14 +52,6 @@ export function createInitialCursor(
       .flatMap((source) => parseSourceChanges(source, source.entity))
       .map((change) => ({ ...change, changedAt }));
   }
-
-  // A crash of the hub can have restored a value that the earlier binding wrote.
-  cursor.sourceState.replacedValues = (earlierSamples?.replacedValues ?? [])
-    .map(({ replacedAt, ...value }) => ({
-      hubValue: convertToHubValue(settings, value),
-      replacedAt,
-    }))
-    .reduce(addReplacedValue, []);
   return cursor;
 }
 

@@ -36,7 +36,6 @@ export const sourceStateSchema = z.object({
 
 /** What `detectReadings` needs to continue with the next changes. */
 type SourceState = z.infer<typeof sourceStateSchema>;
-type ReplacedValue = SourceState['replacedValues'][number];
 
 /** A new value of a binding's entities, or an equal value with a new measurement time. */
 export interface SensorReading {
@@ -107,16 +106,6 @@ export function getRestoreInterval({ changedAt }: SensorReading): Interval {
   };
 }
 
-/** Appends `newValue`, and drops the values that a crash can no longer restore. */
-export function addReplacedValue(
-  values: ReplacedValue[],
-  newValue: ReplacedValue,
-): ReplacedValue[] {
-  return [...values, newValue]
-    .filter(({ replacedAt }) => newValue.replacedAt - replacedAt <= MAX_RESTORED_AGE_MS)
-    .slice(-MAX_REPLACED_VALUE_COUNT);
-}
-
 function applyGroup(state: SourceState, { changes, lastChangedAt }: ChangeGroup): SourceState {
   const currentValue = { ...state.currentValue };
   let { measurementTime, replacedValues } = state;
@@ -133,10 +122,12 @@ function applyGroup(state: SourceState, { changes, lastChangedAt }: ChangeGroup)
     diastolicState: currentValue.diastolicState ?? state.lastNumericValue.diastolicState,
   };
   if (!isSameHubValue(lastNumericValue, state.lastNumericValue)) {
-    replacedValues = addReplacedValue(replacedValues, {
-      hubValue: state.lastNumericValue,
-      replacedAt: lastChangedAt,
-    });
+    replacedValues = [
+      ...replacedValues,
+      { hubValue: state.lastNumericValue, replacedAt: lastChangedAt },
+    ]
+      .filter(({ replacedAt }) => lastChangedAt - replacedAt <= MAX_RESTORED_AGE_MS)
+      .slice(-MAX_REPLACED_VALUE_COUNT);
   }
   return { ...state, currentValue, lastNumericValue, replacedValues, measurementTime };
 }

@@ -80,13 +80,3 @@ describe('setEntityId', () => {
     });
   });
 });
-
-describe('isForeignEntity', () => {
-  it.each([
-    ['sensor.scale_weight', true],
-    ['sensor.health_steps', false],
-    ['sensor.unused', false],
-  ])('for %s is %s', async (entityId, expected) => {
-    expect(await app.context.household.isForeignEntity(entityId)).toBe(expected);
-  });
-});

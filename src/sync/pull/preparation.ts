@@ -1,5 +1,3 @@
-import { pairs } from 'd3-array';
-
 import type { Binding } from '@/bindings/binding';
 import { type Cursor, listUnreadSources, observeSources } from '@/bindings/cursor';
 import { createInitialCursor, type EarlierSamples } from '@/bindings/initialCursor';
@@ -99,10 +97,19 @@ async function queryEarlierSamples(
   }
 
   try {
-    const [samples = [], diastolicSamples = []] = await Promise.all(
+    const [samples, diastolicSamples] = await Promise.all(
       getBoundMetricKeys(binding).map(queryOwnSamples),
     );
-    return summarizeSamples(samples, diastolicSamples);
+    const oldestSample = samples?.[0];
+    const newestSample = samples?.at(-1);
+    if (!oldestSample || !newestSample) return null;
+    const { value, endTime } = newestSample;
+    return {
+      value,
+      diastolicValue: diastolicSamples?.at(-1)?.value,
+      startTime: oldestSample.startTime,
+      endTime,
+    };
   } catch (error) {
     const failure = classifyReadError(error);
     if (isDeferralCode(failure)) throw error;
@@ -110,22 +117,4 @@ async function queryEarlierSamples(
     if (failure === 'readFailed') reportError(error, 'queryEarlierSamples');
     return null;
   }
-}
-
-function summarizeSamples(samples: Sample[], diastolicSamples: Sample[]): EarlierSamples | null {
-  const diastolicValues = new Map(diastolicSamples.map(({ endTime, value }) => [endTime, value]));
-  const readings = samples.map(({ value, startTime, endTime }) => ({
-    value,
-    diastolicValue: diastolicValues.get(endTime),
-    startTime,
-    endTime,
-  }));
-  const oldestReading = readings[0];
-  const newestReading = readings.at(-1);
-  if (!oldestReading || !newestReading) return null;
-  return {
-    ...newestReading,
-    startTime: oldestReading.startTime,
-    replacedValues: pairs(readings, (reading, next) => ({ ...reading, replacedAt: next.endTime })),
-  };
 }
