@@ -24,8 +24,8 @@ export const MAX_RECORDER_DELAY_MS = 5 * MINUTE_MS;
 
 const INITIAL_INTERVAL_MS = HOUR_MS;
 const MIN_INTERVAL_MS = MINUTE_MS;
-/** A sensor that changes every second yields a response of about 15 MB in this time. */
-const MAX_INTERVAL_MS = 12 * HOUR_MS;
+/** A sensor that changes every second yields a response of about 10 MB in this time. */
+const MAX_INTERVAL_MS = 8 * HOUR_MS;
 const MAX_INTERVAL_GROWTH = 4;
 const TARGET_CHANGE_COUNT = 4000;
 
