@@ -5,13 +5,16 @@ import { type CatalogValue, convertHubValue, convertToHubValue } from './convers
 import { createEmptyCursor, type CurrentSource, type Cursor, getLastChangeTime } from './cursor';
 import type { HubValue } from './pulledReadings';
 import { MAX_WEIGH_IN_GAP_MS, updateReferenceWeight } from './rules/weighIns';
-import { createSourceState } from './sensorReadings';
+import { createSourceState, MAX_REPLACED_VALUE_COUNT } from './sensorReadings';
 import { type BindingSettings, getBindingKind } from './settings';
 import { parseSourceChanges, type SourceRole } from './sourceChanges';
 import { type NumericState, parseNumericState } from './sourceUnits';
 
 /** What an earlier binding wrote: the interval of all its samples, and the newest one's value. */
-export interface EarlierSamples extends Interval, CatalogValue {}
+export interface EarlierSamples extends Interval, CatalogValue {
+  /** The values of all its samples, oldest first. */
+  values: CatalogValue[];
+}
 
 interface InitialCursorOptions {
   /** The time from which history is read. Null to start with the current states. */
@@ -42,7 +45,14 @@ export function createInitialCursor(
     if (kind !== 'total' && earlierSamples && earlierSamples.endTime < historyStartTime) {
       cursor.sourceState = createSourceState(convertToHubValue(settings, earlierSamples));
     }
-  } else if (kind === 'weighIn' && !settings.timeSource) {
+    return cursor;
+  }
+
+  // A crash of the hub, before or after this pull, can restore a value that is already written.
+  cursor.sourceState.replacedValues = (earlierSamples?.values ?? [])
+    .slice(-MAX_REPLACED_VALUE_COUNT)
+    .map((value) => ({ hubValue: convertToHubValue(settings, value), replacedAt: changedAt }));
+  if (kind === 'weighIn' && !settings.timeSource) {
     // A scale's current state can be the value that it reported while the user stepped off.
     cursor.readTimes.primary = changedAt - MAX_WEIGH_IN_GAP_MS;
   } else {

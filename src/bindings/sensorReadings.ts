@@ -17,7 +17,7 @@ import {
 /** The hub stores its states every 15 minutes, so a crash restores one of at most that age. */
 const MAX_RESTORED_AGE_MS = 15 * MINUTE_MS;
 /** Bounds the stored state of a sensor that changes every second. */
-const MAX_REPLACED_VALUE_COUNT = 20;
+export const MAX_REPLACED_VALUE_COUNT = 20;
 /** Integrations restore their states while the hub starts, which takes minutes on a small one. */
 const MAX_STARTUP_DURATION_MS = 5 * MINUTE_MS;
 /** Retained MQTT messages and first polls arrive shortly after the hub has started. */

@@ -97,19 +97,10 @@ async function queryEarlierSamples(
   }
 
   try {
-    const [samples, diastolicSamples] = await Promise.all(
+    const [samples = [], diastolicSamples = []] = await Promise.all(
       getBoundMetricKeys(binding).map(queryOwnSamples),
     );
-    const oldestSample = samples?.[0];
-    const newestSample = samples?.at(-1);
-    if (!oldestSample || !newestSample) return null;
-    const { value, endTime } = newestSample;
-    return {
-      value,
-      diastolicValue: diastolicSamples?.at(-1)?.value,
-      startTime: oldestSample.startTime,
-      endTime,
-    };
+    return summarizeSamples(samples, diastolicSamples);
   } catch (error) {
     const failure = classifyReadError(error);
     if (isDeferralCode(failure)) throw error;
@@ -117,4 +108,18 @@ async function queryEarlierSamples(
     if (failure === 'readFailed') reportError(error, 'queryEarlierSamples');
     return null;
   }
+}
+
+function summarizeSamples(samples: Sample[], diastolicSamples: Sample[]): EarlierSamples | null {
+  const diastolicValues = new Map(diastolicSamples.map(({ endTime, value }) => [endTime, value]));
+  const values = samples.map(({ value, startTime, endTime }) => ({
+    value,
+    diastolicValue: diastolicValues.get(endTime),
+    startTime,
+    endTime,
+  }));
+  const oldestValue = values[0];
+  const newestValue = values.at(-1);
+  if (!oldestValue || !newestValue) return null;
+  return { ...newestValue, startTime: oldestValue.startTime, values };
 }

@@ -163,6 +163,19 @@ describe('after a first sample', () => {
     expect(getWrittenValues()).toEqual([71.4, 70.2]);
   });
 
+  it("writes no sample when a crash restores a deleted binding's last value", async () => {
+    await app.context.bindings.deleteBinding('scale');
+    hub.saveStates();
+    changeScale('70.2', '11:50');
+    await app.saveBinding({ id: 'added-again' });
+    hub.crash(parseClockTime('12:00'));
+    await app.advanceTime(HOUR_MS);
+
+    await app.runSync();
+
+    expect(getWrittenValues()).toEqual([71.4, 70.2]);
+  });
+
   it('deletes a restored state that was pulled before the hub logged its start', async () => {
     changeScale('70.2', '11:50');
     changeScale('71.4', '11:59');
