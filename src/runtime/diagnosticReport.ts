@@ -1,5 +1,5 @@
 import { rollup } from 'd3-array';
-import { stringify } from 'yaml';
+import { dump } from 'js-yaml';
 
 import type { ActiveContext } from './contextManager';
 import type { Runtime } from './runtime';
@@ -35,7 +35,7 @@ export function createDiagnosticReport(
     );
   }
 
-  return stringify(
+  return dump(
     {
       createdAt: formatTime(services.clock.getTime()),
       ...services.deviceInfo,
@@ -71,6 +71,6 @@ export function createDiagnosticReport(
             `${formatTime(at)} ${operation} ${description} count=${count}`,
         ),
     },
-    { lineWidth: 0 },
+    { lineWidth: -1 },
   );
 }
