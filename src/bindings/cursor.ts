@@ -104,6 +104,8 @@ export function observeSources(cursor: Cursor, sources: CurrentSource[], now: nu
     ];
   }
   const sourceReadTimes = sources.map(({ role }) => readTimes[role]);
+  // The phone's clock can be behind the hub's.
+  const latestTime = Math.max(now, getLastChangeTime(sources));
   return {
     ...cursor,
     readTimes,
@@ -113,7 +115,7 @@ export function observeSources(cursor: Cursor, sources: CurrentSource[], now: nu
       .filter(({ endTime }) => endTime >= Math.min(...sourceReadTimes))
       .map(({ startTime, endTime }) => ({
         startTime,
-        endTime: endTime > now ? Math.max(startTime, ...sourceReadTimes) : endTime,
+        endTime: endTime > latestTime ? Math.max(startTime, ...sourceReadTimes) : endTime,
       })),
   };
 }

@@ -1,4 +1,6 @@
-import { app } from '../../support/testAppFixture';
+import { DAY_MS } from '@/time/durations';
+
+import { app, hub } from '../../support/testAppFixture';
 import { changeScale, getWrittenValues, setUpPullTests } from './pullFixture';
 
 setUpPullTests();
@@ -14,6 +16,16 @@ it('writes no duplicate when a binding is deleted and added again', async () => 
   await app.saveBinding({ id: 'added-again' });
 
   expect(getWrittenValues()).toEqual([71.6]);
+});
+
+it("writes no duplicate for a binding added again while the phone's clock is behind", async () => {
+  await app.saveBinding();
+  hub.restart(app.clock.getTime() + DAY_MS);
+
+  await app.context.bindings.deleteBinding('scale');
+  await app.saveBinding({ id: 'added-again' });
+
+  expect(getWrittenValues()).toEqual([71.4]);
 });
 
 it('writes no duplicate when the process ends just after a write', async () => {
