@@ -45,14 +45,7 @@ export function createInitialCursor(
     if (kind !== 'total' && earlierSamples && earlierSamples.endTime < historyStartTime) {
       cursor.sourceState = createSourceState(convertToHubValue(settings, earlierSamples));
     }
-    return cursor;
-  }
-
-  // A crash of the hub, before or after this pull, can restore a value that is already written.
-  cursor.sourceState.replacedValues = (earlierSamples?.values ?? [])
-    .slice(-MAX_REPLACED_VALUE_COUNT)
-    .map((value) => ({ hubValue: convertToHubValue(settings, value), replacedAt: changedAt }));
-  if (kind === 'weighIn' && !settings.timeSource) {
+  } else if (kind === 'weighIn' && !settings.timeSource) {
     // A scale's current state can be the value that it reported while the user stepped off.
     cursor.readTimes.primary = changedAt - MAX_WEIGH_IN_GAP_MS;
   } else {
@@ -62,6 +55,12 @@ export function createInitialCursor(
       .flatMap((source) => parseSourceChanges(source, source.entity))
       .map((change) => ({ ...change, changedAt }));
   }
+
+  // A crash of the hub, before or after this pull, can restore a value that is already written.
+  const replacedAt = Math.min(changedAt, historyStartTime ?? changedAt);
+  cursor.sourceState.replacedValues = (earlierSamples?.values ?? [])
+    .slice(-MAX_REPLACED_VALUE_COUNT)
+    .map((value) => ({ hubValue: convertToHubValue(settings, value), replacedAt }));
   return cursor;
 }
 

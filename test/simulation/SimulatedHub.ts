@@ -62,6 +62,11 @@ export class SimulatedHub {
     return lostState && lostState.entity === entity ? lostState.state : entity?.state;
   }
 
+  /** Returns by how much a crash has set the bound sensors back. */
+  getLostIncrease() {
+    return this.sensorValue - Number(this.hub.getEntity('sensor.bottle')?.state);
+  }
+
   setSensorStates(state: string) {
     this.hub.setEntity('sensor.scale', state, { unit_of_measurement: 'kg' });
     this.hub.setEntity('sensor.bottle', state, { unit_of_measurement: 'mL' });

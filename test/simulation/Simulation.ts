@@ -41,6 +41,8 @@ export class Simulation {
   readonly deniedMetricKeys = new Set<SampledMetricKey>();
   /** The metrics that "Push metric" was asked for since their push was turned off. */
   readonly oneOffMetricKeys = new Set<SampledMetricKey>();
+  /** A new total counts from the hub's value, which crashes had set back by this much in all. */
+  recountedIncrease = 0;
   /** The values of the bound sensors since the bindings were last deleted or paused. */
   boundValues: number[] = [];
   /** The reply to the last event, if that was a command. */
@@ -279,6 +281,7 @@ export class Simulation {
       await app.runtime.completeSetup([...SAMPLED_METRIC_KEYS, 'water']);
     }
     if (app.context.bindingStore.getState().bindings.length === 2) return;
+    this.recountedIncrease += this.hub.getLostIncrease();
     await app.saveBinding({ entityId: 'sensor.scale' });
     await app.saveBinding({
       id: 'bottle',

@@ -98,7 +98,7 @@ export function assertNoPulledValueInvented(simulation: Simulation) {
   assert(new Set(weights).size === weights.length, `Found a duplicate in weights=${weights}`);
 
   const waterTotal = sum(listWrittenValues(simulation, 'water'));
-  const increase = simulation.hub.sensorValue - MIN_SENSOR_VALUE;
+  const increase = simulation.hub.sensorValue - MIN_SENSOR_VALUE + simulation.recountedIncrease;
   assert(waterTotal <= increase, `Wrote waterTotal=${waterTotal} for increase=${increase}`);
 }
 
