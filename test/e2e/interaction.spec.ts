@@ -65,8 +65,9 @@ test('a failed sync from a tab without the status card displays its cause', asyn
 });
 
 test('a toast is displayed above a pinned button', async ({ page, app, context }) => {
-  await context.grantPermissions(['clipboard-read']);
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await app.launchDemo();
+  await page.evaluate(() => navigator.clipboard.writeText(''));
   await page.getByRole('button', { name: 'Connect hub' }).click();
 
   await page.getByRole('button', { name: 'Paste' }).click();

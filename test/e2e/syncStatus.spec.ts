@@ -12,10 +12,10 @@ test.describe('after the hub rejects the token', () => {
     await expect(page.getByText('Token rejected')).toBeVisible();
   });
 
-  test('sends the queued reading on "Retry"', async ({ page, hub }) => {
+  test('sends the queued reading on "Sync now"', async ({ page, hub }) => {
     hub.setForcedStatus(null);
 
-    await page.getByRole('button', { name: 'Retry' }).click();
+    await page.getByRole('button', { name: 'Sync now' }).click();
 
     await expect(page.getByText('Your home is up to date')).toBeVisible();
     expect(hub.getEntity('sensor.health_heart_rate')?.state).toBe('72');
@@ -28,7 +28,7 @@ test.describe('after the hub rejects the token', () => {
   });
 });
 
-test('sends the queued reading on "Retry" once the hub is reachable again', async ({
+test('sends the queued reading on "Sync now" once the hub is reachable again', async ({
   page,
   app,
   hub,
