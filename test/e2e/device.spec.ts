@@ -51,3 +51,12 @@ test('Disconnect reports a device that it could not remove', async ({ page, app,
 
   await expect(page.getByText('The device and its sensors may remain')).toBeVisible();
 });
+
+test("the Hub page shows no demo device beside a real hub's address", async ({ page, app }) => {
+  await app.launchConnected({ path: '/settings/hub' });
+
+  await page.evaluate(() => devControls.runtime.setDemoMode(true));
+
+  await expect(page.getByText('Paused', { exact: true })).toBeVisible();
+  await expect(page.getByText('This phone', { exact: true })).toBeHidden();
+});

@@ -16,7 +16,7 @@ import { InlineMessage } from '@/components/core/InlineMessage';
 import { ListRow } from '@/components/core/ListRow';
 import { Footnote, Section } from '@/components/layout/Section';
 import { type DeviceStatus, useDevice } from '@/data/device';
-import { useLocalizer } from '@/data/runtime';
+import { useAppMode, useLocalizer } from '@/data/runtime';
 import { HouseholdSheet } from '@/screens/household/HouseholdSheet';
 import { SPACING, type Tone } from '@/theme/tokens';
 
@@ -42,6 +42,7 @@ export function DeviceSection(): ReactElement {
   const { translate } = useLocalizer();
   const { status, deviceName, isAdministrator, addDevice } = useDevice();
   const { startAction, error, sheetProps } = useConflictResolution(addDevice);
+  const isDemo = useAppMode() === 'demo';
 
   return (
     <Section title={translate('device.title')}>
@@ -51,7 +52,14 @@ export function DeviceSection(): ReactElement {
           iconColor="hub"
           title={translate('device.thisPhone')}
           accessory={
-            <Badge {...BADGE_STYLES[status]} label={translate(`device.statuses.${status}.label`)} />
+            isDemo ? (
+              <Badge tone="info" label={translate('navigation.demoMark')} />
+            ) : (
+              <Badge
+                {...BADGE_STYLES[status]}
+                label={translate(`device.statuses.${status}.label`)}
+              />
+            )
           }
         />
         <View style={styles.body}>

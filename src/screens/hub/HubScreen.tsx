@@ -21,7 +21,8 @@ export function HubScreen(): ReactElement {
   return (
     <ScrollScreen header={<BackHeader title={translate('hubSettings.title')} />}>
       {connection ? <HubStatusCard /> : <HubCard />}
-      <DeviceSection />
+      {/* Beside a real hub's addresses, the demo's device would be taken for that hub's. */}
+      {(mode !== 'demo' || !connection) && <DeviceSection />}
       {connection && <AddressSection connection={connection} />}
       {connection && <HomeNetworkSection connection={connection} />}
       <DashboardSection />
