@@ -16,7 +16,7 @@ function captureConnectState(
     await app.launchApp();
     await onboarding.openConnect();
     await setUpState?.({ ...fixtures, onboarding });
-    setScrollTarget(page.getByText(translate(expectedKey), { exact: true }));
+    setScrollTarget(page.getByText(translate(expectedKey), { exact: true }).last());
   });
 }
 

@@ -17,10 +17,10 @@ captureState('launch-load-failed', async ({ page, app, translate }) => {
 captureState('launch-render-failed', async ({ page, app, translate }) => {
   await app.launchConnected({ path: '/log' });
   await page.evaluate(async () => {
-    const { logStore } = await devControls.runtime.waitForContext();
+    const { log } = await devControls.runtime.waitForContext();
     // React logs the caught error, which would fail the capture.
     console.error = () => {};
-    logStore.setState({ entries: undefined });
+    log.store.setState({ entries: [null as never] });
   });
   await page.getByText(translate('navigation.renderFailed.title')).waitFor();
 });

@@ -137,5 +137,5 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     backgroundColor: colors.track,
   },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
-  title: { flex: 1, paddingHorizontal: SPACING.textInset },
+  title: { flex: 1, paddingHorizontal: SPACING.textInset, paddingVertical: SPACING.tiny },
 }));

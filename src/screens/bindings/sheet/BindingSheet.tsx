@@ -64,7 +64,7 @@ function getTitleKey({ page, binding, values }: BindingEditor): PlainTranslation
     conversion: 'bindings.conversion.title',
     time: 'bindings.time.title',
     timeSensor: 'bindings.time.title',
-    pastReadings: 'bindings.history.title',
+    pastReadings: 'bindings.history.review',
   };
   return titleKeys[page];
 }
