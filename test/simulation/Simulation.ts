@@ -192,7 +192,7 @@ export class Simulation {
     }
     await app.runtime.waitForWatchSnapshot();
     this.readings.recordClockState();
-    if (mode !== 'demo' && !this.hasActiveBindings()) this.boundValues = [];
+    if (!this.hasActiveBindings()) this.boundValues = [];
   }
 
   private async advanceTime(durationMs: number) {
@@ -201,7 +201,9 @@ export class Simulation {
   }
 
   private hasActiveBindings() {
-    const { bindingStore, isAllowed } = this.app.context;
+    const { mode, bindingStore, isAllowed } = this.app.context;
+    // A Disconnect that the process did not finish can have deleted them behind the demo.
+    if (mode === 'demo') return this.app.keyValueStorage.items.has('vitalume.bindings');
     return isAllowed('bindings') && bindingStore.getState().bindings.length === 2;
   }
 
