@@ -40,7 +40,8 @@ export function createInitialCursor(
 
   const kind = getBindingKind(settings);
   if (historyStartTime !== null && (kind === 'total' || changedAt > historyStartTime)) {
-    const earlierHistory = { startTime: 0, endTime: historyStartTime - 1 };
+    // With a phone whose clock is ahead, `historyStartTime` would also exclude later changes.
+    const earlierHistory = { startTime: 0, endTime: Math.min(historyStartTime - 1, changedAt) };
     cursor.excludedIntervals = mergeIntervals([earlierHistory, ...cursor.excludedIntervals]);
     if (kind !== 'total' && earlierSamples && earlierSamples.endTime < historyStartTime) {
       cursor.sourceState = createSourceState(convertToHubValue(settings, earlierSamples));

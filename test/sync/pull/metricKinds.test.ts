@@ -223,3 +223,14 @@ it.each([
   expect(getWrittenValues()).toHaveLength(1);
   expect(app.getPushRequests()).toEqual([]);
 });
+
+it("counts a total that was bound while the phone's clock was ahead", async () => {
+  changeState(BOTTLE.entityId, '500', parseClockTime('07:00'), BOTTLE.sourceUnit);
+  await app.advanceTime(20 * DAY_MS);
+  await app.saveBinding(BOTTLE);
+  hub.setEntity(BOTTLE.entityId, '750', undefined, parseClockTime('08:00'));
+
+  await app.runSync();
+
+  expect(getWrittenValues()).toEqual([250]);
+});
