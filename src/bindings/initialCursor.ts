@@ -43,7 +43,8 @@ export function createInitialCursor(
     // With a phone whose clock is ahead, `historyStartTime` would also exclude later changes.
     const earlierHistory = { startTime: 0, endTime: Math.min(historyStartTime - 1, changedAt) };
     cursor.excludedIntervals = mergeIntervals([earlierHistory, ...cursor.excludedIntervals]);
-    if (kind !== 'total' && earlierSamples && earlierSamples.endTime < historyStartTime) {
+    const startsAfterEarlierSamples = earlierSamples && cursor.excludedIntervals.length === 1;
+    if (kind !== 'total' && startsAfterEarlierSamples) {
       cursor.sourceState = createSourceState(convertToHubValue(settings, earlierSamples));
     }
   } else if (kind === 'weighIn' && !settings.timeSource) {

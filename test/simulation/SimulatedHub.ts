@@ -43,6 +43,8 @@ export class SimulatedHub {
   /** The hub that has the address during the fault `otherHost`. */
   otherHub: FakeHub | null = null;
   sensorValue = MIN_SENSOR_VALUE;
+  /** The most by which a crash has set the bound sensors back. */
+  maxLostIncrease = 0;
   private savedAt = -Infinity;
   /** A received state that a restart replaced, with the entity that replaced it. */
   private readonly lostStates = new Map<SampledMetricKey, { state?: string; entity: unknown }>();
@@ -60,11 +62,6 @@ export class SimulatedHub {
     const lostState = this.lostStates.get(metricKey);
     const entity = this.getEntity(metricKey);
     return lostState && lostState.entity === entity ? lostState.state : entity?.state;
-  }
-
-  /** Returns by how much a crash has set the bound sensors back. */
-  getLostIncrease() {
-    return this.sensorValue - Number(this.hub.getEntity('sensor.bottle')?.state);
   }
 
   setSensorStates(state: string) {
@@ -101,6 +98,8 @@ export class SimulatedHub {
   restart(methodName: 'restart' | 'crash') {
     const states = SAMPLED_METRIC_KEYS.map((metricKey) => this.getReceivedState(metricKey));
     this.hub[methodName]();
+    const lostIncrease = this.sensorValue - Number(this.hub.getEntity('sensor.bottle')?.state);
+    if (lostIncrease > this.maxLostIncrease) this.maxLostIncrease = lostIncrease;
     for (const [index, metricKey] of SAMPLED_METRIC_KEYS.entries()) {
       this.lostStates.set(metricKey, { state: states[index], entity: this.getEntity(metricKey) });
     }

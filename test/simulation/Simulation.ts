@@ -41,8 +41,10 @@ export class Simulation {
   readonly deniedMetricKeys = new Set<SampledMetricKey>();
   /** The metrics that "Push metric" was asked for since their push was turned off. */
   readonly oneOffMetricKeys = new Set<SampledMetricKey>();
-  /** A new total counts from the hub's value, which crashes had set back by this much in all. */
+  /** A new total counts from the hub's value, so it can repeat an increase that a crash undid. */
   recountedIncrease = 0;
+  /** A clock that was behind dated these before an older weight, so a new binding can repeat them. */
+  readonly misdatedWeights: number[] = [];
   /** The values of the bound sensors since the bindings were last deleted or paused. */
   boundValues: number[] = [];
   /** The reply to the last event, if that was a command. */
@@ -62,6 +64,12 @@ export class Simulation {
 
   getHubTime() {
     return this.app.clock.getTime() - this.clockOffsetMs;
+  }
+
+  /** Returns the values that the bindings wrote, by ascending sample time. */
+  listWrittenValues(metricKey: 'weight' | 'water') {
+    const samples = this.app.healthStore.getWrittenSamples();
+    return samples.filter((sample) => sample.metricKey === metricKey).map(({ value }) => value);
   }
 
   /** Applies `event` and waits for the sync runs that it causes. */
@@ -283,7 +291,9 @@ export class Simulation {
       await app.runtime.completeSetup([...SAMPLED_METRIC_KEYS, 'water']);
     }
     if (app.context.bindingStore.getState().bindings.length === 2) return;
-    this.recountedIncrease += this.hub.getLostIncrease();
+    this.recountedIncrease += this.hub.maxLostIncrease;
+    const weights = this.listWrittenValues('weight');
+    this.misdatedWeights.push(...weights.filter((weight) => weight > weights.at(-1)!));
     await app.saveBinding({ entityId: 'sensor.scale' });
     await app.saveBinding({
       id: 'bottle',

@@ -28,6 +28,21 @@ it("writes no duplicate for a binding added again while the phone's clock is beh
   expect(getWrittenValues()).toEqual([71.4]);
 });
 
+it('writes no duplicate for a binding added again on a locked phone', async () => {
+  await app.saveBinding();
+  await app.context.bindings.deleteBinding('scale');
+  app.healthStore.setDeviceLocked(true);
+  await app.saveBinding({ id: 'added-again' });
+  changeScale('unavailable', '07:00:30');
+  changeScale('71.4', '07:05');
+  changeScale('70.2', '07:30');
+  app.healthStore.setDeviceLocked(false);
+
+  await app.runSync();
+
+  expect(getWrittenValues()).toEqual([71.4, 70.2]);
+});
+
 it('writes no duplicate when the process ends just after a write', async () => {
   const writeSamples = app.healthStore.writeSamples.bind(app.healthStore);
   jest.spyOn(app.healthStore, 'writeSamples').mockImplementationOnce(async (...parameters) => {
