@@ -285,6 +285,7 @@ export class Simulation {
     if (app.context.mode !== 'connected' || !app.getSetting('water').pushEnabled) {
       app.networkMonitor.setNetwork('homeWifi');
       await app.startSetup(ADMIN_TOKEN, app.hub.url.replace('127.0.0.1', HUB_HOST_NAME));
+      await app.waitUntilIdle();
       // After a Disconnect the hub still has the sensors, and the user answers "They're mine".
       if (app.transport === 'device') await app.runtime.addDevice(true);
       else await app.context.household.claimEntities();
