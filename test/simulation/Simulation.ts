@@ -43,8 +43,8 @@ export class Simulation {
   readonly oneOffMetricKeys = new Set<SampledMetricKey>();
   /** A new total counts from the hub's value, so it can repeat an increase that a crash undid. */
   recountedIncrease = 0;
-  /** A clock that was behind dated these before an older weight, so a new binding can repeat them. */
-  readonly misdatedWeights: number[] = [];
+  /** The weights that a new binding could not recognize as already written. */
+  readonly repeatableWeights: number[] = [];
   /** The values of the bound sensors since the bindings were last deleted or paused. */
   boundValues: number[] = [];
   /** The reply to the last event, if that was a command. */
@@ -52,6 +52,8 @@ export class Simulation {
   isDeviceLocked = false;
   /** How far the phone's clock is ahead of the hub's. */
   private clockOffsetMs = 0;
+  /** The weights that a crash restored, and to which a later restart gave a new time. */
+  private readonly redatedWeights: number[] = [];
   private hasProcessEnded = false;
   private sampleCount = 0;
 
@@ -222,6 +224,7 @@ export class Simulation {
     this.hub.setSensorStates('unavailable');
     await this.advanceTime(2 * MINUTE_MS);
     this.hub.setSensorStates(state);
+    if (Number(state) < this.hub.sensorValue) this.redatedWeights.push(Number(state));
   }
 
   private addSample(metricKey: SampledMetricKey, value: number, ageMs: number) {
@@ -294,7 +297,9 @@ export class Simulation {
     if (app.context.bindingStore.getState().bindings.length === 2) return;
     this.recountedIncrease += this.hub.maxLostIncrease;
     const weights = this.listWrittenValues('weight');
-    this.misdatedWeights.push(...weights.filter((weight) => weight > weights.at(-1)!));
+    // A clock that was behind dated these before an older weight.
+    const misdatedWeights = weights.filter((weight) => weight > weights.at(-1)!);
+    this.repeatableWeights.push(...misdatedWeights, ...this.redatedWeights);
     await app.saveBinding({ entityId: 'sensor.scale' });
     await app.saveBinding({
       id: 'bottle',

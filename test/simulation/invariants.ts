@@ -91,7 +91,7 @@ export function assertHubHasCurrentReadings({ app, hub, readings, oneOffMetricKe
 export function assertNoPulledValueInvented(simulation: Simulation) {
   const weights = simulation
     .listWrittenValues('weight')
-    .filter((weight) => !simulation.misdatedWeights.includes(weight));
+    .filter((weight) => !simulation.repeatableWeights.includes(weight));
   assert(new Set(weights).size === weights.length, `Found a duplicate in weights=${weights}`);
 
   const waterTotal = sum(simulation.listWrittenValues('water'));
