@@ -182,6 +182,18 @@ describe.each(TRANSPORTS)('with the transport %s', (transport) => {
       expect(app.getHubState('weight')).toBeUndefined();
     });
 
+    it('sends the held push when the process ended just after the claim was stored', async () => {
+      await app.context.metrics.enablePushes(['weight']);
+      await app.waitUntilIdle();
+      await app.context.metricStore.commitChange(({ entityOwnership }) => ({
+        entityOwnership: { ...entityOwnership, 'sensor.health_weight': 'claimed' },
+      }));
+
+      await app.relaunchApp();
+
+      expect(app.getHubState('weight')).toBe('71.4');
+    });
+
     it('sends the held push after the user has claimed the entities', async () => {
       await app.context.metrics.enablePushes(['weight']);
       await app.waitUntilIdle();

@@ -1,7 +1,7 @@
 import { findEntityIdsWithStatistics, runWithSocketIfAvailable } from '@/hub/registry';
 import type { HubSensor } from '@/hub/transport';
 import { getSensor, type SensorKey, SENSORS } from '@/metrics/sensors';
-import type { EntityOwnership, MetricStore } from '@/stores/metricStore';
+import { canWriteEntity, type EntityOwnership, type MetricStore } from '@/stores/metricStore';
 
 import type { SyncDependencies } from '../dependencies';
 import type { PushQueue } from './pushQueue';
@@ -90,7 +90,7 @@ export async function verifyEntities(
 }
 
 function reconcileSensor(
-  pushQueue: PushQueue,
+  { pushQueue, metricStore }: Dependencies,
   sensorKey: SensorKey,
   hubSensor: HubSensor | undefined,
 ): void {
@@ -101,7 +101,11 @@ function reconcileSensor(
 
   if (push) {
     const isEnabledAgain = push.failure === 'entityDisabled' && hubSensor !== undefined;
-    if (isEnabledAgain || push.failure === 'attemptsExhausted') pushQueue.queueResend(sensorKey);
+    const state = metricStore.getState();
+    const hasConflictEnded =
+      push.failure === 'entityConflict' && canWriteEntity(state, state.entityIds[sensorKey]);
+    const canRetry = isEnabledAgain || hasConflictEnded || push.failure === 'attemptsExhausted';
+    if (canRetry) pushQueue.queueResend(sensorKey);
     else if (!hasDelivery) pushQueue.requireRegistration({ ...push, sensorKey });
   } else if (delivery?.state.value === null && !hubSensor) {
     pushQueue.deleteSensor(sensorKey);
@@ -134,7 +138,7 @@ export async function reconcileSensors(
 
   for (const [sensorKey, hubSensor] of await verifyEntities(dependencies, sensorKeys, signal)) {
     if (pushQueue.getNewestState(sensorKey)) {
-      reconcileSensor(pushQueue, sensorKey, hubSensor);
+      reconcileSensor(dependencies, sensorKey, hubSensor);
     } else if (sensorKey !== 'last_sync' && isClaimed(sensorKey) && hubSensor?.pushId) {
       // No reading will replace the previous installation's value. An entity without a push ID
       // stays, because an edited ID can name one of the user's other sensors.
