@@ -3,8 +3,8 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { ListRow, ListRowLink } from '@/components/core/ListRow';
-import { Toggle } from '@/components/core/Toggle';
+import { ListRowLink } from '@/components/core/ListRow';
+import { ToggleRow } from '@/components/core/ToggleRow';
 import { useStoppedNotification } from '@/data/background';
 import { useLocalizer } from '@/data/runtime';
 import { useErrorToast } from '@/screens/shared/userActions';
@@ -19,22 +19,15 @@ export function NotificationRow(): ReactElement {
 
   return (
     <View>
-      <ListRow
+      <ToggleRow
         icon={isBlocked ? BellOff : Bell}
         iconColor={isBlocked ? 'warning' : 'accent'}
         title={title}
         subtitle={translate(
           isBlocked ? 'background.setting.blocked' : 'background.setting.description',
         )}
-        control={
-          <Toggle
-            label={title}
-            isOn={isEnabled}
-            onChange={(isOn) =>
-              showErrorOnFailure(isOn ? enableNotification() : disableNotification())
-            }
-          />
-        }
+        isOn={isEnabled}
+        onChange={(isOn) => showErrorOnFailure(isOn ? enableNotification() : disableNotification())}
       />
       {isBlocked && (
         <ListRowLink

@@ -5,6 +5,7 @@ import SunMoon from 'lucide-react-native/icons/sun-moon';
 import type { ReactElement } from 'react';
 
 import { ListGroup } from '@/components/core/ListGroup';
+import { ToggleRow } from '@/components/core/ToggleRow';
 import { Section } from '@/components/layout/Section';
 import { useSetDemoMode } from '@/data/app';
 import { usePreference } from '@/data/preferences';
@@ -12,8 +13,6 @@ import { useLocalizer } from '@/data/runtime';
 import { LANGUAGES } from '@/i18n/languages';
 import { NavigationRow } from '@/screens/shared/navigation';
 import { useErrorToast } from '@/screens/shared/userActions';
-
-import { ToggleRow } from './ToggleRow';
 
 export function AppSection(): ReactElement {
   const { translate, units, formatUnit } = useLocalizer();

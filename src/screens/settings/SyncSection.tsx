@@ -9,6 +9,7 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/core/Banner';
 import { ListGroup } from '@/components/core/ListGroup';
+import { ToggleRow } from '@/components/core/ToggleRow';
 import { Footnote, Section } from '@/components/layout/Section';
 import { useBackgroundSync } from '@/data/background';
 import { usePreference } from '@/data/preferences';
@@ -17,8 +18,6 @@ import { NotificationRow } from '@/screens/background/NotificationRow';
 import { NavigationRow } from '@/screens/shared/navigation';
 import { PLATFORM_NAME } from '@/screens/shared/platformName';
 import { useErrorToast, useOpenHealthSettings } from '@/screens/shared/userActions';
-
-import { ToggleRow } from './ToggleRow';
 
 export function SyncSection(): ReactElement {
   const { translate } = useLocalizer();

@@ -5,8 +5,7 @@ import { Sparkline } from '@/components/charts/Sparkline';
 import { AppText } from '@/components/core/AppText';
 import { Card } from '@/components/core/Card';
 import { ListGroup } from '@/components/core/ListGroup';
-import { ListRow } from '@/components/core/ListRow';
-import { Toggle } from '@/components/core/Toggle';
+import { ToggleRow } from '@/components/core/ToggleRow';
 import { useLocalizer } from '@/data/runtime';
 import { useStatisticsActions } from '@/data/statistics';
 import { useErrorToast } from '@/screens/shared/userActions';
@@ -39,16 +38,11 @@ function EnabledRow({ isEnabled }: { isEnabled: boolean }): ReactElement {
   const showErrorOnFailure = useErrorToast();
   const title = translate('statistics.automatic.title');
   return (
-    <ListRow
+    <ToggleRow
       title={title}
       subtitle={translate('statistics.automatic.description')}
-      control={
-        <Toggle
-          label={title}
-          isOn={isEnabled}
-          onChange={(isOn) => showErrorOnFailure(setEnabled(isOn))}
-        />
-      }
+      isOn={isEnabled}
+      onChange={(isOn) => showErrorOnFailure(setEnabled(isOn))}
     />
   );
 }

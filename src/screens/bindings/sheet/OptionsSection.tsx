@@ -6,8 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getBindingKind } from '@/bindings/settings';
 import { ListGroup } from '@/components/core/ListGroup';
-import { ListRow } from '@/components/core/ListRow';
-import { Toggle } from '@/components/core/Toggle';
+import { ToggleRow } from '@/components/core/ToggleRow';
 import { InsetText } from '@/components/layout/Section';
 import { useUserWeight } from '@/data/bindings';
 import { useLocalizer } from '@/data/runtime';
@@ -31,7 +30,6 @@ export function OptionsSection({ editor, metric }: OptionsSectionProps): ReactEl
   const { values, setValues } = editor;
   const userWeightKg = useUserWeight();
   const kind = getBindingKind({ metricKey: metric.key, reportsAmounts: values.reportsAmounts });
-  const amountsTitle = translate('bindings.amounts.title');
   const isWeight = metric.key === 'weight';
   const messageName = isWeight ? 'sharedScale' : 'limit';
   const title = translate(`bindings.range.${messageName}`);
@@ -44,12 +42,13 @@ export function OptionsSection({ editor, metric }: OptionsSectionProps): ReactEl
 
   return (
     <ListGroup>
-      <ListRow
+      <ToggleRow
         icon={isWeight ? Users : SlidersHorizontal}
         iconColor="info"
         title={title}
         subtitle={translate(`bindings.range.${messageName}Caption`)}
-        control={<Toggle label={title} isOn={values.hasAcceptedRange} onChange={handleToggle} />}
+        isOn={values.hasAcceptedRange}
+        onChange={handleToggle}
       />
       {values.hasAcceptedRange && (
         <View style={styles.bounds}>
@@ -67,18 +66,13 @@ export function OptionsSection({ editor, metric }: OptionsSectionProps): ReactEl
         </View>
       )}
       {metric.aggregation === 'daily_sum' && (
-        <ListRow
+        <ToggleRow
           icon={ListPlus}
           iconColor="nutrition"
-          title={amountsTitle}
+          title={translate('bindings.amounts.title')}
           subtitle={translate('bindings.amounts.caption')}
-          control={
-            <Toggle
-              label={amountsTitle}
-              isOn={values.reportsAmounts}
-              onChange={(reportsAmounts) => setValues({ ...values, reportsAmounts })}
-            />
-          }
+          isOn={values.reportsAmounts}
+          onChange={(reportsAmounts) => setValues({ ...values, reportsAmounts })}
         />
       )}
       {kind !== 'total' && <MeasurementTimeRow editor={editor} />}

@@ -6,7 +6,7 @@ import { ActivityIndicator } from 'react-native';
 import { ListGroup } from '@/components/core/ListGroup';
 import { ListRow } from '@/components/core/ListRow';
 import { TextLink } from '@/components/core/TextLink';
-import { Toggle } from '@/components/core/Toggle';
+import { ToggleRow } from '@/components/core/ToggleRow';
 import { InsetText } from '@/components/layout/Section';
 import { useLocalizer } from '@/data/runtime';
 import type { Translate } from '@/i18n/translation';
@@ -78,20 +78,15 @@ export function PastReadingsSection({ editor }: EditorProps): ReactElement {
   );
   return (
     <ListGroup>
-      <ListRow
+      <ToggleRow
         {...rowProps}
         subtitle={subtitle}
-        control={
-          <Toggle
-            label={title}
-            isOn={importsHistory}
-            onChange={(isOn) =>
-              editor.setValues({
-                ...values,
-                historyStartTime: isOn ? pastReadings.historyStartTime : null,
-              })
-            }
-          />
+        isOn={importsHistory}
+        onChange={(isOn) =>
+          editor.setValues({
+            ...values,
+            historyStartTime: isOn ? pastReadings.historyStartTime : null,
+          })
         }
       />
       {importsHistory && (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { ListRow, type ListRowContentProps } from '@/components/core/ListRow';
-import { Toggle } from '@/components/core/Toggle';
+import { ListRow, type ListRowContentProps } from './ListRow';
+import { Toggle } from './Toggle';
 
 interface ToggleRowProps extends ListRowContentProps {
   isOn: boolean;
